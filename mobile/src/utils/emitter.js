@@ -1,0 +1,17 @@
+// One event with any number of listeners.
+
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    /** Returns the function that removes `listener`. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      [...listeners].forEach((listener) => listener(value));
+    },
+  };
+}

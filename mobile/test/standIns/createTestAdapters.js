@@ -1,0 +1,51 @@
+// One simulated device. Passing the same adapters to a new store models a relaunch.
+import { randomUUID } from "node:crypto";
+
+import { createEmitter } from "@/utils/emitter";
+
+import { createNodeDatabases } from "./nodeDatabases";
+import { createNodeFiles } from "./nodeFiles";
+import { createTemporaryDirectory } from "./temporaryDirectories";
+
+function createMemorySecureStorage() {
+  const valueByKey = new Map();
+  return {
+    get: async (key) => valueByKey.get(key) ?? null,
+    set: async (key, value) => void valueByKey.set(key, value),
+    remove: async (key) => void valueByKey.delete(key),
+  };
+}
+
+function createFakeNetwork() {
+  const changes = createEmitter();
+  let isOnline = true;
+  return {
+    isOnline: async () => isOnline,
+    subscribe: changes.subscribe,
+    setOnline(value) {
+      if (value !== isOnline) {
+        isOnline = value;
+        changes.emit(value);
+      }
+    },
+  };
+}
+
+function createFakeAppState() {
+  const foregroundEvents = createEmitter();
+  return { onForeground: foregroundEvents.subscribe, enterForeground: foregroundEvents.emit };
+}
+
+export function createTestAdapters({ serverUrl, fetch } = {}) {
+  const directory = createTemporaryDirectory();
+  return {
+    serverUrl,
+    deviceName: "Test device",
+    databases: createNodeDatabases(directory),
+    files: createNodeFiles(directory, { fetch }),
+    secureStorage: createMemorySecureStorage(),
+    network: createFakeNetwork(),
+    appState: createFakeAppState(),
+    ids: { create: randomUUID },
+  };
+}
