@@ -1,0 +1,26 @@
+"""Turns a PDF into the page images, text index and manifest that devices download.
+
+The package imports nothing from Django. docs/rendering.md describes its output.
+"""
+
+from .errors import UnusablePdfError
+from .formats import Manifest, PageRangeSummary, PdfStructure, RenderedPageRange, encode_json
+from .pdf_file import MAX_PAGE_COUNT, MAX_PDF_BYTE_COUNT
+from .revision import build_manifest, render_page_range, split_page_ranges, write_revision
+from .structure import inspect_pdf
+
+__all__ = [
+    "MAX_PAGE_COUNT",
+    "MAX_PDF_BYTE_COUNT",
+    "Manifest",
+    "PageRangeSummary",
+    "PdfStructure",
+    "RenderedPageRange",
+    "UnusablePdfError",
+    "build_manifest",
+    "encode_json",
+    "inspect_pdf",
+    "render_page_range",
+    "split_page_ranges",
+    "write_revision",
+]

@@ -1,0 +1,82 @@
+"""Rasterizes a page and encodes it as a palette PNG."""
+
+import io
+import math
+import struct
+import zlib
+from dataclasses import dataclass
+
+import numpy as np
+import pypdfium2 as pdfium
+import pypdfium2.raw as pdfium_c
+from numpy.typing import NDArray
+from PIL import Image
+
+from .high_contrast import convert_to_high_contrast
+from .quantization import quantize_pixels
+
+LONG_EDGE_PIXEL_COUNT = 2200
+A4_LONG_EDGE_POINTS = 843
+MAX_PIXEL_COUNT = 16_000_000
+# The texture size limit of the GPUs in current phones.
+MAX_EDGE_PIXEL_COUNT = 8192
+COMPRESSION_LEVEL = 4
+
+
+@dataclass(frozen=True)
+class PageImage:
+    width: int
+    height: int
+    png: bytes
+    high_contrast_chunk: bytes
+
+
+def render_page_image(page: pdfium.PdfPage) -> PageImage:
+    width, height = calculate_image_size(*page.get_size())
+    indexes, palette = quantize_pixels(rasterize_page(page, width, height))
+    return PageImage(
+        width=width,
+        height=height,
+        png=_encode_png(indexes, palette),
+        high_contrast_chunk=_encode_palette_chunk(convert_to_high_contrast(palette)),
+    )
+
+
+def calculate_image_size(width_points: float, height_points: float) -> tuple[int, int]:
+    """Return the pixel size of a page. A sheet larger than A4 keeps A4's resolution."""
+    long_edge = max(width_points, height_points)
+    scale = min(
+        LONG_EDGE_PIXEL_COUNT / min(long_edge, A4_LONG_EDGE_POINTS),
+        MAX_EDGE_PIXEL_COUNT / long_edge,
+    )
+    width, height = max(1, round(width_points * scale)), max(1, round(height_points * scale))
+    reduction = min(1, math.sqrt(MAX_PIXEL_COUNT / (width * height)))
+    return int(width * reduction), int(height * reduction)
+
+
+def rasterize_page(page: pdfium.PdfPage, width: int, height: int) -> NDArray[np.uint8]:
+    """Return the page with its annotations and form fields as (height, width, 4) BGRx pixels."""
+    # PdfPage.render() takes a scale and rounds up, so it cannot produce an exact pixel size.
+    bitmap = pdfium.PdfBitmap.new_native(width, height, pdfium_c.FPDFBitmap_BGRx)
+    bitmap.fill_rect((255, 255, 255, 255), 0, 0, width, height)
+    arguments = (bitmap, page, 0, 0, width, height, 0, pdfium_c.FPDF_ANNOT)
+    pdfium_c.FPDF_RenderPageBitmap(*arguments)
+    if page.formenv:
+        pdfium_c.FPDF_FFLDraw(page.formenv, *arguments)
+    pixels: NDArray[np.uint8] = bitmap.to_numpy()
+    bitmap.close()
+    return pixels
+
+
+def _encode_png(indexes: NDArray[np.uint8], palette: NDArray[np.uint8]) -> bytes:
+    image = Image.fromarray(indexes)
+    image.putpalette(palette.tobytes())
+    output = io.BytesIO()
+    # Pillow picks the smallest bit depth that holds the palette.
+    image.save(output, "PNG", compress_level=COMPRESSION_LEVEL)
+    return output.getvalue()
+
+
+def _encode_palette_chunk(palette: NDArray[np.uint8]) -> bytes:
+    body = b"PLTE" + palette.tobytes()
+    return struct.pack(">I", palette.size) + body + struct.pack(">I", zlib.crc32(body))

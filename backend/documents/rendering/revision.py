@@ -1,0 +1,148 @@
+"""Renders a PDF in independent page ranges, and joins their summaries into a manifest."""
+
+import base64
+from collections.abc import Iterable
+from hashlib import sha256
+from pathlib import Path
+
+import pypdfium2 as pdfium
+
+from .destinations import DestinationResolver, extract_links
+from .formats import (
+    FORMAT_VERSION,
+    Manifest,
+    PageRangeSummary,
+    PageSummary,
+    PageText,
+    PdfStructure,
+    RenderedPageRange,
+    encode_json,
+)
+from .geometry import PageGeometry
+from .headings import find_heading_lines
+from .page_image import PageImage, render_page_image
+from .pdf_file import PdfFile, open_page, open_pdf
+from .structure import inspect_pdf
+from .words import extract_lines
+
+RANGE_PAGE_COUNT = 25
+
+
+def split_page_ranges(page_count: int) -> list[tuple[int, int]]:
+    """Return the inclusive (first_page, last_page) of each unit of work and of text download."""
+    return [
+        (first_page, min(first_page + RANGE_PAGE_COUNT - 1, page_count))
+        for first_page in range(1, page_count + 1, RANGE_PAGE_COUNT)
+    ]
+
+
+def render_page_range(file: PdfFile, first_page: int, last_page: int) -> RenderedPageRange:
+    """Render an inclusive range. The same input gives the same bytes. Raises UnusablePdfError."""
+    images: dict[str, bytes] = {}
+    summaries: list[PageSummary] = []
+    texts: list[PageText] = []
+    with open_pdf(file) as document:
+        if not 1 <= first_page <= last_page <= len(document):
+            raise ValueError(
+                f"first_page and last_page must be in order between 1 and {len(document)}, "
+                f"got {first_page} and {last_page}"
+            )
+        document.init_forms()
+        resolver = DestinationResolver(document)
+        for page_number in range(first_page, last_page + 1):
+            image, text = _render_page(document, page_number, resolver)
+            summary = _summarize_page(image, text)
+            images[summary["sha256"]] = image.png
+            summaries.append(summary)
+            texts.append(text)
+
+    text_index = encode_json({"pages": texts})
+    return RenderedPageRange(
+        images=images,
+        text_index=text_index,
+        summary={
+            "firstPage": first_page,
+            "lastPage": last_page,
+            "sha256": sha256(text_index).hexdigest(),
+            "byteCount": len(text_index),
+            "pages": summaries,
+        },
+    )
+
+
+def build_manifest(structure: PdfStructure, summaries: Iterable[PageRangeSummary]) -> Manifest:
+    """Join the summaries of all page ranges, given in any order."""
+    ranges = sorted(summaries, key=lambda summary: summary["firstPage"])
+    pages = [page for summary in ranges for page in summary["pages"]]
+    if [page["page"] for page in pages] != list(range(1, structure.page_count + 1)):
+        bounds = [(summary["firstPage"], summary["lastPage"]) for summary in ranges]
+        raise ValueError(
+            f"summaries must cover pages 1 to {structure.page_count} once, got ranges {bounds}"
+        )
+    return {
+        "formatVersion": FORMAT_VERSION,
+        "pageCount": structure.page_count,
+        "outline": structure.outline,
+        "textRanges": [
+            {
+                "firstPage": summary["firstPage"],
+                "lastPage": summary["lastPage"],
+                "sha256": summary["sha256"],
+                "byteCount": summary["byteCount"],
+            }
+            for summary in ranges
+        ],
+        "pages": [
+            {**page, "label": label} for page, label in zip(pages, structure.labels, strict=True)
+        ],
+    }
+
+
+def write_revision(file: PdfFile, output_directory: Path) -> Manifest:
+    """Render all of `file` into `output_directory`. manifest.json exists only after success."""
+    structure = inspect_pdf(file)
+    manifest_path = output_directory / "manifest.json"
+    (output_directory / "pages").mkdir(parents=True, exist_ok=True)
+    (output_directory / "text").mkdir(exist_ok=True)
+    manifest_path.unlink(missing_ok=True)
+
+    summaries = []
+    for first_page, last_page in split_page_ranges(structure.page_count):
+        rendered = render_page_range(file, first_page, last_page)
+        for image_hash, png in rendered.images.items():
+            (output_directory / "pages" / f"{image_hash}.png").write_bytes(png)
+        (output_directory / "text" / f"{first_page}.json").write_bytes(rendered.text_index)
+        summaries.append(rendered.summary)
+
+    manifest = build_manifest(structure, summaries)
+    manifest_path.write_bytes(encode_json(manifest))
+    return manifest
+
+
+def _render_page(
+    document: pdfium.PdfDocument, page_number: int, resolver: DestinationResolver
+) -> tuple[PageImage, PageText]:
+    with open_page(document, page_number) as page:
+        geometry = PageGeometry.from_page(page)
+        image = render_page_image(page)
+        links = extract_links(page, geometry, resolver)
+        lines = extract_lines(page, geometry)
+    return image, {
+        "page": page_number,
+        "text": "\n".join(" ".join(word.text for word in line) for line in lines),
+        "boxes": [coordinate for line in lines for word in line for coordinate in word.box],
+        "headingLines": find_heading_lines(lines),
+        "links": links,
+    }
+
+
+def _summarize_page(image: PageImage, text: PageText) -> PageSummary:
+    return {
+        "page": text["page"],
+        "width": image.width,
+        "height": image.height,
+        "sha256": sha256(image.png).hexdigest(),
+        "byteCount": len(image.png),
+        "highContrastPalette": base64.b64encode(image.high_contrast_chunk).decode(),
+        "hasText": bool(text["text"]),
+    }
