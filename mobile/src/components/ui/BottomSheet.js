@@ -1,0 +1,70 @@
+// A titled panel at the bottom of a phone, and in the centre of a tablet.
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Overlay } from "@/components/ui/Overlay";
+import { Text } from "@/components/ui/Text";
+import { useIsTablet } from "@/hooks/useIsTablet";
+import { t } from "@/i18n";
+import { radii, spacing, useTheme } from "@/theme";
+
+/** With `isScrollable={false}` the sheet is tall, and its children bring their own list. */
+export function BottomSheet({ isVisible, onClose, title, isScrollable = true, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  return (
+    <Overlay
+      isVisible={isVisible}
+      onClose={onClose}
+      style={isTablet ? styles.centered : styles.bottomAligned}
+    >
+      <View
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+          isTablet ? styles.floating : { paddingBottom: insets.bottom },
+          !isScrollable && styles.tall,
+        ]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+        </View>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { justifyContent: "center" },
+  bottomAligned: { justifyContent: "flex-end" },
+  sheet: {
+    width: "100%",
+    maxHeight: "85%",
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    overflow: "hidden",
+  },
+  floating: { maxWidth: 520, borderWidth: 1, borderRadius: radii.sheet },
+  tall: { height: "85%" },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  title: { flex: 1 },
+  content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+});

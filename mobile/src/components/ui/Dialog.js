@@ -1,0 +1,37 @@
+// A question in the app's theme; the system alert would be white in high contrast.
+// `actions` is a list of Button props.
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Overlay } from "@/components/ui/Overlay";
+import { Text } from "@/components/ui/Text";
+import { radii, spacing } from "@/theme";
+
+export function Dialog({ isVisible, onClose, title, message, actions, children }) {
+  return (
+    <Overlay isVisible={isVisible} onClose={onClose} style={styles.overlay}>
+      <Card role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {message ? <Text color="textSecondary">{message}</Text> : null}
+          {children}
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </View>
+        </ScrollView>
+      </Card>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: "center", paddingHorizontal: spacing.xl },
+  dialog: { width: "100%", maxWidth: 420, maxHeight: "85%", padding: 0, borderRadius: radii.sheet },
+  content: { padding: spacing.xl, gap: spacing.sm },
+  actions: { marginTop: spacing.md, gap: spacing.sm },
+});

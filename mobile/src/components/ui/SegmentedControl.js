@@ -1,0 +1,55 @@
+// Switches between views, or with `role="radio"` picks a form value: `options` is [{ value, label }].
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from "@/theme";
+
+export function SegmentedControl({ label, options, value, onChange, role = "tab" }) {
+  const { colors, isHighContrast } = useTheme();
+  const isTabList = role === "tab";
+  const selected = {
+    backgroundColor: isHighContrast ? colors.background : colors.surface,
+    boxShadow: `0 1px 3px ${colors.shadow}`,
+    borderColor: colors.border,
+    borderWidth: 1,
+  };
+  return (
+    <View
+      role={isTabList ? "tablist" : "radiogroup"}
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const state = isTabList ? { "aria-selected": isSelected } : { "aria-checked": isSelected };
+        return (
+          <Touchable
+            key={String(option.value)}
+            role={role}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+            {...state}
+          >
+            <View style={[styles.thumb, isSelected && selected]}>
+              <Text variant="label" color={isSelected ? "text" : "textSecondary"} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", borderRadius: radii.input },
+  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.badge,
+  },
+});

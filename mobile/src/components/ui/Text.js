@@ -1,0 +1,16 @@
+// Text in one of the type styles. `color` is a colour role; `accent` takes precedence over it.
+import { Text as NativeText } from "react-native";
+
+import { typography, useTheme } from "@/theme";
+
+export function Text({ variant = "body", color, accent, align, style, ...props }) {
+  const { colors, accents } = useTheme();
+  const colorRole = color ?? (variant === "secondary" ? "textSecondary" : "text");
+  const textColor = accent ? accents[accent].text : colors[colorRole];
+  return (
+    <NativeText
+      style={[typography[variant], { color: textColor, textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

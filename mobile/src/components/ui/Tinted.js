@@ -1,0 +1,83 @@
+// Surfaces in an accent's tint with one strong edge: the plain card, a status card and a count tile.
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { IconSquare } from "@/components/ui/IconSquare";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { fonts, radii, spacing, useTheme } from "@/theme";
+
+const EDGE_WIDTH = 3;
+
+export function TintedCard({ accent = "blue", edge = "left", onPress, style, ...props }) {
+  const colors = useTheme().accents[accent];
+  const Container = onPress ? Touchable : View;
+  const surface = { backgroundColor: colors.tint, borderColor: colors.border };
+  const strongEdge =
+    edge === "top"
+      ? { borderTopWidth: EDGE_WIDTH, borderTopColor: colors.edge }
+      : { borderLeftWidth: EDGE_WIDTH, borderLeftColor: colors.edge };
+  return (
+    <Container onPress={onPress} style={[styles.card, surface, strongEdge, style]} {...props} />
+  );
+}
+
+export function StatusCard({ title, subtitle, icon, accent = "blue", children, ...props }) {
+  return (
+    <TintedCard accent={accent} {...props}>
+      <View style={styles.row}>
+        <IconSquare icon={icon} accent={accent} />
+        <View style={styles.texts}>
+          <Text variant="rowTitle" accent={accent} style={styles.title}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" accent={accent}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {props.onPress && <Icon name="chevron-forward" size={18} />}
+      </View>
+      {children}
+    </TintedCard>
+  );
+}
+
+export function Tile({ label, value, icon, accent = "blue", onPress }) {
+  return (
+    <TintedCard
+      accessible
+      aria-label={`${label}: ${value}`}
+      accent={accent}
+      edge="top"
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={styles.tileFigure}>
+        {icon && <IconSquare icon={icon} accent={accent} />}
+        <Text variant="figure" accent={accent}>
+          {value}
+        </Text>
+      </View>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+    </TintedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  texts: { flex: 1 },
+  title: { fontFamily: fonts.bold },
+  tile: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  tileFigure: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+});
