@@ -1,0 +1,1 @@
+"""Sample content of the fictional airline Larkspur Air."""
