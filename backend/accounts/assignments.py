@@ -1,0 +1,18 @@
+"""The ids of the content that is assigned to a user, one list for each content type."""
+
+from uuid import UUID
+
+from rest_framework import serializers
+
+from accounts.models import User
+from core.api.serializers import CamelCaseSerializer
+
+
+class AssignmentsSerializer(CamelCaseSerializer):
+    document_ids = serializers.ListField(child=serializers.UUIDField())
+
+
+def list_assignments(*, user: User) -> dict[str, list[UUID]]:
+    return {
+        "document_ids": [],
+    }

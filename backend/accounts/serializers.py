@@ -1,0 +1,44 @@
+from rest_framework import serializers
+
+from accounts.assignments import AssignmentsSerializer
+from accounts.models import AccountStatus, Organization, User
+from core.api.serializers import CamelCaseModelSerializer, CamelCaseSerializer
+
+
+class CredentialsSerializer(CamelCaseSerializer):
+    organization_code = serializers.CharField(max_length=50)
+    username = serializers.CharField(max_length=150)
+    password = serializers.CharField(max_length=1000, trim_whitespace=False)
+    device_name = serializers.CharField(
+        allow_blank=True, default="", help_text="The first 100 characters are kept."
+    )
+
+    def validate_device_name(self, device_name: str) -> str:
+        # The user does not type it, so a long one must not refuse the sign-in.
+        return device_name[:100]
+
+
+class UserSerializer(CamelCaseModelSerializer):
+    org_id = serializers.UUIDField(source="organization_id")
+    status = serializers.ChoiceField(AccountStatus.choices)
+
+    class Meta:
+        model = User
+        fields = ["id", "org_id", "name", "username", "crew_role", "status"]
+
+
+class OrganizationSerializer(CamelCaseModelSerializer):
+    class Meta:
+        model = Organization
+        fields = ["id", "name", "code", "duty_phone"]
+        read_only_fields = fields
+
+
+class AccountSerializer(CamelCaseSerializer):
+    user = UserSerializer()
+    organization = OrganizationSerializer()
+    assignments = AssignmentsSerializer()
+
+
+class SessionSerializer(AccountSerializer):
+    token = serializers.CharField()

@@ -1,0 +1,9 @@
+from django.urls import path
+
+from accounts.views import AssignmentsView, LoginView, LogoutView
+
+urlpatterns = [
+    path("auth/login", LoginView.as_view()),
+    path("auth/logout", LogoutView.as_view()),
+    path("assignments", AssignmentsView.as_view()),
+]

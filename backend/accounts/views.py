@@ -1,0 +1,55 @@
+from typing import Any
+
+from django.utils.decorators import method_decorator
+from django.views.decorators.cache import never_cache
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.assignments import list_assignments
+from accounts.authentication import authenticate_user
+from accounts.models import User
+from accounts.serializers import AccountSerializer, CredentialsSerializer, SessionSerializer
+from accounts.services import register_device, sign_out_device
+from core.api.views import DeviceView
+
+
+def build_account(user: User) -> dict[str, Any]:
+    return {
+        "user": user,
+        "organization": user.organization,
+        "assignments": list_assignments(user=user),
+    }
+
+
+class LoginView(APIView):
+    authentication_classes = ()
+    permission_classes = ()
+
+    @extend_schema(request=CredentialsSerializer, responses=SessionSerializer)
+    def post(self, request: Request) -> Response:
+        """Sign a device in. Errors: 401 `invalid_credentials`, 403 `disabled`, 429 `locked_out`."""
+        serializer = CredentialsSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        credentials = serializer.validated_data
+        device_name = credentials.pop("device_name")
+        user = authenticate_user(request._request, **credentials)
+        device = register_device(user=user, device_name=device_name)
+        return Response(SessionSerializer(build_account(user) | {"token": device.key}).data)
+
+
+class LogoutView(DeviceView):
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request) -> Response:
+        """Delete this device's token. The user's other devices stay signed in."""
+        sign_out_device(device=self.device)
+        return Response(status=204)
+
+
+@method_decorator(never_cache, name="dispatch")
+class AssignmentsView(DeviceView):
+    @extend_schema(responses=AccountSerializer)
+    def get(self, request: Request) -> Response:
+        """Return the user, their organization and the ids of the content assigned to them."""
+        return Response(AccountSerializer(build_account(self.user)).data)

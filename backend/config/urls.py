@@ -1,0 +1,18 @@
+from django.contrib import admin
+from django.urls import include, path, re_path
+from django.views.generic import RedirectView
+
+from core.api.views import UnknownPathView
+
+api_patterns = [
+    path("", include("accounts.urls")),
+]
+
+urlpatterns = [
+    path("", RedirectView.as_view(pattern_name="admin:index")),
+    path("console/", admin.site.urls),
+    path("api/v1/", include(api_patterns)),
+    re_path(r"^api/", UnknownPathView.as_view()),
+]
+
+handler500 = "core.api.views.handle_server_error"

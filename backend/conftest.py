@@ -1,0 +1,39 @@
+"""Fixtures shared by every app's tests. They all belong to the one `organization`."""
+
+import pytest
+
+from accounts.tests.factories import OrganizationFactory, UserFactory
+from core.models import CrewRole
+from core.tests.clients import create_api_client, create_console_client
+
+
+@pytest.fixture(autouse=True)
+def media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+
+
+@pytest.fixture
+def organization(db):
+    return OrganizationFactory()
+
+
+@pytest.fixture
+def user(organization):
+    return UserFactory(organization=organization, crew_role=CrewRole.CAPTAIN)
+
+
+@pytest.fixture
+def api_client(user):
+    return create_api_client(user)
+
+
+@pytest.fixture
+def administrator(organization):
+    return UserFactory(
+        organization=organization, crew_role=CrewRole.OTHER, is_staff=True, is_superuser=True
+    )
+
+
+@pytest.fixture
+def console_client(administrator):
+    return create_console_client(administrator)

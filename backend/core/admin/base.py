@@ -1,0 +1,132 @@
+"""Admin classes that show and accept only rows of the signed-in user's organization.
+
+Change, history, delete and action views and autocomplete all load rows through `get_queryset`.
+Relation fields, inlines, filters and the delete confirmation do not, and are closed here.
+"""
+
+from typing import Any, cast
+
+from django import forms
+from django.contrib import admin
+from django.core import checks
+from django.core.exceptions import ValidationError
+from django.db.models import Field, QuerySet
+from django.http import Http404, HttpRequest
+from unfold.admin import ModelAdmin, StackedInline, TabularInline
+from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
+
+from accounts.models import User
+from core.admin.filters import DATE_HIERARCHY_LOOKUPS, list_filter_parameters, scope_list_filter
+from core.models import AudienceModel, CrewRole, OrganizationModel
+from core.scoping import scope_to_organization
+
+
+def get_staff_user(request: HttpRequest) -> User:
+    return cast(User, request.user)
+
+
+class ScopedAdminMixin(admin.options.BaseModelAdmin[Any]):
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
+        organization_id = get_staff_user(request).organization_id
+        return scope_to_organization(super().get_queryset(request), organization_id)
+
+    def formfield_for_dbfield(
+        self, db_field: Field[Any, Any], request: HttpRequest, **kwargs: Any
+    ) -> forms.Field | None:
+        field = super().formfield_for_dbfield(db_field, request, **kwargs)
+        if isinstance(field, forms.ModelChoiceField) and field.queryset is not None:
+            organization_id = get_staff_user(request).organization_id
+            field.queryset = scope_to_organization(field.queryset, organization_id)
+        return field
+
+    def check(self, **kwargs: Any) -> list[checks.CheckMessage]:
+        errors = super().check(**kwargs)
+        if self.raw_id_fields:
+            message = "raw_id_fields shows the name of any row. Use autocomplete_fields."
+            errors.append(checks.Error(message, obj=type(self), id="core.E002"))
+        return errors
+
+
+class ScopedTabularInline(ScopedAdminMixin, TabularInline):
+    pass
+
+
+class ScopedStackedInline(ScopedAdminMixin, StackedInline):
+    pass
+
+
+class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
+    # The sidebar lists the model under this section, for staff who may view it.
+    navigation_section: str | None = None
+    navigation_icon = "description"  # A Material Symbols name.
+    navigation_order = 0
+
+    # Query parameters that links may use, besides those of `list_filter`.
+    allowed_lookups: tuple[str, ...] = ()
+
+    actions: Any = None
+    list_per_page = 50
+    warn_unsaved_form = True
+
+    def get_object_or_404(self, request: HttpRequest, object_id: str) -> Any:
+        """Load a row for a custom view or action."""
+        try:
+            return self.get_queryset(request).get(pk=object_id)
+        except (self.model.DoesNotExist, ValidationError, ValueError) as error:
+            raise Http404 from error
+
+    def get_form(
+        self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any
+    ) -> type[forms.ModelForm[Any]]:
+        form_class: Any = super().get_form(request, obj, change, **kwargs)
+
+        class OrganizationForm(form_class):
+            def __init__(self, *args: Any, **kwargs: Any) -> None:
+                super().__init__(*args, **kwargs)
+                if isinstance(self.instance, OrganizationModel):
+                    self.instance.organization = get_staff_user(request).organization
+
+        return OrganizationForm
+
+    def get_list_filter(self, request: HttpRequest) -> list[Any]:
+        return [scope_list_filter(self.model, entry) for entry in super().get_list_filter(request)]
+
+    def lookup_allowed(self, lookup: str, value: str, request: Any = None) -> bool:
+        """Accept only declared filters. Django accepts a URL filter on any local field."""
+        lookups = set(self.allowed_lookups)
+        for list_filter in self.get_list_filter(request):
+            lookups.update(list_filter_parameters(list_filter))
+        if self.date_hierarchy:
+            lookups.update(f"{self.date_hierarchy}__{part}" for part in DATE_HIERARCHY_LOOKUPS)
+        return lookup in lookups
+
+    def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple[Any, Any, Any, Any]:
+        """Name only the selected rows, since staff may not be allowed to see dependent ones."""
+        _, counts, missing_permissions, protected = super().get_deleted_objects(objs, request)
+        protected_notice = ["Other records refer to it."] if protected else []
+        return [str(obj) for obj in objs], counts, missing_permissions, protected_notice
+
+
+class AudienceModelAdmin(ScopedModelAdmin):
+    """Edits the fields of an AudienceModel as two sets of checkboxes."""
+
+    def formfield_for_dbfield(
+        self, db_field: Field[Any, Any], request: HttpRequest, **kwargs: Any
+    ) -> forms.Field | None:
+        if db_field.name == "crew_roles":
+            return forms.MultipleChoiceField(
+                choices=CrewRole.choices,
+                widget=UnfoldAdminCheckboxSelectMultipleWidget,
+                help_text=db_field.help_text,
+            )
+        if db_field.name == "crew_groups":
+            kwargs["widget"] = UnfoldAdminCheckboxSelectMultipleWidget
+        return super().formfield_for_dbfield(db_field, request, **kwargs)
+
+    @admin.display(description="Audience")
+    def describe_audience(self, content: AudienceModel) -> str:
+        """Summarize the audience in one line. A list prefetches `crew_groups` for it."""
+        labels = [role.label for role in CrewRole if role in content.crew_roles]
+        roles = "All roles" if len(labels) == len(CrewRole) else ", ".join(labels)
+        groups = ", ".join(group.name for group in content.crew_groups.all())
+        return f"{roles} · {groups}" if groups else roles

@@ -1,0 +1,1 @@
+/* Additions to django-unfold's stylesheet, shared by every console page. */

@@ -1,0 +1,8 @@
+"""Settings for pytest: real PostgreSQL, with tasks run in the test's process."""
+
+from dev.settings import *  # noqa: F403
+
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+CELERY_TASK_ALWAYS_EAGER = True
+CELERY_TASK_EAGER_PROPAGATES = True
+CELERY_BROKER_URL = "memory://"
