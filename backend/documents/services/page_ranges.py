@@ -1,0 +1,113 @@
+"""Renders the page ranges of a revision. Every function is safe to repeat or run concurrently.
+
+A worker holds a row lock on its range while it renders. PostgreSQL releases the lock when the
+worker dies, so a pending range that is not locked is always free to render again.
+"""
+
+import logging
+from hashlib import sha256
+from uuid import UUID
+
+from django.core.files.storage import default_storage
+from django.db import transaction
+
+from documents import files
+from documents.isolation import RendererCrashError, run_isolated
+from documents.models import PageRange, Revision, RevisionStatus
+from documents.rendering import (
+    Manifest,
+    PageRangeSummary,
+    PdfStructure,
+    UnusablePdfError,
+    build_manifest,
+    encode_json,
+    render_page_range,
+)
+from documents.selectors import list_pending_page_ranges
+
+logger = logging.getLogger(__name__)
+
+RANGE_TIMEOUT_SECONDS = 300
+# A shutdown or the kernel's out-of-memory killer can also end the renderer, so a crash is retried.
+MAX_CRASH_COUNT = 3
+
+
+def process_page_range(*, page_range_id: int) -> None:
+    with transaction.atomic():
+        page_range = (
+            list_pending_page_ranges()
+            .select_for_update(skip_locked=True, of=("self",))
+            .filter(id=page_range_id)
+            .first()
+        )
+        if page_range is None:
+            return
+        try:
+            page_range.summary = _render_and_store(page_range)
+        except UnusablePdfError as error:
+            _record_failure(page_range, error)
+        page_range.save()
+    finish_rendering(revision_id=page_range.revision_id)
+
+
+@transaction.atomic
+def finish_rendering(*, revision_id: UUID) -> None:
+    """Mark the revision failed if any range failed, or ready if all of them are rendered."""
+    revision = (
+        Revision.objects.select_for_update()
+        .filter(id=revision_id, status=RevisionStatus.RENDERING)
+        .first()
+    )
+    if revision is None:
+        return
+    failed_range = revision.page_ranges.exclude(failure_message="").first()
+    if failed_range is not None:
+        revision.status = RevisionStatus.FAILED
+        revision.failure_message = f"{failed_range}: {failed_range.failure_message}"
+        revision.save()
+    elif not revision.page_ranges.filter(summary__isnull=True).exists():
+        _store_manifest(revision)
+        revision.status = RevisionStatus.READY
+        revision.save()
+
+
+def _render_and_store(page_range: PageRange) -> PageRangeSummary:
+    revision_id = page_range.revision_id
+    with default_storage.open(files.get_source_key(revision_id)) as pdf:
+        rendered = run_isolated(
+            render_page_range,
+            pdf,
+            page_range.first_page,
+            page_range.last_page,
+            timeout_seconds=RANGE_TIMEOUT_SECONDS,
+        )
+    for image_hash, png in rendered.images.items():
+        files.overwrite_file(files.get_page_image_key(revision_id, image_hash), png)
+    files.overwrite_file(
+        files.get_text_index_key(revision_id, page_range.first_page), rendered.text_index
+    )
+    return rendered.summary
+
+
+def _record_failure(page_range: PageRange, error: UnusablePdfError) -> None:
+    logger.warning("Page range %s failed with code %s", page_range.id, error.code)
+    if isinstance(error, RendererCrashError):
+        page_range.crash_count += 1
+        if page_range.crash_count < MAX_CRASH_COUNT:
+            return
+    page_range.failure_message = error.message
+
+
+def _store_manifest(revision: Revision) -> None:
+    summaries = revision.page_ranges.values_list("summary", flat=True)
+    manifest = build_manifest(PdfStructure(**revision.structure), summaries)
+    content = encode_json(manifest)
+    files.overwrite_file(files.get_manifest_key(revision.id), content)
+    revision.content_hash = sha256(content).hexdigest()
+    revision.byte_count = _count_download_bytes(manifest)
+
+
+def _count_download_bytes(manifest: Manifest) -> int:
+    image_byte_counts = {page["sha256"]: page["byteCount"] for page in manifest["pages"]}
+    text_byte_count = sum(text_range["byteCount"] for text_range in manifest["textRanges"])
+    return sum(image_byte_counts.values()) + text_byte_count

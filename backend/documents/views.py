@@ -1,0 +1,72 @@
+"""The library and the files of its revisions. A revision outside the audience answers 404."""
+
+from typing import TypedDict
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.http import Http404, StreamingHttpResponse
+from drf_spectacular.plumbing import resolve_type_hint
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+
+from accounts.models import User
+from core.api.views import CollectionView, DeviceView
+from core.files import stream_stored_file
+from documents import files
+from documents.models import Document
+from documents.rendering.formats import Manifest, PageText
+from documents.selectors import (
+    list_assigned_documents,
+    list_assigned_revisions,
+    prefetch_published_revisions,
+)
+from documents.serializers import DocumentSerializer, TextIndexQuerySerializer
+
+
+class TextIndex(TypedDict):
+    pages: list[PageText]
+
+
+class DocumentListView(CollectionView):
+    """The user's documents, each with its published revisions, latest effective date first."""
+
+    item_serializer_class = DocumentSerializer
+
+    def list_items(self, user: User) -> QuerySet[Document]:
+        return prefetch_published_revisions(list_assigned_documents(user=user))
+
+
+class RevisionFileView(DeviceView):
+    def stream_file(self, revision_id: UUID, key: str, content_type: str) -> StreamingHttpResponse:
+        if not list_assigned_revisions(user=self.user).filter(id=revision_id).exists():
+            raise Http404
+        return stream_stored_file(key, content_type=content_type)
+
+
+class ManifestView(RevisionFileView):
+    @extend_schema(responses={200: resolve_type_hint(Manifest)})
+    def get(self, request: Request, revision_id: UUID) -> StreamingHttpResponse:
+        """Return the manifest, which lists the outline, the page images and the text ranges."""
+        key = files.get_manifest_key(revision_id)
+        return self.stream_file(revision_id, key, "application/json")
+
+
+class TextIndexView(RevisionFileView):
+    @extend_schema(
+        parameters=[TextIndexQuerySerializer], responses={200: resolve_type_hint(TextIndex)}
+    )
+    def get(self, request: Request, revision_id: UUID) -> StreamingHttpResponse:
+        """Return the words, boxes and links of one text range."""
+        query = TextIndexQuerySerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+        key = files.get_text_index_key(revision_id, query.validated_data["first_page"])
+        return self.stream_file(revision_id, key, "application/json")
+
+
+class PageImageView(RevisionFileView):
+    @extend_schema(responses={(200, "image/png"): OpenApiTypes.BINARY})
+    def get(self, request: Request, revision_id: UUID, sha256: str) -> StreamingHttpResponse:
+        """Return the page image with the given hash."""
+        key = files.get_page_image_key(revision_id, sha256)
+        return self.stream_file(revision_id, key, "image/png")
