@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from accounts.models import User
 from core.api.serializers import CamelCaseSerializer
+from documents.selectors import list_assigned_documents
 
 
 class AssignmentsSerializer(CamelCaseSerializer):
@@ -14,5 +15,5 @@ class AssignmentsSerializer(CamelCaseSerializer):
 
 def list_assignments(*, user: User) -> dict[str, list[UUID]]:
     return {
-        "document_ids": [],
+        "document_ids": list(list_assigned_documents(user=user).values_list("id", flat=True)),
     }

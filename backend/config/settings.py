@@ -168,6 +168,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "CrewRole": "core.models.CrewRole",
         "AccountStatus": "accounts.models.AccountStatus",
+        "DocumentType": "documents.models.DocumentType",
     },
 }
 
@@ -183,6 +184,7 @@ CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_QUEUES = {name: {"routing_key": name} for name in ("default", "rendering")}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
+    "resume-rendering": {"task": "documents.tasks.resume_rendering", "schedule": 60},
     "send-pending-emails": {"task": "core.tasks.send_pending_emails", "schedule": 60},
 }
 

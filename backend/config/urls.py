@@ -6,6 +6,7 @@ from core.api.views import UnknownPathView
 
 api_patterns = [
     path("", include("accounts.urls")),
+    path("", include("documents.urls")),
 ]
 
 urlpatterns = [

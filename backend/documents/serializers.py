@@ -39,5 +39,7 @@ class DocumentSerializer(CamelCaseModelSerializer):
 
 class TextIndexQuerySerializer(CamelCaseSerializer):
     first_page = serializers.IntegerField(
-        min_value=1, max_value=MAX_PAGE_COUNT, help_text="From an entry of the manifest's textRanges."
+        min_value=1,
+        max_value=MAX_PAGE_COUNT,
+        help_text="From an entry of the manifest's textRanges.",
     )

@@ -30,7 +30,9 @@ def seed_documents(users: dict[str, User]) -> None:
             seed_revision(document, sample_revision, pdf, publisher)
 
 
-def seed_revision(document: Document, sample: SampleRevision, pdf: BytesIO, publisher: User) -> None:
+def seed_revision(
+    document: Document, sample: SampleRevision, pdf: BytesIO, publisher: User
+) -> None:
     now = timezone.now()
     revision = Revision(
         document=document,

@@ -72,11 +72,13 @@ def publish_revision(*, revision: Revision, published_by: User) -> Revision:
 
 def _validate_publication(revision: Revision) -> None:
     if revision.status != RevisionStatus.READY:
-        raise ApplicationError("not_rendered", "A revision can be published only when all its pages are rendered.")
+        raise ApplicationError(
+            "not_rendered", "A revision can be published only when all its pages are rendered."
+        )
     in_force = find_revision_in_force(list_published_revisions().filter(document=revision.document))
     if in_force is not None and revision.effective_date < in_force.effective_date:
         raise ApplicationError(
-"effective_date_too_early",
+            "effective_date_too_early",
             f"Rev {in_force.version} has been in force since {date_format(in_force.effective_date)}"
-            ", so this revision would never take effect. Change its effective date."
+            ", so this revision would never take effect. Change its effective date.",
         )
