@@ -1,10 +1,10 @@
 // A titled panel at the bottom of a phone, and in the centre of a tablet.
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/Overlay";
 import { Text } from "@/components/ui/Text";
+import { useWindowInsets } from "@/components/ui/WithoutInsets";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { t } from "@/i18n";
 import { radii, spacing, useTheme } from "@/theme";
@@ -12,7 +12,7 @@ import { radii, spacing, useTheme } from "@/theme";
 /** With `isScrollable={false}` the sheet is tall, and its children bring their own list. */
 export function BottomSheet({ isVisible, onClose, title, isScrollable = true, children }) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const isTablet = useIsTablet();
   return (
     <Overlay

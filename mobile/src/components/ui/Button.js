@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   button: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm },
   filled: {
+    flexGrow: 1,
     minHeight: 50,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

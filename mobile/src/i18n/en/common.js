@@ -5,6 +5,7 @@ export default {
   clear: "Clear",
   close: "Close",
   delete: "Delete",
+  dismiss: "Dismiss",
   done: "Done",
   loading: "Loading",
   retry: "Retry",

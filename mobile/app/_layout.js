@@ -1,0 +1,35 @@
+// The auth guard. An account whose session expired keeps its screens and can also open sign-in.
+import { Stack } from "expo-router";
+import { useSelector } from "react-redux";
+
+import { NoticeHost } from "@/components/notices/NoticeHost";
+import { NavigationTheme } from "@/components/root/NavigationTheme";
+import { ErrorState, Screen } from "@/components/ui";
+import { selectAccount } from "@/store/account.store";
+
+export function ErrorBoundary({ retry }) {
+  return (
+    <Screen>
+      <ErrorState onRetry={retry} />
+    </Screen>
+  );
+}
+
+export default function RootLayout() {
+  const { status, needsSignIn } = useSelector(selectAccount);
+  const isSignedIn = status === "signedIn";
+  return (
+    <NavigationTheme>
+      <NoticeHost>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={isSignedIn}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn || needsSignIn}>
+            <Stack.Screen name="sign-in" />
+          </Stack.Protected>
+        </Stack>
+      </NoticeHost>
+    </NavigationTheme>
+  );
+}

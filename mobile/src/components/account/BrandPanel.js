@@ -1,0 +1,52 @@
+// The name and mark on the brand gradient, with range rings behind them.
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, Text } from "@/components/ui";
+import { t } from "@/i18n";
+import { spacing, useTheme } from "@/theme";
+
+const RING_RADII = [80, 150, 220, 290, 360, 430];
+
+export function BrandPanel({ style }) {
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      colors={colors.brandGradient}
+      start={{ x: 0.2, y: 0 }}
+      end={{ x: 0.8, y: 1 }}
+      style={[styles.panel, style]}
+    >
+      {RING_RADII.map((radius) => (
+        <View
+          key={radius}
+          style={[
+            styles.ring,
+            { top: 60 - radius, right: 20 - radius, width: 2 * radius, height: 2 * radius },
+            { borderRadius: radius, borderColor: colors.brandLine },
+          ]}
+        />
+      ))}
+      <View style={[styles.mark, { backgroundColor: colors.brandMark }]}>
+        <Icon name="book" size={36} accent="blue" />
+      </View>
+      <Text role="heading" variant="display" color="onSolid">
+        {t("common.appName")}
+      </Text>
+      <Text color="onSolid">{t("account.tagline")}</Text>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { justifyContent: "center", gap: spacing.xs, overflow: "hidden" },
+  ring: { position: "absolute", borderWidth: 1 },
+  mark: {
+    width: 64,
+    height: 64,
+    marginBottom: spacing.md,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 18,
+  },
+});

@@ -1,0 +1,55 @@
+// The brand panel above the sign-in form on a phone, and beside it on a tablet. Both keep the form
+// at one position in the tree, so a rotation loses no typed text.
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { BrandPanel } from "@/components/account/BrandPanel";
+import { useIsTablet } from "@/hooks/useIsTablet";
+import { spacing, useTheme } from "@/theme";
+
+const FORM_OVERLAP = 52;
+// Leaves the Sign in button visible below the focused field.
+const KEYBOARD_CLEARANCE = 110;
+
+export function SignInLayout({ children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const panelStyle = isTablet
+    ? [styles.sidePanel, { paddingLeft: 48 + insets.left }]
+    : [styles.topPanel, { paddingTop: 48 + insets.top }];
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      bounces={false}
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={[styles.content, isTablet && styles.sideBySide]}
+    >
+      <StatusBar style="light" />
+      <BrandPanel style={panelStyle} />
+      <View
+        style={[
+          styles.formArea,
+          isTablet ? styles.besidePanel : styles.belowPanel,
+          { paddingBottom: spacing.lg + insets.bottom, paddingRight: spacing.lg + insets.right },
+        ]}
+      >
+        <View style={styles.form}>{children}</View>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  sideBySide: { flexDirection: "row" },
+  topPanel: { minHeight: 300, paddingHorizontal: 28, paddingBottom: FORM_OVERLAP + 40 },
+  sidePanel: { width: "44%", paddingRight: 48 },
+  formArea: { alignItems: "center", paddingLeft: spacing.lg },
+  belowPanel: { marginTop: -FORM_OVERLAP },
+  besidePanel: { flex: 1, justifyContent: "center", paddingTop: spacing.xl },
+  form: { width: "100%", maxWidth: 420, gap: spacing.lg },
+});

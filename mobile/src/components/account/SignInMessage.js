@@ -1,0 +1,47 @@
+// Why the last attempt failed, or else why the user was brought to the sign-in screen.
+import { useSelector } from "react-redux";
+
+import { StatusCard } from "@/components/ui";
+import { t } from "@/i18n";
+import { selectAccount } from "@/store/account.store";
+
+const ERROR_ICONS = {
+  invalid_credentials: "key",
+  disabled: "ban",
+  locked_out: "lock-closed",
+  offline: "cloud-offline",
+  unavailable: "server",
+};
+
+function getErrorKey({ code }, needsSignIn) {
+  if (code === "offline" && needsSignIn) return "offlineAgain";
+  return code in ERROR_ICONS ? code : "unavailable";
+}
+
+export function SignInMessage({ error }) {
+  const { needsSignIn, signOutReason } = useSelector(selectAccount);
+  if (error) {
+    const key = `account.errors.${getErrorKey(error, needsSignIn)}`;
+    const minuteCount = Math.max(1, Math.ceil((error.retryAfterSeconds ?? 0) / 60));
+    return (
+      <StatusCard
+        role="alert"
+        accent="red"
+        icon={ERROR_ICONS[error.code] ?? ERROR_ICONS.unavailable}
+        title={t(`${key}.title`)}
+        subtitle={t(`${key}.hint`, { count: minuteCount })}
+      />
+    );
+  }
+
+  const reason = needsSignIn ? "expired" : signOutReason;
+  if (!reason) return null;
+  return (
+    <StatusCard
+      accent="amber"
+      icon="person"
+      title={t(`account.reasons.${reason}.title`)}
+      subtitle={t(`account.reasons.${reason}.hint`)}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+// The greeting, with the time in UTC. On a tablet the avatar is in the rail.
+import { useSelector } from "react-redux";
+
+import { SettingsButton } from "@/components/account/Avatar";
+import { Header } from "@/components/ui";
+import { useIsTablet } from "@/hooks/useIsTablet";
+import { useNow } from "@/hooks/useNow";
+import { t } from "@/i18n";
+import { selectAccount } from "@/store/account.store";
+import { formatTime, joinDetails } from "@/utils/format";
+import { getFirstName } from "@/utils/names";
+
+function getDayPeriod(localHour) {
+  if (localHour >= 4 && localHour < 12) return "morning";
+  return localHour >= 12 && localHour < 18 ? "afternoon" : "evening";
+}
+
+export function HomeHeader() {
+  const { user, organization } = useSelector(selectAccount);
+  const now = useNow();
+  const isTablet = useIsTablet();
+  return (
+    <Header
+      title={t(`home.greetings.${getDayPeriod(now.getHours())}`, { name: getFirstName(user.name) })}
+      subtitle={joinDetails(
+        t(`account.crewRoles.${user.crewRole}`),
+        organization.name,
+        formatTime(now),
+      )}
+    >
+      {!isTablet && <SettingsButton />}
+    </Header>
+  );
+}

@@ -1,0 +1,64 @@
+// The documents with their detail. On a phone a tap opens the reader; on a tablet it selects.
+import { useRouter } from "expo-router";
+import { useState } from "react";
+
+import { DocumentDetail } from "@/components/library/DocumentDetail";
+import { DocumentList } from "@/components/library/DocumentList";
+import { BottomSheet, ListDetail, ScreenContent } from "@/components/ui";
+import { useIsTablet } from "@/hooks/useIsTablet";
+import { useRefresh } from "@/hooks/useRefresh";
+
+export function LibraryBrowser({ documents }) {
+  const router = useRouter();
+  const isTablet = useIsTablet();
+  const refreshProps = useRefresh();
+  const [selectedId, setSelectedId] = useState(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const chosenDocument = documents.find((document) => document.id === selectedId);
+  const selectedDocument = chosenDocument ?? documents[0];
+
+  function openSheet(document) {
+    setSelectedId(document.id);
+    setIsSheetOpen(true);
+  }
+
+  function navigate(href) {
+    setIsSheetOpen(false);
+    router.push(href);
+  }
+
+  function pressDocument(document) {
+    if (isTablet) setSelectedId(document.id);
+    else if (document.readableRevision) navigate(`/reader/${document.id}`);
+    else openSheet(document);
+  }
+
+  return (
+    <>
+      <ListDetail
+        list={
+          <ScreenContent testID="library-list" {...refreshProps}>
+            <DocumentList
+              documents={documents}
+              selectedId={isTablet ? selectedDocument.id : null}
+              onPressDocument={pressDocument}
+              onOpenOptions={isTablet ? undefined : openSheet}
+            />
+          </ScreenContent>
+        }
+        detail={
+          <ScreenContent key={selectedDocument.id}>
+            <DocumentDetail document={selectedDocument} isTitleShown onNavigate={navigate} />
+          </ScreenContent>
+        }
+      />
+      <BottomSheet
+        isVisible={isSheetOpen && !isTablet && Boolean(chosenDocument)}
+        onClose={() => setIsSheetOpen(false)}
+        title={selectedDocument.title}
+      >
+        <DocumentDetail document={selectedDocument} onNavigate={navigate} />
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+// The current time, renewed at the start of each minute.
+import { useEffect, useState } from "react";
+
+const MINUTE_MS = 60_000;
+
+export function useNow() {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => {
+    const timer = setTimeout(() => setNow(new Date()), MINUTE_MS - (now.getTime() % MINUTE_MS));
+    return () => clearTimeout(timer);
+  }, [now]);
+  return now;
+}

@@ -1,0 +1,19 @@
+export default {
+  title: "Home",
+  greetings: {
+    morning: "Good morning, %{name}",
+    afternoon: "Good afternoon, %{name}",
+    evening: "Good evening, %{name}",
+  },
+  continueReading: "Continue reading",
+  readingPosition: "%{code} · page %{page}",
+  qrh: "QRH",
+  chooseQrh: "Which QRH?",
+  manualsReady: "Manuals ready offline",
+  manualsNotReady: {
+    one: "1 manual is not ready offline",
+    other: "%{count} manuals are not ready offline",
+  },
+  currentCount: "%{readyCount} of %{totalCount} current",
+  checked: "checked %{time}",
+};
