@@ -1,10 +1,20 @@
 // All text that users see. Each feature has one English file, under its own key prefix.
 import { I18n } from "i18n-js";
 
+import account from "@/i18n/en/account";
 import common from "@/i18n/en/common";
+import home from "@/i18n/en/home";
+import library from "@/i18n/en/library";
+import settings from "@/i18n/en/settings";
+import sync from "@/i18n/en/sync";
 
 const en = {
+  account,
   common,
+  home,
+  library,
+  settings,
+  sync,
 };
 
 const i18n = new I18n({ en }, { defaultLocale: "en", enableFallback: true });

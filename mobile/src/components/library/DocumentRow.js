@@ -18,7 +18,8 @@ export function DocumentRow({ document, isSelected, onPress, onOpenOptions }) {
   const [downloadDocument] = useDownloadDocumentMutation();
   const { fontScale } = useWindowDimensions();
   const hasFailed = document.downloadState === "failed";
-  const actionsWidth = (onOpenOptions ? OPTIONS_WIDTH : 0) + (hasFailed ? RETRY_WIDTH * fontScale : 0);
+  const actionsWidth =
+    (onOpenOptions ? OPTIONS_WIDTH : 0) + (hasFailed ? RETRY_WIDTH * fontScale : 0);
   return (
     <View>
       <Row

@@ -19,5 +19,9 @@ export function WithoutInsets({ top, right, bottom, left, children }) {
     bottom: bottom ? 0 : insets.bottom,
     left: left ? 0 : insets.left,
   };
-  return <WindowInsetsContext value={windowInsets}><SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext></WindowInsetsContext>;
+  return (
+    <WindowInsetsContext value={windowInsets}>
+      <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>
+    </WindowInsetsContext>
+  );
 }
