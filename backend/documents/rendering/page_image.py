@@ -20,6 +20,8 @@ A4_LONG_EDGE_POINTS = 843
 MAX_PIXEL_COUNT = 16_000_000
 # The texture size limit of the GPUs in current phones.
 MAX_EDGE_PIXEL_COUNT = 8192
+WHITE_PIXEL = 0xFFFFFFFF
+# Level 6 saves 4% of the bytes and takes a quarter longer.
 COMPRESSION_LEVEL = 4
 
 
@@ -54,17 +56,20 @@ def calculate_image_size(width_points: float, height_points: float) -> tuple[int
     return int(width * reduction), int(height * reduction)
 
 
-def rasterize_page(page: pdfium.PdfPage, width: int, height: int) -> NDArray[np.uint8]:
-    """Return the page with its annotations and form fields as (height, width, 4) BGRx pixels."""
+def rasterize_page(page: pdfium.PdfPage, width: int, height: int) -> NDArray[np.uint32]:
+    """Draw the page with its annotations and form fields, as rows of 0xFFRRGGBB pixels."""
+    pixels = np.full((height, width), WHITE_PIXEL, dtype="<u4")
     # PdfPage.render() takes a scale and rounds up, so it cannot produce an exact pixel size.
-    bitmap = pdfium.PdfBitmap.new_native(width, height, pdfium_c.FPDFBitmap_BGRx)
-    bitmap.fill_rect((255, 255, 255, 255), 0, 0, width, height)
+    bitmap = pdfium_c.FPDFBitmap_CreateEx(
+        width, height, pdfium_c.FPDFBitmap_BGRx, pixels.ctypes.data, pixels.strides[0]
+    )
+    if not bitmap:
+        raise MemoryError(f"PDFium could not create a bitmap of {width} by {height} pixels")
     arguments = (bitmap, page, 0, 0, width, height, 0, pdfium_c.FPDF_ANNOT)
     pdfium_c.FPDF_RenderPageBitmap(*arguments)
     if page.formenv:
         pdfium_c.FPDF_FFLDraw(page.formenv, *arguments)
-    pixels: NDArray[np.uint8] = bitmap.to_numpy()
-    bitmap.close()
+    pdfium_c.FPDFBitmap_Destroy(bitmap)
     return pixels
 
 

@@ -1,13 +1,121 @@
-"""Reduces a page to a palette of at most 256 colours."""
+"""Converts the pixels of a page to palette indexes.
+
+Each pixel falls into one histogram bin: its colour at 5 bits a channel, and whether it is near a
+strong edge. palette.py then assigns a palette entry to each bin. Most of a page is background, so
+only the other pixels, the ink, are examined.
+"""
+
+import math
+from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
-from PIL import Image
+
+from .palette import build_palette
+
+EDGE_BIT = 1 << 15
+BIN_COUNT = 1 << 16
+
+# A pixel is near an edge when the green channel varies this much within a few pixels of it.
+EDGE_MIN_CONTRAST = 112
+BAND_HEIGHT = 4
+BACKGROUND_SAMPLE_STEP = 31
+# Temporary arrays of this size stay in the processor's cache, and bound the memory in use.
+CHUNK_PIXEL_COUNT = 1 << 17
 
 
-def quantize_pixels(pixels: NDArray[np.uint8]) -> tuple[NDArray[np.uint8], NDArray[np.uint8]]:
-    """Return the palette index of each BGRx pixel, and the palette as rows of RGB."""
-    height, width, _ = pixels.shape
-    image = Image.frombytes("RGB", (width, height), pixels.tobytes(), "raw", "BGRX")
-    quantized = image.quantize(256, Image.Quantize.FASTOCTREE)
-    return np.asarray(quantized), np.array(quantized.getpalette(), dtype=np.uint8).reshape(-1, 3)
+class InkChunk(NamedTuple):
+    """The ink within `span` of the flattened page. `offsets` count from the start of `span`."""
+
+    span: slice
+    offsets: NDArray[np.intp]
+    pixels: NDArray[np.uint32]
+
+
+def quantize_pixels(pixels: NDArray[np.uint32]) -> tuple[NDArray[np.uint8], NDArray[np.uint8]]:
+    """Return the palette index of each 0xFFRRGGBB pixel, and the palette as rows of RGB."""
+    background = _find_background(pixels)
+    chunks = _extract_ink(pixels.ravel(), background)
+    is_edge = _find_edges(chunks, background, pixels.shape).ravel()
+
+    pixel_counts = np.zeros(BIN_COUNT, dtype=np.intp)
+    # A colour that occurs in the bin, rather than its centre, so that flat fills do not shift.
+    samples = np.zeros(BIN_COUNT, dtype=np.uint32)
+    chunk_bins = []
+    for chunk in chunks:
+        bins = _calculate_color_bins(chunk.pixels)
+        bins |= is_edge[chunk.span].take(chunk.offsets) * np.uint16(EDGE_BIT)
+        np.add.at(pixel_counts, bins, 1)
+        samples.put(bins, chunk.pixels)
+        chunk_bins.append(bins)
+    background_bin = _calculate_color_bins(background)
+    pixel_counts[background_bin] += pixels.size - pixel_counts.sum()
+    samples[background_bin] = background
+
+    palette, bin_indexes = _assign_palette(pixel_counts, samples)
+    indexes = np.full(pixels.size, bin_indexes[background_bin].item(), dtype=np.uint8)
+    for chunk, bins in zip(chunks, chunk_bins, strict=True):
+        indexes[chunk.span][chunk.offsets] = bin_indexes.take(bins)
+    return indexes.reshape(pixels.shape), palette
+
+
+def _find_background(pixels: NDArray[np.uint32]) -> NDArray[np.uint32]:
+    """Return the most frequent colour of a sparse sample, as an array of one pixel."""
+    sample = pixels[::BACKGROUND_SAMPLE_STEP, ::BACKGROUND_SAMPLE_STEP]
+    colors, counts = np.unique(sample, return_counts=True)
+    return colors[[counts.argmax()]]
+
+
+def _extract_ink(pixels: NDArray[np.uint32], background: NDArray[np.uint32]) -> list[InkChunk]:
+    chunks = []
+    for start in range(0, len(pixels), CHUNK_PIXEL_COUNT):
+        span = slice(start, start + CHUNK_PIXEL_COUNT)
+        offsets = np.flatnonzero(pixels[span] != background)
+        chunks.append(InkChunk(span, offsets, pixels[span].take(offsets)))
+    return chunks
+
+
+def _find_edges(
+    chunks: list[InkChunk], background: NDArray[np.uint32], shape: tuple[int, ...]
+) -> NDArray[np.bool_]:
+    """Return whether each pixel is near a strong edge. Rows are padded to whole bands."""
+    height, width = shape
+    band_count = math.ceil(height / BAND_HEIGHT)
+    green = np.full(band_count * BAND_HEIGHT * width, _extract_green(background).item(), np.uint8)
+    for chunk in chunks:
+        green[chunk.span][chunk.offsets] = _extract_green(chunk.pixels)
+    bands = green.reshape(band_count, BAND_HEIGHT, width)
+    contrast = _filter_bands(bands, np.maximum) - _filter_bands(bands, np.minimum)
+    return (contrast >= EDGE_MIN_CONTRAST).repeat(BAND_HEIGHT, axis=0)
+
+
+def _filter_bands(bands: NDArray[np.uint8], operation: np.ufunc) -> NDArray[np.uint8]:
+    """Reduce each band of rows with the bands above and below it, and 3 columns on each side."""
+    values: NDArray[np.uint8] = np.pad(operation.reduce(bands, axis=1), ((1, 1), (3, 3)), "edge")
+    values = operation(operation(values[:-2], values[1:-1]), values[2:])
+    # Each step widens the window by its distance: to 2, 4 and 7 columns.
+    for distance in (1, 2, 3):
+        values = operation(values[:, :-distance], values[:, distance:])
+    return values
+
+
+def _assign_palette(
+    pixel_counts: NDArray[np.intp], samples: NDArray[np.uint32]
+) -> tuple[NDArray[np.uint8], NDArray[np.uint8]]:
+    """Return the palette, and the palette index of each bin."""
+    used_bins = np.flatnonzero(pixel_counts > 0)
+    used_bins = used_bins[np.argsort(-pixel_counts[used_bins], kind="stable")]
+    colors = (samples[used_bins, np.newaxis] >> np.array([16, 8, 0])).astype(np.uint8)
+    palette, indexes = build_palette(colors, pixel_counts[used_bins], used_bins >= EDGE_BIT)
+    bin_indexes = np.zeros(BIN_COUNT, dtype=np.uint8)
+    bin_indexes[used_bins] = indexes
+    return palette, bin_indexes
+
+
+def _calculate_color_bins(pixels: NDArray[np.uint32]) -> NDArray[np.uint16]:
+    bins = (pixels >> 9 & 0x7C00) | (pixels >> 6 & 0x03E0) | (pixels >> 3 & 0x001F)
+    return bins.astype(np.uint16)
+
+
+def _extract_green(pixels: NDArray[np.uint32]) -> NDArray[np.uint8]:
+    return (pixels >> 8).astype(np.uint8)

@@ -8,6 +8,7 @@ from pathlib import Path
 import pypdfium2 as pdfium
 
 from .destinations import DestinationResolver, extract_links
+from .form_fields import flatten_text_annotations
 from .formats import (
     FORMAT_VERSION,
     Manifest,
@@ -126,11 +127,15 @@ def _render_page(
         geometry = PageGeometry.from_page(page)
         image = render_page_image(page)
         links = extract_links(page, geometry, resolver)
-        lines = extract_lines(page, geometry)
+        if flatten_text_annotations(page):
+            with open_page(document, page_number) as flattened_page:
+                lines = extract_lines(flattened_page, geometry)
+        else:
+            lines = extract_lines(page, geometry)
     return image, {
         "page": page_number,
-        "text": "\n".join(" ".join(word.text for word in line) for line in lines),
-        "boxes": [coordinate for line in lines for word in line for coordinate in word.box],
+        "text": "\n".join(" ".join(line.words) for line in lines),
+        "boxes": [coordinate for line in lines for coordinate in line.boxes],
         "headingLines": find_heading_lines(lines),
         "links": links,
     }

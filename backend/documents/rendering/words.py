@@ -1,53 +1,138 @@
-"""Splits the characters of a page into lines of words, each with its box."""
+"""Splits the characters of a page into lines of words, each with its box.
 
-import math
+PDFium gives lines in the order of the page's content stream, which reading_order.py corrects. It
+sorts the characters within a line, and puts right-to-left text in logical order.
+"""
+
 import re
 import unicodedata
-from contextlib import closing
-from typing import NamedTuple
+from dataclasses import dataclass
+from itertools import compress, pairwise
 
+import numpy as np
 import pypdfium2 as pdfium
-import pypdfium2.raw as pdfium_c
+from numpy.typing import NDArray
 
 from .geometry import PageGeometry
+from .reading_order import sort_lines
+from .text_layer import FontStyle, TextLayer
 
-IDEOGRAPHS = "\u3001-\u30ff\u3400-\u4dbf\u4e00-\u9fff\uf900-\ufaff\U00020000-\U0003ffff"
-DOT_LEADER_PATTERN = re.compile(r"[.·…](?: ?[.·…]){2,}")
-TOKEN_PATTERN = re.compile(rf"\n|[{IDEOGRAPHS}]|[^\s\x00-\x1f{IDEOGRAPHS}]+\x02?")
+Boxes = NDArray[np.float64]
+
+# PDFium replaces a hyphen at the end of a line, and the line break after it, with this character.
+LINE_END_HYPHEN = "\x02"
+LEADER_MARK = "\x01"
+
+CHINESE_JAPANESE = (
+    r"\u2e80-\u2fdf\u3001-\u312f\u31f0-\u31ff\u3400-\u4dbf\u4e00-\u9fff\uf900-\ufaff"
+    r"\uff01\uff08\uff09\uff1a\uff1b\uff1f\uff61-\uff9f\U00020000-\U0003ffff"
+)
+HIGH_SURROGATE_OF_IDEOGRAPH = r"\ud840-\ud8bf"
+SEPARATORS = r"\s\x00-\x1f\x7f-\x9f\u200b\u200e\u200f\u202a-\u202e\ufeff\ufffe\uffff"
+WORD_PATTERN = re.compile(
+    rf"[^{SEPARATORS}{CHINESE_JAPANESE}{HIGH_SURROGATE_OF_IDEOGRAPH}]+{LINE_END_HYPHEN}?"
+    rf"|[{CHINESE_JAPANESE}][\u3099\u309a\uff9e\uff9f]?"
+    rf"|[{HIGH_SURROGATE_OF_IDEOGRAPH}][\udc00-\udfff]"
+    rf"|{LINE_END_HYPHEN}"
+)
+LINE_BREAK_PATTERN = re.compile(rf"[\n{LINE_END_HYPHEN}]")
+# The first alternative leaves the decimal point of "MACH ..... .78" on its number.
+LEADER_PATTERN = re.compile(r"\.{3,}(?= +\.\d)|[.·․‧](?: *[.·․‧]){2,}|[…‥⋯][…‥⋯.]*|・{3,}|_{3,}")
+# NFKC applies to these only: elsewhere it would turn "10²" into "102".
+PRESENTATION_FORM_PATTERN = re.compile(
+    r"[\u0132\u0133\u2e80-\u2fdf\ufb00-\ufdff\ufe10-\ufe19\ufe30-\ufe48\ufe70-\ufefc]"
+)
 
 
-class Word(NamedTuple):
-    text: str
-    box: list[float]
-    font_size: float
-    is_bold: bool
+@dataclass(frozen=True)
+class Line:
+    """`boxes` has four coordinates for each of `words`.
+
+    `style` is the less prominent of the styles of the first and the last word.
+    """
+
+    words: list[str]
+    boxes: list[float]
+    style: FontStyle
+    has_leader: bool
 
 
-def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[list[Word]]:
-    lines: list[list[Word]] = [[]]
-    rect, matrix = pdfium_c.FS_RECTF(), pdfium_c.FS_MATRIX()
-    with closing(page.get_textpage()) as text_page:
-        codes = (pdfium_c.FPDFText_GetUnicode(text_page, i) for i in range(text_page.count_chars()))
-        text = "".join(
-            chr(code) if code < 0xD800 or 0xDFFF < code < 0x110000 else " " for code in codes
+def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[Line]:
+    """Return the lines of `page` in reading order, without words outside the visible area."""
+    layer = TextLayer(page, geometry.rotation)
+    # Replacements keep their length, so that an offset in `text` stays a character index.
+    text = LEADER_PATTERN.sub(
+        lambda match: LEADER_MARK * len(match[0]), layer.text.replace(LEADER_MARK, " ")
+    )
+    matches = list(WORD_PATTERN.finditer(text))
+    boxes = _read_word_boxes(layer, matches, geometry)
+    is_visible = (boxes[:, :2] < boxes[:, 2:]).all(axis=1)
+    matches, boxes = list(compress(matches, is_visible)), boxes[is_visible]
+    if not matches:
+        return []
+
+    words = _normalize_words([match[0] for match in matches])
+    offsets = [match.start() for match in matches]
+    line_starts = _find_line_starts(layer, offsets, boxes)
+    spans = list(pairwise([*line_starts, len(words)]))
+    if layer.is_mostly_upright(offsets):
+        tops = np.minimum.reduceat(boxes[:, 1], line_starts)
+        bottoms = np.maximum.reduceat(boxes[:, 3], line_starts)
+        spans = [spans[index] for index in sort_lines(tops, bottoms)]
+    return [
+        Line(
+            words=words[start:end],
+            boxes=boxes[start:end].ravel().tolist(),
+            style=_read_line_style(layer, offsets[start], offsets[end - 1]),
+            has_leader=LEADER_MARK in text[offsets[start] : offsets[end - 1]],
         )
-        text = DOT_LEADER_PATTERN.sub(lambda match: " " * len(match[0]), text)
-        for match in TOKEN_PATTERN.finditer(text):
-            if match[0] == "\n":
-                lines.append([])
-                continue
-            xs, ys = [], []
-            for index in (match.start(), match.end() - 1):
-                pdfium_c.FPDFText_GetLooseCharBox(text_page, index, rect)
-                xs += [rect.left, rect.right]
-                ys += [rect.top, rect.bottom]
-            box = geometry.convert_boxes([min(xs), min(ys), max(xs), max(ys)])[0].tolist()
-            pdfium_c.FPDFText_GetMatrix(text_page, match.start(), matrix)
-            size = pdfium_c.FPDFText_GetFontSize(text_page, match.start()) * math.hypot(
-                matrix.c, matrix.d
-            )
-            word = unicodedata.normalize("NFKC", match[0]).replace("\x02", "-").replace(" ", "")
-            lines[-1].append(Word(word, box, size, False))
-            if match[0].endswith("\x02"):
-                lines.append([])
-    return [line for line in lines if line]
+        for start, end in spans
+    ]
+
+
+def _read_word_boxes(
+    layer: TextLayer, matches: list[re.Match[str]], geometry: PageGeometry
+) -> Boxes:
+    """Join the boxes of each word's first and last character; the others lie between them."""
+    first = geometry.convert_boxes(layer.read_boxes([match.start() for match in matches]))
+    last = geometry.convert_boxes(layer.read_boxes([match.end() - 1 for match in matches]))
+    return np.hstack([np.minimum(first, last)[:, :2], np.maximum(first, last)[:, 2:]])
+
+
+def _find_line_starts(layer: TextLayer, offsets: list[int], boxes: Boxes) -> list[int]:
+    """Return the index of each word that starts a line.
+
+    PDFium's line breaks are corrected by position, because superscripts mislead it both ways.
+    """
+    break_offsets = [match.start() for match in LINE_BREAK_PATTERN.finditer(layer.text)]
+    is_break = np.diff(np.searchsorted(break_offsets, offsets)) > 0
+
+    previous, following = boxes[:-1], boxes[1:]
+    overlaps = np.minimum(previous, following)[:, 2:] - np.maximum(previous, following)[:, :2]
+    is_break |= (overlaps < 0).all(axis=1)
+
+    heights = np.minimum(previous[:, 3] - previous[:, 1], following[:, 3] - following[:, 1])
+    gaps = following[:, 0] - previous[:, 2]
+    is_adjacent = (overlaps[:, 1] > heights / 2) & (np.abs(gaps) < heights / 2)
+    for index in np.flatnonzero(is_break & is_adjacent):
+        # In text that runs up or down the page, the word beside another is on the next line.
+        is_break[index] = not layer.is_upright(offsets[index])
+    return [0, *(np.flatnonzero(is_break) + 1).tolist()]
+
+
+def _read_line_style(layer: TextLayer, first_offset: int, last_offset: int) -> FontStyle:
+    first, last = layer.read_style(first_offset), layer.read_style(last_offset)
+    return FontStyle(min(first.size, last.size), first.is_bold and last.is_bold)
+
+
+def _normalize_words(words: list[str]) -> list[str]:
+    text = " ".join(words).replace(LINE_END_HYPHEN, "-").replace("\N{SOFT HYPHEN}", "-")
+    if not text.isascii():
+        # PDFium reports a character beyond U+FFFF as two surrogates.
+        text = text.encode("utf-16", "surrogatepass").decode("utf-16", "replace")
+        text = unicodedata.normalize("NFC", PRESENTATION_FORM_PATTERN.sub(_expand_form, text))
+    return text.split(" ")
+
+
+def _expand_form(match: re.Match[str]) -> str:
+    return unicodedata.normalize("NFKC", match[0]).replace(" ", "")

@@ -1,0 +1,71 @@
+"""Reads the characters of a page, with their boxes and fonts, from PDFium."""
+
+import ctypes
+import math
+import re
+from collections.abc import Sequence
+from itertools import repeat
+from typing import NamedTuple
+
+import numpy as np
+import pypdfium2 as pdfium
+import pypdfium2.raw as pdfium_c
+from numpy.typing import NDArray
+
+MAX_CODE_POINT = 0x10FFFF
+# "bx" marks the bold extended fonts of TeX, such as CMBX12.
+BOLD_FONT_NAME_PATTERN = re.compile(rb"bold|black|heavy|demi|-medi$|bx\d", re.IGNORECASE)
+MIN_BOLD_WEIGHT = 600
+ROTATION_SAMPLE_SIZE = 15
+
+
+class FontStyle(NamedTuple):
+    size: float
+    is_bold: bool
+
+
+class TextLayer:
+    """`text` has one character for each PDFium character index. Valid while `page` is open."""
+
+    def __init__(self, page: pdfium.PdfPage, page_rotation: int) -> None:
+        self._page_rotation = page_rotation
+        self._text_page = page.get_textpage()
+        self._handle = self._text_page.raw
+        self._font_name = ctypes.create_string_buffer(256)
+        # FPDFText_GetText is faster, but it omits some characters and so shifts the indexes.
+        indexes = range(self._text_page.count_chars())
+        codes = map(pdfium_c.FPDFText_GetUnicode, repeat(self._handle), indexes)
+        self.text = "".join([chr(code) if code <= MAX_CODE_POINT else " " for code in codes])
+
+    def read_boxes(self, indexes: Sequence[int]) -> NDArray[np.float32]:
+        """Return (left, top, right, bottom) in user space, at the full height of the font."""
+        rects = (pdfium_c.FS_RECTF * len(indexes))()
+        for index, rect in zip(indexes, rects, strict=True):
+            pdfium_c.FPDFText_GetLooseCharBox(self._handle, index, rect)
+        return np.frombuffer(rects, dtype=np.float32).reshape(-1, 4)
+
+    def is_upright(self, index: int) -> bool:
+        """Return whether a character is within 45 degrees of upright on the displayed page."""
+        matrix = self._read_matrix(index)
+        return math.cos(math.atan2(matrix.b, matrix.a) - math.radians(self._page_rotation)) > 0.707
+
+    def is_mostly_upright(self, indexes: Sequence[int]) -> bool:
+        sample = indexes[:: math.ceil(len(indexes) / ROTATION_SAMPLE_SIZE)]
+        return sum(map(self.is_upright, sample)) > len(sample) / 2
+
+    def read_style(self, index: int) -> FontStyle:
+        matrix = self._read_matrix(index)
+        size = pdfium_c.FPDFText_GetFontSize(self._handle, index) * math.hypot(matrix.c, matrix.d)
+        name = self._font_name
+        name.value = b""
+        pdfium_c.FPDFText_GetFontInfo(self._handle, index, name, len(name), None)
+        is_bold = (
+            BOLD_FONT_NAME_PATTERN.search(name.value) is not None
+            or pdfium_c.FPDFText_GetFontWeight(self._handle, index) >= MIN_BOLD_WEIGHT
+        )
+        return FontStyle(round(abs(size), 1), is_bold)
+
+    def _read_matrix(self, index: int) -> pdfium_c.FS_MATRIX:
+        matrix = pdfium_c.FS_MATRIX()
+        pdfium_c.FPDFText_GetMatrix(self._handle, index, matrix)
+        return matrix
