@@ -2,14 +2,15 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, Text } from "@/components/ui";
+import { BrandMark } from "@/components/account/BrandMark";
+import { Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { spacing, useTheme } from "@/theme";
 
 const RING_RADII = [80, 150, 220, 290, 360, 430];
 
 export function BrandPanel({ style }) {
-  const { colors } = useTheme();
+  const { colors, accents } = useTheme();
   return (
     <LinearGradient
       colors={colors.brandGradient}
@@ -28,7 +29,7 @@ export function BrandPanel({ style }) {
         />
       ))}
       <View style={[styles.mark, { backgroundColor: colors.brandMark }]}>
-        <Icon name="book" size={36} accent="blue" />
+        <BrandMark size={44} color={accents.blue.text} />
       </View>
       <Text role="heading" variant="display" color="onSolid">
         {t("common.appName")}

@@ -11,8 +11,8 @@ export function TabButton({ tab, isActive, style }) {
 
   function openTab() {
     // The rail is also beside screens that are stacked above the tabs.
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate(tab.href);
+    if (router.canDismiss()) router.dismissTo(tab.href);
+    else router.navigate(tab.href);
   }
 
   return (

@@ -6,21 +6,27 @@ import { EmptyState, SkeletonList } from "@/components/ui";
 import { t } from "@/i18n";
 import { selectSyncStatus, syncNow } from "@/store/sync.store";
 
-/** Takes the props of EmptyState. */
-export function EmptyCollection(props) {
+function EmptyStateWithSync(props) {
   const dispatch = useDispatch();
-  const { isOnline, hasPullError, lastSyncedAt } = useSelector(selectSyncStatus);
-  const action = { actionLabel: t("sync.checkAgain"), onAction: () => dispatch(syncNow()) };
-
-  if (lastSyncedAt) return <EmptyState {...action} {...props} />;
-  if (isOnline && !hasPullError) return <SkeletonList />;
   return (
-    <EmptyState
+    <EmptyState actionLabel={t("sync.checkAgain")} onAction={() => dispatch(syncNow())} {...props} />
+  );
+}
+
+export function NotLoadedState() {
+  return (
+    <EmptyStateWithSync
       icon="cloud-offline"
       accent="slate"
       title={t("sync.notLoaded")}
       hint={t("sync.notLoadedHint")}
-      {...action}
     />
   );
+}
+
+/** Takes the props of EmptyState. */
+export function EmptyCollection(props) {
+  const { isOnline, hasPullError, lastSyncedAt } = useSelector(selectSyncStatus);
+  if (lastSyncedAt) return <EmptyStateWithSync {...props} />;
+  return isOnline && !hasPullError ? <SkeletonList /> : <NotLoadedState />;
 }

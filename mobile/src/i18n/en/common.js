@@ -13,6 +13,7 @@ export default {
   loadFailed: "This could not be loaded",
   loadFailedHint: "Nothing was lost. Try again.",
   saveFailed: "This could not be saved. Try again.",
+  linkFailed: "This link could not be opened",
   megabytes: "%{size} MB",
   gigabytes: "%{size} GB",
   justNow: "just now",

@@ -1,0 +1,76 @@
+// Renders HTML that the server has sanitized. It loads nothing remote and ignores inline styles.
+import RenderHtml from "@native-html/render";
+import { useMemo } from "react";
+import { Linking, useWindowDimensions } from "react-native";
+
+import { showErrorNotice } from "@/components/notices/showNotice";
+import { t } from "@/i18n";
+import { fonts, spacing, typography, useTheme } from "@/theme";
+
+const IGNORED_TAGS = ["img", "picture", "svg", "video", "audio", "iframe", "object", "embed"];
+const FONT_FAMILIES = Object.values(fonts);
+
+function openLink(_event, href) {
+  Linking.openURL(href).catch(() => showErrorNotice(t("common.linkFailed")));
+}
+
+const RENDERER_PROPS = { a: { onPress: openLink } };
+
+function createTagStyles({ linkColor, borderColor }) {
+  const bold = { fontFamily: fonts.bold, fontWeight: "normal" };
+  const block = { marginTop: 0, marginBottom: spacing.sm };
+  const heading = { ...bold, marginTop: spacing.sm, marginBottom: spacing.xs };
+  const list = { ...block, paddingLeft: spacing.xl };
+  return {
+    p: block,
+    div: block,
+    pre: block,
+    ul: list,
+    ol: list,
+    li: { paddingLeft: spacing.xs, marginBottom: spacing.xs },
+    strong: bold,
+    h1: { ...heading, fontSize: 20, lineHeight: 26 },
+    h2: { ...heading, fontSize: 18, lineHeight: 24 },
+    h3: { ...heading, fontSize: 16 },
+    h4: { ...heading, fontSize: 16 },
+    a: { color: linkColor, textDecorationColor: linkColor },
+    blockquote: {
+      ...block,
+      marginLeft: 0,
+      marginRight: 0,
+      paddingLeft: spacing.md,
+      borderLeftWidth: 3,
+      borderLeftColor: borderColor,
+    },
+  };
+}
+
+/** `color` is a colour role. */
+export function RichText({ html, color = "text" }) {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const source = useMemo(() => ({ html }), [html]);
+  // The renderer rebuilds its engine whenever a style object changes identity.
+  const styleProps = useMemo(
+    () => ({
+      // The negative margin cancels the last block's own.
+      baseStyle: { ...typography.body, color: colors[color], marginBottom: -spacing.sm },
+      tagsStyles: createTagStyles({
+        linkColor: color === "onSolid" ? colors.onSolid : colors.primary,
+        borderColor: colors.borderStrong,
+      }),
+    }),
+    [colors, color],
+  );
+  return (
+    <RenderHtml
+      source={source}
+      contentWidth={width}
+      systemFonts={FONT_FAMILIES}
+      ignoredDomTags={IGNORED_TAGS}
+      enableCSSInlineProcessing={false}
+      renderersProps={RENDERER_PROPS}
+      {...styleProps}
+    />
+  );
+}
