@@ -9,7 +9,11 @@ import { selectSyncStatus, syncNow } from "@/store/sync.store";
 function EmptyStateWithSync(props) {
   const dispatch = useDispatch();
   return (
-    <EmptyState actionLabel={t("sync.checkAgain")} onAction={() => dispatch(syncNow())} {...props} />
+    <EmptyState
+      actionLabel={t("sync.checkAgain")}
+      onAction={() => dispatch(syncNow())}
+      {...props}
+    />
   );
 }
 
