@@ -92,7 +92,7 @@ class User(OrganizationModel, AbstractBaseUser, PermissionsMixin):
     is_staff = models.BooleanField("console access", default=False)
     created_at = models.DateTimeField(auto_now_add=True)
 
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
+    objects = BaseUserManager()
 
     USERNAME_FIELD = "username"
 

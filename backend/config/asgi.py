@@ -10,4 +10,4 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 application = get_asgi_application()
 
 # An ASGI server runs no system checks, and a missing variable must stop it at startup.
-call_command("check")
+call_command("check", tags=["environment"])

@@ -14,6 +14,7 @@ UNFOLD = {
     "SHOW_VIEW_ON_SITE": False,
     "BORDER_RADIUS": "10px",
     "STYLES": [lambda request: static("core/console.css")],
+    "LOGIN": {"form": "accounts.forms.ConsoleSignInForm"},
     "SIDEBAR": {"navigation": "core.admin.navigation.build_navigation"},
     "COLORS": {
         "base": {

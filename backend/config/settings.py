@@ -28,8 +28,7 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="")
 MEDIA_ROOT = env.str("MEDIA_ROOT", default="")
 
 INSTALLED_APPS = [
-    "core",
-    "accounts",
+    "core",  # First, so that its templates replace those of the admin.
     "unfold",
     "django.contrib.admin",
     "django.contrib.auth",
@@ -42,6 +41,7 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "pgtrigger",
     "rest_framework",
+    "accounts",
     "documents",
 ]
 
@@ -130,6 +130,7 @@ AUTH_PASSWORD_VALIDATORS = [
 PASSWORD_RESET_TIMEOUT = 7 * 24 * 60 * 60
 LOGIN_URL = "admin:login"
 LOGIN_REDIRECT_URL = "admin:index"
+LOGOUT_REDIRECT_URL = "admin:index"
 
 AXES_FAILURE_LIMIT = 5
 AXES_COOLOFF_TIME = timedelta(minutes=15)
@@ -146,10 +147,12 @@ SILENCED_SYSTEM_CHECKS = [
 
 # API
 
+DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024  # Uploaded files do not count.
+
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.DeviceTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["core.api.parsers.LimitedJSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.api.parsers.DepthLimitedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "core.api.parsers.JSONErrorNegotiation",
     "DEFAULT_SCHEMA_CLASS": "core.api.schema.ErrorAwareSchema",

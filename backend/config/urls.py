@@ -4,6 +4,8 @@ from django.views.generic import RedirectView
 
 from core.api.views import UnknownPathView
 
+admin.site.index_title = "Home"
+
 api_patterns = [
     path("", include("accounts.urls")),
     path("", include("documents.urls")),
@@ -11,6 +13,7 @@ api_patterns = [
 
 urlpatterns = [
     path("", RedirectView.as_view(pattern_name="admin:index")),
+    path("account/", include("accounts.pages")),
     path("console/", admin.site.urls),
     path("api/v1/", include(api_patterns)),
     re_path(r"^api/", UnknownPathView.as_view()),

@@ -8,4 +8,4 @@ class CoreConfig(AppConfig):
     name = "core"
 
     def ready(self) -> None:
-        checks.register(check_required_settings)
+        checks.register(check_required_settings, "environment")

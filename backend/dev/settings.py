@@ -38,7 +38,7 @@ EMAIL_FILE_PATH = env.str("EMAIL_FILE_PATH", default=str(VAR_DIRECTORY / "mail")
 CELERY_BEAT_SCHEDULE_FILENAME = str(VAR_DIRECTORY / "celerybeat-schedule")
 
 # Static files are served from the apps, with no collectstatic step.
-STATIC_ROOT = None  # type: ignore[assignment]
+STATIC_ROOT = None
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
 WHITENOISE_USE_FINDERS = True
 WHITENOISE_AUTOREFRESH = True

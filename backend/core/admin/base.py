@@ -58,6 +58,7 @@ class ScopedStackedInline(ScopedAdminMixin, StackedInline):
 class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
     # The sidebar lists the model under this section, for staff who may view it.
     navigation_section: str | None = None
+    navigation_title: str | None = None  # Defaults to the plural name.
     navigation_icon = "description"  # A Material Symbols name.
     navigation_order = 0
 

@@ -27,9 +27,8 @@ def build_navigation(request: HttpRequest) -> list[dict[str, Any]]:
         (entry for entry in model_admins if isinstance(entry, ScopedModelAdmin)),
         key=lambda entry: entry.navigation_order,
     )
-    sections: list[dict[str, Any]] = [
-        {"items": [{"title": "Home", "icon": "home", "link": reverse("admin:index")}]}
-    ]
+    home_link = {"title": "Home", "icon": "home", "link": reverse("admin:index")}
+    sections: list[dict[str, Any]] = [{"items": [home_link]}]
     for title in SECTIONS:
         links = [build_link(entry) for entry in listed_admins if entry.navigation_section == title]
         if links:
@@ -40,7 +39,7 @@ def build_navigation(request: HttpRequest) -> list[dict[str, Any]]:
 def build_link(model_admin: ScopedModelAdmin) -> dict[str, Any]:
     options = model_admin.opts
     return {
-        "title": capfirst(options.verbose_name_plural),
+        "title": model_admin.navigation_title or capfirst(options.verbose_name_plural),
         "icon": model_admin.navigation_icon,
         "link": reverse(f"admin:{options.app_label}_{options.model_name}_changelist"),
     }

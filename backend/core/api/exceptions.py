@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from typing import Any
 
+from django.core.exceptions import RequestDataTooBig
 from django.core.exceptions import ValidationError as DjangoValidationError
 from rest_framework import exceptions, views
 from rest_framework.response import Response
@@ -13,6 +14,9 @@ from core.errors import ApplicationError
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
+    if isinstance(exception, RequestDataTooBig):
+        message = "A request may be at most 1 MB."
+        return Response({"code": "request_too_large", "message": message}, status=413)
     if isinstance(exception, ApplicationError):
         return Response(
             {"code": exception.code, "message": exception.message},

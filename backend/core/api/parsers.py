@@ -1,7 +1,6 @@
 """Request parsing and content negotiation for the API."""
 
 from collections.abc import Iterable, Mapping
-from io import BytesIO
 from typing import IO, Any
 
 from rest_framework.exceptions import ParseError
@@ -10,25 +9,16 @@ from rest_framework.parsers import JSONParser
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 
-from core.errors import ApplicationError
 
-MAX_JSON_BYTE_COUNT = 1024 * 1024
-
-
-class LimitedJSONParser(JSONParser):
+class DepthLimitedJSONParser(JSONParser):
     def parse(
         self,
         stream: IO[Any],
         media_type: str | None = None,
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
-        body = stream.read(MAX_JSON_BYTE_COUNT + 1)
-        if len(body) > MAX_JSON_BYTE_COUNT:
-            raise ApplicationError(
-                "request_too_large", "A request may be at most 1 MB.", status_code=413
-            )
         try:
-            return super().parse(BytesIO(body), media_type, parser_context)
+            return super().parse(stream, media_type, parser_context)
         except RecursionError as error:
             raise ParseError("The JSON is nested too deeply.") from error
 

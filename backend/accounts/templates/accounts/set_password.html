@@ -1,0 +1,16 @@
+{% extends "core/public_page.html" %}
+
+{% block heading %}{% if validlink %}{{ title }}{% else %}This link no longer works{% endif %}{% endblock %}
+
+{% block introduction %}
+    {% if validlink %}
+        You sign in with the organization code <strong>{{ form.user.organization.code }}</strong>
+        and the username <strong>{{ form.user.username }}</strong>.
+    {% else %}
+        It was used already or has expired. Ask your administrator to send a new one.
+    {% endif %}
+{% endblock %}
+
+{% block page %}
+    {% if validlink %}{% include "core/public_form.html" with submit_label="Set password" %}{% endif %}
+{% endblock %}

@@ -1,0 +1,6 @@
+{% extends "core/public_page.html" %}
+
+{% block title %}Sign in | {{ site_title }}{% endblock %}
+{% block heading %}{{ site_title }}{% endblock %}
+{% block introduction %}The console for your organization's manuals, safety and training.{% endblock %}
+{% block page %}{% include "core/public_form.html" with submit_label="Sign in" %}{% endblock %}
