@@ -1,0 +1,11 @@
+// Follows a value that changes with every keystroke, once it has been stable for `delayMs`.
+import { useEffect, useState } from "react";
+
+export function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
