@@ -1,0 +1,51 @@
+// Text selection on a page image. Points are fractions of the page, and a range is
+// `{ firstWord, lastWord }`: inclusive indexes into the result of listPageWords.
+import { formatPassage } from "./formatPassage";
+import { getLineBoxes } from "./pageWords";
+
+function calculateDistance([left, top, right, bottom], { x, y }, aspectRatio) {
+  const horizontalDistance = Math.max(left - x, 0, x - right);
+  const verticalDistance = Math.max(top - y, 0, y - bottom) * aspectRatio;
+  return Math.hypot(horizontalDistance, verticalDistance);
+}
+
+export function getBoxCenter([left, top, right, bottom]) {
+  return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+/**
+ * Returns the index of the word nearest to `point`, or null when none is within `maxDistance`
+ * page widths. `aspectRatio` is the page's height divided by its width.
+ */
+export function findWordAtPoint(words, point, { maxDistance = Infinity, aspectRatio = 1 } = {}) {
+  let nearest = { index: null, distance: maxDistance, centerDistance: Infinity };
+  words.forEach(({ box }, index) => {
+    const distance = calculateDistance(box, point, aspectRatio);
+    if (distance > nearest.distance) return;
+    // The boxes of tightly set lines overlap, so the nearer centre decides between them.
+    const center = getBoxCenter(box);
+    const centerDistance = Math.hypot(center.x - point.x, (center.y - point.y) * aspectRatio);
+    if (distance < nearest.distance || centerDistance < nearest.centerDistance) {
+      nearest = { index, distance, centerDistance };
+    }
+  });
+  return nearest.index;
+}
+
+/** Returns the range between two word indexes, given in either order. */
+export function createRange(wordIndex, otherWordIndex) {
+  return {
+    firstWord: Math.min(wordIndex, otherWordIndex),
+    lastWord: Math.max(wordIndex, otherWordIndex),
+  };
+}
+
+/** Returns one box for each line of `range`. */
+export function getRangeBoxes(words, { firstWord, lastWord }) {
+  return getLineBoxes(words.slice(firstWord, lastWord + 1));
+}
+
+/** Returns the text of `range` as running text, for display or the clipboard. */
+export function getRangeText(pageText, words, { firstWord, lastWord }) {
+  return formatPassage(pageText.text.slice(words[firstWord].start, words[lastWord].end));
+}
