@@ -3,22 +3,26 @@ import { I18n } from "i18n-js";
 
 import account from "@/i18n/en/account";
 import acknowledgements from "@/i18n/en/acknowledgements";
+import annotations from "@/i18n/en/annotations";
 import bulletins from "@/i18n/en/bulletins";
 import common from "@/i18n/en/common";
 import home from "@/i18n/en/home";
 import library from "@/i18n/en/library";
 import revisions from "@/i18n/en/revisions";
+import search from "@/i18n/en/search";
 import settings from "@/i18n/en/settings";
 import sync from "@/i18n/en/sync";
 
 const en = {
   account,
   acknowledgements,
+  annotations,
   bulletins,
   common,
   home,
   library,
   revisions,
+  search,
   settings,
   sync,
 };

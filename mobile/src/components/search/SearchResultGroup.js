@@ -27,7 +27,11 @@ export function SearchResultGroup({ group, query, moreLabel, onMore }) {
       )}
       <CardList>
         {results.map((result) => (
-          <SearchResultRow key={result.page} result={result} onPress={() => openPage(result.page)} />
+          <SearchResultRow
+            key={result.page}
+            result={result}
+            onPress={() => openPage(result.page)}
+          />
         ))}
         {results.length < pageCount && <Button variant="link" label={moreLabel} onPress={onMore} />}
       </CardList>

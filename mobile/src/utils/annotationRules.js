@@ -1,0 +1,37 @@
+// The limits and vocabulary of highlights, notes and tabs, shared by forms and services.
+import { t } from "@/i18n";
+
+export const MAX_ANCHOR_TEXT_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 4000;
+export const MAX_TAB_LABEL_LENGTH = 24;
+
+/** Theme accents. Red and amber are reserved for warnings and cautions. */
+export const TAB_COLORS = ["blue", "violet", "teal", "green", "sky", "indigo", "slate"];
+
+export const REVIEW_REASON = {
+  TEXT_CHANGED: "textChanged",
+  NUMBER_CHANGED: "numberChanged",
+  NOT_FOUND: "notFound",
+  AMBIGUOUS: "ambiguous",
+  PAGE_CHANGED: "pageChanged",
+};
+
+function countCodePoints(text) {
+  return Array.from(text).length;
+}
+
+/** Returns a message for the user, or undefined when `label` is valid. */
+export function validateTabLabel(label) {
+  const length = countCodePoints(label.trim());
+  if (length === 0) return t("annotations.labelRequired");
+  if (length > MAX_TAB_LABEL_LENGTH) {
+    return t("annotations.labelTooLong", { limit: MAX_TAB_LABEL_LENGTH });
+  }
+  return undefined;
+}
+
+/** Returns a message for the user, or undefined when `body` is valid. */
+export function validateNoteBody(body) {
+  const count = countCodePoints(body.trim()) - MAX_NOTE_LENGTH;
+  return count > 0 ? t("annotations.noteTooLong", { count }) : undefined;
+}
