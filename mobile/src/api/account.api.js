@@ -1,0 +1,39 @@
+// Sign-in, sign-out and the account's profile.
+
+/** @import { ApiClient } from "./client" */
+/** @import { components } from "./schema" */
+
+// Sign-out is local either way, so the user does not wait for the full request timeout.
+const LOGOUT_TIMEOUT_MS = 4_000;
+
+/**
+ * @param {ApiClient} api
+ * @param {components["schemas"]["LoginRequest"]} credentials
+ * @returns {Promise<components["schemas"]["Session"]>}
+ */
+export function postLogin(api, credentials) {
+  return api.request({
+    method: "post",
+    url: "/auth/login",
+    data: credentials,
+    expectedFields: ["token", "user", "organization"],
+  });
+}
+
+/** @param {ApiClient} api */
+export function postLogout(api) {
+  return api.request({
+    method: "post",
+    url: "/auth/logout",
+    timeout: LOGOUT_TIMEOUT_MS,
+    expectedFields: [],
+  });
+}
+
+/**
+ * @param {ApiClient} api
+ * @returns {Promise<components["schemas"]["Profile"]>}
+ */
+export function getAssignments(api) {
+  return api.request({ url: "/assignments", expectedFields: ["user", "organization"] });
+}

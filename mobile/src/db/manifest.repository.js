@@ -1,0 +1,94 @@
+// A revision's manifest: its outline, its pages and its text ranges.
+
+/** Inserts through `json_each`, because one statement a page crosses the native bridge 5,000 times. */
+export async function saveManifest(database, revisionId, { outline, pages, textRanges }) {
+  await database.transaction(async (transaction) => {
+    await deleteManifest(transaction, revisionId);
+    await transaction.run(
+      `INSERT INTO pages (revision_id, page, label, width, height, sha256, byte_count,
+         high_contrast_palette, has_text)
+       SELECT ?, value ->> 'page', value ->> 'label', value ->> 'width', value ->> 'height',
+         value ->> 'sha256', value ->> 'byteCount', value ->> 'highContrastPalette',
+         value ->> 'hasText'
+       FROM json_each(?)`,
+      [revisionId, JSON.stringify(pages)],
+    );
+    await transaction.run(
+      `INSERT INTO text_ranges (revision_id, first_page, sha256, byte_count)
+       SELECT ?, value ->> 'firstPage', value ->> 'sha256', value ->> 'byteCount' FROM json_each(?)`,
+      [revisionId, JSON.stringify(textRanges)],
+    );
+    await transaction.run("UPDATE revisions SET outline = ? WHERE id = ?", [
+      JSON.stringify(outline),
+      revisionId,
+    ]);
+  });
+}
+
+export async function deleteManifest(database, revisionId) {
+  await database.transaction(async (transaction) => {
+    await transaction.run("DELETE FROM pages WHERE revision_id = ?", [revisionId]);
+    await transaction.run("DELETE FROM text_ranges WHERE revision_id = ?", [revisionId]);
+    await transaction.run("UPDATE revisions SET outline = NULL WHERE id = ?", [revisionId]);
+  });
+}
+
+/** Returns the outline, or null if the manifest is not stored. */
+export async function getOutline(database, revisionId) {
+  const row = await database.getFirst("SELECT outline FROM revisions WHERE id = ?", [revisionId]);
+  return row?.outline ? JSON.parse(row.outline) : null;
+}
+
+export async function listPages(database, revisionId) {
+  const rows = await database.getAll(
+    `SELECT page, label, width, height, sha256, high_contrast_palette, has_text
+     FROM pages WHERE revision_id = ? ORDER BY page`,
+    [revisionId],
+  );
+  return rows.map((row) => ({ ...row, hasText: row.hasText === 1 }));
+}
+
+/** Returns each distinct image of the revision once, in page order. */
+export function listPageImages(database, revisionId) {
+  return database.getAll(
+    `SELECT sha256, byte_count FROM pages WHERE revision_id = ?
+     GROUP BY sha256 ORDER BY MIN(page)`,
+    [revisionId],
+  );
+}
+
+export function getPageImage(database, revisionId, page) {
+  return database.getFirst(
+    "SELECT sha256, byte_count FROM pages WHERE revision_id = ? AND page = ?",
+    [revisionId, page],
+  );
+}
+
+/** Returns the hashes of the images that no other stored revision uses. */
+export async function listUnsharedImageHashes(database, revisionId) {
+  const rows = await database.getAll(
+    `SELECT sha256 FROM pages WHERE revision_id = ?
+     EXCEPT SELECT sha256 FROM pages WHERE revision_id <> ?`,
+    [revisionId, revisionId],
+  );
+  return rows.map((row) => row.sha256);
+}
+
+export function listUnindexedTextRanges(database, revisionId) {
+  return database.getAll(
+    `SELECT first_page, sha256, byte_count FROM text_ranges
+     WHERE revision_id = ? AND NOT is_indexed ORDER BY first_page`,
+    [revisionId],
+  );
+}
+
+export async function markTextRangeIndexed(database, revisionId, firstPage) {
+  await database.run(
+    "UPDATE text_ranges SET is_indexed = 1 WHERE revision_id = ? AND first_page = ?",
+    [revisionId, firstPage],
+  );
+}
+
+export async function resetIndexedTextRanges(database, revisionId) {
+  await database.run("UPDATE text_ranges SET is_indexed = 0 WHERE revision_id = ?", [revisionId]);
+}

@@ -1,0 +1,8 @@
+// The schema of an account's database. A migration's position is its version number, so a
+// released one never changes or moves.
+
+import library from "@/db/migrations/001-library";
+import search from "@/db/migrations/002-search";
+import outbox from "@/db/migrations/003-outbox";
+
+export const ACCOUNT_MIGRATIONS = [library, search, outbox];

@@ -1,0 +1,122 @@
+// Downloads the revisions that the device must hold: manifest, page images, then the text index.
+// Each step records what it finished, so an interrupted download resumes.
+
+import { ApiError, ERROR_CATEGORY } from "@/api/apiError";
+import { getManifest, getTextRangeUrl } from "@/api/documents.api";
+import { setDownloadState } from "@/db/document.repository";
+import {
+  getOutline,
+  listUnindexedTextRanges,
+  markTextRangeIndexed,
+  saveManifest,
+} from "@/db/manifest.repository";
+import { listLibrary } from "@/services/library.service";
+import { indexTextRange } from "@/services/searchIndex.service";
+import { logError } from "@/utils/logError";
+import { listRequiredRevisions } from "@/utils/revisions";
+
+import { listPageFiles, removeUnusedRevisions } from "./revisionStorage.service";
+import {
+  describeDownloadFailure,
+  DownloadError,
+  downloadFile,
+  downloadFiles,
+  INCOMING_DIRECTORY,
+  sumByteCounts,
+} from "./transfer.service";
+
+const MANIFEST_FORMAT_VERSION = 1;
+
+// The stored text and its full-text index take about this multiple of the downloaded text.
+const INDEX_SIZE_FACTOR = 2;
+
+async function updateDownloadState(context, revisionId, download) {
+  await setDownloadState(context.database, revisionId, download);
+  context.notifyChanged(["Library"]);
+}
+
+async function ensureManifest({ database, api }, revisionId) {
+  if (await getOutline(database, revisionId)) return;
+  const manifest = await getManifest(api, revisionId);
+  if (manifest.formatVersion !== MANIFEST_FORMAT_VERSION) {
+    const message = `formatVersion must be ${MANIFEST_FORMAT_VERSION}, got ${manifest.formatVersion}`;
+    throw new DownloadError("unavailable", message);
+  }
+  await saveManifest(database, revisionId, manifest);
+}
+
+async function downloadTextRange(context, revisionId, textRange, signal) {
+  const { durable } = context.files;
+  const path = `${INCOMING_DIRECTORY}/${textRange.sha256}.json`;
+  const url = getTextRangeUrl(revisionId, textRange.firstPage);
+  await downloadFile(context, { ...textRange, url, path }, { signal });
+  const { pages } = JSON.parse(await durable.readText(path));
+  await durable.remove(path);
+  await indexTextRange(context, { revisionId, pages });
+  await markTextRangeIndexed(context.database, revisionId, textRange.firstPage);
+}
+
+async function downloadContent(context, revisionId, { signal, onProgress }) {
+  await ensureManifest(context, revisionId);
+  const pageFiles = await listPageFiles(context, revisionId);
+  const textRanges = await listUnindexedTextRanges(context.database, revisionId);
+  const totalByteCount = sumByteCounts(pageFiles) + sumByteCounts(textRanges);
+
+  await downloadFiles(context, pageFiles, {
+    signal,
+    extraByteCount: sumByteCounts(textRanges) * INDEX_SIZE_FACTOR,
+    onProgress: (storedByteCount) => onProgress(storedByteCount / totalByteCount),
+  });
+  for (const [index, textRange] of textRanges.entries()) {
+    await downloadTextRange(context, revisionId, textRange, signal);
+    onProgress(1 - sumByteCounts(textRanges.slice(index + 1)) / totalByteCount);
+  }
+}
+
+/** Returns null when the revision is ready, or else the error that stopped it. */
+async function downloadRevision(context, revision, signal) {
+  let storedFraction = 0;
+  const onProgress = (fraction) => {
+    storedFraction = fraction;
+    context.reportDownloadProgress(revision.id, fraction);
+  };
+  try {
+    await updateDownloadState(context, revision.id, { state: "downloading" });
+    await downloadContent(context, revision.id, { signal, onProgress });
+    await updateDownloadState(context, revision.id, { state: "ready" });
+    return null;
+  } catch (error) {
+    if (signal.aborted) {
+      await updateDownloadState(context, revision.id, { state: "none" });
+      return error;
+    }
+    const remainingByteCount = Math.ceil(revision.byteCount * (1 - storedFraction));
+    const failure = await describeDownloadFailure(context, error, remainingByteCount);
+    if (failure.error === "unavailable" && !(error instanceof ApiError)) {
+      logError("downloadRevision", error);
+    }
+    await updateDownloadState(context, revision.id, { state: "failed", ...failure });
+    return error;
+  } finally {
+    context.reportDownloadProgress(revision.id, null);
+  }
+}
+
+/** @type {import("./downloadWorker").DownloadJob["download"]} */
+export async function downloadRequiredRevisions(context, signal) {
+  const revisions = listRequiredRevisions(await listLibrary(context));
+  let isComplete = true;
+  for (const revision of revisions.filter(({ downloadState }) => downloadState !== "ready")) {
+    if (signal.aborted) return false;
+    const error = await downloadRevision(context, revision, signal);
+    // The revisions after this one would fail the same way, each after its own timeout.
+    if ([ERROR_CATEGORY.CONNECTION, ERROR_CATEGORY.ACCESS].includes(error?.category)) return false;
+    if (error) {
+      isComplete = false;
+    } else {
+      // The revision that this one supersedes frees space for the next download.
+      await removeUnusedRevisions(context);
+    }
+  }
+  return isComplete;
+}

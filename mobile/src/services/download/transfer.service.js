@@ -1,0 +1,135 @@
+// Resumable, verified file downloads, for page images, text and lesson media alike. A file reaches
+// its path only after its hash matches, so a file that exists is a file that is done.
+
+import pLimit from "p-limit";
+
+import { isRetryable } from "@/api/apiError";
+import { FILE_ERROR } from "@/utils/fileErrors";
+import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
+
+/** @typedef {{url: string, path: string, sha256: string, byteCount: number}} RemoteFile */
+
+export const INCOMING_DIRECTORY = "incoming";
+
+/** Downloads leave this much free, so that a note or a report can still be saved. */
+export const RESERVED_BYTE_COUNT = 20_000_000;
+
+const CONCURRENT_DOWNLOAD_COUNT = 4;
+const FILE_CHECKS_PER_SLICE = 100;
+
+/** A failure of the content or the disk. `code` is "storage_full", "corrupt" or "unavailable". */
+export class DownloadError extends Error {
+  constructor(code, message, { requiredByteCount, cause } = {}) {
+    super(message, { cause });
+    this.name = "DownloadError";
+    this.code = code;
+    this.requiredByteCount = requiredByteCount;
+  }
+}
+
+export function sumByteCounts(files) {
+  return files.reduce((total, file) => total + file.byteCount, 0);
+}
+
+async function isFileIntact(fileStore, file, checkHashes) {
+  if ((await fileStore.getSize(file.path)) !== file.byteCount) return false;
+  return !checkHashes || (await fileStore.getSha256(file.path)) === file.sha256;
+}
+
+/**
+ * Returns the files that are absent or have the wrong size or, with `checkHashes`, the wrong hash.
+ * It deletes the damaged ones, so that the next download replaces them.
+ */
+export async function findMissingFiles({ files }, expectedFiles, { checkHashes = false } = {}) {
+  const missingFiles = [];
+  for (const [index, file] of expectedFiles.entries()) {
+    if (!(await isFileIntact(files.durable, file, checkHashes))) {
+      await files.durable.remove(file.path);
+      missingFiles.push(file);
+    }
+    if ((index + 1) % FILE_CHECKS_PER_SLICE === 0) await yieldToEventLoop();
+  }
+  return missingFiles;
+}
+
+async function calculateShortfall({ files }, byteCount) {
+  return byteCount + RESERVED_BYTE_COUNT - (await files.getFreeBytes());
+}
+
+/** Throws "storage_full" with the bytes to free, unless `byteCount` more bytes fit. */
+export async function checkFreeSpace(context, byteCount) {
+  const requiredByteCount = await calculateShortfall(context, byteCount);
+  if (byteCount > 0 && requiredByteCount > 0) {
+    const message = `storing ${byteCount} bytes needs ${requiredByteCount} more free bytes`;
+    throw new DownloadError("storage_full", message, { requiredByteCount });
+  }
+}
+
+/** Downloads one file and moves it to its path if its hash matches. */
+export async function downloadFile(context, file, { signal, onProgress } = {}) {
+  const { durable } = context.files;
+  const temporaryPath = `${INCOMING_DIRECTORY}/${context.createId()}`;
+  await context.api.download(durable, { url: file.url, path: temporaryPath, signal, onProgress });
+  const sha256 = await durable.getSha256(temporaryPath);
+  if (sha256 !== file.sha256) {
+    await durable.remove(temporaryPath);
+    throw new DownloadError("corrupt", `${file.url} must have SHA-256 ${file.sha256}, got ${sha256}`);
+  }
+  await durable.move(temporaryPath, file.path);
+}
+
+/**
+ * Downloads the files that are not stored yet, a few at a time. After a failure it starts no more,
+ * waits for those in flight, and throws that failure.
+ * @param {RemoteFile[]} files Each with its own path.
+ * @param {{signal?: AbortSignal, onProgress?: (storedByteCount: number) => void, extraByteCount?: number}} options
+ *   `extraByteCount` is space that the caller needs besides the files.
+ */
+export async function downloadFiles(context, files, options = {}) {
+  const { signal, onProgress, extraByteCount = 0 } = options;
+  const missingFiles = await findMissingFiles(context, files);
+  await checkFreeSpace(context, sumByteCounts(missingFiles) + extraByteCount);
+
+  let storedByteCount = sumByteCounts(files) - sumByteCounts(missingFiles);
+  let firstError = null;
+  onProgress?.(storedByteCount);
+
+  async function downloadUnlessFailed(file) {
+    if (firstError) return;
+    let receivedByteCount = 0;
+    const countBytes = (byteCount) => {
+      storedByteCount += byteCount - receivedByteCount;
+      receivedByteCount = byteCount;
+      onProgress?.(storedByteCount);
+    };
+    try {
+      await downloadFile(context, file, { signal, onProgress: countBytes });
+    } catch (error) {
+      firstError ??= error;
+    }
+  }
+
+  const limit = pLimit(CONCURRENT_DOWNLOAD_COUNT);
+  await Promise.all(missingFiles.map((file) => limit(downloadUnlessFailed, file)));
+  if (firstError) throw firstError;
+}
+
+function isStorageFull(error) {
+  // SQLite's drivers report SQLITE_FULL only in their message.
+  return error.code === FILE_ERROR.STORAGE_FULL || /database or disk is full/.test(error.message);
+}
+
+/**
+ * Returns what a screen says about a failed download: `{ error, requiredByteCount }`, where `error`
+ * is "storage_full", "network", "corrupt" or "unavailable".
+ */
+export async function describeDownloadFailure(context, error, remainingByteCount) {
+  if (error instanceof DownloadError) {
+    return { error: error.code, requiredByteCount: error.requiredByteCount };
+  }
+  if (isStorageFull(error)) {
+    const shortfall = await calculateShortfall(context, remainingByteCount);
+    return { error: "storage_full", requiredByteCount: Math.max(shortfall, RESERVED_BYTE_COUNT) };
+  }
+  return { error: isRetryable(error) ? "network" : "unavailable" };
+}

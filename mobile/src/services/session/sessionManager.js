@@ -1,0 +1,195 @@
+// Owns the device's database and the open account. Sign-in, sign-out and restoring go through one
+// queue, so that the store and the background task can call them at any time.
+
+import pLimit from "p-limit";
+
+import { getActiveAccount, markNeedsSignIn, updateProfile } from "@/db/account.repository";
+import { openDatabase } from "@/db/database";
+import { DEVICE_MIGRATIONS } from "@/db/migrations/device";
+import { countItems } from "@/db/outbox.repository";
+import { createEmitter } from "@/utils/emitter";
+import { logError } from "@/utils/logError";
+
+import { openAccountSession } from "./accountSession";
+import {
+  deleteExpiredAccounts,
+  getSignOutNotice,
+  getTokenKey,
+  storeSignIn,
+  storeSignOut,
+} from "./deviceAccounts.service";
+import { requestToken, revokeToken } from "./login.service";
+
+const SYSTEM_CLOCK = { now: () => new Date() };
+
+function createSessionManager(adapters) {
+  const clock = adapters.clock ?? SYSTEM_CLOCK;
+  const enqueue = pLimit(1);
+  const events = {
+    /** `{ status, user, organization, needsSignIn, signOutReason, retainedUntil }`, or a part. */
+    accountChanged: createEmitter(),
+    /** The open account's context, or null, each time it is replaced. */
+    contextChanged: createEmitter(),
+    /** The query tags whose data changed. */
+    dataChanged: createEmitter(),
+    syncStatusChanged: createEmitter(),
+    downloadProgress: createEmitter(),
+  };
+  let device = null;
+  let session = null;
+
+  async function openDevice() {
+    device ??= {
+      adapters,
+      clock,
+      database: await openDatabase(adapters.databases, "device", DEVICE_MIGRATIONS),
+    };
+    return device;
+  }
+
+  async function emitAccount() {
+    const account = await getActiveAccount(device.database, adapters.serverUrl);
+    const notice = await getSignOutNotice(device);
+    events.accountChanged.emit({
+      status: account ? "signedIn" : "signedOut",
+      user: account?.profile.user ?? null,
+      organization: account?.profile.organization ?? null,
+      needsSignIn: account?.needsSignIn ?? false,
+      signOutReason: notice?.reason ?? null,
+      retainedUntil: notice?.retainedUntil ?? null,
+    });
+  }
+
+  async function openSession(account) {
+    const openedSession = await openAccountSession({
+      adapters,
+      clock,
+      account,
+      events,
+      onAccessError(error) {
+        // Not awaited: ending the session waits for the worker that reports the error.
+        enqueue(handleAccessError, openedSession, error).catch((cause) =>
+          logError("handleAccessError", cause),
+        );
+      },
+      async onProfile(profile) {
+        await updateProfile(device.database, account.storageName, profile);
+        events.accountChanged.emit(profile);
+      },
+    });
+    session = openedSession;
+    events.contextChanged.emit(session.context);
+  }
+
+  async function closeSession() {
+    const closingSession = session;
+    await closingSession.stop();
+    session = null;
+    events.contextChanged.emit(null);
+    await closingSession.context.database.close();
+  }
+
+  async function endSession(reason) {
+    const { storageName, context } = session;
+    const hasUnsentItems = (await countItems(context.database)) > 0;
+    await storeSignOut(device, storageName, { reason, hasUnsentItems });
+    await emitAccount();
+    await session.stop();
+    // A form that the sign-out unmounted may have saved itself meanwhile.
+    if (!hasUnsentItems && (await countItems(context.database)) > 0) {
+      await storeSignOut(device, storageName, { reason, hasUnsentItems: true });
+    }
+    await closeSession();
+    await adapters.secureStorage.remove(getTokenKey(storageName));
+    await deleteExpiredAccounts(device);
+  }
+
+  async function handleAccessError(failedSession, error) {
+    if (failedSession !== session) return;
+    if (error.status === 401) {
+      await markNeedsSignIn(device.database, session.storageName);
+      await emitAccount();
+    } else {
+      await endSession(error.code);
+    }
+  }
+
+  async function openActiveSession() {
+    await deleteExpiredAccounts(await openDevice());
+    const account = await getActiveAccount(device.database, adapters.serverUrl);
+    if (account && !session) await openSession(account);
+  }
+
+  async function restore() {
+    await openActiveSession();
+    await session?.start();
+    await emitAccount();
+  }
+
+  async function signIn(credentials) {
+    await openActiveSession();
+    const login = await requestToken(adapters, credentials);
+    // A session is still open when the user signs in again after a 401.
+    if (session?.context.account.user.id === login.user.id) {
+      await closeSession();
+    } else if (session) {
+      await endSession("user");
+    }
+    await openSession(await storeSignIn(device, login));
+    await session.start();
+    await emitAccount();
+  }
+
+  async function signOut() {
+    if (!session) return;
+    const token = await session.context.api.getToken();
+    await endSession("user");
+    await revokeToken(adapters, async () => token);
+  }
+
+  async function close() {
+    if (session) await closeSession();
+    await device?.database.close();
+    device = null;
+  }
+
+  async function waitUntilIdle() {
+    await (await enqueue(() => session))?.waitUntilIdle();
+    // An access error that the workers met is still in the queue.
+    await enqueue(() => {});
+  }
+
+  return {
+    events,
+    /** Opens the account that was signed in, with no network, and starts its sync. */
+    restore: () => enqueue(restore),
+    signIn: (credentials) => enqueue(signIn, credentials),
+    signOut: () => enqueue(signOut),
+    /** Closes the databases and leaves the account signed in. */
+    close: () => enqueue(close),
+    waitUntilIdle,
+    getDeviceDatabase: async () => (device ?? (await enqueue(openDevice))).database,
+    /** Returns the service context of the open account, or null. */
+    getContext: () => session?.context ?? null,
+
+    /** One whole sync with its downloads, for a process that may have no view and no store. */
+    async runBackgroundSync() {
+      await enqueue(openActiveSession);
+      await session?.context.requestSync();
+      await waitUntilIdle();
+    },
+  };
+}
+
+const managerByAdapters = new WeakMap();
+
+/**
+ * Returns the one manager of `adapters`. The background task can run in the visible app's process,
+ * and the two must share one connection and one flush.
+ */
+export function getSessionManager(adapters) {
+  if (!managerByAdapters.has(adapters)) {
+    managerByAdapters.set(adapters, createSessionManager(adapters));
+  }
+  return managerByAdapters.get(adapters);
+}

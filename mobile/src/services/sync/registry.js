@@ -1,0 +1,35 @@
+// Everything that the sync engine sends, pulls and downloads. A feature adds its entries here.
+
+import { downloadRequiredRevisions } from "@/services/download/revisionDownload.service";
+import {
+  recoverStoredRevisions,
+  removeUnusedRevisions,
+} from "@/services/download/revisionStorage.service";
+import { documentsCollection } from "@/services/library.service";
+
+/** @type {import("./outbox.service").OutboxKind[]} */
+export const OUTBOX_KINDS = [];
+
+/**
+ * In pull order.
+ * @type {import("./pull.service").Collection[]}
+ */
+export const COLLECTIONS = [documentsCollection];
+
+/**
+ * In download order.
+ * @type {import("../download/downloadWorker").DownloadJob[]}
+ */
+export const DOWNLOAD_JOBS = [
+  {
+    recover: recoverStoredRevisions,
+    removeUnused: removeUnusedRevisions,
+    download: downloadRequiredRevisions,
+  },
+];
+
+export function getOutboxKind(name) {
+  const kind = OUTBOX_KINDS.find((candidate) => candidate.name === name);
+  if (!kind) throw new Error(`outbox kind "${name}" is not in OUTBOX_KINDS`);
+  return kind;
+}

@@ -1,0 +1,61 @@
+// Who is signed in. The session manager decides; this slice mirrors it for screens.
+
+import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
+
+import { SignInError } from "@/services/session/login.service";
+import { loadSettings } from "@/store/settings.store";
+import { logError } from "@/utils/logError";
+
+export const restoreSession = createAsyncThunk("account/restore", async (_, { dispatch, extra }) => {
+  try {
+    await dispatch(loadSettings()).unwrap();
+    await extra.sessionManager.restore();
+  } catch (error) {
+    logError("restoreSession", error);
+    throw error;
+  }
+});
+
+export const signIn = createAsyncThunk(
+  "account/signIn",
+  async (credentials, { extra, rejectWithValue }) => {
+    try {
+      return await extra.sessionManager.signIn(credentials);
+    } catch (error) {
+      if (error instanceof SignInError) {
+        return rejectWithValue({ code: error.code, retryAfterSeconds: error.retryAfterSeconds });
+      }
+      logError("signIn", error);
+      return rejectWithValue({ code: "unavailable" });
+    }
+  },
+);
+
+export const signOut = createAsyncThunk("account/signOut", (_, { extra }) =>
+  extra.sessionManager.signOut(),
+);
+
+export const accountSlice = createSlice({
+  name: "account",
+  initialState: {
+    /** @type {"restoring" | "signedOut" | "signedIn" | "failed"} */
+    status: "restoring",
+    user: null,
+    organization: null,
+    /** The server answered 401. The outbox is paused, and manuals stay readable. */
+    needsSignIn: false,
+    /** @type {"disabled" | "device_revoked" | null} */
+    signOutReason: null,
+    /** When a disabled account's data is deleted. */
+    retainedUntil: null,
+  },
+  reducers: {
+    updateAccount: (state, { payload }) => ({ ...state, ...payload }),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(restoreSession.rejected, (state) => {
+      state.status = "failed";
+    }),
+});
+
+export const selectAccount = (state) => state.account;

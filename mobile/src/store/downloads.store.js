@@ -1,0 +1,21 @@
+// The progress of running downloads, by revision or course id. Their states are in SQLite.
+
+import { createSlice } from "@reduxjs/toolkit";
+
+export const downloadsSlice = createSlice({
+  name: "downloads",
+  initialState: {},
+  reducers: {
+    updateProgress(state, { payload: { id, fraction } }) {
+      if (fraction === null) {
+        delete state[id];
+      } else {
+        // Whole percents, so that a row renders a hundred times and not once a chunk.
+        state[id] = Math.min(Math.floor(fraction * 100) / 100, 1);
+      }
+    },
+  },
+});
+
+/** Returns a fraction from 0 to 1, or undefined when no transfer runs. */
+export const selectDownloadProgress = (state, id) => state.downloads[id];

@@ -1,0 +1,38 @@
+// What the reader opens, and the last page viewed.
+
+import { reportUnreadablePage } from "@/services/download/revisionStorage.service";
+import {
+  getFileUri,
+  openDocument,
+  retainOpenRevision,
+  saveLastPage,
+} from "@/services/reading.service";
+import { createQueryFn, serviceApi } from "@/store/serviceApi";
+
+export const readingApi = serviceApi.injectEndpoints({
+  endpoints: (build) => ({
+    openDocument: build.query({
+      queryFn: createQueryFn(openDocument),
+      // An open revision is never swapped, so only a reader that waits for a download refetches.
+      providesTags: (content) => (content ? [] : ["Library"]),
+      keepUnusedDataFor: 0,
+      async onCacheEntryAdded(_, { extra, cacheEntryRemoved, getCacheEntry }) {
+        const context = extra.sessionManager.getContext();
+        if (!context) return;
+        const release = retainOpenRevision(context, () => getCacheEntry().data?.revision.id);
+        await cacheEntryRemoved;
+        release();
+      },
+    }),
+    getFileUri: build.query({ queryFn: createQueryFn(getFileUri) }),
+    saveLastPage: build.mutation({ queryFn: createQueryFn(saveLastPage) }),
+    reportUnreadablePage: build.mutation({ queryFn: createQueryFn(reportUnreadablePage) }),
+  }),
+});
+
+export const {
+  useOpenDocumentQuery,
+  useGetFileUriQuery,
+  useSaveLastPageMutation,
+  useReportUnreadablePageMutation,
+} = readingApi;

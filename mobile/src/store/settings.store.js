@@ -1,0 +1,28 @@
+// The device's settings.
+
+import { createAsyncThunk, createSlice, isAnyOf } from "@reduxjs/toolkit";
+
+import { DEFAULT_SETTINGS, readSettings, writeSettings } from "@/services/settings.service";
+
+export const loadSettings = createAsyncThunk("settings/load", async (_, { extra }) =>
+  readSettings(await extra.sessionManager.getDeviceDatabase()),
+);
+
+/** Takes the settings that change. The state follows once they are stored. */
+export const updateSettings = createAsyncThunk("settings/update", async (changes, { extra }) => {
+  await writeSettings(await extra.sessionManager.getDeviceDatabase(), changes);
+  return changes;
+});
+
+export const settingsSlice = createSlice({
+  name: "settings",
+  initialState: DEFAULT_SETTINGS,
+  reducers: {},
+  extraReducers: (builder) =>
+    builder.addMatcher(
+      isAnyOf(loadSettings.fulfilled, updateSettings.fulfilled),
+      (state, { payload }) => ({ ...state, ...payload }),
+    ),
+});
+
+export const selectSettings = (state) => state.settings;
