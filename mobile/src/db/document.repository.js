@@ -46,8 +46,10 @@ export function listDocuments(database) {
   return database.transaction(async (transaction) => {
     const documents = await transaction.getAll(
       `SELECT documents.id, title, code, type, is_removed,
-         page AS last_page, viewed_at AS last_viewed_at
-       FROM documents LEFT JOIN reading_positions ON reading_positions.document_id = documents.id
+         position.page AS last_page, pages.label AS last_page_label, viewed_at AS last_viewed_at
+       FROM documents
+       LEFT JOIN reading_positions AS position ON position.document_id = documents.id
+       LEFT JOIN pages ON pages.revision_id = position.revision_id AND pages.page = position.page
        WHERE documents.id IN (SELECT document_id FROM revisions WHERE is_assigned)
        ORDER BY title COLLATE NOCASE`,
     );

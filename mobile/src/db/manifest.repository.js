@@ -41,7 +41,7 @@ export async function getOutline(database, revisionId) {
 
 export async function listPages(database, revisionId) {
   const rows = await database.getAll(
-    `SELECT page, label, width, height, sha256, high_contrast_palette, has_text
+    `SELECT page, label, width, height, sha256, has_text
      FROM pages WHERE revision_id = ? ORDER BY page`,
     [revisionId],
   );

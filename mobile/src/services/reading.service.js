@@ -47,7 +47,3 @@ export async function saveLastPage(context, { documentId, revisionId, page }) {
   await saveReadingPosition(context.database, { documentId, revisionId, page, viewedAt });
   context.notifyChanged(["ReadingPosition"]);
 }
-
-export function getFileUri({ files }, path) {
-  return files.durable.getUri(path);
-}

@@ -6,15 +6,18 @@ import { SignInError } from "@/services/session/login.service";
 import { loadSettings } from "@/store/settings.store";
 import { logError } from "@/utils/logError";
 
-export const restoreSession = createAsyncThunk("account/restore", async (_, { dispatch, extra }) => {
-  try {
-    await dispatch(loadSettings()).unwrap();
-    await extra.sessionManager.restore();
-  } catch (error) {
-    logError("restoreSession", error);
-    throw error;
-  }
-});
+export const restoreSession = createAsyncThunk(
+  "account/restore",
+  async (_, { dispatch, extra }) => {
+    try {
+      await dispatch(loadSettings()).unwrap();
+      await extra.sessionManager.restore();
+    } catch (error) {
+      logError("restoreSession", error);
+      throw error;
+    }
+  },
+);
 
 export const signIn = createAsyncThunk(
   "account/signIn",

@@ -1,12 +1,7 @@
 // What the reader opens, and the last page viewed.
 
 import { reportUnreadablePage } from "@/services/download/revisionStorage.service";
-import {
-  getFileUri,
-  openDocument,
-  retainOpenRevision,
-  saveLastPage,
-} from "@/services/reading.service";
+import { openDocument, retainOpenRevision, saveLastPage } from "@/services/reading.service";
 import { createQueryFn, serviceApi } from "@/store/serviceApi";
 
 export const readingApi = serviceApi.injectEndpoints({
@@ -24,15 +19,10 @@ export const readingApi = serviceApi.injectEndpoints({
         release();
       },
     }),
-    getFileUri: build.query({ queryFn: createQueryFn(getFileUri) }),
     saveLastPage: build.mutation({ queryFn: createQueryFn(saveLastPage) }),
     reportUnreadablePage: build.mutation({ queryFn: createQueryFn(reportUnreadablePage) }),
   }),
 });
 
-export const {
-  useOpenDocumentQuery,
-  useGetFileUriQuery,
-  useSaveLastPageMutation,
-  useReportUnreadablePageMutation,
-} = readingApi;
+export const { useOpenDocumentQuery, useSaveLastPageMutation, useReportUnreadablePageMutation } =
+  readingApi;

@@ -6,7 +6,10 @@ import { createPageText } from "./pageText";
 const PAGES_PER_TEXT_RANGE = 2;
 
 // A palette PNG of one white pixel, and the PLTE chunk that makes it black.
-const PNG = Buffer.from("iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAMAAAAoyzS7AAAAA1BMVEX///+nxBvIAAAACklEQVR4nGNgAAAAAgABSK+kcQAAAABJRU5ErkJggg==", "base64");
+const PNG = Buffer.from(
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAMAAAAoyzS7AAAAA1BMVEX///+nxBvIAAAACklEQVR4nGNgAAAAAgABSK+kcQAAAABJRU5ErkJggg==",
+  "base64",
+);
 const HIGH_CONTRAST_PALETTE = "AAAAA1BMVEUAAACnej3a";
 
 export function calculateSha256(bytes) {

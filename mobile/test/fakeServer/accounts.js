@@ -31,7 +31,8 @@ export function installAccounts(server) {
 
   function handleLogin({ body }) {
     const user = users.find(({ username }) => username === normalizeName(body.username));
-    const isOrganization = normalizeName(body.organizationCode) === normalizeName(organization.code);
+    const isOrganization =
+      normalizeName(body.organizationCode) === normalizeName(organization.code);
     if (!user || !isOrganization || body.password !== PASSWORD) {
       return respondWithError(401, "invalid_credentials");
     }

@@ -1,4 +1,7 @@
-import { verifyStoredRevisions, reportUnreadablePage } from "@/services/download/revisionStorage.service";
+import {
+  verifyStoredRevisions,
+  reportUnreadablePage,
+} from "@/services/download/revisionStorage.service";
 import { RESERVED_BYTE_COUNT } from "@/services/download/transfer.service";
 import {
   getLibraryDocument,
@@ -7,7 +10,7 @@ import {
   removeDocumentFiles,
   requestDocumentDownload,
 } from "@/services/library.service";
-import { getFileUri, openDocument } from "@/services/reading.service";
+import { openDocument } from "@/services/reading.service";
 import { getPageText } from "@/services/searchIndex.service";
 import { signIn } from "@/store/account.store";
 import { selectDownloadProgress } from "@/store/downloads.store";
@@ -43,7 +46,10 @@ describe("automatic download", () => {
   test("indexes every text range", async () => {
     await device.signIn();
 
-    const pageText = await device.call(getPageText, { revisionId: manual.currentRevisionId, page: 3 });
+    const pageText = await device.call(getPageText, {
+      revisionId: manual.currentRevisionId,
+      page: 3,
+    });
     expect(pageText.text).toBe("Ditching");
   });
 
@@ -66,7 +72,8 @@ describe("automatic download", () => {
 
   test("reports progress while it runs, and none afterwards", async () => {
     const fractions = new Set();
-    const getProgress = () => selectDownloadProgress(device.store.getState(), manual.currentRevisionId);
+    const getProgress = () =>
+      selectDownloadProgress(device.store.getState(), manual.currentRevisionId);
     device.store.subscribe(() => fractions.add(getProgress()));
 
     await device.signIn();
@@ -265,13 +272,13 @@ describe("damaged storage", () => {
 
   test("pages resolve to the new container after its path changes", async () => {
     const [path] = listPagePaths(1);
-    const previousUri = device.call(getFileUri, path);
+    const previousUri = getFileStore().getUri(path);
     device.adapters.files.moveContainer();
 
     await device.relaunch();
 
     expect((await getManual()).downloadState).toBe("ready");
-    expect(device.call(getFileUri, path)).not.toBe(previousUri);
+    expect(getFileStore().getUri(path)).not.toBe(previousUri);
     expect(await getFileStore().getSha256(path)).toBe(getPage(1).sha256);
   });
 });
@@ -296,7 +303,10 @@ describe("removal by the user", () => {
     await device.call(requestDocumentDownload, manual.id);
     await device.waitForSync();
 
-    const pageText = await device.call(getPageText, { revisionId: manual.currentRevisionId, page: 1 });
+    const pageText = await device.call(getPageText, {
+      revisionId: manual.currentRevisionId,
+      page: 1,
+    });
     expect(pageText.text).toBe("Limits");
     expect(await listStoredPaths()).toEqual(listPagePaths(1, 2, 3));
   });

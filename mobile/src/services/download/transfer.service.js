@@ -73,7 +73,10 @@ export async function downloadFile(context, file, { signal, onProgress } = {}) {
   const sha256 = await durable.getSha256(temporaryPath);
   if (sha256 !== file.sha256) {
     await durable.remove(temporaryPath);
-    throw new DownloadError("corrupt", `${file.url} must have SHA-256 ${file.sha256}, got ${sha256}`);
+    throw new DownloadError(
+      "corrupt",
+      `${file.url} must have SHA-256 ${file.sha256}, got ${sha256}`,
+    );
   }
   await durable.move(temporaryPath, file.path);
 }

@@ -52,8 +52,8 @@ function createSessionManager(adapters) {
     const notice = await getSignOutNotice(device);
     events.accountChanged.emit({
       status: account ? "signedIn" : "signedOut",
-      user: account?.profile.user ?? null,
-      organization: account?.profile.organization ?? null,
+      // A sign-out leaves the last profile in place, for the screens that are still unmounting.
+      ...account?.profile,
       needsSignIn: account?.needsSignIn ?? false,
       signOutReason: notice?.reason ?? null,
       retainedUntil: notice?.retainedUntil ?? null,

@@ -70,7 +70,8 @@ function recordAcceptance(context, kind, item, response) {
 async function markFailed(context, transaction, { kind, item, error, nextItem }) {
   const failedItem = { ...item, state: "failed", lastError: describeError(error) };
   // An edit made while the item was in flight may already be its correction.
-  const payload = nextItem?.kind === kind.name && coalescePayloads(kind, failedItem, nextItem.payload);
+  const payload =
+    nextItem?.kind === kind.name && coalescePayloads(kind, failedItem, nextItem.payload);
   if (payload) {
     await deleteItem(transaction, item.id);
     await updateItem(transaction, { ...nextItem, payload });
@@ -89,7 +90,11 @@ function recordRefusal(context, kind, item, error) {
     if (outcome === CONFLICT_OUTCOME.RESOLVED) {
       await completeItem(transaction, item);
     } else if (outcome === CONFLICT_OUTCOME.NEEDS_CHOICE) {
-      await updateItem(transaction, { ...item, state: "conflict", lastError: describeError(error) });
+      await updateItem(transaction, {
+        ...item,
+        state: "conflict",
+        lastError: describeError(error),
+      });
     } else {
       await markFailed(context, transaction, { kind, item, error, nextItem: laterItems[0] });
     }
