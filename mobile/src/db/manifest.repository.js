@@ -92,3 +92,11 @@ export async function markTextRangeIndexed(database, revisionId, firstPage) {
 export async function resetIndexedTextRanges(database, revisionId) {
   await database.run("UPDATE text_ranges SET is_indexed = 0 WHERE revision_id = ?", [revisionId]);
 }
+
+export async function getHighContrastPalette(database, revisionId, page) {
+  const row = await database.getFirst(
+    "SELECT high_contrast_palette FROM pages WHERE revision_id = ? AND page = ?",
+    [revisionId, page],
+  );
+  return row.highContrastPalette;
+}

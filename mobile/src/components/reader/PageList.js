@@ -10,6 +10,7 @@ import { scheduleOnUI } from "react-native-worklets";
 import {
   denormalizeView,
   getContentHeight,
+  getMinimumPageWidth,
   getViewOfLocation,
   getVisiblePages,
   normalizeView,
@@ -25,11 +26,11 @@ import { usePageView } from "@/components/reader/usePageView";
 const SHEET_WIDTH = 500;
 const OVERSCAN_PAGE_COUNT = 2;
 
-export function PageList({ ref, layout, viewport, initialPage, renderPage, onPositionChange }) {
+export function PageList({ ref, layout, viewport, initialLocation, renderPage, onPositionChange }) {
   const { extent } = layout;
   const [initialView] = useState(() => {
     const fittedView = { pageWidth: viewport.width, x: 0, y: 0 };
-    return getViewOfLocation(layout, viewport, fittedView, { page: initialPage });
+    return getViewOfLocation(layout, viewport, fittedView, initialLocation);
   });
   const [visible, setVisible] = useState(() => getVisiblePages(layout, viewport, initialView));
 
@@ -54,9 +55,10 @@ export function PageList({ ref, layout, viewport, initialPage, renderPage, onPos
     scheduleOnUI(controller.commitView, view);
   }, [controller, extent, viewport]);
 
+  const minimumZoom = getMinimumPageWidth(extent, viewport) / viewport.width;
   useLayoutEffect(() => {
-    onPositionChange({ page: visible.currentPage, zoom });
-  }, [onPositionChange, visible.currentPage, zoom]);
+    onPositionChange({ page: visible.currentPage, zoom, minimumZoom });
+  }, [minimumZoom, onPositionChange, visible.currentPage, zoom]);
 
   useImperativeHandle(ref, () => {
     const { getView, commitView, animateView } = controller;

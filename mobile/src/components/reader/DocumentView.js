@@ -1,0 +1,103 @@
+// An open revision: its header, panels, pages and bars.
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { DisplayBar } from "@/components/reader/DisplayBar";
+import { LinkReturnBar } from "@/components/reader/LinkReturnBar";
+import { MatchBar } from "@/components/reader/MatchBar";
+import { NavigationPanel } from "@/components/reader/NavigationPanel";
+import { Page } from "@/components/reader/Page";
+import { PageViewport } from "@/components/reader/PageViewport";
+import { ReaderContext } from "@/components/reader/ReaderContext";
+import { HeaderControls, ReaderToolbar } from "@/components/reader/ReaderControls";
+import { ReaderHeader } from "@/components/reader/ReaderHeader";
+import { RevisionBanner } from "@/components/reader/RevisionBanner";
+import { useDisplayOptions } from "@/components/reader/useDisplayOptions";
+import { useLinkHistory } from "@/components/reader/useLinkHistory";
+import { useMatchNavigation } from "@/components/reader/useMatchNavigation";
+import { usePanels } from "@/components/reader/usePanels";
+import { usePosition } from "@/components/reader/usePosition";
+import { useSaveLastPage } from "@/components/reader/useSaveLastPage";
+import { AcknowledgementBanner } from "@/components/revisions/AcknowledgementBanner";
+import { spacing, useTheme } from "@/theme";
+
+function getInitialPage({ pages, lastPage }, requestedPage) {
+  return [requestedPage, lastPage].find((page) => pages[page - 1]) ?? 1;
+}
+
+export function DocumentView({ opened, request, frame, onOpenRevision }) {
+  const { document, revision } = opened;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const initialPage = getInitialPage(opened, request.page);
+  const { pageListRef, position, setPosition, initialLocation, showLocation } =
+    usePosition(initialPage);
+  const panels = usePanels(frame);
+  const display = useDisplayOptions();
+  const history = useLinkHistory(pageListRef);
+  const search = useMatchNavigation({
+    revisionId: revision.id,
+    initialQuery: request.query,
+    initialPage,
+    showLocation,
+  });
+  useSaveLastPage({ documentId: document.id, revisionId: revision.id, page: position.page });
+
+  const { followLink } = history;
+  const reader = useMemo(
+    () => ({ ...opened, showLocation, followLink }),
+    [followLink, opened, showLocation],
+  );
+  const controls = { page: position.page, panels, display };
+
+  function renderPage(page, width) {
+    return (
+      <Page
+        page={page}
+        width={width}
+        hasOriginalColors={display.hasOriginalColors}
+        query={search?.query}
+        matchMode={search?.matchMode}
+        activeMatchIndex={search?.page === page ? search.matchIndex : undefined}
+      />
+    );
+  }
+
+  return (
+    <ReaderContext value={reader}>
+      <ReaderHeader frame={frame} isCompact={!panels.isDocked}>
+        <HeaderControls {...controls} frame={frame} />
+      </ReaderHeader>
+      <RevisionBanner onOpenRevision={onOpenRevision} />
+      {!frame.isFullscreen && (
+        <AcknowledgementBanner documentId={document.id} revisionId={revision.id} />
+      )}
+      <View style={styles.columns}>
+        {panels.left && <NavigationPanel panels={panels} currentPage={position.page} />}
+        <View style={[styles.canvas, { backgroundColor: colors.readerCanvas }]}>
+          <PageViewport
+            ref={pageListRef}
+            initialLocation={initialLocation}
+            hasOriginalColors={display.hasOriginalColors}
+            renderPage={renderPage}
+            onPositionChange={setPosition}
+          />
+        </View>
+      </View>
+      <View style={{ paddingBottom: insets.bottom }}>
+        {history.originPage && <LinkReturnBar history={history} />}
+        {search && <MatchBar search={search} />}
+        {display.isBarOpen && (
+          <DisplayBar {...position} onZoom={(zoom) => pageListRef.current.setZoom(zoom)} />
+        )}
+        {!panels.isWide && !frame.isFullscreen && <ReaderToolbar {...controls} />}
+      </View>
+    </ReaderContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  canvas: { flex: 1, flexDirection: "row", paddingHorizontal: spacing.sm },
+});

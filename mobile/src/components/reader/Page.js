@@ -1,0 +1,56 @@
+// One page: its image, its text for screen readers, and what lies on top of it.
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PageImage } from "@/components/reader/PageImage";
+import { PageLinks } from "@/components/reader/PageLinks";
+import { PageMatches } from "@/components/reader/PageMatches";
+import { useReader } from "@/components/reader/ReaderContext";
+import { useGetPageTextQuery } from "@/store/search.store";
+import { useTheme } from "@/theme";
+
+export const Page = memo(function Page({
+  page,
+  width,
+  hasOriginalColors,
+  query,
+  matchMode,
+  activeMatchIndex,
+}) {
+  const { revision, pages } = useReader();
+  const { colors, isHighContrast } = useTheme();
+  const { data: pageText } = useGetPageTextQuery({ revisionId: revision.id, page });
+  const pageInfo = pages[page - 1];
+  const height = (width * pageInfo.height) / pageInfo.width;
+  const edgeColor = isHighContrast ? colors.border : colors.borderStrong;
+
+  return (
+    <View testID={`page-${page}`} style={[styles.page, { backgroundColor: colors.page }]}>
+      <PageImage
+        pageInfo={pageInfo}
+        text={pageText?.text}
+        isHighContrast={isHighContrast && !hasOriginalColors}
+      />
+      <View style={[styles.edge, { borderColor: edgeColor }]} />
+      {pageText && query ? (
+        <PageMatches
+          pageText={pageText}
+          query={query}
+          matchMode={matchMode}
+          activeIndex={activeMatchIndex}
+        />
+      ) : null}
+      {pageText && <PageLinks pageText={pageText} pageHeight={height} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  edge: {
+    position: "absolute",
+    inset: 0,
+    borderWidth: StyleSheet.hairlineWidth,
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,97 @@
+// The reader's buttons. A wide window has them all in the header; a narrow one has a toolbar too.
+import { useRouter } from "expo-router";
+import { useDispatch } from "react-redux";
+
+import { PageIndicator } from "@/components/reader/PageIndicator";
+import { ReaderBar } from "@/components/reader/ReaderBar";
+import { useReader } from "@/components/reader/ReaderContext";
+import { IconButton } from "@/components/ui";
+import { t } from "@/i18n";
+import { updateSettings } from "@/store/settings.store";
+import { useTheme } from "@/theme";
+
+function ContentsButton({ panels }) {
+  return (
+    <IconButton
+      icon="list"
+      label={t("reader.contents.title")}
+      isSelected={panels.left === "contents"}
+      onPress={() => panels.togglePanel("left", "contents")}
+    />
+  );
+}
+
+function DisplayButtons({ display }) {
+  const dispatch = useDispatch();
+  const { isHighContrast } = useTheme();
+  return (
+    <>
+      <IconButton
+        icon="options-outline"
+        label={t(isHighContrast ? "reader.display.zoomAndBrightness" : "reader.display.zoom")}
+        isSelected={display.isBarOpen}
+        onPress={display.toggleBar}
+      />
+      <IconButton
+        icon={isHighContrast ? "moon" : "moon-outline"}
+        role="switch"
+        aria-checked={isHighContrast}
+        label={t("reader.display.highContrast")}
+        onPress={() => dispatch(updateSettings({ isHighContrast: !isHighContrast }))}
+      />
+    </>
+  );
+}
+
+export function HeaderControls({ page, panels, display, frame }) {
+  const router = useRouter();
+  const { document, revision } = useReader();
+  const { isHighContrast } = useTheme();
+  const searchParams = { documentId: document.id, revisionId: revision.id };
+  const originalColorsButton = isHighContrast && (
+    <IconButton
+      icon="color-palette-outline"
+      label={t("reader.display.originalColors")}
+      isSelected={display.hasOriginalColors}
+      onPress={display.toggleOriginalColors}
+    />
+  );
+  if (frame.isFullscreen) {
+    return (
+      <>
+        <PageIndicator page={page} />
+        {originalColorsButton}
+      </>
+    );
+  }
+  return (
+    <>
+      {panels.isWide && (
+        <>
+          <PageIndicator page={page} />
+          <ContentsButton panels={panels} />
+          <DisplayButtons display={display} />
+        </>
+      )}
+      {originalColorsButton}
+      <IconButton
+        icon="search"
+        label={t("reader.search")}
+        onPress={() => router.push({ pathname: "/search", params: searchParams })}
+      />
+      {frame.onSplit && (
+        <IconButton icon="copy-outline" label={t("reader.split.open")} onPress={frame.onSplit} />
+      )}
+    </>
+  );
+}
+
+export function ReaderToolbar({ page, panels, display }) {
+  return (
+    <ReaderBar>
+      <ContentsButton panels={panels} />
+      <PageIndicator page={page} />
+      <DisplayButtons display={display} />
+    </ReaderBar>
+  );
+}

@@ -1,0 +1,33 @@
+// Says when the open revision is not the one in force. It follows the library while the pages
+// stay as they are, and leaves the switch to the user.
+import { useReader } from "@/components/reader/ReaderContext";
+import { Banner } from "@/components/ui";
+import { t } from "@/i18n";
+import { useGetDocumentQuery } from "@/store/library.store";
+import { formatDate } from "@/utils/format";
+
+export function RevisionBanner({ onOpenRevision }) {
+  const { document: openedDocument, revision: openedRevision } = useReader();
+  const { data: document = openedDocument } = useGetDocumentQuery(openedDocument.id);
+  if (document === null) {
+    return <Banner accent="amber" icon="warning" message={t("reader.revision.unassigned")} />;
+  }
+
+  const revision = document.revisions.find(({ id }) => id === openedRevision.id);
+  if (revision?.isInForce) return null;
+
+  const { currentRevision } = document;
+  const canSwitch = currentRevision.isInForce && currentRevision.isReadable;
+  const message = revision?.isFuture
+    ? t("reader.revision.future", { date: formatDate(revision.effectiveDate) })
+    : t("reader.revision.superseded", { version: currentRevision.version });
+  return (
+    <Banner
+      accent="amber"
+      icon={revision?.isFuture ? "calendar" : "warning"}
+      message={message}
+      actionLabel={canSwitch && t("reader.revision.open", { version: currentRevision.version })}
+      onAction={() => onOpenRevision(currentRevision.id)}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+// Lets Android's back button undo one reader state before it leaves the screen.
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
+import { BackHandler } from "react-native";
+
+export function useBackHandler(isEnabled, onBack) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isEnabled, onBack]),
+  );
+}
