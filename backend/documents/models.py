@@ -76,10 +76,8 @@ class Revision(UuidModel):
             models.UniqueConstraint(
                 "document",
                 Upper("version"),
-                # A failed upload has a failure_message, and its version is free to use again.
-                condition=models.Q(failure_message=""),
+                condition=~models.Q(status=RevisionStatus.FAILED),
                 name="unique_revision_version",
-                violation_error_message="This document already has a revision with this version.",
             ),
         ]
         triggers = [

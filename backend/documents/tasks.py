@@ -8,7 +8,7 @@ from documents.selectors import list_pending_page_ranges, list_rendering_revisio
 from documents.services import page_ranges
 
 
-@shared_task(queue="rendering")
+@shared_task
 def process_page_range(page_range_id: int) -> None:
     page_ranges.process_page_range(page_range_id=page_range_id)
 

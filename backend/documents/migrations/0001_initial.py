@@ -181,9 +181,8 @@ class Migration(migrations.Migration):
             constraint=models.UniqueConstraint(
                 models.F("document"),
                 django.db.models.functions.text.Upper("version"),
-                condition=models.Q(("failure_message", "")),
+                condition=models.Q(("status", "failed"), _negated=True),
                 name="unique_revision_version",
-                violation_error_message="This document already has a revision with this version.",
             ),
         ),
         pgtrigger.migrations.AddTrigger(

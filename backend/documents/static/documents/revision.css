@@ -1,9 +1,15 @@
-/* The revision page of the console. Colours come from the variables of the console's theme. */
+/* The document and revision pages of the console. Colours come from the variables of the console's theme. */
 
-.revision-panels {
+.revision-history {
   display: grid;
-  gap: 1.5rem;
-  margin-bottom: 1.5rem;
+  gap: 0.75rem;
+}
+
+.revision-history li {
+  align-items: center;
+  display: grid;
+  gap: 1rem;
+  grid-template-columns: 6rem 9rem 11rem minmax(0, 1fr);
 }
 
 .revision-status {
@@ -23,7 +29,7 @@
   align-items: end;
   display: grid;
   gap: 1rem;
-  grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(10rem, 1fr));
 }
 
 .page-previews img {
@@ -45,4 +51,63 @@
   justify-content: center;
   min-height: 2rem;
   white-space: nowrap;
+}
+
+.revision-status progress {
+  appearance: none;
+  background: var(--color-base-200);
+  border-radius: 0.25rem;
+  height: 0.5rem;
+  margin-top: 0.25rem;
+  overflow: hidden;
+  width: 100%;
+}
+
+.revision-status progress::-webkit-progress-bar {
+  background: none;
+}
+
+.revision-status progress::-webkit-progress-value {
+  background: var(--color-primary-600);
+}
+
+.revision-status progress::-moz-progress-bar {
+  background: var(--color-primary-600);
+}
+
+.revision-notice {
+  margin: 1rem 0 0;
+}
+
+.preview-pagination {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.25rem;
+  justify-content: center;
+  margin-top: 1rem;
+}
+
+.preview-pagination > * {
+  border-radius: var(--border-radius);
+  line-height: 2.75rem;
+  min-width: 2.75rem;
+  text-align: center;
+}
+
+.preview-pagination [aria-current],
+.preview-pagination a:hover {
+  background: var(--color-primary-600);
+  color: white;
+}
+
+.publish-summary {
+  display: grid;
+  gap: 0.5rem 1.5rem;
+  grid-template-columns: auto minmax(0, 1fr);
+  margin-top: 1rem;
+}
+
+.publish-summary dd {
+  font-weight: 600;
+  overflow-wrap: anywhere;
 }

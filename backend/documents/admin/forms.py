@@ -1,0 +1,62 @@
+import re
+from typing import Any
+
+from django import forms
+from django.core.files.uploadedfile import UploadedFile
+from django.http import HttpRequest
+from django.shortcuts import get_object_or_404
+from unfold.forms import BaseDialogForm
+from unfold.widgets import UnfoldAdminFileFieldWidget
+
+from core.admin import get_staff_user
+from core.audience import list_audience_users
+from core.scoping import scope_to_organization
+from documents.models import Revision, RevisionStatus
+from documents.rendering import MAX_PAGE_COUNT, MAX_PDF_BYTE_COUNT, UnusablePdfError
+from documents.services.revisions import inspect_upload
+
+
+class RevisionForm(forms.ModelForm[Revision]):
+    def clean_version(self) -> str:
+        """Drop a typed "Rev" or "Revision", because every screen adds that prefix."""
+        return re.sub(r"(?i)^rev(ision)?\b\.?\s*(?=\w)", "", self.cleaned_data["version"])
+
+    def clean(self) -> dict[str, Any] | None:
+        # Only the upload form has a `document` field.
+        document = self.cleaned_data.get("document") or getattr(self.instance, "document", None)
+        version = self.cleaned_data.get("version")
+        if document and version:
+            others = document.revisions.exclude(id=self.instance.id).exclude(
+                status=RevisionStatus.FAILED
+            )
+            if others.filter(version__iexact=version).exists():
+                self.add_error("version", f"This document already has a Rev {version}.")
+        return super().clean()
+
+
+class RevisionUploadForm(RevisionForm):
+    pdf = forms.FileField(
+        label="PDF",
+        help_text=f"Up to {MAX_PDF_BYTE_COUNT // 10**6} MB and {MAX_PAGE_COUNT:,} pages.",
+        widget=UnfoldAdminFileFieldWidget(attrs={"accept": "application/pdf,.pdf"}),
+    )
+
+    def clean_pdf(self) -> UploadedFile:
+        pdf = self.cleaned_data["pdf"]
+        try:
+            self.structure = inspect_upload(pdf=pdf)
+        except UnusablePdfError as error:
+            raise forms.ValidationError(error.message, code=error.code) from error
+        return pdf
+
+
+class PublishDialogForm(BaseDialogForm):
+    """Repeats the saved values, so that an unsaved edit on the page cannot mislead."""
+
+    form_before_template = "admin/documents/revision/publish_summary.html"
+
+    def get_before_template_context(self, request: HttpRequest, object_id: str) -> dict[str, Any]:
+        organization_id = get_staff_user(request).organization_id
+        revisions = scope_to_organization(Revision.objects.all(), organization_id)
+        revision = get_object_or_404(revisions, id=object_id)
+        return {"revision": revision, "user_count": list_audience_users(revision.document).count()}

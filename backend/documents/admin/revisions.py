@@ -1,0 +1,142 @@
+from typing import Any
+from uuid import UUID
+
+from django.contrib import admin
+from django.core.exceptions import PermissionDenied
+from django.db.models import QuerySet
+from django.http import HttpRequest, HttpResponse, HttpResponseBase
+from django.shortcuts import redirect, render
+from django.urls import URLPattern, path
+from unfold.decorators import action, display
+
+from core.admin import ScopedModelAdmin, get_staff_user
+from core.admin.dialogs import get_change_url, run_dialog_action
+from core.files import stream_stored_file
+from documents import files
+from documents.admin.forms import PublishDialogForm, RevisionForm, RevisionUploadForm
+from documents.admin.presentation import STATUS_VARIANTS, build_overview_context
+from documents.models import Revision
+from documents.services import revisions
+
+OVERVIEW_TEMPLATE = "admin/documents/revision/overview.html"
+
+
+@admin.register(Revision)
+class RevisionAdmin(ScopedModelAdmin):
+    navigation_section = "Publishing"
+    navigation_icon = "history"
+    navigation_order = 1
+
+    list_display = ("get_title", "get_status", "effective_date", "page_count", "published_at")
+    list_filter = ("status", "document")
+    ordering = ("-uploaded_at",)
+    search_fields = ("document__title", "document__code", "version")
+    change_form_outer_before_template = OVERVIEW_TEMPLATE
+    change_form_outer_after_template = "admin/documents/revision/previews.html"
+
+    class Media:
+        css = {"all": ["documents/revision.css"]}
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Revision]:
+        return super().get_queryset(request).select_related("document").defer("structure")
+
+    @display(description="Revision", ordering="document__title")
+    def get_title(self, revision: Revision) -> str:
+        return str(revision)
+
+    @display(description="Status", ordering="status", label=STATUS_VARIANTS)
+    def get_status(self, revision: Revision) -> tuple[str, str]:
+        return revision.status, revision.get_status_display()
+
+    def has_change_permission(self, request: HttpRequest, obj: Revision | None = None) -> bool:
+        return not (obj and obj.is_published) and super().has_change_permission(request, obj)
+
+    def has_delete_permission(self, request: HttpRequest, obj: Revision | None = None) -> bool:
+        return not (obj and obj.is_published) and super().has_delete_permission(request, obj)
+
+    def get_fields(self, request: HttpRequest, obj: Revision | None = None) -> list[Any]:
+        details = [("version", "effective_date"), "summary", "requires_ack"]
+        return details if obj else ["document", "pdf", *details]
+
+    def get_form(
+        self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any
+    ) -> Any:
+        kwargs["form"] = RevisionForm if obj else RevisionUploadForm
+        return super().get_form(request, obj, change, **kwargs)
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        context |= {"show_save_and_add_another": False, "show_save_and_continue": False}
+        if revision := context["original"]:
+            context |= build_overview_context(revision, request.GET.get("previews"))
+        return super().render_change_form(request, context, *args, **kwargs)
+
+    def save_model(self, request: HttpRequest, obj: Revision, form: Any, change: bool) -> None:
+        if change:
+            revisions.update_draft(revision=obj)
+        else:
+            pdf = form.cleaned_data["pdf"]
+            revisions.create_revision(revision=obj, pdf=pdf, structure=form.structure)
+
+    def delete_model(self, request: HttpRequest, obj: Revision) -> None:
+        revisions.delete_draft(revision=obj)
+
+    def response_post_save_add(self, request: HttpRequest, obj: Revision) -> HttpResponse:
+        return redirect(get_change_url(obj))
+
+    response_post_save_change = response_post_save_add
+
+    def get_urls(self) -> list[URLPattern]:
+        routes = [
+            ("overview/", self.show_overview, "overview"),
+            ("pages/<sha256:sha256>/", self.show_page_image, "page"),
+            ("publish/", self.publish, "publish"),
+        ]
+        patterns = [
+            path(
+                f"<uuid:object_id>/{route}",
+                self.admin_site.admin_view(view),
+                name=f"documents_revision_{name}",
+            )
+            for route, view, name in routes
+        ]
+        return [*patterns, *super().get_urls()]
+
+    def get_viewable_revision(self, request: HttpRequest, object_id: UUID) -> Revision:
+        if not self.has_view_permission(request):
+            raise PermissionDenied
+        return self.get_object_or_404(request, str(object_id))
+
+    def show_overview(self, request: HttpRequest, object_id: UUID) -> HttpResponse:
+        """Return the status and the previews, which the revision's page polls and pages through."""
+        revision = self.get_viewable_revision(request, object_id)
+        context = build_overview_context(revision, request.GET.get("previews"))
+        return render(request, "admin/documents/revision/refresh.html", context)
+
+    def show_page_image(
+        self, request: HttpRequest, object_id: UUID, sha256: str
+    ) -> HttpResponseBase:
+        revision = self.get_viewable_revision(request, object_id)
+        key = files.get_page_image_key(revision.id, sha256)
+        return stream_stored_file(key, content_type="image/png")
+
+    @action(
+        permissions=["documents.publish_revision"],
+        dialog={
+            "title": "Publish this revision?",
+            "description": "Devices download it at their next sync. You cannot change it later.",
+            "form_class": PublishDialogForm,
+            "form_submit_text": "Publish now",
+        },
+    )
+    def publish(self, request: HttpRequest, form: Any, object_id: UUID) -> HttpResponse:
+        revision = self.get_viewable_revision(request, object_id)
+        return run_dialog_action(
+            request,
+            revision,
+            lambda: revisions.publish_revision(
+                revision=revision, published_by=get_staff_user(request)
+            ),
+            success_message=f"{revision} is published.",
+        )

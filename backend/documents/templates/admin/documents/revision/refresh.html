@@ -1,0 +1,2 @@
+{% include "admin/documents/revision/overview.html" %}
+{% include "admin/documents/revision/previews.html" %}
