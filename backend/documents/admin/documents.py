@@ -76,14 +76,17 @@ class DocumentAdmin(AudienceModelAdmin):
         save_document(document=obj, crew_groups=form.cleaned_data["crew_groups"])
 
     def response_post_save_add(self, request: HttpRequest, obj: Document) -> HttpResponse:
-        if request.user.has_perm("documents.add_revision"):
+        if self.has_upload_permission(request):
             return self.upload_revision(request, object_id=str(obj.id))
         return super().response_post_save_add(request, obj)
+
+    def has_upload_permission(self, request: HttpRequest, object_id: str | None = None) -> bool:
+        return request.user.has_perm("documents.add_revision")
 
     @action(
         description="Upload revision",
         icon="upload",
-        permissions=["documents.add_revision"],
+        permissions=["upload"],
         variant=ActionVariant.PRIMARY,
     )
     def upload_revision(self, request: HttpRequest, object_id: str) -> HttpResponse:

@@ -54,6 +54,9 @@ class RevisionAdmin(ScopedModelAdmin):
     def has_delete_permission(self, request: HttpRequest, obj: Revision | None = None) -> bool:
         return not (obj and obj.is_published) and super().has_delete_permission(request, obj)
 
+    def has_publish_permission(self, request: HttpRequest) -> bool:
+        return request.user.has_perm("documents.publish_revision")
+
     def get_fields(self, request: HttpRequest, obj: Revision | None = None) -> list[Any]:
         details = [("version", "effective_date"), "summary", "requires_ack"]
         return details if obj else ["document", "pdf", *details]
@@ -122,7 +125,7 @@ class RevisionAdmin(ScopedModelAdmin):
         return stream_stored_file(key, content_type="image/png")
 
     @action(
-        permissions=["documents.publish_revision"],
+        permissions=["publish"],
         dialog={
             "title": "Publish this revision?",
             "description": "Devices download it at their next sync. You cannot change it later.",
