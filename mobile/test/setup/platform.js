@@ -1,7 +1,10 @@
-// The Jest mocks that the native UI libraries publish.
+// Testing Library's settings, and the Jest mocks that the native UI libraries publish.
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
+// Screens wait for a real database and HTTP server, also on a loaded CI machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
