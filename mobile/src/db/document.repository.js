@@ -1,6 +1,6 @@
 // Documents and their revisions: the server's metadata, and each revision's download state.
 
-function parseRevision({ isAssigned, ...row }) {
+function parseRevision(row) {
   return { ...row, requiresAck: row.requiresAck === 1, isReadable: row.isReadable === 1 };
 }
 
@@ -65,6 +65,16 @@ export function listDocuments(database) {
       revisions: revisions.filter((row) => row.documentId === document.id).map(parseRevision),
     }));
   });
+}
+
+/** Returns a revision, assigned or not, with its document's title; or null. */
+export async function getRevision(database, revisionId) {
+  const row = await database.getFirst(
+    `SELECT revisions.id, title, version, requires_ack, is_readable, opened_at
+     FROM revisions JOIN documents ON documents.id = document_id WHERE revisions.id = ?`,
+    [revisionId],
+  );
+  return row && parseRevision(row);
 }
 
 export async function setDocumentRemoved(database, documentId, isRemoved) {

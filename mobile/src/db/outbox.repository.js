@@ -7,7 +7,7 @@
  * @property {string} kind
  * @property {string} collection
  * @property {string} entityId
- * @property {string} title
+ * @property {{key: string, values?: object}} description An i18n key and its values.
  * @property {object} payload
  * @property {"queued" | "failed" | "conflict"} state
  * @property {boolean} isFrozen
@@ -27,6 +27,7 @@ function parseItem(row) {
   return (
     row && {
       ...row,
+      description: JSON.parse(row.description),
       payload: JSON.parse(row.payload),
       isFrozen: row.isFrozen === 1,
       lastError: JSON.parse(row.lastError),
@@ -36,14 +37,14 @@ function parseItem(row) {
 
 export async function insertItem(database, item) {
   await database.run(
-    `INSERT INTO outbox (id, kind, collection, entity_id, title, payload, created_at)
+    `INSERT INTO outbox (id, kind, collection, entity_id, description, payload, created_at)
      VALUES (?, ?, ?, ?, ?, ?, ?)`,
     [
       item.id,
       item.kind,
       item.collection,
       item.entityId,
-      item.title,
+      JSON.stringify(item.description),
       JSON.stringify(item.payload),
       item.createdAt,
     ],

@@ -1,6 +1,7 @@
 // The assigned documents as screens see them, and the user's choice to hold or remove each.
 
 import { getDocuments } from "@/api/documents.api";
+import { getAcknowledgementsByTarget } from "@/db/acknowledgement.repository";
 import { listDocuments, replaceDocuments, setDocumentRemoved } from "@/db/document.repository";
 import { describeDocument } from "@/utils/revisions";
 
@@ -23,7 +24,14 @@ export function getPagePath(sha256) {
 
 export async function listLibrary({ database, clock }) {
   const documents = await listDocuments(database);
-  return documents.map((document) => describeDocument(document, clock.now()));
+  const acknowledgementByTargetId = await getAcknowledgementsByTarget(database);
+  const addAcknowledgement = (revision) => ({
+    ...revision,
+    acknowledgement: acknowledgementByTargetId.get(revision.id) ?? null,
+  });
+  return documents
+    .map((document) => ({ ...document, revisions: document.revisions.map(addAcknowledgement) }))
+    .map((document) => describeDocument(document, clock.now()));
 }
 
 /** Returns null if the document is not assigned. */

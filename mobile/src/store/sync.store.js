@@ -1,13 +1,6 @@
-// The sync status, and the list of unsent items.
+// The sync status.
 
 import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
-
-import {
-  discardUnsentItem,
-  listUnsentItems,
-  retryUnsentItem,
-} from "@/services/sync/unsentItems.service";
-import { createQueryFn, serviceApi } from "@/store/serviceApi";
 
 const INITIAL_STATUS = {
   isOnline: true,
@@ -34,17 +27,3 @@ export const syncSlice = createSlice({
 });
 
 export const selectSyncStatus = (state) => state.sync;
-
-export const outboxApi = serviceApi.injectEndpoints({
-  endpoints: (build) => ({
-    getUnsentItems: build.query({
-      queryFn: createQueryFn(listUnsentItems),
-      providesTags: ["Outbox"],
-    }),
-    retryUnsentItem: build.mutation({ queryFn: createQueryFn(retryUnsentItem) }),
-    discardUnsentItem: build.mutation({ queryFn: createQueryFn(discardUnsentItem) }),
-  }),
-});
-
-export const { useGetUnsentItemsQuery, useRetryUnsentItemMutation, useDiscardUnsentItemMutation } =
-  outboxApi;

@@ -12,12 +12,13 @@ export function getUtcDate(instant) {
 export function describeDocument(document, now) {
   const today = getUtcDate(now);
   const inForceId = document.revisions.find((revision) => revision.effectiveDate <= today)?.id;
-  const revisions = document.revisions.map((revision) => ({
-    ...revision,
-    isInForce: revision.id === inForceId,
-    isFuture: revision.effectiveDate > today,
-    isSuperseded: revision.effectiveDate <= today && revision.id !== inForceId,
-  }));
+  const revisions = document.revisions.map((revision) => {
+    const isInForce = revision.id === inForceId;
+    const isFuture = revision.effectiveDate > today;
+    const isSuperseded = !isInForce && !isFuture;
+    const needsAcknowledgement = revision.requiresAck && !revision.acknowledgement && !isSuperseded;
+    return { ...revision, isInForce, isFuture, isSuperseded, needsAcknowledgement };
+  });
   const upcomingRevision = revisions.findLast((revision) => revision.isFuture) ?? null;
   const currentRevision = revisions.find((revision) => revision.isInForce) ?? upcomingRevision;
   // A future revision never stands in for one that is in force.

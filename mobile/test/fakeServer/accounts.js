@@ -26,7 +26,8 @@ export function installAccounts(server) {
 
   function describeProfile(user) {
     const documentIds = server.listDocuments(user).map((document) => document.id);
-    return { user, organization, assignments: { documentIds } };
+    const bulletinIds = server.listBulletins().map((bulletin) => bulletin.id);
+    return { user, organization, assignments: { documentIds, bulletinIds } };
   }
 
   function handleLogin({ body }) {

@@ -42,8 +42,10 @@ export function installDocuments(server) {
     };
     contentByRevisionId.set(revision.id, content);
     document.revisions.unshift(revision);
-    const isInForce = new Date(revision.effectiveDate) <= new Date();
-    if (isInForce || !document.currentRevisionId) document.currentRevisionId = revision.id;
+    document.revisions.sort((a, b) => b.effectiveDate.localeCompare(a.effectiveDate));
+    document.currentRevisionId =
+      document.revisions.find(({ effectiveDate }) => new Date(effectiveDate) <= new Date())?.id ??
+      null;
     return revision;
   }
 
@@ -51,7 +53,14 @@ export function installDocuments(server) {
   function publishDocument(fields = {}) {
     const { title = "Operations Manual", code = "OM-A", type = "manual", ...rest } = fields;
     const { crewRoles, ...revisionFields } = rest;
-    const document = { id: randomUUID(), title, code, type, revisions: [] };
+    const document = {
+      id: randomUUID(),
+      title,
+      code,
+      type,
+      currentRevisionId: null,
+      revisions: [],
+    };
     documents.push(document);
     audienceByDocumentId.set(document.id, crewRoles);
     publishRevision(document, revisionFields);

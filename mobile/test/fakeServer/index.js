@@ -6,11 +6,13 @@ import { buffer as readBuffer } from "node:stream/consumers";
 
 import { addTeardown } from "../setup/teardown";
 import { installAccounts } from "./accounts";
+import { installAcknowledgements } from "./acknowledgements";
+import { installBulletins } from "./bulletins";
 import { installDocuments } from "./documents";
 import { createFaults, matchesRequest } from "./faults";
 import { respondWithError } from "./responses";
 
-const FEATURES = [installAccounts, installDocuments];
+const FEATURES = [installAccounts, installDocuments, installBulletins, installAcknowledgements];
 
 async function parseRequest(incomingMessage) {
   const { method, headers } = incomingMessage;

@@ -8,8 +8,8 @@ CREATE TABLE outbox (
   kind TEXT NOT NULL,
   collection TEXT NOT NULL,
   entity_id TEXT NOT NULL,
-  -- What the list of unsent items shows, such as the bulletin's title.
-  title TEXT NOT NULL,
+  -- JSON: the i18n key and values with which the list of unsent items names the item.
+  description TEXT NOT NULL,
   payload TEXT NOT NULL,
   state TEXT NOT NULL DEFAULT 'queued' CHECK (state IN ('queued', 'failed', 'conflict')),
   -- 1 from the first send on: the server may hold this payload, so it no longer changes.

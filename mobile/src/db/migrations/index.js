@@ -4,5 +4,6 @@
 import library from "@/db/migrations/001-library";
 import search from "@/db/migrations/002-search";
 import outbox from "@/db/migrations/003-outbox";
+import compliance from "@/db/migrations/004-compliance";
 
-export const ACCOUNT_MIGRATIONS = [library, search, outbox];
+export const ACCOUNT_MIGRATIONS = [library, search, outbox, compliance];

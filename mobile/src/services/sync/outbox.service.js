@@ -30,7 +30,7 @@ import { setProperty } from "@/db/property.repository";
  *   The demo's substitute for the server's acceptance.
  */
 
-/** @typedef {{kind: OutboxKind, entityId: string, title: string, payload: object}} Mutation */
+/** @typedef {{kind: OutboxKind, entityId: string, description: OutboxItem["description"], payload: object}} Mutation */
 
 export const CONFLICT_OUTCOME = {
   /** The hook settled the conflict. The item is deleted. */
@@ -70,7 +70,8 @@ export function coalescePayloads(kind, item, nextPayload) {
  * @param {Transaction} transaction
  * @param {Mutation} mutation
  */
-export async function enqueueMutation(context, transaction, { kind, entityId, title, payload }) {
+export async function enqueueMutation(context, transaction, mutation) {
+  const { kind, entityId, description, payload } = mutation;
   const entity = { collection: kind.collection, entityId };
   const lastItem = (await listEntityItems(transaction, entity)).at(-1);
   const coalescedPayload = lastItem && coalescePayloads(kind, lastItem, payload);
@@ -79,7 +80,7 @@ export async function enqueueMutation(context, transaction, { kind, entityId, ti
     ...entity,
     id: context.createId(),
     kind: kind.name,
-    title,
+    description,
     payload: coalescedPayload ?? payload,
     createdAt: context.clock.now().toISOString(),
   });

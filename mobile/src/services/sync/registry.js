@@ -1,5 +1,14 @@
 // Everything that the sync engine sends, pulls and downloads. A feature adds its entries here.
 
+import {
+  acknowledgementKind,
+  acknowledgementsCollection,
+} from "@/services/acknowledgements.service";
+import {
+  bulletinProgressCollection,
+  bulletinProgressKind,
+  bulletinsCollection,
+} from "@/services/bulletins.service";
 import { downloadRequiredRevisions } from "@/services/download/revisionDownload.service";
 import {
   recoverStoredRevisions,
@@ -8,13 +17,18 @@ import {
 import { documentsCollection } from "@/services/library.service";
 
 /** @type {import("./outbox.service").OutboxKind[]} */
-export const OUTBOX_KINDS = [];
+export const OUTBOX_KINDS = [acknowledgementKind, bulletinProgressKind];
 
 /**
- * In pull order.
+ * In pull order. Acknowledgements come first, so a new device never asks for one twice.
  * @type {import("./pull.service").Collection[]}
  */
-export const COLLECTIONS = [documentsCollection];
+export const COLLECTIONS = [
+  acknowledgementsCollection,
+  documentsCollection,
+  bulletinsCollection,
+  bulletinProgressCollection,
+];
 
 /**
  * In download order.

@@ -12,13 +12,13 @@ function getDisplayState({ state, attemptCount }) {
   return attemptCount >= SYNC_ERROR_ATTEMPT_COUNT ? "error" : "retrying";
 }
 
-export async function listUnsentItems({ database }) {
+export async function listOutboxItems({ database }) {
   const items = await listItems(database);
   return items.map((item) => ({ ...item, state: getDisplayState(item) }));
 }
 
 /** Makes the item due now, with its attempts reset. A conflict waits for its choice instead. */
-export function retryUnsentItem(context, itemId) {
+export function retryOutboxItem(context, itemId) {
   return context.database.transaction(async (transaction) => {
     const item = await getItem(transaction, itemId);
     if (!item || item.state === "conflict") return;
@@ -30,7 +30,7 @@ export function retryUnsentItem(context, itemId) {
 }
 
 /** Deletes an item that the server refused. Any other item may still arrive, so it stays. */
-export function discardUnsentItem(context, itemId) {
+export function discardOutboxItem(context, itemId) {
   return context.database.transaction(async (transaction) => {
     const item = await getItem(transaction, itemId);
     if (item?.state !== "failed") return;
