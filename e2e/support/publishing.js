@@ -22,8 +22,8 @@ export async function createDocument(
   { title, code = "OM", type = "Manual", roles = ["Captain"] },
 ) {
   await consolePage.goto("/console/documents/document/add/");
-  await consolePage.getByLabel(/^Title/).fill(title);
-  await consolePage.getByLabel(/^Code/).fill(code);
+  await consolePage.getByRole("textbox", { name: /^Title/ }).fill(title);
+  await consolePage.getByRole("textbox", { name: /^Code/ }).fill(code);
   await consolePage.locator("select[name=type]").selectOption({ label: type });
   for (const role of roles) {
     await consolePage.getByRole("checkbox", { name: role }).check();
@@ -51,9 +51,9 @@ export async function uploadRevision(
   },
 ) {
   await consolePage.locator("input[name=pdf]").setInputFiles(pdf);
-  await consolePage.getByLabel(/^Version/).fill(version);
-  await consolePage.getByLabel(/^Effective date/).fill(effectiveDate);
-  await consolePage.getByLabel(/^Summary of changes/).fill(summary);
+  await consolePage.getByRole("textbox", { name: /^Version/ }).fill(version);
+  await consolePage.getByRole("textbox", { name: /^Effective date/ }).fill(effectiveDate);
+  await consolePage.getByRole("textbox", { name: /^Summary of changes/ }).fill(summary);
   await consolePage.getByLabel("Crew must acknowledge it").setChecked(requiresAck);
   await consolePage.getByRole("button", { name: "Save", exact: true }).click();
 }
