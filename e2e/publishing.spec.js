@@ -45,5 +45,7 @@ test("a truncated PDF is refused and the form keeps its text", async ({ browser,
   });
 
   await expect(consolePage.getByText("The PDF is truncated")).toBeVisible();
-  await expect(consolePage.getByRole("textbox", { name: /^Summary of changes/ })).toHaveValue("New door drill.");
+  await expect(consolePage.getByRole("textbox", { name: /^Summary of changes/ })).toHaveValue(
+    "New door drill.",
+  );
 });

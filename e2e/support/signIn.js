@@ -14,9 +14,9 @@ export function getCredentials(accountKey) {
 }
 
 async function submitCredentials(page, { organizationCode, username, password }) {
-  await page.getByLabel(/^Organization code/).fill(organizationCode);
-  await page.getByLabel(/^Username/).fill(username);
-  const passwordField = page.getByLabel(/^Password/);
+  await page.getByLabel(/^\s*Organization code/).fill(organizationCode);
+  await page.getByLabel(/^\s*Username/).fill(username);
+  const passwordField = page.getByLabel(/^\s*Password/);
   await passwordField.fill(password);
   await page.getByRole("button", { name: "Sign in" }).click();
   await expect(passwordField).toBeHidden();
