@@ -8,7 +8,7 @@ const LOGOUT_TIMEOUT_MS = 4_000;
 
 /**
  * @param {ApiClient} api
- * @param {components["schemas"]["LoginRequest"]} credentials
+ * @param {components["schemas"]["CredentialsRequest"]} credentials
  * @returns {Promise<components["schemas"]["Session"]>}
  */
 export function postLogin(api, credentials) {
@@ -32,7 +32,7 @@ export function postLogout(api) {
 
 /**
  * @param {ApiClient} api
- * @returns {Promise<components["schemas"]["Profile"]>}
+ * @returns {Promise<components["schemas"]["Account"]>}
  */
 export function getAssignments(api) {
   return api.request({ url: "/assignments", expectedFields: ["user", "organization"] });

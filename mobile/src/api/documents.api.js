@@ -13,7 +13,7 @@ export function getDocuments(api, etag) {
 
 /**
  * @param {ApiClient} api
- * @returns {Promise<components["schemas"]["Manifest"]>}
+ * @returns {Promise<{formatVersion: number, outline: object[], pages: object[], textRanges: object[]}>}
  */
 export function getManifest(api, revisionId) {
   return api.request({ url: `/revisions/${revisionId}/file`, expectedFields: ["formatVersion"] });

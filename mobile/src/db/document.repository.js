@@ -99,6 +99,15 @@ export async function resetDownloadState(database, revisionId) {
   );
 }
 
+/** Fails every ready revision that shows the image, so that the next download replaces it. */
+export async function markImageDamaged(database, sha256) {
+  await database.run(
+    `UPDATE revisions SET download_state = 'failed', download_error = 'corrupt'
+     WHERE download_state = 'ready' AND id IN (SELECT revision_id FROM pages WHERE sha256 = ?)`,
+    [sha256],
+  );
+}
+
 /** Clears the state that a terminated process left behind. */
 export async function resetInterruptedDownloads(database) {
   await database.run(

@@ -4,6 +4,7 @@ import { getPageImageUrl } from "@/api/documents.api";
 import {
   deleteUnassignedDocuments,
   listStartedRevisionIds,
+  markImageDamaged,
   resetDownloadState,
   resetInterruptedDownloads,
   setDownloadState,
@@ -89,8 +90,8 @@ export async function reportUnreadablePage(context, { revisionId, page }) {
   const image = await getPageImage(context.database, revisionId, page);
   const pageFiles = image ? [describePageFile(revisionId, image)] : [];
   if ((await findMissingFiles(context, pageFiles, { checkHashes: true })).length > 0) {
-    // Other revisions may share the image.
-    await verifyStoredRevisions(context);
+    await markImageDamaged(context.database, image.sha256);
+    context.notifyChanged(["Library"]);
     context.requestDownloads();
   }
 }

@@ -36,10 +36,10 @@ export async function requestToken(adapters, { organizationCode, username, passw
 }
 
 /** Returns whether the server revoked the token. Sign-out goes on either way: it works offline. */
-export async function revokeToken({ serverUrl, network }, getToken) {
+export async function revokeToken({ serverUrl, network }, token) {
   if (!(await network.isOnline())) return false;
   try {
-    await postLogout(createApiClient({ serverUrl, getToken }));
+    await postLogout(createApiClient({ serverUrl, getToken: async () => token }));
     return true;
   } catch (error) {
     if (error instanceof ApiError) return false;

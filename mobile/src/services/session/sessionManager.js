@@ -142,9 +142,12 @@ function createSessionManager(adapters) {
 
   async function signOut() {
     if (!session) return;
-    const token = await session.context.api.getToken();
+    // An unreadable keychain must not prevent the sign-out.
+    const token = await session.context.api
+      .getToken()
+      .catch((error) => logError("getToken", error));
     await endSession("user");
-    await revokeToken(adapters, async () => token);
+    if (token) await revokeToken(adapters, token);
   }
 
   async function close() {

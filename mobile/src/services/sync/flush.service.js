@@ -32,18 +32,22 @@ function describeError(error) {
   return { code, message: error.message, fields: error.body?.fields };
 }
 
-/** Selects and freezes in one transaction, so that no edit coalesces into an item being sent. */
-function freezeNextItem({ database, clock }, afterSequence) {
+function findNextDueItem({ database, clock }, afterSequence) {
   const now = clock.now();
+  return getNextDueItem(database, {
+    afterSequence,
+    now: now.toISOString(),
+    latestValidTime: addMilliseconds(now, MAX_RETRY_DELAY_MS),
+  });
+}
+
+/** Fixes the payload before its first send. Returns null if an edit has just replaced the item. */
+function freezeItem({ database }, kind, itemId) {
   return database.transaction(async (transaction) => {
-    const item = await getNextDueItem(transaction, {
-      afterSequence,
-      now: now.toISOString(),
-      latestValidTime: addMilliseconds(now, MAX_RETRY_DELAY_MS),
-    });
+    const item = await getItem(transaction, itemId);
     if (!item || item.isFrozen) return item;
-    const payload = await getOutboxKind(item.kind).preparePayload?.(transaction, item);
-    const frozenItem = { ...item, payload: payload ?? item.payload, isFrozen: true };
+    const payload = (await kind.preparePayload?.(transaction, item)) ?? item.payload;
+    const frozenItem = { ...item, payload, isFrozen: true };
     await updateItem(transaction, frozenItem);
     return frozenItem;
   });
@@ -52,9 +56,9 @@ function freezeNextItem({ database, clock }, afterSequence) {
 /** Runs `applyResult` in a transaction, unless the item was deleted while it was in flight. */
 function commitResult(context, kind, item, applyResult) {
   return context.database.transaction(async (transaction) => {
-    if (!(await getItem(transaction, item.id))) return;
-    const [, ...laterItems] = await listEntityItems(transaction, item);
-    await applyResult(transaction, laterItems);
+    const [storedItem, ...laterItems] = await listEntityItems(transaction, item);
+    if (storedItem?.id !== item.id) return;
+    await applyResult(transaction, laterItems, storedItem);
     notifyAfterCommit(context, transaction, kind);
   });
 }
@@ -104,9 +108,9 @@ function recordRefusal(context, kind, item, error) {
 function recordFailedAttempt(context, kind, item, error) {
   const attemptCount = item.attemptCount + 1;
   const retryDelayMs = calculateRetryDelay(attemptCount, error.retryAfterSeconds);
-  return commitResult(context, kind, item, (transaction) =>
+  return commitResult(context, kind, item, (transaction, _laterItems, storedItem) =>
     updateItem(transaction, {
-      ...item,
+      ...storedItem,
       attemptCount,
       nextAttemptAt: addMilliseconds(context.clock.now(), retryDelayMs),
       lastError: describeError(error),
@@ -114,8 +118,10 @@ function recordFailedAttempt(context, kind, item, error) {
   );
 }
 
-/** Sends `item` and records the server's decision. Throws if there was none. */
-async function sendItem(context, kind, item) {
+/** Sends the item and records the server's decision. Throws if there was none. */
+async function sendItem(context, kind, itemId) {
+  const item = await freezeItem(context, kind, itemId);
+  if (!item) return;
   let response;
   try {
     response = await kind.send(context, item);
@@ -136,12 +142,12 @@ export async function flushOutbox(context, canConnect) {
   let lastSequence = 0;
   let connectionFailureCount = 0;
   while (connectionFailureCount < MAX_CONSECUTIVE_CONNECTION_FAILURES && (await canConnect())) {
-    const item = await freezeNextItem(context, lastSequence);
+    const item = await findNextDueItem(context, lastSequence);
     if (!item) return;
     lastSequence = item.sequence;
     const kind = getOutboxKind(item.kind);
     try {
-      await sendItem(context, kind, item);
+      await sendItem(context, kind, item.id);
       connectionFailureCount = 0;
     } catch (error) {
       if (!(error instanceof ApiError)) logError(`send ${kind.name}`, error);

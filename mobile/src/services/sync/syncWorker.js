@@ -63,6 +63,7 @@ export function createSyncWorker({ context, canConnect, onStatus, onProfile }) {
     requestedPullNames.clear();
     clearTimeout(pullTimer);
     await runPulls(duePulls);
+    context.requestDownloads();
 
     if (failedPullNames.size > 0) {
       if (!(await canConnect())) return;
@@ -79,7 +80,6 @@ export function createSyncWorker({ context, canConnect, onStatus, onProfile }) {
       await setProperty(context.database, LAST_SYNCED_AT_KEY, lastSyncedAt);
       onStatus({ lastSyncedAt });
     }
-    context.requestDownloads();
   }
 
   async function scheduleFlush() {
