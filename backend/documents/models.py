@@ -46,7 +46,7 @@ class Revision(UuidModel):
     organization_lookup: ClassVar[str] = "document__organization"
 
     document = models.ForeignKey(Document, on_delete=models.PROTECT, related_name="revisions")
-    version = models.CharField(max_length=20, help_text="Crew see 22 as “Rev 22”.")
+    version = models.CharField(max_length=20, help_text="For example 22 or 4B.")
     effective_date = models.DateField(help_text="It takes effect at 00:00 UTC on this date.")
     summary = models.TextField("summary of changes", max_length=2000)
     requires_ack = models.BooleanField("crew must acknowledge it", default=True)

@@ -35,10 +35,11 @@ class DocumentAdmin(AudienceModelAdmin):
         "describe_audience",
     )
     list_filter = ("type",)
+    ordering = ("title",)
     search_fields = ("title", "code")
     fieldsets = (
-        (None, {"fields": ("title", ("code", "type"))}),
-        ("Audience", {"fields": (("crew_roles", "crew_groups"),)}),
+        (None, {"fields": ("title", "code", "type")}),
+        ("Audience", {"fields": ("crew_roles", "crew_groups")}),
     )
     actions_detail = ("upload_revision",)
     change_form_outer_before_template = "admin/documents/revision_history.html"

@@ -6,17 +6,21 @@ from django.core.files.uploadedfile import UploadedFile
 from django.http import HttpRequest
 from django.shortcuts import get_object_or_404
 from unfold.forms import BaseDialogForm
-from unfold.widgets import UnfoldAdminFileFieldWidget
+from unfold.widgets import UnfoldAdminFileFieldWidget, UnfoldAdminTextareaWidget
 
 from core.admin import get_staff_user
 from core.audience import list_audience_users
+from core.errors import ApplicationError
 from core.scoping import scope_to_organization
-from documents.models import Revision, RevisionStatus
+from documents.models import Revision
 from documents.rendering import MAX_PAGE_COUNT, MAX_PDF_BYTE_COUNT, UnusablePdfError
-from documents.services.revisions import inspect_upload
+from documents.services.revisions import inspect_upload, reserve_version
 
 
 class RevisionForm(forms.ModelForm[Revision]):
+    class Meta:
+        widgets = {"summary": UnfoldAdminTextareaWidget(attrs={"rows": 3})}
+
     def clean_version(self) -> str:
         """Drop a typed "Rev" or "Revision", because every screen adds that prefix."""
         return re.sub(r"(?i)^rev(ision)?\b\.?\s*(?=\w)", "", self.cleaned_data["version"])
@@ -26,11 +30,10 @@ class RevisionForm(forms.ModelForm[Revision]):
         document = self.cleaned_data.get("document") or getattr(self.instance, "document", None)
         version = self.cleaned_data.get("version")
         if document and version:
-            others = document.revisions.exclude(id=self.instance.id).exclude(
-                status=RevisionStatus.FAILED
-            )
-            if others.filter(version__iexact=version).exists():
-                self.add_error("version", f"This document already has a Rev {version}.")
+            try:
+                reserve_version(document=document, version=version, revision_id=self.instance.id)
+            except ApplicationError as error:
+                self.add_error("version", error.message)
         return super().clean()
 
 

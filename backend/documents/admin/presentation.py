@@ -11,7 +11,7 @@ from documents.models import Revision, RevisionStatus
 from documents.rendering.formats import ManifestPage
 from documents.selectors import count_rendered_pages, read_manifest
 
-PREVIEW_PAGE_COUNT = 24
+PREVIEW_PAGE_COUNT = 30
 
 STATUS_VARIANTS = {
     RevisionStatus.RENDERING.value: "info",

@@ -58,8 +58,8 @@ class RevisionAdmin(ScopedModelAdmin):
         return request.user.has_perm("documents.publish_revision")
 
     def get_fields(self, request: HttpRequest, obj: Revision | None = None) -> list[Any]:
-        details = [("version", "effective_date"), "summary", "requires_ack"]
-        return details if obj else ["document", "pdf", *details]
+        upload_fields = [] if obj else ["document", "pdf"]
+        return [*upload_fields, *revisions.EDITABLE_FIELDS]
 
     def get_form(
         self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any
@@ -91,7 +91,7 @@ class RevisionAdmin(ScopedModelAdmin):
     response_post_save_change = response_post_save_add
 
     def get_urls(self) -> list[URLPattern]:
-        routes = [
+        routes: list[tuple[str, Any, str]] = [
             ("overview/", self.show_overview, "overview"),
             ("pages/<sha256:sha256>/", self.show_page_image, "page"),
             ("publish/", self.publish, "publish"),
@@ -135,11 +135,11 @@ class RevisionAdmin(ScopedModelAdmin):
     )
     def publish(self, request: HttpRequest, form: Any, object_id: UUID) -> HttpResponse:
         revision = self.get_viewable_revision(request, object_id)
+
+        def publish_and_log() -> None:
+            revisions.publish_revision(revision=revision, published_by=get_staff_user(request))
+            self.log_change(request, revision, "Published.")
+
         return run_dialog_action(
-            request,
-            revision,
-            lambda: revisions.publish_revision(
-                revision=revision, published_by=get_staff_user(request)
-            ),
-            success_message=f"{revision} is published.",
+            request, revision, publish_and_log, success_message=f"{revision} is published."
         )

@@ -86,7 +86,7 @@ class Migration(migrations.Migration):
                         default=uuid.uuid4, editable=False, primary_key=True, serialize=False
                     ),
                 ),
-                ("version", models.CharField(help_text="Crew see 22 as “Rev 22”.", max_length=20)),
+                ("version", models.CharField(help_text="For example 22 or 4B.", max_length=20)),
                 (
                     "effective_date",
                     models.DateField(help_text="It takes effect at 00:00 UTC on this date."),

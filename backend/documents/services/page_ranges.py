@@ -99,7 +99,7 @@ def _record_failure(page_range: PageRange, error: UnusablePdfError) -> None:
 
 
 def _store_manifest(revision: Revision) -> None:
-    summaries = revision.page_ranges.values_list("summary", flat=True)
+    summaries = [entry.summary for entry in revision.page_ranges.all() if entry.summary]
     manifest = build_manifest(PdfStructure(**revision.structure), summaries)
     content = encode_json(manifest)
     files.overwrite_file(files.get_manifest_key(revision.id), content)

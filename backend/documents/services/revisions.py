@@ -2,6 +2,7 @@
 
 from dataclasses import asdict
 from typing import IO
+from uuid import UUID
 
 from django.core.files import File
 from django.core.files.storage import default_storage
@@ -14,7 +15,7 @@ from core.errors import ApplicationError
 from core.queue import enqueue_on_commit
 from documents import files
 from documents.isolation import run_isolated
-from documents.models import PageRange, Revision, RevisionStatus
+from documents.models import Document, PageRange, Revision, RevisionStatus
 from documents.rendering import PdfStructure, inspect_pdf, split_page_ranges
 from documents.selectors import find_revision_in_force, list_published_revisions
 from documents.tasks import continue_rendering
@@ -26,6 +27,17 @@ EDITABLE_FIELDS = ("version", "effective_date", "summary", "requires_ack")
 def inspect_upload(*, pdf: IO[bytes]) -> PdfStructure:
     """Read the structure of an uploaded PDF, or raise UnusablePdfError with the cause."""
     return run_isolated(inspect_pdf, pdf, timeout_seconds=INSPECTION_TIMEOUT_SECONDS)
+
+
+def reserve_version(*, document: Document, version: str, revision_id: UUID) -> None:
+    """Refuse a `version` that another revision has, and keep it free until the caller commits.
+
+    The lock makes the second request of a double click wait for the first, and then be refused.
+    """
+    document = Document.objects.select_for_update(no_key=True).get(id=document.id)
+    others = document.revisions.exclude(id=revision_id).exclude(status=RevisionStatus.FAILED)
+    if others.filter(version__iexact=version).exists():
+        raise ApplicationError("duplicate_version", f"This document already has a Rev {version}.")
 
 
 @transaction.atomic

@@ -11,10 +11,9 @@
               <img src="{{ image_url }}" alt="Page {{ page.label }}" width="{{ page.width }}" height="{{ page.height }}" loading="lazy">
             </a>
             <figcaption>
-              <strong class="text-important">{{ page.label }}</strong>
-              {% if page.hasText %}
-                {{ page.page }} of {{ revision.page_count }}
-              {% else %}
+              <strong class="text-important">{{ page.page }}</strong>
+              {% if page.label != page.page|stringformat:"d" %}<span class="truncate">· {{ page.label }}</span>{% endif %}
+              {% if not page.hasText %}
                 {% include "unfold/helpers/label.html" with text="Not searchable" variant="warning" size="md" %}
               {% endif %}
             </figcaption>
