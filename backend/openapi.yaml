@@ -3,6 +3,77 @@ info:
   title: Crewbinder API
   version: '1'
 paths:
+  /acks:
+    get:
+      operationId: acks_retrieve
+      description: The user's acknowledgements.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - acks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AcknowledgementCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: acks_create
+      description: |-
+        Record an acknowledgement. A duplicate for the same target returns the first, with 200.
+
+        Errors: 400 `checklist_incomplete`, 400 `acknowledgement_not_required`, 404 `not_found`.
+      tags:
+      - acks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcknowledgementRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Acknowledgement'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Acknowledgement'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assignments:
     get:
       operationId: assignments_retrieve
@@ -69,6 +140,113 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /bulletin-progress:
+    get:
+      operationId: bulletin_progress_retrieve
+      description: What the user has read and ticked in each bulletin.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - bulletin-progress
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulletinProgressCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bulletins:
+    get:
+      operationId: bulletins_retrieve
+      description: The bulletins assigned to the user, newest first. A withdrawn one
+        is absent.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - bulletins
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulletinCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bulletins/{bulletin_id}/progress:
+    put:
+      operationId: bulletins_progress_update
+      description: Replace the ticks, if given, and keep the earliest `readAt`. Works
+        after a withdrawal.
+      parameters:
+      - in: path
+        name: bulletin_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - bulletins
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProgressUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulletinProgress'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /documents:
     get:
       operationId: documents_retrieve
@@ -100,6 +278,29 @@ paths:
               schema:
                 type: string
           description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /push-token:
+    put:
+      operationId: push_token_update
+      description: Store the push token of this device.
+      tags:
+      - push-token
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: An error. `code` is stable; `message` is for the user.
           content:
@@ -357,6 +558,83 @@ components:
       description: |-
         * `active` - Active
         * `disabled` - Disabled
+    Acknowledgement:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        targetType:
+          $ref: '#/components/schemas/TargetTypeEnum'
+        targetId:
+          type: string
+          format: uuid
+        ackedAt:
+          type: string
+          format: date-time
+          description: The device's time when the user acknowledged.
+        syncedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          description: The server's receipt time.
+        contentHash:
+          type: string
+          readOnly: true
+        checkedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - ackedAt
+      - contentHash
+      - id
+      - syncedAt
+      - targetId
+      - targetType
+    AcknowledgementCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Acknowledgement'
+      required:
+      - items
+    AcknowledgementRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        targetType:
+          $ref: '#/components/schemas/TargetTypeEnum'
+        targetId:
+          type: string
+          format: uuid
+        ackedAt:
+          type: string
+          format: date-time
+          description: The device's time when the user acknowledged.
+        checkedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - ackedAt
+      - id
+      - targetId
+      - targetType
     Assignments:
       type: object
       description: |-
@@ -369,8 +647,156 @@ components:
           items:
             type: string
             format: uuid
+        bulletinIds:
+          type: array
+          items:
+            type: string
+            format: uuid
       required:
+      - bulletinIds
       - documentIds
+    Bulletin:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        level:
+          allOf:
+          - $ref: '#/components/schemas/Level'
+          description: |-
+            A critical bulletin is also announced by e-mail.
+
+            * `caution` - Caution
+            * `warning` - Warning
+            * `critical` - Critical
+        title:
+          type: string
+          maxLength: 120
+        publishedAt:
+          type: string
+          format: date-time
+        requiresAck:
+          type: boolean
+          readOnly: true
+          title: Crew must acknowledge it
+        contentHash:
+          type: string
+          readOnly: true
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/BulletinBlock'
+        checklist:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItem'
+      required:
+      - blocks
+      - checklist
+      - contentHash
+      - id
+      - level
+      - publishedAt
+      - requiresAck
+      - title
+    BulletinBlock:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/KindEnum'
+          readOnly: true
+        level:
+          nullable: true
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/Level'
+          - $ref: '#/components/schemas/NullEnum'
+        html:
+          type: string
+          title: Text
+          maxLength: 20000
+      required:
+      - html
+      - id
+      - kind
+      - level
+    BulletinCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Bulletin'
+      required:
+      - items
+    BulletinProgress:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        bulletinId:
+          type: string
+          format: uuid
+        checkedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - bulletinId
+      - checkedItemIds
+      - readAt
+    BulletinProgressCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/BulletinProgress'
+      required:
+      - items
+    ChecklistItem:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        required:
+          type: boolean
+          readOnly: true
+      required:
+      - id
+      - required
+      - text
     CredentialsRequest:
       type: object
       description: |-
@@ -485,6 +911,24 @@ components:
       required:
       - code
       - message
+    KindEnum:
+      type: string
+      enum:
+      - text
+      - callout
+    Level:
+      enum:
+      - caution
+      - warning
+      - critical
+      type: string
+      description: |-
+        * `caution` - Caution
+        * `warning` - Warning
+        * `critical` - Critical
+    NullEnum:
+      enum:
+      - null
     Organization:
       type: object
       description: |-
@@ -513,6 +957,35 @@ components:
       - dutyPhone
       - id
       - name
+    ProgressUpdateRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        checkedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+    PushTokenRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        pushToken:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - pushToken
     Revision:
       type: object
       description: |-
@@ -577,6 +1050,14 @@ components:
       - organization
       - token
       - user
+    TargetTypeEnum:
+      enum:
+      - revision
+      - bulletin
+      type: string
+      description: |-
+        * `revision` - Revision
+        * `bulletin` - Bulletin
     User:
       type: object
       description: |-

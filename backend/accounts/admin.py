@@ -74,10 +74,11 @@ class UserAdmin(ScopedModelAdmin):
         return self.has_change_permission(request)
 
     def save_model(self, request: HttpRequest, obj: User, form: Any, change: bool) -> None:
+        crew_groups = form.cleaned_data["crew_groups"]
         if change:
-            services.update_account(user=obj)
+            services.update_account(user=obj, crew_groups=crew_groups)
         else:
-            services.create_account(user=obj)
+            services.create_account(user=obj, crew_groups=crew_groups)
             self.message_user(request, f"An invitation is on its way to {obj.email}.")
 
     @action(

@@ -5,15 +5,18 @@ from uuid import UUID
 from rest_framework import serializers
 
 from accounts.models import User
+from bulletins.selectors import list_assigned_bulletins
 from core.api.serializers import CamelCaseSerializer
 from documents.selectors import list_assigned_documents
 
 
 class AssignmentsSerializer(CamelCaseSerializer):
     document_ids = serializers.ListField(child=serializers.UUIDField())
+    bulletin_ids = serializers.ListField(child=serializers.UUIDField())
 
 
 def list_assignments(*, user: User) -> dict[str, list[UUID]]:
     return {
         "document_ids": list(list_assigned_documents(user=user).values_list("id", flat=True)),
+        "bulletin_ids": list(list_assigned_bulletins(user=user).values_list("id", flat=True)),
     }

@@ -3,6 +3,8 @@
 Staff never choose a password for someone else: its owner sets it through a single-use link.
 """
 
+from collections.abc import Iterable
+
 from axes.models import AccessAttempt
 from django.conf import settings
 from django.contrib.auth.tokens import default_token_generator
@@ -13,9 +15,11 @@ from django.utils.encoding import force_bytes
 from django.utils.http import urlsafe_base64_encode
 
 from accounts.authentication import build_login_name
-from accounts.models import DeviceToken, Organization, User
+from accounts.models import CrewGroup, DeviceToken, Organization, User
+from compliance.services import record_user_assignments
 from core.mail import queue_email
 from core.models import CrewRole
+from notifications.services import notify_user
 
 
 @transaction.atomic
@@ -42,18 +46,23 @@ def create_organization(
 
 
 @transaction.atomic
-def create_account(*, user: User) -> None:
+def create_account(*, user: User, crew_groups: Iterable[CrewGroup]) -> None:
     """Save a new `user` without a password, and invite them to set one."""
     user.set_unusable_password()
     user.save()
+    user.crew_groups.set(crew_groups)
+    record_user_assignments(user=user)
     send_password_link(user=user)
 
 
 @transaction.atomic
-def update_account(*, user: User) -> None:
+def update_account(*, user: User, crew_groups: Iterable[CrewGroup]) -> None:
     """Save the profile fields of `user`, and announce a new e-mail address to the old one."""
     old_email = User.objects.select_for_update(no_key=True).get(pk=user.pk).email
     user.save(update_fields=["name", "username", "email", "crew_role", "is_active"])
+    user.crew_groups.set(crew_groups)
+    record_user_assignments(user=user)
+    notify_user(user_id=user.id, collections=["assignments", "documents", "bulletins"])
     if user.email != old_email:
         queue_email(
             recipients=[old_email],

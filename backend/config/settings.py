@@ -30,6 +30,7 @@ MEDIA_ROOT = env.str("MEDIA_ROOT", default="")
 INSTALLED_APPS = [
     "core",  # First, so that its templates replace those of the admin.
     "unfold",
+    "unfold.contrib.forms",
     "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -43,6 +44,9 @@ INSTALLED_APPS = [
     "rest_framework",
     "accounts",
     "documents",
+    "bulletins",
+    "compliance",
+    "notifications",
 ]
 
 MIDDLEWARE = [
@@ -172,6 +176,7 @@ SPECTACULAR_SETTINGS = {
         "CrewRole": "core.models.CrewRole",
         "AccountStatus": "accounts.models.AccountStatus",
         "DocumentType": "documents.models.DocumentType",
+        "Level": "bulletins.models.Level",
     },
 }
 
@@ -190,6 +195,18 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
     "resume-rendering": {"task": "documents.tasks.resume_rendering", "schedule": 60},
     "send-pending-emails": {"task": "core.tasks.send_pending_emails", "schedule": 60},
+}
+
+CHANNEL_LAYERS: dict[str, Any] = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {
+            # socket_timeout must exceed the 5 s for which the layer blocks on a read.
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2, "socket_timeout": 10}],
+            # One process-wide queue carries the messages of all its sockets.
+            "capacity": 10_000,
+        },
+    },
 }
 
 LOGGING = {

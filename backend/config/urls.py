@@ -9,6 +9,9 @@ admin.site.index_title = "Home"
 api_patterns = [
     path("", include("accounts.urls")),
     path("", include("documents.urls")),
+    path("", include("bulletins.urls")),
+    path("", include("compliance.urls")),
+    path("", include("notifications.urls")),
 ]
 
 urlpatterns = [

@@ -18,6 +18,7 @@ from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 from accounts.models import User
 from core.admin.filters import DATE_HIERARCHY_LOOKUPS, list_filter_parameters, scope_list_filter
 from core.models import AudienceModel, CrewRole, OrganizationModel
+from core.rich_text import RichTextField, RichTextWidget
 from core.scoping import scope_to_organization
 
 
@@ -33,6 +34,8 @@ class ScopedAdminMixin(admin.options.BaseModelAdmin[Any]):
     def formfield_for_dbfield(
         self, db_field: Field[Any, Any], request: HttpRequest, **kwargs: Any
     ) -> forms.Field | None:
+        if isinstance(db_field, RichTextField):
+            kwargs["widget"] = RichTextWidget
         field = super().formfield_for_dbfield(db_field, request, **kwargs)
         if isinstance(field, forms.ModelChoiceField) and field.queryset is not None:
             organization_id = get_staff_user(request).organization_id

@@ -30,6 +30,12 @@ class DeviceView(APIView):
     def device(self) -> DeviceToken:
         return cast(DeviceToken, self.request.auth)
 
+    def validate_body(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
+        """Return the request's body in snake_case, or answer 400."""
+        serializer = serializer_class(data=self.request.data)
+        serializer.is_valid(raise_exception=True)
+        return serializer.validated_data
+
 
 class CollectionSchema(ErrorAwareSchema):
     def get_response_serializers(self) -> Any:

@@ -3,7 +3,9 @@ from collections.abc import Iterable
 from django.db import transaction
 
 from accounts.models import CrewGroup
+from compliance.services import record_document_assignments
 from documents.models import Document
+from notifications.services import notify_organization
 
 
 @transaction.atomic
@@ -11,3 +13,10 @@ def save_document(*, document: Document, crew_groups: Iterable[CrewGroup]) -> No
     """Create or update `document` together with the groups of its audience."""
     document.save()
     document.crew_groups.set(crew_groups)
+    propagate_document_change(document=document)
+
+
+def propagate_document_change(*, document: Document) -> None:
+    """Update the compliance record and notify devices, after a change that crew can see."""
+    record_document_assignments(document=document)
+    notify_organization(organization_id=document.organization_id, collections=["documents"])

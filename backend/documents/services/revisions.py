@@ -18,6 +18,7 @@ from documents.isolation import run_isolated
 from documents.models import Document, PageRange, Revision, RevisionStatus
 from documents.rendering import PdfStructure, inspect_pdf, split_page_ranges
 from documents.selectors import find_revision_in_force, list_published_revisions
+from documents.services.documents import propagate_document_change
 from documents.tasks import continue_rendering
 
 INSPECTION_TIMEOUT_SECONDS = 45
@@ -79,6 +80,7 @@ def publish_revision(*, revision: Revision, published_by: User) -> Revision:
     revision.published_at = timezone.now()
     revision.published_by = published_by
     revision.save()
+    propagate_document_change(document=revision.document)
     return revision
 
 

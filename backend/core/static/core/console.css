@@ -78,3 +78,90 @@
   font-size: 20px;
   padding: 8px;
 }
+
+.stack {
+  display: grid;
+  gap: 12px;
+}
+
+.button-row:has(*) {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 20px;
+}
+
+.figure {
+  color: var(--text);
+  font-size: 22px;
+  font-weight: 700;
+}
+
+.fact-list {
+  align-items: baseline;
+  display: grid;
+  gap: 10px 24px;
+  grid-template-columns: auto minmax(0, 1fr);
+}
+
+.fact-list dd {
+  color: var(--text);
+  font-weight: 500;
+}
+
+.divided-list li {
+  border-top: 1px solid var(--border);
+  display: flex;
+  gap: 16px;
+  justify-content: space-between;
+  padding: 8px 0;
+}
+
+.progress-bar {
+  appearance: none;
+  background: var(--border);
+  border-radius: 4px;
+  height: 8px;
+  overflow: hidden;
+  width: 100%;
+}
+
+.progress-bar::-webkit-progress-bar {
+  background: none;
+}
+
+.progress-bar::-webkit-progress-value {
+  background: var(--color-primary-600);
+}
+
+.progress-bar::-moz-progress-bar {
+  background: var(--color-primary-600);
+}
+
+/* The tags that core.rich_text allows, since the theme's reset removes their styles. */
+
+.rich-text > * + * {
+  margin-top: 6px;
+}
+
+.rich-text :is(h1, h2, h3, h4) {
+  font-weight: 700;
+}
+
+.rich-text :is(ul, ol) {
+  list-style: revert;
+  padding-left: 24px;
+}
+
+.rich-text a {
+  text-decoration: underline;
+}
+
+.rich-text blockquote {
+  border-left: 3px solid var(--color-base-300);
+  padding-left: 12px;
+}
+
+.rich-text pre {
+  white-space: pre-wrap;
+}

@@ -5,6 +5,7 @@ from django.db import transaction
 
 from accounts.models import Organization
 from dev.seeding.accounts import LOGINS, seed_accounts
+from dev.seeding.bulletins import seed_bulletins
 from dev.seeding.documents import seed_documents
 
 
@@ -18,4 +19,5 @@ class Command(BaseCommand):
             return
         users = seed_accounts()
         seed_documents(users)
+        seed_bulletins(users)
         self.stdout.write("Created the sample organization.")

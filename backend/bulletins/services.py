@@ -1,0 +1,89 @@
+"""Publishes and withdraws bulletins, and saves a user's progress in one."""
+
+import hashlib
+import json
+from datetime import datetime
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from accounts.models import User
+from bulletins.models import Bulletin, BulletinProgress, BulletinStatus, Level
+from compliance.services import record_bulletin_assignments
+from core.audience import list_audience_users
+from core.errors import ApplicationError
+from core.mail import queue_email
+from notifications.services import notify_organization, notify_user
+
+
+@transaction.atomic
+def publish_bulletin(*, bulletin: Bulletin, published_by: User) -> Bulletin:
+    """Release a draft to its audience. Publishing it again changes nothing."""
+    bulletin = Bulletin.objects.select_for_update().get(id=bulletin.id)
+    if bulletin.status == BulletinStatus.PUBLISHED:
+        return bulletin
+    if bulletin.status == BulletinStatus.WITHDRAWN:
+        raise ApplicationError("withdrawn", "A withdrawn bulletin cannot be published again.")
+    if not bulletin.blocks.exists():
+        raise ApplicationError("empty_bulletin", "Add at least one block before you publish.")
+    bulletin.content_hash = calculate_content_hash(bulletin)
+    bulletin.published_at = timezone.now()
+    bulletin.published_by = published_by
+    bulletin.save()
+    _propagate_change(bulletin)
+    if bulletin.level == Level.CRITICAL:
+        queue_email(
+            recipients=list_audience_users(bulletin).values_list("email", flat=True),
+            subject=f"CRITICAL bulletin: {bulletin.title}",
+            template_name="bulletins/critical_email.txt",
+            context={"bulletin": bulletin},
+        )
+    return bulletin
+
+
+@transaction.atomic
+def withdraw_bulletin(*, bulletin: Bulletin) -> None:
+    """Remove a bulletin from devices. Its acknowledgements stay in the compliance record."""
+    bulletin = Bulletin.objects.select_for_update().get(id=bulletin.id)
+    if bulletin.status != BulletinStatus.PUBLISHED:
+        raise ApplicationError("not_published", "Only a published bulletin can be withdrawn.")
+    bulletin.withdrawn_at = timezone.now()
+    bulletin.save(update_fields=["withdrawn_at"])
+    _propagate_change(bulletin)
+
+
+def _propagate_change(bulletin: Bulletin) -> None:
+    record_bulletin_assignments(bulletin=bulletin)
+    notify_organization(organization_id=bulletin.organization_id, collections=["bulletins"])
+
+
+def calculate_content_hash(bulletin: Bulletin) -> str:
+    content = {
+        "title": bulletin.title,
+        "level": bulletin.level,
+        "blocks": list(bulletin.blocks.values_list("level", "html")),
+        "checklist": list(bulletin.checklist.values_list("text", "required")),
+    }
+    return hashlib.sha256(json.dumps(content).encode()).hexdigest()
+
+
+@transaction.atomic
+def save_progress(
+    *,
+    user: User,
+    bulletin: Bulletin,
+    checked_item_ids: list[UUID] | None = None,
+    read_at: datetime | None = None,
+) -> BulletinProgress:
+    """Replace the ticks unless `checked_item_ids` is None, and keep the earliest `read_at`."""
+    progress, _ = BulletinProgress.objects.select_for_update().get_or_create(
+        user=user, bulletin=bulletin
+    )
+    if checked_item_ids is not None:
+        checked_items = bulletin.checklist.filter(id__in=checked_item_ids)
+        progress.checked_item_ids = list(checked_items.values_list("id", flat=True))
+    progress.read_at = min(filter(None, [progress.read_at, read_at]), default=None)
+    progress.save()
+    notify_user(user_id=user.id, collections=["bulletin-progress"])
+    return progress

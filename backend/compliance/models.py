@@ -1,0 +1,65 @@
+"""The compliance record. PostgreSQL refuses every update and deletion of its rows."""
+
+from typing import ClassVar
+
+import pgtrigger
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.utils import timezone
+
+from core.models import UuidModel
+
+
+class TargetType(models.TextChoices):
+    REVISION = "revision"
+    BULLETIN = "bulletin"
+
+
+class RecordEntry(models.Model):
+    """A fact about one user and one item of content."""
+
+    organization_lookup: ClassVar[str] = "user__organization"
+
+    user = models.ForeignKey("accounts.User", on_delete=models.PROTECT, related_name="+")
+    target_type = models.CharField("type", max_length=20, choices=TargetType.choices)
+    target_id = models.UUIDField()
+
+    class Meta:
+        abstract = True
+        triggers = [
+            pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete),
+        ]
+
+
+class AssignmentEvent(RecordEntry):
+    """A target was assigned to a user, or taken away. The highest id is the one in effect."""
+
+    is_assigned = models.BooleanField()
+    target_title = models.CharField("content", max_length=200)
+    recorded_at = models.DateTimeField()
+
+    class Meta(RecordEntry.Meta):
+        verbose_name = "assignment"
+        default_permissions = ["view"]
+        indexes = [models.Index(fields=["target_id", "user", "id"])]
+
+    def __str__(self) -> str:
+        return self.target_title
+
+
+class Acknowledgement(UuidModel, RecordEntry):
+    acked_at = models.DateTimeField("device time")
+    synced_at = models.DateTimeField("receipt time", default=timezone.now)
+    content_hash = models.CharField(max_length=64)
+    checked_item_ids = ArrayField(models.UUIDField(), default=list)
+
+    class Meta(RecordEntry.Meta):
+        default_permissions = ["view"]
+        constraints = [
+            models.UniqueConstraint(
+                fields=["target_id", "user", "target_type"], name="unique_acknowledgement"
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return f"Acknowledgement of {self.target_type} {self.target_id}"

@@ -1,0 +1,153 @@
+"""Appends to the compliance record.
+
+Whoever changes an audience, an account or published content calls a `record_*_assignments`
+function afterwards, in the same transaction. Each appends only the difference, so calling one
+again adds nothing.
+"""
+
+from collections.abc import Iterable
+from datetime import datetime
+from uuid import UUID
+
+from django.db import IntegrityError, transaction
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from accounts.models import Organization, User
+from bulletins.models import Bulletin
+from compliance.models import Acknowledgement, AssignmentEvent
+from compliance.selectors import list_current_assignments
+from compliance.targets import (
+    Target,
+    build_bulletin_targets,
+    build_revision_targets,
+    find_target,
+    list_user_targets,
+)
+from core.audience import list_audience_users
+from core.errors import ApplicationError
+from documents.models import Document
+from documents.selectors import list_published_revisions
+from notifications.services import notify_user
+
+
+@transaction.atomic
+def record_user_assignments(*, user: User) -> None:
+    _lock_organization(user.organization_id)
+    targets = list_user_targets(user=user) if user.is_active else []
+    _append_difference(
+        current=list_current_assignments().filter(user=user),
+        expected=[(user.id, target) for target in targets if target.requires_ack],
+    )
+
+
+@transaction.atomic
+def record_document_assignments(*, document: Document) -> None:
+    _lock_organization(document.organization_id)
+    revisions = list_published_revisions().filter(document=document)
+    _record_audiences(build_revision_targets(revisions))
+
+
+@transaction.atomic
+def record_bulletin_assignments(*, bulletin: Bulletin) -> None:
+    _lock_organization(bulletin.organization_id)
+    _record_audiences(build_bulletin_targets(Bulletin.objects.filter(id=bulletin.id)))
+
+
+def _lock_organization(organization_id: UUID) -> None:
+    """Serialize the writers, so that a publication sees a concurrent account change."""
+    Organization.objects.select_for_update(no_key=True).get(id=organization_id)
+
+
+def _record_audiences(targets: Iterable[Target]) -> None:
+    for target in targets:
+        if not target.requires_ack:
+            continue
+        user_ids = list_audience_users(target.audience).values_list("id", flat=True)
+        _append_difference(
+            current=list_current_assignments().filter(target_id=target.id),
+            expected=[] if target.is_withdrawn else [(user_id, target) for user_id in user_ids],
+        )
+
+
+def _append_difference(
+    *, current: QuerySet[AssignmentEvent], expected: list[tuple[UUID, Target]]
+) -> None:
+    """Append the events that turn `current` into the `expected` pairs of user id and target."""
+    now = timezone.now()
+    current_keys = {(event.user_id, event.target_id) for event in current}
+    expected_keys = {(user_id, target.id) for user_id, target in expected}
+    additions = [
+        AssignmentEvent(
+            user_id=user_id,
+            target_type=target.type,
+            target_id=target.id,
+            target_title=target.title,
+            is_assigned=True,
+            recorded_at=now,
+        )
+        for user_id, target in expected
+        if (user_id, target.id) not in current_keys and not target.is_superseded
+    ]
+    removals = [
+        AssignmentEvent(
+            user_id=event.user_id,
+            target_type=event.target_type,
+            target_id=event.target_id,
+            target_title=event.target_title,
+            is_assigned=False,
+            recorded_at=now,
+        )
+        for event in current
+        if (event.user_id, event.target_id) not in expected_keys
+    ]
+    AssignmentEvent.objects.bulk_create(additions + removals, batch_size=2000)
+
+
+def acknowledge_target(
+    *,
+    user: User,
+    id: UUID,
+    target_type: str,
+    target_id: UUID,
+    acked_at: datetime,
+    checked_item_ids: list[UUID],
+) -> tuple[Acknowledgement, bool]:
+    """Return the user's first acknowledgement of the target, and whether this call created it."""
+    key = {"user": user, "target_type": target_type, "target_id": target_id}
+    if existing := Acknowledgement.objects.filter(**key).first():
+        return existing, False
+
+    target = _get_acknowledgeable_target(user, target_type, target_id)
+    checked_ids = set(checked_item_ids)
+    if not target.required_item_ids <= checked_ids:
+        raise ApplicationError("checklist_incomplete", "Tick every required checklist item first.")
+    values = {
+        "id": id,
+        "acked_at": acked_at,
+        "content_hash": target.content_hash,
+        "checked_item_ids": [item_id for item_id in target.item_ids if item_id in checked_ids],
+    }
+    try:
+        acknowledgement, is_new = Acknowledgement.objects.get_or_create(defaults=values, **key)
+    except IntegrityError as error:
+        raise ApplicationError("duplicate_id", "Another acknowledgement has this id.") from error
+    notify_user(user_id=user.id, collections=["acks"])
+    return acknowledgement, is_new
+
+
+def _get_acknowledgeable_target(user: User, target_type: str, target_id: UUID) -> Target:
+    """Accept a former assignment too, since a device can send hours after the user acted."""
+    target = find_target(
+        organization_id=user.organization_id, target_type=target_type, target_id=target_id
+    )
+    if target is None or not (
+        AssignmentEvent.objects.filter(user=user, target_id=target_id).exists()
+        or list_audience_users(target.audience).contains(user)
+    ):
+        raise ApplicationError("not_found", "This item is not assigned to you.", status_code=404)
+    if not target.requires_ack:
+        raise ApplicationError(
+            "acknowledgement_not_required", "This item needs no acknowledgement."
+        )
+    return target

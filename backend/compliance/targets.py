@@ -1,0 +1,91 @@
+"""Describes each kind of content in the terms that the compliance record needs."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.utils import timezone
+
+from accounts.models import User
+from bulletins.models import Bulletin
+from bulletins.selectors import list_assigned_bulletins, list_released_bulletins
+from compliance.models import TargetType
+from core.models import AudienceModel
+from core.scoping import scope_to_organization
+from documents.models import Revision
+from documents.selectors import list_assigned_revisions, list_published_revisions
+
+
+@dataclass(frozen=True)
+class Target:
+    type: TargetType
+    id: UUID
+    title: str
+    audience: AudienceModel
+    content_hash: str
+    requires_ack: bool
+    is_withdrawn: bool = False
+    # A superseded target stays assigned to those who had it, and is assigned to nobody else.
+    is_superseded: bool = False
+    item_ids: tuple[UUID, ...] = ()
+    required_item_ids: frozenset[UUID] = frozenset()
+
+
+def build_revision_targets(revisions: QuerySet[Revision]) -> list[Target]:
+    replacements = list_published_revisions().filter(
+        Q(effective_date__gt=OuterRef("effective_date"))
+        | Q(effective_date=OuterRef("effective_date"), published_at__gt=OuterRef("published_at")),
+        document=OuterRef("document"),
+        effective_date__lte=timezone.now().date(),
+    )
+    annotated = revisions.select_related("document").annotate(is_replaced=Exists(replacements))
+    return [
+        Target(
+            type=TargetType.REVISION,
+            id=revision.id,
+            title=str(revision),
+            audience=revision.document,
+            content_hash=revision.content_hash,
+            requires_ack=revision.requires_ack,
+            is_superseded=revision.is_replaced,
+        )
+        for revision in annotated
+    ]
+
+
+def build_bulletin_targets(bulletins: QuerySet[Bulletin]) -> list[Target]:
+    return [
+        Target(
+            type=TargetType.BULLETIN,
+            id=bulletin.id,
+            title=bulletin.title,
+            audience=bulletin,
+            content_hash=bulletin.content_hash,
+            requires_ack=bulletin.requires_ack,
+            is_withdrawn=bulletin.withdrawn_at is not None,
+            item_ids=tuple(item.id for item in bulletin.checklist.all()),
+            required_item_ids=frozenset(
+                item.id for item in bulletin.checklist.all() if item.required
+            ),
+        )
+        for bulletin in bulletins.prefetch_related("checklist")
+    ]
+
+
+def list_user_targets(*, user: User) -> list[Target]:
+    """Return the content that the audiences of `user` receive now."""
+    return [
+        *build_revision_targets(list_assigned_revisions(user=user)),
+        *build_bulletin_targets(list_assigned_bulletins(user=user)),
+    ]
+
+
+def find_target(*, organization_id: UUID, target_type: str, target_id: UUID) -> Target | None:
+    """Find content that was published at any time, even if it is withdrawn now."""
+    if target_type == TargetType.REVISION:
+        revisions = Revision.objects.filter(id=target_id, published_at__isnull=False)
+        targets = build_revision_targets(scope_to_organization(revisions, organization_id))
+    else:
+        bulletins = list_released_bulletins(organization_id=organization_id).filter(id=target_id)
+        targets = build_bulletin_targets(bulletins)
+    return targets[0] if targets else None

@@ -1,0 +1,29 @@
+"""`{% acknowledgement_summary target_id %}`, for the console page of a revision or bulletin."""
+
+from typing import Any
+from uuid import UUID
+
+from django import template
+
+from compliance.models import AssignmentEvent
+from compliance.selectors import annotate_compliance
+
+register = template.Library()
+
+LISTED_USER_COUNT = 10
+
+
+@register.inclusion_tag("compliance/summary.html", takes_context=True)
+def acknowledgement_summary(context: dict[str, Any], target_id: UUID) -> dict[str, Any]:
+    if not context["request"].user.has_perm("compliance.view_assignmentevent"):
+        return {}
+    rows = annotate_compliance(AssignmentEvent.objects.filter(target_id=target_id))
+    outstanding = rows.filter(acked_at__isnull=True).select_related("user").order_by("user__name")
+    assigned_count, outstanding_count = rows.count(), outstanding.count()
+    return {
+        "target_id": target_id,
+        "assigned_count": assigned_count,
+        "acknowledged_count": assigned_count - outstanding_count,
+        "outstanding_count": outstanding_count,
+        "outstanding_users": [row.user for row in outstanding[:LISTED_USER_COUNT]],
+    }

@@ -1,0 +1,45 @@
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from accounts.models import User
+from compliance.models import Acknowledgement, TargetType
+from compliance.selectors import list_acknowledgements
+from compliance.services import acknowledge_target
+from core.api.serializers import CamelCaseSerializer
+from core.api.views import CollectionView
+
+
+class AcknowledgementSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    target_type = serializers.ChoiceField(TargetType.choices)
+    target_id = serializers.UUIDField()
+    acked_at = serializers.DateTimeField(help_text="The device's time when the user acknowledged.")
+    synced_at = serializers.DateTimeField(read_only=True, help_text="The server's receipt time.")
+    content_hash = serializers.CharField(read_only=True)
+    checked_item_ids = serializers.ListField(child=serializers.UUIDField(), default=list)
+
+
+class AcknowledgementsView(CollectionView):
+    """The user's acknowledgements."""
+
+    item_serializer_class = AcknowledgementSerializer
+
+    def list_items(self, user: User) -> QuerySet[Acknowledgement]:
+        return list_acknowledgements(user=user)
+
+    @extend_schema(
+        request=AcknowledgementSerializer,
+        responses={200: AcknowledgementSerializer, 201: AcknowledgementSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        """Record an acknowledgement. A duplicate for the same target returns the first, with 200.
+
+        Errors: 400 `checklist_incomplete`, 400 `acknowledgement_not_required`, 404 `not_found`.
+        """
+        body = self.validate_body(AcknowledgementSerializer)
+        acknowledgement, is_new = acknowledge_target(user=self.user, **body)
+        data = AcknowledgementSerializer(acknowledgement).data
+        return Response(data, status=201 if is_new else 200)
