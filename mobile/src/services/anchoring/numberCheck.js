@@ -1,0 +1,125 @@
+// Detects that a number changed in the line or sentence around text that is itself unchanged.
+import { getWordKey } from "./words";
+
+// "250", "-10", "5km/h", "FL350" and "M0.78", but not a footnote mark or an e-mail address.
+const NUMBER = /^(?:[^a-z]*|(?:fl|[a-z])[-.]?)\d[^@]*$/;
+// A sign, a unit or a spelled-out number changes a limit as much as a digit does.
+const SIGN = /^(?:[-+±<>≤≥]|minus)$/;
+const UNIT = /^(?:%|°[cf]?|kts?|knots|kias|ft|feet|km|nm|m|kg|lbs?|psi|seconds?|minutes?|hours?)$/;
+const NUMBER_WORD = /^(?:zero|two|three|four|five|six|seven|eight|nine|ten)$/;
+// The number in "see Figure 3.2" changes whenever a manual is renumbered, and states no value.
+const REFERENCE_WORD = /^(?:§+|(?:fig|figure|table|section|para|paragraph|chapter|page|appendix)s?)$/;
+const REFERENCE_CONNECTOR = /^(?:[:,]|and)$/;
+const PARAGRAPH_NUMBER = /^(?:\d{1,2}|[a-z])(?:\.\d{1,2}){2,}$/;
+const HEADING_NUMBER = /^\d+(?:\.\d+)+\.? /;
+const LIST_NUMBER = /^\(?\d{1,2}[.)] [A-Z]/;
+const SENTENCE_END = /[.!?。]["'”’)\]]*$/;
+const ABBREVIATION = /^\(?(?:[a-z]\.){2,}$|^(?:approx|max|min|no|fig|para|ref)\.$/i;
+const STARTS_IN_LOWER_CASE = /^\(?[a-zß-ÿ]/;
+const ENDS_IN_LOWER_CASE = /(?:^| )[a-zß-ÿ]+$/;
+const ENDS_MID_SENTENCE = /[,:-]$/;
+const LIST_ITEM = /^(?:\d+(?:\.\d+)*[.)]? [A-Z][a-z]|\d+(?:\.\d+)*[.)] |\(?[a-z]\) |[•▪●◦*] )/;
+const MIN_WRAPPED_LINE_WORD_COUNT = 7;
+
+/** A checklist line has no full stop, so a line break ends a sentence unless the text wraps. */
+function isWrapped(line, nextLine) {
+  if (LIST_ITEM.test(nextLine)) return false;
+  return (
+    STARTS_IN_LOWER_CASE.test(nextLine) ||
+    ENDS_IN_LOWER_CASE.test(line) ||
+    ENDS_MID_SENTENCE.test(line) ||
+    line.split(" ").length >= MIN_WRAPPED_LINE_WORD_COUNT
+  );
+}
+
+function isSentenceEnd(word) {
+  return SENTENCE_END.test(word) && !ABBREVIATION.test(word);
+}
+
+/** Returns each word of `passage` with its offset and the indexes of its line and sentence. */
+function labelWords({ before, text, after, isHeading }) {
+  const textLineIndex = before.split("\n").length - 1;
+  const words = [];
+  let offset = 0;
+  let sentenceIndex = 0;
+  (before + text + after).split("\n").forEach((line, lineIndex, lines) => {
+    if (lineIndex > 0 && !isWrapped(lines[lineIndex - 1], line)) sentenceIndex += 1;
+    const isNumbered =
+      (isHeading && lineIndex === textLineIndex && HEADING_NUMBER.test(line)) ||
+      (LIST_NUMBER.test(line) && !ENDS_IN_LOWER_CASE.test(lines[lineIndex - 1] ?? ""));
+    const lineOffset = offset;
+    for (const word of line.split(" ")) {
+      const isLabel = isNumbered && offset === lineOffset;
+      words.push({ word, offset, lineIndex, sentenceIndex, isLabel });
+      if (isSentenceEnd(word)) sentenceIndex += 1;
+      offset += word.length + 1;
+    }
+  });
+  return words;
+}
+
+/** A reference is one number, or several inside parentheses or joined by colons: "4.1 : 8". */
+function continuesReference(words, index) {
+  const nextWord = words[index + 1]?.word ?? "";
+  const { word } = words[index];
+  const isInList = REFERENCE_CONNECTOR.test(word) || word.endsWith(",") || REFERENCE_CONNECTOR.test(nextWord);
+  return isInList;
+}
+
+/** Returns the words that state a value, each with its normalized `key`. */
+function listQuantities(words) {
+  const keys = words.map(({ word }) => getWordKey(word));
+  const isNumberAt = (index) => NUMBER.test(keys[index] ?? "") || NUMBER_WORD.test(keys[index]);
+  const quantities = [];
+  let isInReference = false;
+  keys.forEach((key, index) => {
+    const isQuantity =
+      isNumberAt(index) ||
+      (SIGN.test(key) && isNumberAt(index + 1)) ||
+      (UNIT.test(key) && isNumberAt(index - 1));
+    const isReference = isInReference || words[index].isLabel || PARAGRAPH_NUMBER.test(key);
+    if (isQuantity && !isReference) quantities.push({ ...words[index], key });
+    isInReference = REFERENCE_WORD.test(key) || (isInReference && continuesReference(words, index));
+  });
+  return quantities;
+}
+
+/** Returns the quantities on each side of the text, nearest first: `all`, and the `related` ones. */
+function listSides(passage) {
+  const { before, text } = passage;
+  const words = labelWords(passage);
+  const quantities = listQuantities(words);
+  const textEnd = before.length + text.length;
+  const textWords = words.filter(({ offset }) => offset >= before.length && offset < textEnd);
+  const createSide = (all, edge) => ({
+    all,
+    related: all.filter(
+      (word) => word.lineIndex === edge.lineIndex || word.sentenceIndex === edge.sentenceIndex,
+    ),
+  });
+  return [
+    createSide(quantities.filter(({ offset }) => offset < before.length).reverse(), textWords[0]),
+    createSide(
+      quantities.filter(({ offset }) => offset >= textEnd),
+      textWords[textWords.length - 1],
+    ),
+  ];
+}
+
+function isPrefix(quantities, otherQuantities) {
+  return quantities.every(({ key }, index) => key === otherQuantities[index]?.key);
+}
+
+/**
+ * Compares two `{ before, text, after }` passages. Reflow moves words between lines, so the related
+ * quantities of each passage are looked for in the whole context of the other.
+ */
+export function hasNumberChanged(oldPassage, newPassage) {
+  if (oldPassage.before === newPassage.before && oldPassage.after === newPassage.after) return false;
+  const newSides = listSides(newPassage);
+  return listSides(oldPassage).some(
+    (oldSide, index) =>
+      !isPrefix(oldSide.related, newSides[index].all) ||
+      !isPrefix(newSides[index].related, oldSide.all) ,
+  );
+}
