@@ -86,8 +86,3 @@ export function listPagesWithoutText(database, revisionId) {
     [revisionId],
   );
 }
-
-export async function getRevisionOutline(database, revisionId) {
-  const row = await database.getFirst("SELECT outline FROM revisions WHERE id = ?", [revisionId]);
-  return JSON.parse(row?.outline ?? "[]");
-}

@@ -1,7 +1,7 @@
 // Full-text search in one revision or across the library. A revision is searched for the query as
 // a phrase and, when it has no such page, for pages that hold all of the words.
+import { getOutline } from "@/db/manifest.repository";
 import {
-  getRevisionOutline,
   listLabelledPageTexts,
   listMatchingPages,
   listPagesWithoutText,
@@ -61,7 +61,7 @@ function createResult(pageText, outline, search) {
 async function loadResults(database, revisionId, hits, search) {
   if (hits.length === 0) return [];
   const pages = hits.map((hit) => hit.page);
-  const outline = await getRevisionOutline(database, revisionId);
+  const outline = await getOutline(database, revisionId);
   const pageTexts = await listLabelledPageTexts(database, revisionId, pages);
   return pageTexts
     .sort((a, b) => pages.indexOf(a.page) - pages.indexOf(b.page))

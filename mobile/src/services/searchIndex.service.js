@@ -1,8 +1,8 @@
 // Stores the text of a downloaded revision and adds it to the full-text index.
+import { getOutline } from "@/db/manifest.repository";
 import {
   deletePageTexts,
   findPageText,
-  getRevisionOutline,
   insertPageText,
   listIndexedPageNumbers,
 } from "@/db/pageText.repository";
@@ -41,7 +41,7 @@ async function indexPages(transaction, revisionId, pages, outline) {
  * immutable, so a resumed download skips the pages that are already indexed.
  */
 export async function indexTextRange({ database }, { revisionId, pages }) {
-  const outline = await getRevisionOutline(database, revisionId);
+  const outline = await getOutline(database, revisionId);
   for (let index = 0; index < pages.length; index += PAGES_PER_TRANSACTION) {
     const batch = pages.slice(index, index + PAGES_PER_TRANSACTION);
     await database.transaction((transaction) =>

@@ -7,10 +7,10 @@ import { fonts, spacing, useTheme } from "@/theme";
 import { joinDetails } from "@/utils/format";
 
 export function SearchResultRow({ result, onPress }) {
-  const { accents } = useTheme();
+  const { colors } = useTheme();
   const pageTitle = t("search.page", { label: result.label });
   const snippetText = result.snippet.map((part) => part.text).join("");
-  const matchStyle = [styles.snippet, styles.match, { backgroundColor: accents.blue.border }];
+  const matchStyle = [styles.snippet, styles.match, { backgroundColor: colors.textMatch }];
   return (
     <Row
       aria-label={joinDetails(result.section, pageTitle, snippetText)}
