@@ -182,7 +182,10 @@ describe("searchLibrary", () => {
 
   test("excludes a stored revision that is not yet in force", async () => {
     const { device, document } = await storeManual(["limit 20 kt"]);
-    device.server.publishRevision(document, { pages: ["limit 15 kt"], effectiveDate: "2999-01-01" });
+    device.server.publishRevision(document, {
+      pages: ["limit 15 kt"],
+      effectiveDate: "2999-01-01",
+    });
     await device.sync();
 
     expect((await device.call(searchLibrary, { query: "15 kt" })).groups).toEqual([]);

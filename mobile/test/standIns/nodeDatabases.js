@@ -2,7 +2,7 @@
 import { existsSync, rmSync } from "node:fs";
 import { join } from "node:path";
 
-import { Database } from "node-sqlite3-wasm";
+import sqlite from "node-sqlite3-wasm";
 
 export function createNodeDatabases(directory) {
   const databaseByName = new Map();
@@ -18,7 +18,7 @@ export function createNodeDatabases(directory) {
     /** Opening a name again models a relaunch: the earlier connection and its transaction end. */
     async open(name) {
       closeDatabase(name);
-      const database = new Database(resolvePath(name));
+      const database = new sqlite.Database(resolvePath(name));
       databaseByName.set(name, database);
       // No test cuts the power, and fsync would dominate the run time.
       database.exec("PRAGMA synchronous = OFF");

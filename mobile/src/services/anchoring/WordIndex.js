@@ -126,7 +126,8 @@ export class WordIndex {
     const last = Math.min(this.ids.length, end) - 1;
     let text = "";
     for (let position = first; position <= last; position += 1) {
-      text += position === first ? this.texts[first] : this.getSeparator(position) + this.texts[position];
+      text +=
+        position === first ? this.texts[first] : this.getSeparator(position) + this.texts[position];
     }
     return text;
   }

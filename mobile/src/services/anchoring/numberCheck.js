@@ -8,7 +8,8 @@ const SIGN = /^(?:[-+±<>≤≥]|minus)$/;
 const UNIT = /^(?:%|°[cf]?|kts?|knots|kias|ft|feet|km|nm|m|kg|lbs?|psi|seconds?|minutes?|hours?)$/;
 const NUMBER_WORD = /^(?:zero|two|three|four|five|six|seven|eight|nine|ten)$/;
 // The number in "see Figure 3.2" changes whenever a manual is renumbered, and states no value.
-const REFERENCE_WORD = /^(?:§+|(?:fig|figure|table|section|para|paragraph|chapter|page|appendix)s?)$/;
+const REFERENCE_WORD =
+  /^(?:§+|(?:fig|figure|table|section|para|paragraph|chapter|page|appendix)s?)$/;
 const REFERENCE_CONNECTOR = /^(?:[:,]|and)$/;
 const PARAGRAPH_NUMBER = /^(?:\d{1,2}|[a-z])(?:\.\d{1,2}){2,}$/;
 const HEADING_NUMBER = /^\d+(?:\.\d+)+\.? /;
@@ -62,7 +63,8 @@ function labelWords({ before, text, after, isHeading }) {
 function continuesReference(words, index) {
   const nextWord = words[index + 1]?.word ?? "";
   const { word } = words[index];
-  const isInList = REFERENCE_CONNECTOR.test(word) || word.endsWith(",") || REFERENCE_CONNECTOR.test(nextWord);
+  const isInList =
+    REFERENCE_CONNECTOR.test(word) || word.endsWith(",") || REFERENCE_CONNECTOR.test(nextWord);
   return isInList;
 }
 
@@ -115,11 +117,12 @@ function isPrefix(quantities, otherQuantities) {
  * quantities of each passage are looked for in the whole context of the other.
  */
 export function hasNumberChanged(oldPassage, newPassage) {
-  if (oldPassage.before === newPassage.before && oldPassage.after === newPassage.after) return false;
+  if (oldPassage.before === newPassage.before && oldPassage.after === newPassage.after)
+    return false;
   const newSides = listSides(newPassage);
   return listSides(oldPassage).some(
     (oldSide, index) =>
       !isPrefix(oldSide.related, newSides[index].all) ||
-      !isPrefix(newSides[index].related, oldSide.all) ,
+      !isPrefix(newSides[index].related, oldSide.all),
   );
 }
