@@ -5,7 +5,9 @@ import * as SplashScreen from "expo-splash-screen";
 
 import { AppProviders } from "@/components/root/AppProviders";
 import { setLocale } from "@/i18n";
+import { getSessionManager } from "@/services/session/sessionManager";
 import { createAppStore } from "@/store/createAppStore";
+import { logError } from "@/utils/logError";
 
 const routes = require.context("../app", true, /\.js$/);
 
@@ -13,6 +15,10 @@ export function createAppRoot(adapters) {
   SplashScreen.preventAutoHideAsync();
   setLocale(getLocales()[0].languageTag);
   const store = createAppStore(adapters);
+  // Not in an effect: the system runs the task in a process that mounts no view.
+  adapters.backgroundTask
+    .register(getSessionManager(adapters).runBackgroundSync)
+    .catch((error) => logError("backgroundTask.register", error));
 
   return function AppRoot() {
     return (

@@ -1,7 +1,10 @@
 // The adapters of the browser preview. One browser profile is one device.
 import { deviceAppState } from "@/adapters/deviceAppState";
 import { deviceNetwork } from "@/adapters/deviceNetwork";
+import { openEventSocket } from "@/adapters/eventSocket";
 
+import { FakeBackgroundTask } from "../FakeBackgroundTask";
+import { FakePushService } from "../FakePushService";
 import { createBrowserDatabases } from "./browserDatabases";
 import { createBrowserFiles } from "./browserFiles";
 
@@ -12,14 +15,24 @@ const browserSecureStorage = {
 };
 
 export function createBrowserAdapters({ serverUrl }) {
+  const connection = { serverUrl, network: deviceNetwork, appState: deviceAppState };
+  const push = new FakePushService({
+    // An end-to-end test sets these before the page loads.
+    ...globalThis.CREWBINDER_PUSH_OPTIONS,
+    openSocket: (subscription) => openEventSocket({ ...connection, ...subscription }),
+  });
+  const backgroundTask = new FakeBackgroundTask();
+  // For the end-to-end tests and the browser's console.
+  globalThis.crewbinder = { push, backgroundTask };
+
   return {
-    serverUrl,
+    ...connection,
     deviceName: "Browser preview",
     databases: createBrowserDatabases(),
     files: createBrowserFiles(),
     secureStorage: browserSecureStorage,
-    network: deviceNetwork,
-    appState: deviceAppState,
+    push,
+    backgroundTask,
     ids: { create: () => crypto.randomUUID() },
   };
 }

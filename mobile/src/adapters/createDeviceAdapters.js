@@ -4,13 +4,15 @@ import { modelName } from "expo-device";
 import { Platform } from "react-native";
 
 import { deviceAppState } from "./deviceAppState";
+import { deviceBackgroundTask } from "./deviceBackgroundTask";
 import { deviceDatabases } from "./deviceDatabases";
 import { deviceFiles } from "./deviceFiles";
 import { deviceNetwork } from "./deviceNetwork";
+import { createDevicePushService } from "./devicePushService";
 import { deviceSecureStorage } from "./deviceSecureStorage";
 
 export function createDeviceAdapters({ serverUrl }) {
-  return {
+  const adapters = {
     serverUrl,
     deviceName: modelName ?? Platform.OS,
     databases: deviceDatabases,
@@ -19,5 +21,7 @@ export function createDeviceAdapters({ serverUrl }) {
     network: deviceNetwork,
     appState: deviceAppState,
     ids: { create: randomUUID },
+    backgroundTask: deviceBackgroundTask,
   };
+  return { ...adapters, push: createDevicePushService(adapters) };
 }

@@ -8,6 +8,7 @@ import bulletins from "@/i18n/en/bulletins";
 import common from "@/i18n/en/common";
 import home from "@/i18n/en/home";
 import library from "@/i18n/en/library";
+import notifications from "@/i18n/en/notifications";
 import reader from "@/i18n/en/reader";
 import revisions from "@/i18n/en/revisions";
 import search from "@/i18n/en/search";
@@ -22,6 +23,7 @@ const en = {
   common,
   home,
   library,
+  notifications,
   reader,
   revisions,
   search,

@@ -9,6 +9,7 @@ import {
   replaceBulletins,
   saveBulletinProgress,
 } from "@/db/bulletin.repository";
+import { listBulletinNotifications } from "@/services/notifications.service";
 import { ServiceError } from "@/services/serviceError";
 import { mergeUserRecords } from "@/services/sync/pull.service";
 
@@ -43,6 +44,7 @@ export const bulletinsCollection = {
   name: "bulletins",
   tags: TAGS,
   fetchSnapshot: getBulletins,
+  listNotifications: listBulletinNotifications,
   applySnapshot: (transaction, { items }) => replaceBulletins(transaction, items),
 };
 

@@ -3,6 +3,7 @@
 import { getDocuments } from "@/api/documents.api";
 import { getAcknowledgementsByTarget } from "@/db/acknowledgement.repository";
 import { listDocuments, replaceDocuments, setDocumentRemoved } from "@/db/document.repository";
+import { listRevisionNotifications } from "@/services/notifications.service";
 import { describeDocument } from "@/utils/revisions";
 
 /** @type {import("./sync/pull.service").Collection} */
@@ -10,6 +11,7 @@ export const documentsCollection = {
   name: "documents",
   tags: ["Library"],
   fetchSnapshot: getDocuments,
+  listNotifications: listRevisionNotifications,
   async applySnapshot(transaction, { items }, context) {
     await replaceDocuments(transaction, items);
     // A new QRH must not wait behind a large manual that is half downloaded.

@@ -5,6 +5,7 @@ import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { getSessionManager } from "@/services/session/sessionManager";
 import { accountSlice } from "@/store/account.store";
 import { downloadsSlice } from "@/store/downloads.store";
+import { notificationsSlice } from "@/store/notifications.store";
 import { serviceApi } from "@/store/serviceApi";
 import { settingsSlice } from "@/store/settings.store";
 import { syncSlice } from "@/store/sync.store";
@@ -23,12 +24,22 @@ function subscribeToSession({ dispatch }, { events }) {
   events.downloadProgress.subscribe((progress) =>
     dispatch(downloadsSlice.actions.updateProgress(progress)),
   );
+  events.notificationPermissionChanged.subscribe((isGranted) =>
+    dispatch(notificationsSlice.actions.updatePermission(isGranted)),
+  );
 }
 
 export function createAppStore(adapters) {
   const sessionManager = getSessionManager(adapters);
   const store = configureStore({
-    reducer: combineSlices(accountSlice, downloadsSlice, settingsSlice, syncSlice, serviceApi),
+    reducer: combineSlices(
+      accountSlice,
+      downloadsSlice,
+      notificationsSlice,
+      settingsSlice,
+      syncSlice,
+      serviceApi,
+    ),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { sessionManager, adapters } },

@@ -10,9 +10,16 @@ import { installAcknowledgements } from "./acknowledgements";
 import { installBulletins } from "./bulletins";
 import { installDocuments } from "./documents";
 import { createFaults, matchesRequest } from "./faults";
+import { installPush } from "./push";
 import { respondWithError } from "./responses";
 
-const FEATURES = [installAccounts, installDocuments, installBulletins, installAcknowledgements];
+const FEATURES = [
+  installAccounts,
+  installDocuments,
+  installBulletins,
+  installAcknowledgements,
+  installPush,
+];
 
 async function parseRequest(incomingMessage) {
   const { method, headers } = incomingMessage;

@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 
 import { createEmitter } from "@/utils/emitter";
 
+import { FakeBackgroundTask } from "../../dev/FakeBackgroundTask";
+import { FakePushService } from "../../dev/FakePushService";
 import { createNodeDatabases } from "./nodeDatabases";
 import { createNodeFiles } from "./nodeFiles";
 import { createTemporaryDirectory } from "./temporaryDirectories";
@@ -47,5 +49,7 @@ export function createTestAdapters({ serverUrl, fetch } = {}) {
     network: createFakeNetwork(),
     appState: createFakeAppState(),
     ids: { create: randomUUID },
+    push: new FakePushService(),
+    backgroundTask: new FakeBackgroundTask(),
   };
 }

@@ -5,5 +5,6 @@ import library from "@/db/migrations/001-library";
 import search from "@/db/migrations/002-search";
 import outbox from "@/db/migrations/003-outbox";
 import compliance from "@/db/migrations/004-compliance";
+import notifications from "@/db/migrations/005-notifications";
 
-export const ACCOUNT_MIGRATIONS = [library, search, outbox, compliance];
+export const ACCOUNT_MIGRATIONS = [library, search, outbox, compliance, notifications];

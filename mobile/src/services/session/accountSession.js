@@ -10,6 +10,7 @@ import { DOWNLOAD_JOBS } from "@/services/sync/registry";
 import { createSyncWorker, LAST_SYNCED_AT_KEY } from "@/services/sync/syncWorker";
 
 import { getTokenKey } from "./deviceAccounts.service";
+import { startPushSession } from "./pushSession";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -63,6 +64,8 @@ export async function openAccountSession(options) {
         onAccessError(error);
       },
     }),
+    push: adapters.push,
+    unsentPushToken: null,
     clock,
     createId: () => adapters.ids.create(),
     openRevisionGetters: new Set(),
@@ -118,6 +121,11 @@ export async function openAccountSession(options) {
         adapters.network.subscribe(handleNetworkChange),
         adapters.appState.onForeground(handleForeground),
         subscribeToUtcMidnight(clock, refreshDate),
+        startPushSession({
+          context,
+          appState: adapters.appState,
+          onPermission: events.notificationPermissionChanged.emit,
+        }),
       ];
       events.syncStatusChanged.emit({
         isOnline: await adapters.network.isOnline(),

@@ -34,6 +34,7 @@ function createSessionManager(adapters) {
     dataChanged: createEmitter(),
     syncStatusChanged: createEmitter(),
     downloadProgress: createEmitter(),
+    notificationPermissionChanged: createEmitter(),
   };
   let device = null;
   let session = null;
@@ -102,6 +103,7 @@ function createSessionManager(adapters) {
     await closeSession();
     await adapters.secureStorage.remove(getTokenKey(storageName));
     await deleteExpiredAccounts(device);
+    await adapters.push.dismissAll();
   }
 
   async function handleAccessError(failedSession, error) {

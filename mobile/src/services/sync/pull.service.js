@@ -1,5 +1,6 @@
 // Pulls one snapshot a collection and applies it, with its ETag, in one transaction.
 
+import { insertNotifications } from "@/db/notification.repository";
 import { listPendingEntityIds } from "@/db/outbox.repository";
 import { getProperty, setProperty } from "@/db/property.repository";
 
@@ -18,6 +19,8 @@ import { getEtagKey } from "./outbox.service";
  * @property {string[]} tags The query tags to invalidate when the snapshot changed.
  * @property {(api: object, etag: string | null) => Promise<{items: object[], etag: string} | null>} fetchSnapshot
  * @property {(transaction: import("@/db/database").Transaction, snapshot: Snapshot, context: object) => Promise<void>} applySnapshot
+ * @property {(items: object[], now: Date) => import("../notifications.service").Notification[]} [listNotifications]
+ *   Describes every item. Those that this device has not seen before are raised.
  */
 
 /** @param {Collection} collection */
@@ -34,6 +37,10 @@ export async function pullCollection(context, collection) {
     const isFirstPull = !(await getProperty(transaction, pulledKey));
     const snapshot = { items: response.items, pendingIds, isFirstPull };
     await collection.applySnapshot(transaction, snapshot, context);
+    if (collection.listNotifications) {
+      const notifications = collection.listNotifications(response.items, context.clock.now());
+      await insertNotifications(transaction, notifications, { isBacklog: isFirstPull });
+    }
     await setProperty(transaction, etagKey, response.etag);
     await setProperty(transaction, pulledKey, true);
   });

@@ -5,6 +5,7 @@ import { getAssignments } from "@/api/account.api";
 import { ApiError, ERROR_CATEGORY } from "@/api/apiError";
 import { clearRetryDelays, getEarliestAttemptTime } from "@/db/outbox.repository";
 import { setProperty } from "@/db/property.repository";
+import { presentPendingNotifications, sendPushToken } from "@/services/notifications.service";
 import { logError } from "@/utils/logError";
 import { createSingleFlight } from "@/utils/singleFlight";
 
@@ -15,6 +16,7 @@ import { calculateRetryDelay, MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from "./r
 
 export const LAST_SYNCED_AT_KEY = "lastSyncedAt";
 
+export const PUSH_TOKEN_STEP = "push-token";
 const PROFILE_PULL = "assignments";
 
 /**
@@ -30,6 +32,7 @@ export function createSyncWorker({ context, canConnect, onStatus, onProfile }) {
       name: collection.name,
       run: () => pullCollection(context, collection),
     })),
+    { name: PUSH_TOKEN_STEP, run: () => sendPushToken(context) },
   ];
   const requestedPullNames = new Set();
   const failedPullNames = new Set();
@@ -63,6 +66,7 @@ export function createSyncWorker({ context, canConnect, onStatus, onProfile }) {
     requestedPullNames.clear();
     clearTimeout(pullTimer);
     await runPulls(duePulls);
+    await presentPendingNotifications(context);
     context.requestDownloads();
 
     if (failedPullNames.size > 0) {

@@ -1,0 +1,11 @@
+// The push token of this device.
+
+/** @param {import("./client").ApiClient} api */
+export function putPushToken(api, pushToken) {
+  return api.request({
+    method: "put",
+    url: "/push-token",
+    data: { pushToken },
+    expectedFields: [],
+  });
+}

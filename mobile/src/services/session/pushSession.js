@@ -1,0 +1,41 @@
+// Connects a visible app's account to the PushService: permission, token and the event socket.
+
+import { logError } from "@/utils/logError";
+
+import { PUSH_TOKEN_STEP } from "../sync/syncWorker";
+
+/** Returns the stop function at once, because the permission prompt waits for the user. */
+export function startPushSession({ context, appState, onPermission }) {
+  const { push } = context;
+  let isStopped = false;
+  let closeSocket = null;
+
+  async function refreshPermission() {
+    onPermission(await push.hasPermission());
+  }
+
+  async function register() {
+    context.unsentPushToken = await push.register();
+    context.requestSync({ collections: [PUSH_TOKEN_STEP] });
+    await refreshPermission();
+  }
+
+  async function openSocket() {
+    const token = await context.api.getToken();
+    if (!isStopped) closeSocket ??= push.onReceive(token, () => context.requestSync());
+  }
+
+  function runSteps(...steps) {
+    steps.forEach((step) => step().catch((error) => logError(`push ${step.name}`, error)));
+  }
+
+  runSteps(register, openSocket);
+  // Meanwhile the user may have changed the permission, or unlocked the keychain.
+  const unsubscribe = appState.onForeground(() => runSteps(refreshPermission, openSocket));
+
+  return () => {
+    isStopped = true;
+    unsubscribe();
+    closeSocket?.();
+  };
+}
