@@ -23,6 +23,9 @@ class DestinationResolver:
         self._document = document
         self._geometries: dict[int, PageGeometry] = {}
 
+    def cache_geometry(self, page_number: int, geometry: PageGeometry) -> None:
+        self._geometries[page_number] = geometry
+
     def resolve_bookmark(self, bookmark: pdfium.PdfBookmark) -> Destination | None:
         return self._resolve_destination(
             pdfium_c.FPDFBookmark_GetDest(self._document, bookmark),

@@ -1,18 +1,15 @@
 """Rasterizes a page and encodes it as a palette PNG."""
 
-import io
 import math
-import struct
-import zlib
 from dataclasses import dataclass
 
 import numpy as np
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 from numpy.typing import NDArray
-from PIL import Image
 
 from .high_contrast import convert_to_high_contrast
+from .png import encode_palette_chunk, encode_png
 from .quantization import quantize_pixels
 
 LONG_EDGE_PIXEL_COUNT = 2200
@@ -21,8 +18,6 @@ MAX_PIXEL_COUNT = 16_000_000
 # The texture size limit of the GPUs in current phones.
 MAX_EDGE_PIXEL_COUNT = 8192
 WHITE_PIXEL = 0xFFFFFFFF
-# Level 6 saves 4% of the bytes and takes a quarter longer.
-COMPRESSION_LEVEL = 4
 
 
 @dataclass(frozen=True)
@@ -39,8 +34,8 @@ def render_page_image(page: pdfium.PdfPage) -> PageImage:
     return PageImage(
         width=width,
         height=height,
-        png=_encode_png(indexes, palette),
-        high_contrast_chunk=_encode_palette_chunk(convert_to_high_contrast(palette)),
+        png=encode_png(indexes, palette),
+        high_contrast_chunk=encode_palette_chunk(convert_to_high_contrast(palette)),
     )
 
 
@@ -71,17 +66,3 @@ def rasterize_page(page: pdfium.PdfPage, width: int, height: int) -> NDArray[np.
         pdfium_c.FPDF_FFLDraw(page.formenv, *arguments)
     pdfium_c.FPDFBitmap_Destroy(bitmap)
     return pixels
-
-
-def _encode_png(indexes: NDArray[np.uint8], palette: NDArray[np.uint8]) -> bytes:
-    image = Image.fromarray(indexes)
-    image.putpalette(palette.tobytes())
-    output = io.BytesIO()
-    # Pillow picks the smallest bit depth that holds the palette.
-    image.save(output, "PNG", compress_level=COMPRESSION_LEVEL)
-    return output.getvalue()
-
-
-def _encode_palette_chunk(palette: NDArray[np.uint8]) -> bytes:
-    body = b"PLTE" + palette.tobytes()
-    return struct.pack(">I", palette.size) + body + struct.pack(">I", zlib.crc32(body))

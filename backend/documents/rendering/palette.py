@@ -24,10 +24,10 @@ RGB_TO_LUMA_CHROMA = np.array([[0.299, 0.587, 0.114], [0.9, -0.9, 0], [0.45, 0.4
 # Tolerances are distances in that space, where black and white are 255 apart.
 EDGE_TOLERANCE = 46
 SMOOTH_TOLERANCE = 7
-TOLERANCE_GROWTH_FACTOR = 1.4
+TOLERANCE_GROWTH_FACTOR = 1.25
 
 # A smooth colour this frequent is a fill, which the edge pixels of text on it may use too.
-FILL_MIN_PIXEL_COUNT = 2000
+FILL_MIN_PIXEL_COUNT = 500
 # A smooth colour rarer than this is stray anti-aliasing, and does not get its own entry.
 SMOOTH_MIN_PIXEL_COUNT = 24
 

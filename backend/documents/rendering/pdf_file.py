@@ -17,9 +17,9 @@ PdfFile = Path | IO[bytes]
 MAX_PDF_BYTE_COUNT = 500_000_000
 MAX_PAGE_COUNT = 5_000
 
-# PDF readers accept this many bytes of unrelated data before the header and after the trailer.
+# Unrelated data is accepted before the header and after the trailer, up to these sizes.
 HEADER_SEARCH_BYTE_COUNT = 1024
-TRAILER_SEARCH_BYTE_COUNT = 4096
+TRAILER_SEARCH_BYTE_COUNT = 256 * 1024
 
 # PDFium is not thread-safe, even across documents.
 _pdfium_lock = threading.RLock()
@@ -44,13 +44,15 @@ def open_pdf(file: PdfFile) -> Iterator[pdfium.PdfDocument]:
 @contextmanager
 def open_page(document: pdfium.PdfDocument, page_number: int) -> Iterator[pdfium.PdfPage]:
     """Open a page by its 1-based number. A PDFium failure in the block names that page."""
+    message = f"Page {page_number} of the PDF is damaged. Export the PDF again."
     try:
         with closing(document[page_number - 1]) as page:
+            left, bottom, right, top = page.get_bbox()
+            if left >= right or bottom >= top:
+                raise UnusablePdfError("damaged", message)
             yield page
     except pdfium.PdfiumError as error:
-        raise UnusablePdfError(
-            "damaged", f"Page {page_number} of the PDF is damaged. Export the PDF again."
-        ) from error
+        raise UnusablePdfError("damaged", message) from error
 
 
 def _validate_stream(stream: IO[bytes]) -> None:
@@ -73,6 +75,9 @@ def _validate_stream(stream: IO[bytes]) -> None:
 
 
 def _load_document(stream: IO[bytes]) -> pdfium.PdfDocument:
+    # A PDF with no pages fails without setting PDFium's last error, which would then still be that
+    # of an earlier file. Loading an empty buffer resets it to FPDF_ERR_FORMAT.
+    pdfium_c.FPDF_LoadMemDocument(b"", 0, None)
     try:
         return pdfium.PdfDocument(stream)
     except pdfium.PdfiumError as error:
@@ -90,7 +95,5 @@ def _convert_load_error(error_code: int | None) -> UnusablePdfError:
                 "unsupported_encryption",
                 "The PDF is protected by a certificate or DRM. Upload an unprotected copy.",
             )
-        case pdfium_c.FPDF_ERR_SUCCESS:
-            return UnusablePdfError("no_pages", "The PDF has no pages.")
         case _:
-            return UnusablePdfError("damaged", "The PDF is damaged. Export it again.")
+            return UnusablePdfError("damaged", "The PDF is damaged or empty. Export it again.")

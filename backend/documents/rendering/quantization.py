@@ -13,11 +13,15 @@ from numpy.typing import NDArray
 
 from .palette import build_palette
 
+# The bits of a bin are ERRRRRGGGGGBBBBB, where E is set near an edge.
 EDGE_BIT = 1 << 15
 BIN_COUNT = 1 << 16
+CHANNEL_SHIFTS = np.array([10, 5, 0])
+# The 8-bit value of each 5-bit level: its centre, except that pure colours stay pure.
+CHANNEL_VALUES = np.array([0, *range(12, 252, 8), 255], dtype=np.uint8)
 
-# A pixel is near an edge when the green channel varies this much within a few pixels of it.
-EDGE_MIN_CONTRAST = 112
+# A pixel is near an edge when the green channel varies by this many levels close to it.
+EDGE_MIN_CONTRAST = 14
 BAND_HEIGHT = 4
 BACKGROUND_SAMPLE_STEP = 31
 # Temporary arrays of this size stay in the processor's cache, and bound the memory in use.
@@ -29,33 +33,26 @@ class InkChunk(NamedTuple):
 
     span: slice
     offsets: NDArray[np.intp]
-    pixels: NDArray[np.uint32]
+    bins: NDArray[np.uint16]
 
 
 def quantize_pixels(pixels: NDArray[np.uint32]) -> tuple[NDArray[np.uint8], NDArray[np.uint8]]:
     """Return the palette index of each 0xFFRRGGBB pixel, and the palette as rows of RGB."""
     background = _find_background(pixels)
+    background_bin = _calculate_color_bins(background)
     chunks = _extract_ink(pixels.ravel(), background)
-    is_edge = _find_edges(chunks, background, pixels.shape).ravel()
+    is_edge = _find_edges(chunks, background_bin, pixels.shape).ravel()
 
     pixel_counts = np.zeros(BIN_COUNT, dtype=np.intp)
-    # A colour that occurs in the bin, rather than its centre, so that flat fills do not shift.
-    samples = np.zeros(BIN_COUNT, dtype=np.uint32)
-    chunk_bins = []
-    for chunk in chunks:
-        bins = _calculate_color_bins(chunk.pixels)
-        bins |= is_edge[chunk.span].take(chunk.offsets) * np.uint16(EDGE_BIT)
+    for span, offsets, bins in chunks:
+        bins |= is_edge[span].take(offsets) * np.uint16(EDGE_BIT)
         np.add.at(pixel_counts, bins, 1)
-        samples.put(bins, chunk.pixels)
-        chunk_bins.append(bins)
-    background_bin = _calculate_color_bins(background)
     pixel_counts[background_bin] += pixels.size - pixel_counts.sum()
-    samples[background_bin] = background
 
-    palette, bin_indexes = _assign_palette(pixel_counts, samples)
+    palette, bin_indexes = _assign_palette(pixel_counts)
     indexes = np.full(pixels.size, bin_indexes[background_bin].item(), dtype=np.uint8)
-    for chunk, bins in zip(chunks, chunk_bins, strict=True):
-        indexes[chunk.span][chunk.offsets] = bin_indexes.take(bins)
+    for span, offsets, bins in chunks:
+        indexes[span][offsets] = bin_indexes.take(bins)
     return indexes.reshape(pixels.shape), palette
 
 
@@ -71,20 +68,20 @@ def _extract_ink(pixels: NDArray[np.uint32], background: NDArray[np.uint32]) -> 
     for start in range(0, len(pixels), CHUNK_PIXEL_COUNT):
         span = slice(start, start + CHUNK_PIXEL_COUNT)
         offsets = np.flatnonzero(pixels[span] != background)
-        chunks.append(InkChunk(span, offsets, pixels[span].take(offsets)))
+        chunks.append(InkChunk(span, offsets, _calculate_color_bins(pixels[span].take(offsets))))
     return chunks
 
 
 def _find_edges(
-    chunks: list[InkChunk], background: NDArray[np.uint32], shape: tuple[int, ...]
+    chunks: list[InkChunk], background_bin: NDArray[np.uint16], shape: tuple[int, ...]
 ) -> NDArray[np.bool_]:
     """Return whether each pixel is near a strong edge. Rows are padded to whole bands."""
     height, width = shape
-    band_count = math.ceil(height / BAND_HEIGHT)
-    green = np.full(band_count * BAND_HEIGHT * width, _extract_green(background).item(), np.uint8)
-    for chunk in chunks:
-        green[chunk.span][chunk.offsets] = _extract_green(chunk.pixels)
-    bands = green.reshape(band_count, BAND_HEIGHT, width)
+    padded_size = math.ceil(height / BAND_HEIGHT) * BAND_HEIGHT * width
+    green = np.full(padded_size, _extract_green(background_bin).item(), dtype=np.uint8)
+    for span, offsets, bins in chunks:
+        green[span][offsets] = _extract_green(bins)
+    bands = green.reshape(-1, BAND_HEIGHT, width)
     contrast = _filter_bands(bands, np.maximum) - _filter_bands(bands, np.minimum)
     return (contrast >= EDGE_MIN_CONTRAST).repeat(BAND_HEIGHT, axis=0)
 
@@ -99,13 +96,11 @@ def _filter_bands(bands: NDArray[np.uint8], operation: np.ufunc) -> NDArray[np.u
     return values
 
 
-def _assign_palette(
-    pixel_counts: NDArray[np.intp], samples: NDArray[np.uint32]
-) -> tuple[NDArray[np.uint8], NDArray[np.uint8]]:
+def _assign_palette(pixel_counts: NDArray[np.intp]) -> tuple[NDArray[np.uint8], NDArray[np.uint8]]:
     """Return the palette, and the palette index of each bin."""
     used_bins = np.flatnonzero(pixel_counts > 0)
     used_bins = used_bins[np.argsort(-pixel_counts[used_bins], kind="stable")]
-    colors = (samples[used_bins, np.newaxis] >> np.array([16, 8, 0])).astype(np.uint8)
+    colors = CHANNEL_VALUES[used_bins[:, np.newaxis] >> CHANNEL_SHIFTS & 0x1F]
     palette, indexes = build_palette(colors, pixel_counts[used_bins], used_bins >= EDGE_BIT)
     bin_indexes = np.zeros(BIN_COUNT, dtype=np.uint8)
     bin_indexes[used_bins] = indexes
@@ -117,5 +112,5 @@ def _calculate_color_bins(pixels: NDArray[np.uint32]) -> NDArray[np.uint16]:
     return bins.astype(np.uint16)
 
 
-def _extract_green(pixels: NDArray[np.uint32]) -> NDArray[np.uint8]:
-    return (pixels >> 8).astype(np.uint8)
+def _extract_green(bins: NDArray[np.uint16]) -> NDArray[np.uint8]:
+    return (bins >> 5 & 0x1F).astype(np.uint8)

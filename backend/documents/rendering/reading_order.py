@@ -19,14 +19,17 @@ def sort_lines(tops: NDArray[np.float64], bottoms: NDArray[np.float64]) -> list[
     # Bands whose lines alternate in the content, as those of columns do, form one section.
     sections = _group_overlapping_intervals(first_indexes, last_indexes)
     section_tops = _reduce_groups(np.minimum, sections, tops)
-    order: list[int] = np.argsort(section_tops, kind="stable").tolist()
+    section_bottoms = _reduce_groups(np.maximum, sections, bottoms)
+    # A section that lies within another has no clear position, and keeps its content order.
+    ranks = _group_overlapping_intervals(section_tops, section_bottoms)
+    order: list[int] = np.argsort(ranks, kind="stable").tolist()
     return order
 
 
 def _group_overlapping_intervals(
     starts: NDArray[np.number], ends: NDArray[np.number]
 ) -> NDArray[np.intp]:
-    """Return a group number for each interval; intervals that overlap share one."""
+    """Number the intervals in ascending order, with one number for those that overlap."""
     order = np.argsort(starts, kind="stable")
     is_after_gap = starts[order][1:] > np.maximum.accumulate(ends[order])[:-1]
     groups = np.zeros(len(starts), dtype=np.intp)

@@ -125,6 +125,7 @@ def _render_page(
 ) -> tuple[PageImage, PageText]:
     with open_page(document, page_number) as page:
         geometry = PageGeometry.from_page(page)
+        resolver.cache_geometry(page_number, geometry)
         image = render_page_image(page)
         links = extract_links(page, geometry, resolver)
         if flatten_text_annotations(page):

@@ -3,6 +3,7 @@
 import ctypes
 import math
 import re
+import statistics
 from collections.abc import Sequence
 from itertools import repeat
 from typing import NamedTuple
@@ -25,12 +26,21 @@ class FontStyle(NamedTuple):
 
 
 class TextLayer:
-    """`text` has one character for each PDFium character index. Valid while `page` is open."""
+    """The text of an open page. `text` has one character for each PDFium character index.
 
-    def __init__(self, page: pdfium.PdfPage, page_rotation: int) -> None:
-        self._page_rotation = page_rotation
-        self._text_page = page.get_textpage()
-        self._handle = self._text_page.raw
+    `rotation` is the page rotation, in degrees, at which most of the text is upright.
+    """
+
+    def __init__(self, page: pdfium.PdfPage) -> None:
+        self._load_text_page(page)
+        displayed_rotation = page.get_rotation()
+        self.rotation = self._find_main_rotation(default=displayed_rotation)
+        if self.rotation != displayed_rotation:
+            # PDFium orders a line from left to right as displayed, which reverses inverted text.
+            page.set_rotation(self.rotation)
+            self._load_text_page(page)
+            page.set_rotation(displayed_rotation)
+
         self._font_name = ctypes.create_string_buffer(256)
         # FPDFText_GetText is faster, but it omits some characters and so shifts the indexes.
         indexes = range(self._text_page.count_chars())
@@ -44,14 +54,10 @@ class TextLayer:
             pdfium_c.FPDFText_GetLooseCharBox(self._handle, index, rect)
         return np.frombuffer(rects, dtype=np.float32).reshape(-1, 4)
 
-    def is_upright(self, index: int) -> bool:
-        """Return whether a character is within 45 degrees of upright on the displayed page."""
+    def read_rotation(self, index: int) -> int:
+        """Return the page rotation (0, 90, 180 or 270) at which a character is most upright."""
         matrix = self._read_matrix(index)
-        return math.cos(math.atan2(matrix.b, matrix.a) - math.radians(self._page_rotation)) > 0.707
-
-    def is_mostly_upright(self, indexes: Sequence[int]) -> bool:
-        sample = indexes[:: math.ceil(len(indexes) / ROTATION_SAMPLE_SIZE)]
-        return sum(map(self.is_upright, sample)) > len(sample) / 2
+        return round(math.degrees(math.atan2(matrix.b, matrix.a)) / 90) % 4 * 90
 
     def read_style(self, index: int) -> FontStyle:
         matrix = self._read_matrix(index)
@@ -64,6 +70,21 @@ class TextLayer:
             or pdfium_c.FPDFText_GetFontWeight(self._handle, index) >= MIN_BOLD_WEIGHT
         )
         return FontStyle(round(abs(size), 1), is_bold)
+
+    def _load_text_page(self, page: pdfium.PdfPage) -> None:
+        self._text_page = page.get_textpage()
+        self._handle = self._text_page.raw
+
+    def _find_main_rotation(self, *, default: int) -> int:
+        character_count = self._text_page.count_chars()
+        sample = range(0, character_count, character_count // ROTATION_SAMPLE_SIZE + 1)
+        rotations = [
+            self.read_rotation(index)
+            for index in sample
+            # The spaces and line breaks that PDFium inserts have no rotation of their own.
+            if not pdfium_c.FPDFText_IsGenerated(self._handle, index)
+        ]
+        return statistics.mode(rotations or [default])
 
     def _read_matrix(self, index: int) -> pdfium_c.FS_MATRIX:
         matrix = pdfium_c.FS_MATRIX()

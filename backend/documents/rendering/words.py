@@ -6,7 +6,7 @@ sorts the characters within a line, and puts right-to-left text in logical order
 
 import re
 import unicodedata
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import compress, pairwise
 
 import numpy as np
@@ -37,7 +37,9 @@ WORD_PATTERN = re.compile(
 )
 LINE_BREAK_PATTERN = re.compile(rf"[\n{LINE_END_HYPHEN}]")
 # The first alternative leaves the decimal point of "MACH ..... .78" on its number.
-LEADER_PATTERN = re.compile(r"\.{3,}(?= +\.\d)|[.·․‧](?: *[.·․‧]){2,}|[…‥⋯][…‥⋯.]*|・{3,}|_{3,}")
+LEADER_PATTERN = re.compile(
+    r"\.{3,}(?= +\.\d)|[.·\u2024](?: *[.·\u2024]){2,}|[…‥][…‥.]*|・{3,}|_{3,}"
+)
 # NFKC applies to these only: elsewhere it would turn "10²" into "102".
 PRESENTATION_FORM_PATTERN = re.compile(
     r"[\u0132\u0133\u2e80-\u2fdf\ufb00-\ufdff\ufe10-\ufe19\ufe30-\ufe48\ufe70-\ufefc]"
@@ -59,26 +61,28 @@ class Line:
 
 def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[Line]:
     """Return the lines of `page` in reading order, without words outside the visible area."""
-    layer = TextLayer(page, geometry.rotation)
+    layer = TextLayer(page)
     # Replacements keep their length, so that an offset in `text` stays a character index.
     text = LEADER_PATTERN.sub(
         lambda match: LEADER_MARK * len(match[0]), layer.text.replace(LEADER_MARK, " ")
     )
     matches = list(WORD_PATTERN.finditer(text))
-    boxes = _read_word_boxes(layer, matches, geometry)
-    is_visible = (boxes[:, :2] < boxes[:, 2:]).all(axis=1)
+    user_boxes = _read_word_boxes(layer, matches)
+    boxes = geometry.convert_boxes(user_boxes)
+    is_visible = (boxes[:, 0] < boxes[:, 2]) & (boxes[:, 1] < boxes[:, 3])
     matches, boxes = list(compress(matches, is_visible)), boxes[is_visible]
     if not matches:
         return []
 
     words = _normalize_words([match[0] for match in matches])
     offsets = [match.start() for match in matches]
-    line_starts = _find_line_starts(layer, offsets, boxes)
+    upright_boxes = replace(geometry, rotation=layer.rotation).convert_boxes(user_boxes[is_visible])
+    line_starts = _find_line_starts(layer, offsets, upright_boxes)
     spans = list(pairwise([*line_starts, len(words)]))
-    if layer.is_mostly_upright(offsets):
-        tops = np.minimum.reduceat(boxes[:, 1], line_starts)
-        bottoms = np.maximum.reduceat(boxes[:, 3], line_starts)
-        spans = [spans[index] for index in sort_lines(tops, bottoms)]
+    line_order = sort_lines(
+        tops=np.minimum.reduceat(upright_boxes[:, 1], line_starts),
+        bottoms=np.maximum.reduceat(upright_boxes[:, 3], line_starts),
+    )
     return [
         Line(
             words=words[start:end],
@@ -86,17 +90,16 @@ def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[Line]:
             style=_read_line_style(layer, offsets[start], offsets[end - 1]),
             has_leader=LEADER_MARK in text[offsets[start] : offsets[end - 1]],
         )
-        for start, end in spans
+        for start, end in (spans[index] for index in line_order)
     ]
 
 
-def _read_word_boxes(
-    layer: TextLayer, matches: list[re.Match[str]], geometry: PageGeometry
-) -> Boxes:
-    """Join the boxes of each word's first and last character; the others lie between them."""
-    first = geometry.convert_boxes(layer.read_boxes([match.start() for match in matches]))
-    last = geometry.convert_boxes(layer.read_boxes([match.end() - 1 for match in matches]))
-    return np.hstack([np.minimum(first, last)[:, :2], np.maximum(first, last)[:, 2:]])
+def _read_word_boxes(layer: TextLayer, matches: list[re.Match[str]]) -> NDArray[np.float32]:
+    """Join the user-space boxes of each word's first and last character; the rest lie between."""
+    first = layer.read_boxes([match.start() for match in matches])
+    last = layer.read_boxes([match.end() - 1 for match in matches])
+    corners = np.hstack([first, last]).reshape(-1, 4, 2)
+    return np.hstack([corners.min(axis=1), corners.max(axis=1)])
 
 
 def _find_line_starts(layer: TextLayer, offsets: list[int], boxes: Boxes) -> list[int]:
@@ -116,7 +119,7 @@ def _find_line_starts(layer: TextLayer, offsets: list[int], boxes: Boxes) -> lis
     is_adjacent = (overlaps[:, 1] > heights / 2) & (np.abs(gaps) < heights / 2)
     for index in np.flatnonzero(is_break & is_adjacent):
         # In text that runs up or down the page, the word beside another is on the next line.
-        is_break[index] = not layer.is_upright(offsets[index])
+        is_break[index] = layer.read_rotation(offsets[index]) != layer.rotation
     return [0, *(np.flatnonzero(is_break) + 1).tolist()]
 
 
