@@ -2,6 +2,7 @@
 import { Stack } from "expo-router";
 
 import { RailLayout } from "@/components/navigation/RailLayout";
+import { SyncNotices } from "@/components/sync/SyncNotices";
 
 export const unstable_settings = { anchor: "(tabs)" };
 
@@ -9,6 +10,7 @@ export default function AccountLayout() {
   return (
     <RailLayout>
       <Stack screenOptions={{ headerShown: false }} />
+      <SyncNotices />
     </RailLayout>
   );
 }

@@ -16,7 +16,7 @@ export function Avatar({ size = 38 }) {
   return (
     <View aria-hidden style={[styles.centered, shape, { backgroundColor: colors.surfaceMuted }]}>
       <Text variant="rowTitle" color="textSecondary" allowFontScaling={false}>
-        {getInitials(user?.name ?? "")}
+        {getInitials(user.name)}
       </Text>
     </View>
   );

@@ -16,13 +16,13 @@ function requireText(messageKey) {
 
 export function SignInForm() {
   const dispatch = useDispatch();
-  const { user, organization } = useSelector(selectAccount);
+  const { user, organization, needsSignIn } = useSelector(selectAccount);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [signInError, setSignInError] = useState(null);
   const { control, handleSubmit, setFocus, formState } = useForm({
     defaultValues: {
-      organizationCode: organization?.code ?? "",
-      username: user?.username ?? "",
+      organizationCode: needsSignIn ? organization.code : "",
+      username: needsSignIn ? user.username : "",
       password: "",
     },
   });

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import { StatusCard } from "@/components/ui";
 import { t } from "@/i18n";
 import { selectAccount } from "@/store/account.store";
+import { formatDate } from "@/utils/format";
 
 const ERROR_ICONS = {
   invalid_credentials: "key",
@@ -19,7 +20,7 @@ function getErrorKey({ code }, needsSignIn) {
 }
 
 export function SignInMessage({ error }) {
-  const { needsSignIn, signOutReason } = useSelector(selectAccount);
+  const { needsSignIn, signOutReason, retainedUntil } = useSelector(selectAccount);
   if (error) {
     const key = `account.errors.${getErrorKey(error, needsSignIn)}`;
     const minuteCount = Math.max(1, Math.ceil((error.retryAfterSeconds ?? 0) / 60));
@@ -41,7 +42,7 @@ export function SignInMessage({ error }) {
       accent="amber"
       icon="person"
       title={t(`account.reasons.${reason}.title`)}
-      subtitle={t(`account.reasons.${reason}.hint`)}
+      subtitle={t(`account.reasons.${reason}.hint`, { date: retainedUntil && formatDate(retainedUntil) })}
     />
   );
 }

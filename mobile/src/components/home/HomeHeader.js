@@ -2,6 +2,7 @@
 import { useSelector } from "react-redux";
 
 import { SettingsButton } from "@/components/account/Avatar";
+import { SyncBadge } from "@/components/sync/SyncBadge";
 import { Header } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { useNow } from "@/hooks/useNow";
@@ -28,6 +29,7 @@ export function HomeHeader() {
         formatTime(now),
       )}
     >
+      <SyncBadge />
       {!isTablet && <SettingsButton />}
     </Header>
   );

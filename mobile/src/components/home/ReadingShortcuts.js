@@ -14,7 +14,7 @@ function findLastRead(documents) {
     .sort((first, second) => new Date(second.lastViewedAt) - new Date(first.lastViewedAt))[0];
 }
 
-export function ReadingShortcuts() {
+export function ReadingShortcuts({ style }) {
   const router = useRouter();
   const { data: documents = [] } = useGetLibraryQuery();
   const lastRead = findLastRead(documents);
@@ -22,7 +22,7 @@ export function ReadingShortcuts() {
   if (!lastRead && handbooks.length === 0) return null;
 
   return (
-    <View style={styles.shortcuts}>
+    <View style={[styles.shortcuts, style]}>
       {lastRead && (
         <CardList style={styles.fill}>
           <Row onPress={() => router.push(`/reader/${lastRead.id}`)} style={styles.row}>
@@ -30,7 +30,7 @@ export function ReadingShortcuts() {
             <Text variant="rowTitle">
               {t("home.readingPosition", {
                 code: lastRead.code || lastRead.title,
-                page: lastRead.lastPageLabel ?? lastRead.lastPage,
+                page: lastRead.lastPageLabel,
               })}
             </Text>
           </Row>

@@ -6,6 +6,7 @@ import { DocumentCover } from "@/components/library/DocumentCover";
 import { DocumentStatus } from "@/components/library/DocumentStatus";
 import { RemoveDocumentButton } from "@/components/library/RemoveDocumentButton";
 import { reportFailure } from "@/components/notices/reportFailure";
+import { RevisionList } from "@/components/revisions/RevisionList";
 import { Button, Card, Columns, SectionHeader, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { useDownloadDocumentMutation } from "@/store/library.store";
@@ -64,6 +65,8 @@ export function DocumentDetail({ document, isTitleShown = false, onNavigate }) {
           </Card>
         </>
       ) : null}
+      <SectionHeader title={t("revisions.listTitle")} />
+      <RevisionList revisions={document.revisions} onSelect={(revisionId) => onNavigate(`/revisions/${revisionId}`)} />
       {!isRemoved && <RemoveDocumentButton document={document} />}
     </>
   );

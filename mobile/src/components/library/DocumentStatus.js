@@ -25,6 +25,9 @@ export function DocumentStatus({ document }) {
           })}
         />
       )}
+      {document.revisions.some((revision) => revision.needsAcknowledgement) && (
+        <Badge accent="blue" label={t("acknowledgements.pending")} />
+      )}
     </BadgeGroup>
   );
 }

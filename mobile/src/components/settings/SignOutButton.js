@@ -1,16 +1,16 @@
 // Signs out after a question that says what will be removed or kept.
 import { useState } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import { reportFailure } from "@/components/notices/reportFailure";
 import { Button, Dialog, StatusCard } from "@/components/ui";
+import { useSyncSummary } from "@/hooks/useSyncSummary";
 import { t } from "@/i18n";
 import { signOut } from "@/store/account.store";
-import { selectSyncStatus } from "@/store/sync.store";
 
 export function SignOutButton() {
   const dispatch = useDispatch();
-  const { isOnline } = useSelector(selectSyncStatus);
+  const { isOnline, unsentCount } = useSyncSummary();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
   const closeDialog = () => setIsConfirming(false);
@@ -35,12 +35,15 @@ export function SignOutButton() {
         isVisible={isConfirming}
         onClose={closeDialog}
         title={t("settings.signOutQuestion")}
-        message={t("settings.signOutRemovesData")}
+        message={unsentCount === 0 && t("settings.signOutRemovesData")}
         actions={[
           { variant: "danger", label: t("settings.signOut"), onPress: confirmSignOut },
           { variant: "secondary", label: t("settings.staySignedIn"), onPress: closeDialog },
         ]}
       >
+        {unsentCount > 0 && (
+          <StatusCard accent="amber" icon="cloud-upload" title={t("settings.signOutUnsent", { count: unsentCount })} subtitle={t("settings.signOutUnsentHint")} />
+        )}
         {!isOnline && (
           <StatusCard accent="amber" icon="cloud-offline" title={t("settings.signOutOffline")} />
         )}

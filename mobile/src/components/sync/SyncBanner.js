@@ -1,17 +1,16 @@
 // The one sync problem that needs the user, under the header of a tab screen.
 import { useRouter } from "expo-router";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import { Banner } from "@/components/ui";
+import { useSyncSummary } from "@/hooks/useSyncSummary";
 import { t } from "@/i18n";
-import { selectAccount } from "@/store/account.store";
-import { selectSyncStatus, syncNow } from "@/store/sync.store";
+import { syncNow } from "@/store/sync.store";
 
 export function SyncBanner() {
   const dispatch = useDispatch();
   const router = useRouter();
-  const { needsSignIn } = useSelector(selectAccount);
-  const { isOnline, hasPullError } = useSelector(selectSyncStatus);
+  const { needsSignIn, errorCount, isOnline, hasPullError } = useSyncSummary();
 
   if (needsSignIn) {
     return (
@@ -21,6 +20,17 @@ export function SyncBanner() {
         message={t("account.reasons.expired.title")}
         actionLabel={t("account.signIn")}
         onAction={() => router.push("/sign-in")}
+      />
+    );
+  }
+  if (errorCount > 0) {
+    return (
+      <Banner
+        accent="red"
+        icon="alert-circle"
+        message={t("sync.errorCount", { count: errorCount })}
+        actionLabel={t("sync.review")}
+        onAction={() => router.push("/sync")}
       />
     );
   }

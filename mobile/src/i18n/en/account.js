@@ -46,7 +46,7 @@ export default {
     },
     disabled: {
       title: "Your account was disabled",
-      hint: "Anything not yet sent stays on this device for 7 days, in case your company enables it again.",
+      hint: "Anything not yet sent stays on this device for 7 days, until %{date}, in case your company enables it again.",
     },
     device_revoked: {
       title: "This device was signed out",

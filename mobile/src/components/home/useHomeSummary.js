@@ -1,0 +1,18 @@
+// Merges what each feature adds to Home. A feature's summary is
+// { query, tile?: { label, value, icon, accent, href }, attentionItems: [{ href, title, subtitle,
+// icon, accent, rank, needsAcknowledgement? }] }.
+import { useBulletinSummary } from "@/components/bulletins/useBulletinSummary";
+import { useRevisionSummary } from "@/components/revisions/useRevisionSummary";
+
+export function useHomeSummary() {
+  const summaries = [useBulletinSummary(), useRevisionSummary()];
+  const queries = summaries.map((summary) => summary.query);
+  return {
+    isLoading: queries.some((query) => query.isLoading),
+    failedQueries: queries.filter((query) => query.isError),
+    tiles: summaries.flatMap((summary) => summary.tile ?? []),
+    attentionItems: summaries
+      .flatMap((summary) => summary.attentionItems)
+      .sort((first, second) => first.rank - second.rank),
+  };
+}

@@ -1,0 +1,29 @@
+// What revisions add to Home.
+import { ATTENTION_RANKS } from "@/components/home/attentionRanks";
+import { t } from "@/i18n";
+import { useGetLibraryQuery } from "@/store/library.store";
+import { formatDate } from "@/utils/format";
+
+function createAttentionItem({ title }, { id, version, effectiveDate, isFuture }) {
+  return {
+    href: `/revisions/${id}`,
+    title: t("revisions.itemTitle", { title, version }),
+    subtitle: t(isFuture ? "library.effectiveOn" : "revisions.inForce", {
+      date: formatDate(effectiveDate),
+    }),
+    icon: "book",
+    accent: "blue",
+    rank: isFuture ? ATTENTION_RANKS.normal : ATTENTION_RANKS.high,
+    needsAcknowledgement: true,
+  };
+}
+
+export function useRevisionSummary() {
+  const query = useGetLibraryQuery();
+  const attentionItems = (query.data ?? []).flatMap((document) =>
+    document.revisions
+      .filter((revision) => revision.needsAcknowledgement)
+      .map((revision) => createAttentionItem(document, revision)),
+  );
+  return { query, attentionItems };
+}

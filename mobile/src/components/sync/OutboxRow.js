@@ -1,0 +1,86 @@
+// One unsent item: what it is, why it has not gone, and what the user can do about it.
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { reportFailure } from "@/components/notices/reportFailure";
+import { Badge, BadgeGroup, Button, Dialog, Row, Text } from "@/components/ui";
+import { hasSendError } from "@/hooks/useSyncSummary";
+import { t } from "@/i18n";
+import { useDiscardOutboxItemMutation, useRetryOutboxItemMutation } from "@/store/outbox.store";
+import { spacing } from "@/theme";
+import { formatDateTime, formatTime } from "@/utils/format";
+
+const STATE_STYLES = {
+  queued: { accent: "slate", icon: "cloud-upload-outline" },
+  retrying: { accent: "amber", icon: "time-outline" },
+  error: { accent: "red", icon: "alert-circle-outline" },
+  failed: { accent: "red", icon: "close-circle-outline" },
+  conflict: { accent: "amber", icon: "git-compare-outline" },
+};
+
+function describeReason({ state, lastError, nextAttemptAt }, { isOnline, needsSignIn }) {
+  if (state === "failed") return lastError.message;
+  if (state === "conflict") return t("sync.reasons.conflict");
+  if (needsSignIn) return t("sync.reasons.signIn");
+  if (!isOnline) return t("sync.reasons.offline");
+  if (!nextAttemptAt) return t("sync.reasons.waiting");
+  return t("sync.reasons.noAnswer", { time: formatTime(nextAttemptAt) });
+}
+
+function DiscardButton({ itemId, title }) {
+  const [discardOutboxItem] = useDiscardOutboxItemMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = () => setIsConfirming(false);
+
+  function confirmDiscard() {
+    closeDialog();
+    reportFailure(discardOutboxItem(itemId));
+  }
+
+  return (
+    <>
+      <Button variant="link" label={t("sync.discard")} onPress={() => setIsConfirming(true)} />
+      <Dialog
+        isVisible={isConfirming}
+        onClose={closeDialog}
+        title={t("sync.discardQuestion")}
+        message={t("sync.discardHint", { title })}
+        actions={[
+          { variant: "danger", label: t("sync.discardConfirm"), onPress: confirmDiscard },
+          { variant: "secondary", label: t("common.cancel"), onPress: closeDialog },
+        ]}
+      />
+    </>
+  );
+}
+
+export function OutboxRow({ item, syncSummary }) {
+  const [retryOutboxItem] = useRetryOutboxItemMutation();
+  const title = t(item.description.key, item.description.values);
+  return (
+    <Row title={title} subtitle={formatDateTime(item.createdAt)}>
+      <BadgeGroup>
+        <Badge label={t(`sync.itemStates.${item.state}`)} {...STATE_STYLES[item.state]} />
+      </BadgeGroup>
+      <Text variant="secondary" style={styles.reason}>
+        {describeReason(item, syncSummary)}
+      </Text>
+      {hasSendError(item) && (
+        <View style={styles.actions}>
+          <Button
+            variant="link"
+            icon="refresh"
+            label={t("common.retry")}
+            onPress={() => reportFailure(retryOutboxItem(item.id))}
+          />
+          {item.state === "failed" && <DiscardButton itemId={item.id} title={title} />}
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { marginTop: spacing.xs },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xl, marginBottom: -spacing.sm },
+});
