@@ -51,13 +51,29 @@ describe("sign-in", () => {
   });
 
   test.each([
-    ["a disabled account", ({ server }) => (server.user.status = "disabled"), "This account is disabled"],
-    ["no network", ({ adapters }) => adapters.network.setOnline(false), "Connect once to set up this device"],
-    ["a server error", ({ server }) => server.fail("POST /auth/login"), "Your company's server did not answer"],
+    [
+      "a disabled account",
+      ({ server }) => (server.user.status = "disabled"),
+      "This account is disabled",
+    ],
+    [
+      "no network",
+      ({ adapters }) => adapters.network.setOnline(false),
+      "Connect once to set up this device",
+    ],
+    [
+      "a server error",
+      ({ server }) => server.fail("POST /auth/login"),
+      "Your company's server did not answer",
+    ],
     [
       "a lockout",
       ({ server }) =>
-        server.fail("POST /auth/login", { status: 429, code: "locked_out", headers: { "Retry-After": "841" } }),
+        server.fail("POST /auth/login", {
+          status: 429,
+          code: "locked_out",
+          headers: { "Retry-After": "841" },
+        }),
       "Try again in 15 minutes.",
     ],
   ])("%s shows its own message", async (_cause, arrange, expectedMessage) => {

@@ -24,7 +24,11 @@ export default function HomeScreen() {
       <HomeHeader />
       <SyncBanner />
       {isTablet ? (
-        <ScreenContent maxWidth={TABLET_CONTENT_WIDTH} contentStyle={styles.columns} {...refreshProps}>
+        <ScreenContent
+          maxWidth={TABLET_CONTENT_WIDTH}
+          contentStyle={styles.columns}
+          {...refreshProps}
+        >
           <View style={styles.column}>
             <CountTiles summary={summary} />
             <AttentionSection summary={summary} />

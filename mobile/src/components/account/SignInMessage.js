@@ -42,7 +42,9 @@ export function SignInMessage({ error }) {
       accent="amber"
       icon="person"
       title={t(`account.reasons.${reason}.title`)}
-      subtitle={t(`account.reasons.${reason}.hint`, { date: retainedUntil && formatDate(retainedUntil) })}
+      subtitle={t(`account.reasons.${reason}.hint`, {
+        date: retainedUntil && formatDate(retainedUntil),
+      })}
     />
   );
 }

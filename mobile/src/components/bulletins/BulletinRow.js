@@ -24,7 +24,10 @@ export function BulletinRow({ bulletin, now, isSelected, onPress }) {
         style={styles.row}
       >
         <BadgeGroup>
-          <Badge label={t(`bulletins.levels.${bulletin.level}`)} {...HAZARD_LEVELS[bulletin.level]} />
+          <Badge
+            label={t(`bulletins.levels.${bulletin.level}`)}
+            {...HAZARD_LEVELS[bulletin.level]}
+          />
           <AcknowledgementBadge target={bulletin} />
         </BadgeGroup>
       </Row>

@@ -37,7 +37,9 @@ export function Checklist({ bulletin }) {
     <>
       <SectionHeader
         title={t("bulletins.checklist")}
-        detail={requiredCount > 0 && t("bulletins.requiredProgress", { checkedCount, requiredCount })}
+        detail={
+          requiredCount > 0 && t("bulletins.requiredProgress", { checkedCount, requiredCount })
+        }
       />
       <CardList>
         {bulletin.checklist.map((item) => {

@@ -14,7 +14,9 @@ export function AttentionSection({ summary: { attentionItems, isLoading, failedQ
     <>
       <SectionHeader title={t("home.attention")} />
       {attentionItems.length > 0 && <AttentionList items={attentionItems} onOpen={router.push} />}
-      {hasFailed && <ErrorState onRetry={() => failedQueries.forEach((query) => query.refetch())} />}
+      {hasFailed && (
+        <ErrorState onRetry={() => failedQueries.forEach((query) => query.refetch())} />
+      )}
       {isEmpty && isLoading && <SkeletonList rowCount={3} />}
       {isEmpty && !isLoading && (
         <EmptyCollection

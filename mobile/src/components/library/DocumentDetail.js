@@ -66,7 +66,10 @@ export function DocumentDetail({ document, isTitleShown = false, onNavigate }) {
         </>
       ) : null}
       <SectionHeader title={t("revisions.listTitle")} />
-      <RevisionList revisions={document.revisions} onSelect={(revisionId) => onNavigate(`/revisions/${revisionId}`)} />
+      <RevisionList
+        revisions={document.revisions}
+        onSelect={(revisionId) => onNavigate(`/revisions/${revisionId}`)}
+      />
       {!isRemoved && <RemoveDocumentButton document={document} />}
     </>
   );

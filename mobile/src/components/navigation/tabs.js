@@ -9,7 +9,13 @@ export const TABS = [
     icon: "library",
     stackRoutes: ["reader", "search", "revisions", "notebook"],
   },
-  { name: "safety", href: "/safety", labelKey: "bulletins.safety", icon: "shield-checkmark", stackRoutes: ["bulletins"] },
+  {
+    name: "safety",
+    href: "/safety",
+    labelKey: "bulletins.safety",
+    icon: "shield-checkmark",
+    stackRoutes: ["bulletins"],
+  },
 ];
 
 export function findActiveTabName(pathname) {

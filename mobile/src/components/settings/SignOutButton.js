@@ -42,7 +42,12 @@ export function SignOutButton() {
         ]}
       >
         {unsentCount > 0 && (
-          <StatusCard accent="amber" icon="cloud-upload" title={t("settings.signOutUnsent", { count: unsentCount })} subtitle={t("settings.signOutUnsentHint")} />
+          <StatusCard
+            accent="amber"
+            icon="cloud-upload"
+            title={t("settings.signOutUnsent", { count: unsentCount })}
+            subtitle={t("settings.signOutUnsentHint")}
+          />
         )}
         {!isOnline && (
           <StatusCard accent="amber" icon="cloud-offline" title={t("settings.signOutOffline")} />

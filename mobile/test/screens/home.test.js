@@ -1,0 +1,101 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { saveLastPage } from "@/services/reading.service";
+import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
+import { createSignedInDevice } from "@test/testDevice";
+
+import { pressControl } from "./support";
+
+function publishPendingItems(server) {
+  server.publishDocument({ title: "Operations Manual", requiresAck: true });
+  server.publishBulletin({ level: "critical", title: "Battery fire" });
+  server.publishBulletin({ level: "caution", title: "Icy stands", requiresAck: false });
+}
+
+async function renderHome(arrange, options) {
+  const device = await createSignedInDevice(arrange);
+  await renderApp(device, options);
+  return device;
+}
+
+const waitForPathname = (pathname) => waitFor(() => expect(getPathname()).toBe(pathname));
+
+test("an account with nothing pending is told so", async () => {
+  await renderHome();
+
+  expect(await screen.findByText("You are up to date")).toBeOnTheScreen();
+});
+
+test("the tiles count pending acknowledgements and unread bulletins", async () => {
+  await renderHome(publishPendingItems);
+
+  expect(await screen.findByLabelText("To acknowledge: 2")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Unread bulletins: 2")).toBeOnTheScreen();
+});
+
+test("the attention list is ordered by urgency", async () => {
+  await renderHome(publishPendingItems);
+  await screen.findByLabelText("To acknowledge: 2");
+
+  const titles = screen.getAllByText(/^(Battery fire|Icy stands|Operations Manual Rev 1)$/);
+  expect(titles.map((title) => title.props.children)).toEqual([
+    "Battery fire",
+    "Operations Manual Rev 1",
+    "Icy stands",
+  ]);
+});
+
+test("an attention item opens its detail", async () => {
+  const { server } = await renderHome(publishPendingItems);
+  await pressControl("Operations Manual Rev 1");
+
+  await waitForPathname(`/revisions/${server.listDocuments(server.user)[0].currentRevisionId}`);
+});
+
+test("the acknowledgement tile opens its only item", async () => {
+  const { server } = await renderHome((server) => server.publishBulletin());
+  await pressControl("To acknowledge: 1");
+
+  await waitForPathname(`/bulletins/${server.listBulletins()[0].id}`);
+});
+
+test("a manual that is not stored is counted as not ready", async () => {
+  await renderHome((server) => {
+    server.publishDocument();
+    server.fail(/\/pages\//);
+  });
+
+  expect(await screen.findByText("1 manual is not ready offline")).toBeOnTheScreen();
+});
+
+test("the QRH opens with one tap", async () => {
+  const { server } = await renderHome((server) => server.publishDocument({ type: "qrh" }));
+  await pressControl("QRH");
+
+  await waitForPathname(`/reader/${server.listDocuments(server.user)[0].id}`);
+});
+
+test("several QRHs open a choice", async () => {
+  await renderHome((server) => {
+    server.publishDocument({ type: "qrh", title: "M200 QRH" });
+    server.publishDocument({ type: "qrh", title: "M300 QRH" });
+  });
+  await pressControl("QRH");
+
+  expect(await screen.findByRole("button", { name: "M300 QRH" })).toBeOnTheScreen();
+});
+
+test("continue reading names the last page viewed", async () => {
+  const device = await createSignedInDevice((server) => server.publishDocument({ code: "OM-A" }));
+  const [{ id, currentRevisionId }] = device.server.listDocuments(device.server.user);
+  await device.call(saveLastPage, { documentId: id, revisionId: currentRevisionId, page: 2 });
+  await renderApp(device);
+
+  expect(await screen.findByText("OM-A · page 2")).toBeOnTheScreen();
+});
+
+test("a tablet also lists the manuals", async () => {
+  await renderHome(publishPendingItems, { windowSize: TABLET_WINDOW });
+
+  expect(await screen.findByRole("button", { name: "Operations Manual" })).toBeOnTheScreen();
+});
