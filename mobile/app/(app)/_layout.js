@@ -2,11 +2,13 @@
 import { Stack } from "expo-router";
 
 import { RailLayout } from "@/components/navigation/RailLayout";
+import { useNotificationTaps } from "@/hooks/useNotificationTaps";
 import { SyncNotices } from "@/components/sync/SyncNotices";
 
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function AccountLayout() {
+  useNotificationTaps();
   return (
     <RailLayout>
       <Stack screenOptions={{ headerShown: false }} />

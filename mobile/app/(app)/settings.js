@@ -1,5 +1,6 @@
 import Constants from "expo-constants";
 
+import { NotificationsSection } from "@/components/notifications/NotificationsSection";
 import { AccountSection } from "@/components/settings/AccountSection";
 import { DisplaySection } from "@/components/settings/DisplaySection";
 import { SignOutButton } from "@/components/settings/SignOutButton";
@@ -13,6 +14,7 @@ export default function SettingsScreen() {
       <Header title={t("settings.title")} onBack={useGoBack()} />
       <ScreenContent>
         <DisplaySection />
+        <NotificationsSection />
         <SectionHeader title={t("settings.account")} />
         <AccountSection />
         <SignOutButton />

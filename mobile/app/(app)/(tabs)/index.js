@@ -7,6 +7,7 @@ import { ManualsCard } from "@/components/home/ManualsCard";
 import { ManualsSection } from "@/components/home/ManualsSection";
 import { ReadingShortcuts } from "@/components/home/ReadingShortcuts";
 import { useHomeSummary } from "@/components/home/useHomeSummary";
+import { NotificationsBanner } from "@/components/notifications/NotificationsBanner";
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { Screen, ScreenContent } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
@@ -23,6 +24,7 @@ export default function HomeScreen() {
     <Screen>
       <HomeHeader />
       <SyncBanner />
+      <NotificationsBanner />
       {isTablet ? (
         <ScreenContent
           maxWidth={TABLET_CONTENT_WIDTH}
