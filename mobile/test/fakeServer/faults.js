@@ -52,7 +52,7 @@ export function createFaults() {
     },
 
     /** Commits one request and withholds its response until `release()`. */
-    holdResponse(matcher) {
+    holdResponse(matcher, { dropsConnection = false } = {}) {
       const hold = {};
       const released = new Promise((resolve) => (hold.release = resolve));
       hold.received = new Promise((resolve) => {
@@ -60,7 +60,7 @@ export function createFaults() {
           const response = await handleRequest();
           resolve();
           await released;
-          return response;
+          return dropsConnection ? null : response;
         });
       });
       return hold;

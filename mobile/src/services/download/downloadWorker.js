@@ -20,7 +20,7 @@ export function createDownloadWorker({ context, jobs, canConnect }) {
   let passController = new AbortController();
   let isRecovered = false;
   let isStopped = false;
-  let failureCount = 0;
+  let retryCount = 0;
   let retryTimer;
 
   async function runJobs(signal) {
@@ -48,8 +48,17 @@ export function createDownloadWorker({ context, jobs, canConnect }) {
       return false;
     });
     if (signal.aborted) return;
-    failureCount = isComplete ? 0 : failureCount + 1;
-    if (!isComplete) retryTimer = setTimeout(passes.request, calculateRetryDelay(failureCount));
+    if (isComplete) {
+      retryCount = 0;
+    } else {
+      retryTimer = setTimeout(retryPass, calculateRetryDelay(retryCount + 1));
+    }
+  }
+
+  // Only the timer lengthens the delay: one sync can request several passes.
+  function retryPass() {
+    retryCount += 1;
+    passes.request();
   }
 
   const passes = createSingleFlight(runPass);

@@ -1,0 +1,53 @@
+// The server under the contract suite: the real, seeded one at CONTRACT_SERVER_URL, or else the
+// fake one with equivalent content.
+import { postLogin } from "@/api/account.api";
+import { createApiClient } from "@/api/client";
+import { createFakeServer } from "@test/fakeServer";
+
+import logins from "../../../backend/dev/logins.json";
+
+function connectToRealServer(url) {
+  const { organizationCode, password, accounts } = logins;
+  return {
+    url,
+    getCredentials: (account) => ({ organizationCode, password, username: accounts[account] }),
+  };
+}
+
+async function startSeededFakeServer() {
+  const server = await createFakeServer();
+  const userByAccount = {
+    captain: server.user,
+    cabin: server.createUser({ username: "cabin", crewRole: "cabin" }),
+    disabled: server.createUser({ username: "disabled", status: "disabled" }),
+  };
+  server.publishDocument({ title: "QRH", type: "qrh", crewRoles: ["captain"] });
+  server.publishRevision(server.publishDocument(), { effectiveDate: "2099-01-01", requiresAck: true });
+  server.publishBulletin({ requiresAck: false });
+  server.publishBulletin({ checklist: [{ text: "Locate" }, { text: "Brief" }] });
+  return {
+    url: server.url,
+    getCredentials: (account) => server.getCredentials(userByAccount[account]),
+  };
+}
+
+/** Accounts are named as in backend/dev/logins.json: "captain", "cabin" or "disabled". */
+export async function openContractServer() {
+  const realUrl = process.env.CONTRACT_SERVER_URL;
+  const { url, getCredentials } = realUrl
+    ? connectToRealServer(realUrl)
+    : await startSeededFakeServer();
+
+  const createClient = (token) => createApiClient({ serverUrl: url, getToken: async () => token });
+  const requestLogin = (account, overrides) =>
+    postLogin(createClient(), { ...getCredentials(account), deviceName: "Contract", ...overrides });
+
+  return {
+    url,
+    getCredentials,
+    createClient,
+    requestLogin,
+    /** Returns the API client of a new device. */
+    signIn: async (account = "captain") => createClient((await requestLogin(account)).token),
+  };
+}
