@@ -6,7 +6,8 @@ import { createFakeServer } from "@test/fakeServer";
 import { respondWithJson } from "@test/fakeServer/responses";
 
 describe("createResponseError", () => {
-  const createError = (status, data, headers = {}) => createResponseError({ status, headers, data });
+  const createError = (status, data, headers = {}) =>
+    createResponseError({ status, headers, data });
 
   test.each([
     [400, "invalid", "rejected"],
@@ -23,13 +24,19 @@ describe("createResponseError", () => {
     expect(createError(status, { code, message: "" })).toMatchObject({ code, category });
   });
 
-  test.each([200, 302, 401, 403, 404, 409])("classifies HTML with status %i as connection", (status) => {
-    expect(createError(status, "<html>").category).toBe("connection");
-  });
+  test.each([200, 302, 401, 403, 404, 409])(
+    "classifies HTML with status %i as connection",
+    (status) => {
+      expect(createError(status, "<html>").category).toBe("connection");
+    },
+  );
 
   test.each([
     [{ "retry-after": "120" }, 120],
-    [{ "retry-after": "Thu, 01 Jan 2026 10:05:00 GMT", date: "Thu, 01 Jan 2026 10:00:00 GMT" }, 300],
+    [
+      { "retry-after": "Thu, 01 Jan 2026 10:05:00 GMT", date: "Thu, 01 Jan 2026 10:00:00 GMT" },
+      300,
+    ],
     [{ "retry-after": "soon" }, undefined],
     [{}, undefined],
   ])("reads %j as retryAfterSeconds %s", (headers, expectedSeconds) => {

@@ -21,7 +21,7 @@ export function getBulletinProgress(api, etag) {
 
 /**
  * @param {ApiClient} api
- * @param {components["schemas"]["BulletinProgressRequest"]} progress
+ * @param {components["schemas"]["ProgressUpdateRequest"]} progress
  * @returns {Promise<components["schemas"]["BulletinProgress"]>}
  */
 export function putBulletinProgress(api, bulletinId, progress) {

@@ -10,7 +10,10 @@ test("requests during a run share one further run", async () => {
 });
 
 test("a rejected run does not cancel the next one", async () => {
-  const runTask = jest.fn().mockRejectedValueOnce(new Error("run failed")).mockResolvedValue("done");
+  const runTask = jest
+    .fn()
+    .mockRejectedValueOnce(new Error("run failed"))
+    .mockResolvedValue("done");
   const runs = createSingleFlight(runTask);
 
   const [first, second] = await Promise.allSettled([runs.request(), runs.request()]);

@@ -22,7 +22,9 @@ test("POST /auth/login returns a token and the profile", async () => {
 test("POST /auth/login ignores the username's case and outer spaces", async () => {
   const { username } = server.getCredentials("captain");
 
-  const { user } = await server.requestLogin("captain", { username: ` ${username.toUpperCase()} ` });
+  const { user } = await server.requestLogin("captain", {
+    username: ` ${username.toUpperCase()} `,
+  });
 
   expect(user.username).toBe(username);
 });

@@ -30,7 +30,12 @@ function acknowledge(fields, client = api) {
 }
 
 test("GET /bulletins lists blocks and checklist items", () => {
-  expect(bulletin).toMatchObject({ level: STRING, title: STRING, publishedAt: STRING, requiresAck: true });
+  expect(bulletin).toMatchObject({
+    level: STRING,
+    title: STRING,
+    publishedAt: STRING,
+    requiresAck: true,
+  });
   expect(bulletin.blocks[0]).toMatchObject({ id: STRING, kind: STRING, html: STRING });
   expect(bulletin.checklist[0]).toEqual({ id: STRING, text: STRING, required: true });
 });
@@ -63,7 +68,9 @@ describe("PUT /bulletins/:id/progress", () => {
   test("keeps the earliest readAt", async () => {
     await putBulletinProgress(api, bulletin.id, { readAt: DEVICE_TIME });
 
-    const progress = await putBulletinProgress(api, bulletin.id, { readAt: "2026-04-01T00:00:00Z" });
+    const progress = await putBulletinProgress(api, bulletin.id, {
+      readAt: "2026-04-01T00:00:00Z",
+    });
 
     expect(new Date(progress.readAt)).toEqual(new Date(DEVICE_TIME));
   });

@@ -22,7 +22,10 @@ async function startSeededFakeServer() {
     disabled: server.createUser({ username: "disabled", status: "disabled" }),
   };
   server.publishDocument({ title: "QRH", type: "qrh", crewRoles: ["captain"] });
-  server.publishRevision(server.publishDocument(), { effectiveDate: "2099-01-01", requiresAck: true });
+  server.publishRevision(server.publishDocument(), {
+    effectiveDate: "2099-01-01",
+    requiresAck: true,
+  });
   server.publishBulletin({ requiresAck: false });
   server.publishBulletin({ checklist: [{ text: "Locate" }, { text: "Brief" }] });
   return {

@@ -261,11 +261,14 @@ describe("401 during a flush", () => {
   });
 });
 
-test.each(["fail", "dropRequest"])("%s on every request does not end the session", async (fault) => {
-  server[fault]("");
+test.each(["fail", "dropRequest"])(
+  "%s on every request does not end the session",
+  async (fault) => {
+    server[fault]("");
 
-  await acknowledge(bulletins[0]);
-  await device.sync();
+    await acknowledge(bulletins[0]);
+    await device.sync();
 
-  expect(getAccount()).toMatchObject({ status: "signedIn", needsSignIn: false });
-});
+    expect(getAccount()).toMatchObject({ status: "signedIn", needsSignIn: false });
+  },
+);

@@ -57,7 +57,9 @@ describe("a superseded revision", () => {
 
     await device.sync();
 
-    const expectedPaths = server.getManifest(newRevision.id).pages.map((page) => getPagePath(page.sha256));
+    const expectedPaths = server
+      .getManifest(newRevision.id)
+      .pages.map((page) => getPagePath(page.sha256));
     expect(await listStoredPaths()).toEqual(expectedPaths.sort());
     expect(await device.call(getPageText, { revisionId: oldRevision.id, page: 1 })).toBeNull();
   });

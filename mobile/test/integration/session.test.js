@@ -33,7 +33,9 @@ describe("signIn", () => {
   });
 
   test("rejects a wrong password and stays signed out", async () => {
-    await expect(attemptSignIn({ password: "wrong" })).rejects.toEqual({ code: "invalid_credentials" });
+    await expect(attemptSignIn({ password: "wrong" })).rejects.toEqual({
+      code: "invalid_credentials",
+    });
     expect(getAccount().status).toBe("signedOut");
   });
 

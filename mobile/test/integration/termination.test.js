@@ -51,7 +51,9 @@ test("a write that resolved reaches the server once, whichever statement the pro
     expect(records).toHaveLength(isSaved ? 1 : 0);
     expect(bulletin.acknowledgement?.syncState).toBe(isSaved ? "synced" : undefined);
     expect(await device.call(listOutboxItems)).toEqual([]);
-    requestCounts.add(server.listRequests("POST /acks").filter(({ body }) => body.targetId === targetId).length);
+    requestCounts.add(
+      server.listRequests("POST /acks").filter(({ body }) => body.targetId === targetId).length,
+    );
   }
 
   // The process ended before the commit, before the request, and between request and result.
