@@ -77,7 +77,13 @@ export default defineConfig([
   {
     settings: {
       "import/resolver": {
-        alias: { map: [["@", `${import.meta.dirname}/mobile/src`]], extensions: [".js", ".json"] },
+        alias: {
+          map: [
+            ["@", `${import.meta.dirname}/mobile/src`],
+            ["@test", `${import.meta.dirname}/mobile/test`],
+          ],
+          extensions: [".js", ".json"],
+        },
         typescript: true,
       },
     },

@@ -1,8 +1,9 @@
 import {
+  listPageFiles,
   verifyStoredRevisions,
   reportUnreadablePage,
 } from "@/services/download/revisionStorage.service";
-import { RESERVED_BYTE_COUNT } from "@/services/download/transfer.service";
+import { downloadFiles, RESERVED_BYTE_COUNT } from "@/services/download/transfer.service";
 import {
   getLibraryDocument,
   getPagePath,
@@ -127,9 +128,21 @@ describe("interrupted download", () => {
     expect(await listStoredPaths()).toEqual(listPagePaths(1, 3));
   });
 
-  test("resumes without downloading a stored page again", async () => {
-    server.dropRequest(getPageRequest(2), { times: 1 });
+  test("downloadFiles repeats a dropped request while other files arrive", async () => {
     await device.signIn();
+    const pageFiles = await device.call(listPageFiles, manual.currentRevisionId);
+    await getFileStore().remove("pages");
+    server.dropRequest(getPageRequest(2), { times: 1 });
+
+    await device.call(downloadFiles, pageFiles);
+
+    expect(await listStoredPaths()).toEqual(listPagePaths(1, 2, 3));
+  });
+
+  test("resumes without downloading a stored page again", async () => {
+    server.dropRequest(getPageRequest(2));
+    await device.signIn();
+    server.clearFaults();
 
     await device.sync();
 

@@ -3,7 +3,7 @@
 
 import pLimit from "p-limit";
 
-import { isRetryable } from "@/api/apiError";
+import { ERROR_CATEGORY, isRetryable } from "@/api/apiError";
 import { FILE_ERROR } from "@/utils/fileErrors";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 
@@ -81,40 +81,58 @@ export async function downloadFile(context, file, { signal, onProgress } = {}) {
   await durable.move(temporaryPath, file.path);
 }
 
+/** After a failure it starts no more files, and waits for those in flight. */
+async function downloadUntilFailure(context, files, { signal, onByteCountChange }) {
+  const remainingFiles = new Set(files);
+  let firstError = null;
+
+  async function downloadUnlessFailed(file) {
+    if (firstError) return;
+    let receivedByteCount = 0;
+    const onProgress = (byteCount) => {
+      onByteCountChange(byteCount - receivedByteCount);
+      receivedByteCount = byteCount;
+    };
+    try {
+      await downloadFile(context, file, { signal, onProgress });
+      remainingFiles.delete(file);
+    } catch (error) {
+      firstError ??= error;
+      onProgress(0);
+    }
+  }
+
+  const limit = pLimit(CONCURRENT_DOWNLOAD_COUNT);
+  await Promise.all(files.map((file) => limit(downloadUnlessFailed, file)));
+  return { error: firstError, remainingFiles: [...remainingFiles] };
+}
+
 /**
- * Downloads the files that are not stored yet, a few at a time. After a failure it starts no more,
- * waits for those in flight, and throws that failure.
+ * Downloads the files that are not stored yet, a few at a time. A connection that drops some
+ * requests is used for as long as files still arrive; any other failure is thrown.
  * @param {RemoteFile[]} files Each with its own path.
  * @param {{signal?: AbortSignal, onProgress?: (storedByteCount: number) => void, extraByteCount?: number}} options
  *   `extraByteCount` is space that the caller needs besides the files.
  */
 export async function downloadFiles(context, files, options = {}) {
   const { signal, onProgress, extraByteCount = 0 } = options;
-  const missingFiles = await findMissingFiles(context, files);
+  let missingFiles = await findMissingFiles(context, files);
   await checkFreeSpace(context, sumByteCounts(missingFiles) + extraByteCount);
 
   let storedByteCount = sumByteCounts(files) - sumByteCounts(missingFiles);
-  let firstError = null;
+  function onByteCountChange(difference) {
+    storedByteCount += difference;
+    onProgress?.(storedByteCount);
+  }
   onProgress?.(storedByteCount);
 
-  async function downloadUnlessFailed(file) {
-    if (firstError) return;
-    let receivedByteCount = 0;
-    const countBytes = (byteCount) => {
-      storedByteCount += byteCount - receivedByteCount;
-      receivedByteCount = byteCount;
-      onProgress?.(storedByteCount);
-    };
-    try {
-      await downloadFile(context, file, { signal, onProgress: countBytes });
-    } catch (error) {
-      firstError ??= error;
-    }
+  while (missingFiles.length > 0) {
+    const result = await downloadUntilFailure(context, missingFiles, { signal, onByteCountChange });
+    const hasProgressed = result.remainingFiles.length < missingFiles.length;
+    const canContinue = hasProgressed && result.error?.category === ERROR_CATEGORY.CONNECTION;
+    if (result.error && !canContinue) throw result.error;
+    missingFiles = result.remainingFiles;
   }
-
-  const limit = pLimit(CONCURRENT_DOWNLOAD_COUNT);
-  await Promise.all(missingFiles.map((file) => limit(downloadUnlessFailed, file)));
-  if (firstError) throw firstError;
 }
 
 function isStorageFull(error) {
