@@ -88,7 +88,7 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
       <View style={{ paddingBottom: insets.bottom }}>
         {history.originPage && <LinkReturnBar history={history} />}
         {search && <MatchBar search={search} />}
-        {display.isBarOpen && (
+        {display.isBarOpen && !frame.isFullscreen && (
           <DisplayBar {...position} onZoom={(zoom) => pageListRef.current.setZoom(zoom)} />
         )}
         {!panels.isWide && !frame.isFullscreen && <ReaderToolbar {...controls} />}

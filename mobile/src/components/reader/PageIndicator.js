@@ -9,7 +9,7 @@ import { t } from "@/i18n";
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from "@/theme";
 import { joinDetails } from "@/utils/format";
 
-export function PageIndicator({ page }) {
+export function PageIndicator({ page, isLabelOnly = false }) {
   const { pages } = useReader();
   const { colors } = useTheme();
   const [isJumping, setIsJumping] = useState(false);
@@ -27,7 +27,7 @@ export function PageIndicator({ page }) {
       >
         <Text variant="compact" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           <Text variant="rowTitle">{label}</Text>
-          {text.slice(label.length)}
+          {!isLabelOnly && text.slice(label.length)}
         </Text>
       </Touchable>
       {isJumping && <JumpSheet currentPage={page} onClose={() => setIsJumping(false)} />}
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: 88,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: 220,
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,

@@ -47,12 +47,17 @@ export function PageList({ ref, layout, viewport, initialLocation, renderPage, o
   const zoom = committedWidth / viewport.width;
   const gestures = usePageGestures({ controller, extent, viewport, isZoomedIn: zoom > 1 });
 
-  const previousViewport = useRef(viewport);
+  const viewportRef = useRef(viewport);
   useLayoutEffect(() => {
-    if (previousViewport.current === viewport) return;
-    const view = resizeView(extent, previousViewport.current, viewport, controller.getView());
-    previousViewport.current = viewport;
-    scheduleOnUI(controller.commitView, view);
+    const previousViewport = viewportRef.current;
+    if (previousViewport === viewport) return;
+    viewportRef.current = viewport;
+    const { getView, commitView } = controller;
+    // On the UI thread, so that it follows a jump that is still queued there.
+    scheduleOnUI(() => {
+      "worklet";
+      commitView(resizeView(extent, previousViewport, viewport, getView()));
+    });
   }, [controller, extent, viewport]);
 
   const minimumZoom = getMinimumPageWidth(extent, viewport) / viewport.width;

@@ -59,7 +59,7 @@ export function HeaderControls({ page, panels, display, frame }) {
   if (frame.isFullscreen) {
     return (
       <>
-        <PageIndicator page={page} />
+        <PageIndicator page={page} isLabelOnly={!panels.isDocked} />
         {originalColorsButton}
       </>
     );

@@ -8,11 +8,15 @@ import { Header, IconButton, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { spacing, useTheme } from "@/theme";
 
+// In a narrow pane, the document's code replaces a title that would need a second line.
+const MAX_COMPACT_TITLE_LENGTH = 18;
+
 export function ReaderHeader({ frame, isCompact, children }) {
   const { document, revision } = useReader();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const title = (isCompact && document.code) || document.title;
+  const isAbbreviated = isCompact && document.title.length > MAX_COMPACT_TITLE_LENGTH;
+  const title = (isAbbreviated && document.code) || document.title;
 
   if (!frame.isFullscreen) {
     return (

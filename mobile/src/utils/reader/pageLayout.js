@@ -72,6 +72,7 @@ export function scaleView(extent, viewport, view, { scale, from, to }) {
 
 /** Keeps the zoom factor and the top left content point when the viewport changes size. */
 export function resizeView(extent, previousViewport, viewport, view) {
+  "worklet";
   const origin = { x: 0, y: 0 };
   const scale = viewport.width / previousViewport.width;
   return scaleView(extent, viewport, view, { scale, from: origin, to: origin });

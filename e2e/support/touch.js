@@ -1,0 +1,52 @@
+// Touch gestures through the DevTools protocol. Playwright itself can only tap.
+
+const MOVE_STEP_COUNT = 10;
+const FRAME_DURATION_MS = 16;
+const LONG_PRESS_DURATION_MS = 700;
+
+/** Moves each finger along its `[from, to]` path, after `holdMs` at the start. */
+async function performGesture(page, paths, holdMs = 0) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const getPoints = (fraction) =>
+    paths.map(([from, to], id) => ({
+      id,
+      x: from.x + (to.x - from.x) * fraction,
+      y: from.y + (to.y - from.y) * fraction,
+    }));
+
+  await dispatchTouch("touchStart", getPoints(0));
+  await page.waitForTimeout(holdMs);
+  for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+    await dispatchTouch("touchMove", getPoints(step / MOVE_STEP_COUNT));
+    await page.waitForTimeout(FRAME_DURATION_MS);
+  }
+  // A finger that rests before it lifts starts no momentum.
+  await page.waitForTimeout(MOVE_STEP_COUNT * FRAME_DURATION_MS);
+  await dispatchTouch("touchEnd", []);
+  await session.detach();
+}
+
+export function dragFinger(page, from, to) {
+  return performGesture(page, [[from, to]]);
+}
+
+export function longPressPoint(page, point) {
+  return performGesture(page, [[point, point]], LONG_PRESS_DURATION_MS);
+}
+
+/** Spreads two fingers horizontally around `center`, between two distances in pixels. */
+export function pinchAround(page, center, fromDistance, toDistance) {
+  const getFinger = (offset) => ({ x: center.x + offset, y: center.y });
+  return performGesture(
+    page,
+    [-0.5, 0.5].map((side) => [getFinger(side * fromDistance), getFinger(side * toDistance)]),
+  );
+}
+
+/** Returns the screen point at fractions `x` and `y` of an element. */
+export async function getElementPoint(locator, { x, y } = { x: 0.5, y: 0.5 }) {
+  const box = await locator.boundingBox();
+  return { x: box.x + box.width * x, y: box.y + box.height * y };
+}
