@@ -117,6 +117,7 @@ export function PageList({ ref, layout, viewport, initialLocation, renderPage, o
                 {pages.map((page) => (
                   <View
                     key={page}
+                    testID={`page-frame-${page}`}
                     style={[styles.page, getPageFrame(layout, page, committedWidth)]}
                   >
                     {renderPage(page, committedWidth)}
