@@ -6,7 +6,7 @@ import { expect } from "@playwright/test";
 export async function publishBulletin(page, { title, level = "Critical", text, checklist = [] }) {
   await page.goto("/console/bulletins/bulletin/add/");
   await page.getByLabel("Title").fill(title);
-  await page.getByLabel(/^Level/).selectOption(level);
+  await page.getByLabel(/^\s*Level/).selectOption(level);
   await page.getByLabel("Captain").check();
   await page.locator("trix-editor:visible").pressSequentially(text);
   for (const [index, itemText] of checklist.entries()) {
