@@ -2,7 +2,6 @@
 
 from typing import Any
 
-from django import forms
 from django.contrib import admin
 from django.contrib.auth.models import Group
 from django.db.models import Count, Q, QuerySet
@@ -11,7 +10,6 @@ from django.shortcuts import redirect
 from django.urls import reverse
 from django.utils.html import format_html
 from unfold.decorators import action, display
-from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from accounts import services
 from accounts.models import CrewGroup, Organization, User
@@ -23,11 +21,6 @@ from core.admin.dialogs import get_change_url, run_dialog_action
 admin.site.unregister(Group)
 
 
-class UserForm(forms.ModelForm[User]):
-    class Meta:
-        widgets = {"crew_groups": UnfoldAdminCheckboxSelectMultipleWidget}
-
-
 @admin.register(User)
 class UserAdmin(ScopedModelAdmin):
     navigation_section = "People"
@@ -36,7 +29,7 @@ class UserAdmin(ScopedModelAdmin):
     list_display = ["name", "username", "crew_role", "describe_groups", "describe_status"]
     list_filter = ["crew_role", "crew_groups", "is_active"]
     search_fields = ["name", "username", "email"]
-    form = UserForm
+    ordering = ["name"]
     actions_detail = ["send_password_link"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[User]:
@@ -125,7 +118,7 @@ class CrewGroupAdmin(ScopedModelAdmin):
     list_display = ["name", "kind", "format_member_link"]
     list_filter = ["kind"]
     search_fields = ["name"]
-    ordering = ["kind", "name"]
+    ordering = ["name"]
     fields = ["name", "kind"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[CrewGroup]:

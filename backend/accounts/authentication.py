@@ -15,10 +15,13 @@ from rest_framework.exceptions import AuthenticationFailed
 from accounts.errors import AccountDisabledError, InvalidCredentialsError, LockedOutError
 from accounts.models import DeviceToken, User
 
+MAX_LOGIN_NAME_LENGTH = 255  # The width of AccessAttempt.username.
+
 
 def build_login_name(*, organization_code: str, username: str) -> str:
     """Join both values into the one name by which django-axes counts failures."""
-    return f"{organization_code.strip()}/{User.normalize_username(username).strip()}".upper()
+    login_name = f"{organization_code.strip()}/{User.normalize_username(username).strip()}"
+    return login_name.upper()[:MAX_LOGIN_NAME_LENGTH]
 
 
 class OrganizationBackend(ModelBackend):

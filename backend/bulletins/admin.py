@@ -9,7 +9,7 @@ from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
-from django.urls import URLPattern, path, reverse
+from django.urls import reverse
 from unfold.decorators import action, display
 
 from bulletins import services
@@ -77,17 +77,12 @@ class BulletinAdmin(AudienceModelAdmin):
     def has_publish_permission(self, request: HttpRequest, object_id: Any = None) -> bool:
         return request.user.has_perm("bulletins.publish_bulletin")
 
-    def get_urls(self) -> list[URLPattern]:
-        views = {"preview": self.show_preview, "publish": self.publish, "withdraw": self.withdraw}
-        patterns = [
-            path(
-                f"<uuid:object_id>/{name}/",
-                self.admin_site.admin_view(view),
-                name=f"bulletins_bulletin_{name}",
-            )
-            for name, view in views.items()
+    def list_object_views(self) -> list[tuple[str, Any, str]]:
+        return [
+            ("preview/", self.show_preview, "preview"),
+            ("publish/", self.publish, "publish"),
+            ("withdraw/", self.withdraw, "withdraw"),
         ]
-        return [*patterns, *super().get_urls()]
 
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any

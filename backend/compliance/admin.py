@@ -29,7 +29,6 @@ class StatusFilter(admin.SimpleListFilter):
 @admin.register(AssignmentEvent)
 class AssignmentAdmin(ScopedModelAdmin):
     navigation_section = "Compliance"
-    navigation_title = "Acknowledgements"
     navigation_icon = "fact_check"
 
     list_display = [

@@ -86,6 +86,12 @@ def test_login_returns_401_for_an_incorrect_credential(user, field):
     assert get_error(log_in(user, **{field: "incorrect"})) == (401, "invalid_credentials")
 
 
+def test_login_returns_401_for_a_username_that_grows_when_normalized(user):
+    username = "\N{LATIN SMALL LIGATURE FFI}" * 150
+
+    assert get_error(log_in(user, username=username)) == (401, "invalid_credentials")
+
+
 def test_login_returns_403_for_a_disabled_account(user):
     disable(user)
 

@@ -201,3 +201,11 @@ def test_console_omits_the_record_of_another_organization(console_client):
     create_published_bulletin(UserFactory().organization)
 
     assert not console_client.get(CONSOLE_URL).context["cl"].result_list
+
+
+def test_record_page_is_read_only(console_client, organization, user):
+    create_published_bulletin(organization)
+    event_url = f"{CONSOLE_URL}{AssignmentEvent.objects.first().id}"
+
+    assert console_client.post(f"{event_url}/change/").status_code == 403
+    assert console_client.post(f"{event_url}/delete/").status_code == 403

@@ -4,6 +4,7 @@ Change, history, delete and action views and autocomplete all load rows through 
 Relation fields, inlines, filters and the delete confirmation do not, and are closed here.
 """
 
+from collections.abc import Callable
 from typing import Any, cast
 
 from django import forms
@@ -12,10 +13,11 @@ from django.core import checks
 from django.core.exceptions import ValidationError
 from django.db.models import Field, QuerySet
 from django.http import Http404, HttpRequest
+from django.urls import URLPattern, path
 from unfold.admin import ModelAdmin, StackedInline, TabularInline
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
-from accounts.models import User
+from accounts.models import CrewGroup, User
 from core.admin.filters import DATE_HIERARCHY_LOOKUPS, list_filter_parameters, scope_list_filter
 from core.models import AudienceModel, CrewRole, OrganizationModel
 from core.rich_text import RichTextField, RichTextWidget
@@ -34,11 +36,17 @@ class ScopedAdminMixin(admin.options.BaseModelAdmin[Any]):
     def formfield_for_dbfield(
         self, db_field: Field[Any, Any], request: HttpRequest, **kwargs: Any
     ) -> forms.Field | None:
+        organization_id = get_staff_user(request).organization_id
         if isinstance(db_field, RichTextField):
             kwargs["widget"] = RichTextWidget
+        if db_field.name == "crew_groups":
+            # This bypasses the admin's popup for adding a row, which cannot add a checkbox.
+            return db_field.formfield(
+                widget=UnfoldAdminCheckboxSelectMultipleWidget,
+                queryset=scope_to_organization(CrewGroup.objects.all(), organization_id),
+            )
         field = super().formfield_for_dbfield(db_field, request, **kwargs)
         if isinstance(field, forms.ModelChoiceField) and field.queryset is not None:
-            organization_id = get_staff_user(request).organization_id
             field.queryset = scope_to_organization(field.queryset, organization_id)
         return field
 
@@ -78,6 +86,24 @@ class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
             return self.get_queryset(request).get(pk=object_id)
         except (self.model.DoesNotExist, ValidationError, ValueError) as error:
             raise Http404 from error
+
+    def list_object_views(self) -> list[tuple[str, Callable[..., Any], str]]:
+        """Return (route, view, name) for each extra page under a row's URL.
+
+        The view takes `object_id`, and checks its own permission.
+        """
+        return []
+
+    def get_urls(self) -> list[URLPattern]:
+        patterns = [
+            path(
+                f"<uuid:object_id>/{route}",
+                self.admin_site.admin_view(view),
+                name=f"{self.opts.app_label}_{self.opts.model_name}_{name}",
+            )
+            for route, view, name in self.list_object_views()
+        ]
+        return [*patterns, *super().get_urls()]
 
     def get_form(
         self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any
@@ -123,8 +149,6 @@ class AudienceModelAdmin(ScopedModelAdmin):
                 widget=UnfoldAdminCheckboxSelectMultipleWidget,
                 help_text=db_field.help_text,
             )
-        if db_field.name == "crew_groups":
-            kwargs["widget"] = UnfoldAdminCheckboxSelectMultipleWidget
         return super().formfield_for_dbfield(db_field, request, **kwargs)
 
     @admin.display(description="Audience")

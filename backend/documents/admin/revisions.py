@@ -6,7 +6,6 @@ from django.core.exceptions import PermissionDenied
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import redirect, render
-from django.urls import URLPattern, path
 from unfold.decorators import action, display
 
 from core.admin import ScopedModelAdmin, get_staff_user
@@ -90,21 +89,12 @@ class RevisionAdmin(ScopedModelAdmin):
 
     response_post_save_change = response_post_save_add
 
-    def get_urls(self) -> list[URLPattern]:
-        routes: list[tuple[str, Any, str]] = [
+    def list_object_views(self) -> list[tuple[str, Any, str]]:
+        return [
             ("overview/", self.show_overview, "overview"),
             ("pages/<sha256:sha256>/", self.show_page_image, "page"),
             ("publish/", self.publish, "publish"),
         ]
-        patterns = [
-            path(
-                f"<uuid:object_id>/{route}",
-                self.admin_site.admin_view(view),
-                name=f"documents_revision_{name}",
-            )
-            for route, view, name in routes
-        ]
-        return [*patterns, *super().get_urls()]
 
     def get_viewable_revision(self, request: HttpRequest, object_id: UUID) -> Revision:
         if not self.has_view_permission(request):

@@ -12,6 +12,8 @@
                         <li><span class="text-important">{{ user.name }}</span> {{ user.get_crew_role_display }}</li>
                     {% endfor %}
                 </ul>
+            {% endif %}
+            {% if outstanding_count > outstanding_users|length %}
                 <a class="text-link" href="{{ list_url }}?target_id={{ target_id }}&amp;status=outstanding">See all {{ outstanding_count }} outstanding</a>
             {% endif %}
             <a class="text-link" href="{{ list_url }}?target_id={{ target_id }}">See the full record</a>

@@ -98,13 +98,18 @@
 }
 
 .fact-list {
-  align-items: baseline;
   display: grid;
   gap: 10px 24px;
   grid-template-columns: auto minmax(0, 1fr);
 }
 
+.fact-list > * {
+  line-height: 24px;
+  margin: 0;
+}
+
 .fact-list dd {
+  overflow-wrap: anywhere;
   color: var(--text);
   font-weight: 500;
 }

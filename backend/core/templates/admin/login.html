@@ -2,5 +2,5 @@
 
 {% block title %}Sign in | {{ site_title }}{% endblock %}
 {% block heading %}{{ site_title }}{% endblock %}
-{% block introduction %}The console for your organization's manuals, safety and training.{% endblock %}
+{% block introduction %}Sign in to your organization's console.{% endblock %}
 {% block page %}{% include "core/public_form.html" with submit_label="Sign in" %}{% endblock %}

@@ -53,28 +53,6 @@
   white-space: nowrap;
 }
 
-.revision-status progress {
-  appearance: none;
-  background: var(--color-base-200);
-  border-radius: 0.25rem;
-  height: 0.5rem;
-  margin-top: 0.25rem;
-  overflow: hidden;
-  width: 100%;
-}
-
-.revision-status progress::-webkit-progress-bar {
-  background: none;
-}
-
-.revision-status progress::-webkit-progress-value {
-  background: var(--color-primary-600);
-}
-
-.revision-status progress::-moz-progress-bar {
-  background: var(--color-primary-600);
-}
-
 .revision-notice {
   margin: 1rem 0 0;
 }
@@ -98,16 +76,4 @@
 .preview-pagination a:hover {
   background: var(--color-primary-600);
   color: white;
-}
-
-.publish-summary {
-  display: grid;
-  gap: 0.5rem 1.5rem;
-  grid-template-columns: auto minmax(0, 1fr);
-  margin-top: 1rem;
-}
-
-.publish-summary dd {
-  font-weight: 600;
-  overflow-wrap: anywhere;
 }

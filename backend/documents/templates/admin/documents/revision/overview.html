@@ -1,4 +1,4 @@
-{% load unfold %}
+{% load compliance unfold %}
 
 {% if revision %}
   <section id="revision-overview" class="mb-6" aria-label="Status"
@@ -15,7 +15,7 @@
           </h2>
           {% if revision.status == "rendering" %}
             <p>{{ rendered_page_count }} of {{ revision.page_count }} page{{ revision.page_count|pluralize }} rendered. You can leave this page meanwhile.</p>
-            <progress aria-label="Rendered pages" max="{{ revision.page_count }}" value="{{ rendered_page_count }}"></progress>
+            <progress class="progress-bar" aria-label="Rendered pages" max="{{ revision.page_count }}" value="{{ rendered_page_count }}"></progress>
           {% elif revision.status == "failed" %}
             <p role="alert" class="text-red-700 dark:text-red-400">{{ revision.failure_message }}</p>
             <p>Nothing was published. The next upload can use the same version.</p>
@@ -34,10 +34,8 @@
         </div>
 
         {% if revision.status == "ready" and perms.documents.publish_revision %}
-          <span hx-get="{% url 'admin:documents_revision_publish' revision.id %}" hx-target="#modal-content"
-            hx-select="#dialog" x-on:htmx:after-on-load="openModal = true">
-            {% component "unfold/components/button.html" with size="md" %}Publish{% endcomponent %}
-          </span>
+          {% url "admin:documents_revision_publish" revision.id as publish_url %}
+          {% include "core/dialog_button.html" with url=publish_url label="Publish" %}
         {% elif revision.status == "failed" and perms.documents.add_revision %}
           {% url "admin:documents_document_upload_revision" revision.document_id as upload_url %}
           {% component "unfold/components/button.html" with href=upload_url size="md" %}Upload another PDF{% endcomponent %}
@@ -49,4 +47,5 @@
       {% endif %}
     {% endcomponent %}
   </section>
+  {% if revision.is_published %}{% acknowledgement_summary revision.id %}{% endif %}
 {% endif %}

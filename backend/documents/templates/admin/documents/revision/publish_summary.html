@@ -1,4 +1,4 @@
-<dl class="publish-summary">
+<dl class="fact-list mt-4">
   <dt>Revision</dt>
   <dd>{{ revision }}</dd>
   <dt>Effective date</dt>
