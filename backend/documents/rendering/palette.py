@@ -46,7 +46,21 @@ def build_palette(
 
     distances = _calculate_squared_distances(colors, palette)
     distances[is_edge, edge_palette_size:] = np.inf
-    return palette, distances.argmin(axis=1)
+    indexes = distances.argmin(axis=1)
+    # The entries of photographs and gradients stand for many colours, and move to their mean.
+    palette[edge_palette_size:] = _calculate_means(
+        colors, pixel_counts, indexes, range(edge_palette_size, len(palette))
+    )
+    return palette, indexes
+
+
+def _calculate_means(
+    colors: Colors, pixel_counts: NDArray[np.intp], indexes: NDArray[np.intp], entries: range
+) -> NDArray[np.float64]:
+    """Return the mean colour of the pixels of each of `entries`, which all have some."""
+    totals = np.bincount(indexes, pixel_counts, MAX_SIZE)
+    sums = [np.bincount(indexes, pixel_counts * channel, MAX_SIZE) for channel in colors.T]
+    return np.rint(np.column_stack(sums)[entries] / totals[entries, np.newaxis])
 
 
 def _extend_palette(palette: Colors, colors: Colors, tolerance: float, max_size: int) -> Colors:
