@@ -3,8 +3,8 @@ import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
-// Screens wait for a real database and HTTP server, also on a loaded CI machine.
-configure({ asyncUtilTimeout: 15_000 });
+// A wait can include the first load of a route, which Babel compiles when its cache is cold.
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
