@@ -16,14 +16,15 @@ export async function insertPageText(transaction, revisionId, indexedPage) {
   const [firstSpelling, secondSpelling, thirdSpelling] = indexedPage.spellings;
   await transaction.run(
     `INSERT INTO page_texts
-       (revision_id, page, outline_terms, heading_terms, heading_lines, text, links, boxes)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+       (revision_id, page, outline_terms, heading_terms, heading_lines, edge_lines, text, links, boxes)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       revisionId,
       page,
       outlineTerms,
       headingTerms,
       JSON.stringify(headingLines),
+      JSON.stringify(indexedPage.edgeLines),
       text,
       JSON.stringify(links),
       JSON.stringify(boxes),
@@ -85,4 +86,18 @@ export function listPagesWithoutText(database, revisionId) {
     "SELECT page, label FROM pages WHERE revision_id = ? AND NOT has_text ORDER BY page",
     [revisionId],
   );
+}
+
+/** Returns the pages from `firstPage` to `lastPage` without their boxes, which dominate a row. */
+export async function listPageLines(database, revisionId, firstPage, lastPage) {
+  const rows = await database.getAll(
+    `SELECT page, text, heading_lines, edge_lines FROM page_texts
+     WHERE revision_id = ? AND page BETWEEN ? AND ? ORDER BY page`,
+    [revisionId, firstPage, lastPage],
+  );
+  return rows.map((row) => ({
+    ...row,
+    headingLines: JSON.parse(row.headingLines),
+    edgeLines: JSON.parse(row.edgeLines),
+  }));
 }

@@ -6,6 +6,7 @@ import {
   insertPageText,
   listIndexedPageNumbers,
 } from "@/db/pageText.repository";
+import { listEdgeLines } from "@/services/anchoring/marginLines";
 import { normalizeHeadings } from "@/utils/search/headings";
 import { formatTerms, listSpellings } from "@/utils/search/spellings";
 import { tokenizeText } from "@/utils/search/tokenizeText";
@@ -20,6 +21,7 @@ function createIndexedPage(pageText, outline) {
     ...pageText,
     outlineTerms: normalizeHeadings(outlineEntries.map((entry) => entry.title)),
     headingTerms: normalizeHeadings(pageText.headingLines.map((lineIndex) => lines[lineIndex])),
+    edgeLines: listEdgeLines(pageText),
     spellings: listSpellings(tokenizeText(pageText.text)).map(formatTerms),
   };
 }

@@ -31,7 +31,8 @@ export function validateTabLabel(label) {
 }
 
 /** Returns a message for the user, or undefined when `body` is valid. */
-export function validateNoteBody(body) {
+export function validateNoteBody(body, { isRequired }) {
+  if (isRequired && body.trim() === "") return t("annotations.noteRequired");
   const count = countCodePoints(body.trim()) - MAX_NOTE_LENGTH;
   return count > 0 ? t("annotations.noteTooLong", { count }) : undefined;
 }

@@ -8,6 +8,7 @@ CREATE TABLE page_texts (
   outline_terms TEXT NOT NULL,
   heading_terms TEXT NOT NULL,
   heading_lines TEXT NOT NULL,
+  edge_lines TEXT NOT NULL,
   text TEXT NOT NULL,
   links TEXT NOT NULL,
   boxes TEXT NOT NULL,

@@ -12,6 +12,7 @@ export default {
   showAll: "Show all entries",
 
   kind: { highlight: "Highlight", note: "Note", tab: "Tab" },
+  tabLabel: "Tab “%{label}”",
   open: "Open page %{label}",
   unassigned: "No longer assigned to you",
   notStored: "Not on this device",
@@ -36,6 +37,7 @@ export default {
 
   noteLabel: "Note",
   notePlaceholder: "Only you can see your notes",
+  noteGone: "This note was deleted on another device. Copy your text into a new note.",
   noteRequired: "Write a note first.",
   noteTooLong: {
     one: "This note is 1 character too long.",
@@ -44,6 +46,14 @@ export default {
   discardQuestion: "Discard your changes?",
   discard: "Discard",
   keepEditing: "Keep editing",
+  outbox: {
+    saved: { highlight: "Highlight", note: "Note", tab: "Tab “%{label}”" },
+    deleted: {
+      highlight: "Deleted highlight",
+      note: "Deleted note",
+      tab: "Deleted tab “%{label}”",
+    },
+  },
   labelRequired: "Give the tab a label.",
   labelTooLong: "Use at most %{limit} characters.",
 };

@@ -1,126 +1,99 @@
-// Creates an anchor from a span of one revision, and locates it in another. docs/annotations.md
-// explains the rules.
+// An anchor describes a selection or a page well enough to find it in any other revision, on a
+// device that may never have held the one in which it was made.
 import { REVIEW_REASON } from "@/utils/annotationRules";
 
-import {
-  CONTEXT_WORD_COUNT,
-  createPattern,
-  findContextCandidates,
-  findTextCandidates,
-  listDifferences,
-} from "./candidates";
-import { findEditedSpan } from "./findEditedSpan";
-import { hasNumberChanged } from "./numberCheck";
+import { getSurroundingText } from "./sentences";
+import { createTextAnchor, findPageAnchorSpan, locateTextAnchor } from "./textAnchor";
 
-// A match must close this fraction of the gap between its best rival and a perfect score.
-const MIN_LEAD = 0.2;
-// A rival with this score is a near copy, such as the same step of another checklist.
-const NEAR_COPY_SCORE = 0.3;
-// Fewer matching words than this, in the text and its context together, may be a coincidence.
-const MIN_EVIDENCE_WORD_COUNT = 8;
-const MIN_CONTEXT_SCORE = 0.3;
-const UNCHANGED_SCORE = 0.95;
-const PAGE_ANCHOR_WORD_COUNT = 8;
-const SECTION_NUMBER = /^[\d.]+$/;
+/** @import { RevisionText } from "./revisionText" */
+/** @import { components } from "@/api/schema" */
+/** @typedef {components["schemas"]["Anchor"]} Anchor */
 
-function getPassage(index, { start, end }) {
-  const before = index.getText({ start: start - CONTEXT_WORD_COUNT, end: start });
-  const after = index.getText({ start: end, end: end + CONTEXT_WORD_COUNT });
+/**
+ * Where an item lies in one revision.
+ * @typedef {object} Position
+ * @property {number} page
+ * @property {Anchor["ranges"]} ranges The words to mark. Empty for a page, or for lost text.
+ * @property {{reason: string, oldText: string | null, newText: string | null} | null} review
+ */
+
+function createRangePassage(index, ranges, isInMargin) {
+  const first = index.findPosition(ranges[0].page, ranges[0].firstWord);
+  const last = index.findPosition(ranges.at(-1).page, ranges.at(-1).lastWord);
+  if (!first || !last) return null;
+  const span = { start: first.position, end: last.position + 1 };
+  return { ...createTextAnchor(index, span), isInMargin, skippedPartCount: first.partIndex };
+}
+
+function createPagePassage(index, page) {
+  const span = findPageAnchorSpan(index, page);
+  return span && { ...createTextAnchor(index, span), isInMargin: false, skippedPartCount: 0 };
+}
+
+/**
+ * Returns the anchor of the words in `ranges`, or of the whole `page` when there are none.
+ * @param {RevisionText} revisionText
+ * @returns {Promise<Anchor>}
+ */
+export async function createAnchor(revisionText, { page, ranges }) {
+  const { pageHashes, bodyIndex, getFullIndex } = revisionText;
+  const imageSha256 = pageHashes[page - 1];
+  if (imageSha256 === undefined) {
+    throw new RangeError(`page must be between 1 and ${pageHashes.length}, got ${page}`);
+  }
+  if (ranges.length === 0) {
+    return { ranges, imageSha256, passage: createPagePassage(bodyIndex, page) };
+  }
+  const passage =
+    createRangePassage(bodyIndex, ranges, false) ??
+    createRangePassage(await getFullIndex(), ranges, true);
+  if (!passage) throw new RangeError(`ranges must name words, got ${JSON.stringify(ranges)}`);
+  return { ranges, imageSha256, passage };
+}
+
+function createLostPosition({ pageHashes }, page, reason) {
+  const review = { reason, oldText: null, newText: null };
+  return { page: Math.min(page, pageHashes.length), ranges: [], review };
+}
+
+/** A page without text can only be recognized by its image. */
+function locateImage(revisionText, page, imageSha256) {
+  const { pageHashes } = revisionText;
+  if (pageHashes[page - 1] === imageSha256) return { page, ranges: [], review: null };
+  const pageIndex = pageHashes.indexOf(imageSha256);
+  const isUnique = pageIndex >= 0 && pageIndex === pageHashes.lastIndexOf(imageSha256);
+  return isUnique
+    ? { page: pageIndex + 1, ranges: [], review: null }
+    : createLostPosition(revisionText, page, REVIEW_REASON.PAGE_CHANGED);
+}
+
+function describeChange(reason, oldPassage, newPassage) {
+  const includesLines = getSurroundingText(oldPassage) === getSurroundingText(newPassage);
   return {
-    before: before + index.getSeparator(start),
-    text: index.getText({ start, end }),
-    after: index.getSeparator(end) + after,
-    isHeading: index.lines[start].isHeading,
+    reason,
+    oldText: getSurroundingText(oldPassage, { includesLines }),
+    newText: getSurroundingText(newPassage, { includesLines }),
   };
 }
 
 /**
- * Returns the anchor of a span: its passage, its heading, and a description of its rivals, the
- * other occurrences of its text. `rivalScore` is their best score, and `rivalDifferences` are the
- * words that tell the near copies apart, so that none is mistaken for the span once that is gone.
+ * Returns the position, in `revisionText`, of an anchor that was made on `page` of `revisionId`.
+ * @param {RevisionText} revisionText
+ * @returns {Promise<Position>}
  */
-export function createTextAnchor(index, span) {
-  const anchor = { ...getPassage(index, span), heading: index.lines[span.start].heading };
-  const pattern = createPattern(index, anchor);
-  const rivals = findTextCandidates(index, pattern).filter(({ start }) => start !== span.start);
-  const differences = rivals
-    .filter(({ score }) => score >= NEAR_COPY_SCORE)
-    .flatMap((rival) => listDifferences(index, pattern, rival));
+export async function locateAnchor(revisionText, { revisionId, page, anchor }) {
+  if (revisionId === revisionText.revisionId) return { page, ranges: anchor.ranges, review: null };
+  if (!anchor.passage) return locateImage(revisionText, page, anchor.imageSha256);
+
+  const { isInMargin, skippedPartCount } = anchor.passage;
+  const index = isInMargin ? await revisionText.getFullIndex() : revisionText.bodyIndex;
+  const { span, passage, reviewReason } = locateTextAnchor(index, anchor.passage);
+  if (!span) return createLostPosition(revisionText, page, reviewReason);
+
+  const ranges = index.listRanges(span, skippedPartCount);
   return {
-    ...anchor,
-    rivalScore: rivals[0]?.score ?? null,
-    rivalDifferences: [...new Set(differences)],
+    page: ranges[0].page,
+    ranges: anchor.ranges.length > 0 ? ranges : [],
+    review: reviewReason && describeChange(reviewReason, anchor.passage, passage),
   };
-}
-
-/** Returns the span that stands for a page: its first heading or first line. Null if it has none. */
-export function findPageAnchorSpan(index, page) {
-  const pageSpan = index.getPageSpan(page);
-  if (pageSpan.start === pageSpan.end) return null;
-  const lines = index.lines.slice(pageSpan.start, pageSpan.end);
-  const line = lines.find((candidate) => candidate.isHeading) ?? lines[0];
-  const end = pageSpan.start + lines.lastIndexOf(line) + 1;
-  let start = pageSpan.start + lines.indexOf(line);
-  if (end - start > 1 && SECTION_NUMBER.test(index.texts[start])) start += 1;
-  return { start, end: Math.min(end, start + PAGE_ANCHOR_WORD_COUNT) };
-}
-
-function isAheadOf(candidate, rivalScore) {
-  return rivalScore === null || candidate.score > rivalScore + MIN_LEAD * (1 - rivalScore);
-}
-
-function isDistinct(index, anchor, pattern, candidate, runnerUp) {
-  return (
-    isAheadOf(candidate, anchor.rivalScore) &&
-    isAheadOf(candidate, runnerUp?.score ?? null) &&
-    !listDifferences(index, pattern, candidate).some((difference) =>
-      anchor.rivalDifferences.includes(difference),
-    )
-  );
-}
-
-function hasEvidence(pattern, { weight, score }) {
-  return score >= MIN_CONTEXT_SCORE || pattern.text.length + weight >= MIN_EVIDENCE_WORD_COUNT;
-}
-
-function checkMatch(index, anchor, pattern, { start, end }) {
-  const span = { start, end };
-  const passage = getPassage(index, span);
-  const isSameText =
-    end - start === pattern.text.length &&
-    pattern.text.every((id, offset) => id === index.ids[start + offset]);
-  if (!isSameText) return { span, passage, reviewReason: REVIEW_REASON.TEXT_CHANGED };
-  const reviewReason = hasNumberChanged(anchor, passage) ? REVIEW_REASON.NUMBER_CHANGED : null;
-  return { span, passage, reviewReason };
-}
-
-/** Returns the position that fits the context better than `bestMatch` does, or null. */
-function findEditedCandidate(index, anchor, pattern, bestMatch) {
-  if (bestMatch?.score >= UNCHANGED_SCORE && isAheadOf(bestMatch, anchor.rivalScore)) return null;
-  const [candidate] = findContextCandidates(index, pattern);
-  const isPlausible =
-    candidate?.score >= MIN_CONTEXT_SCORE &&
-    isDistinct(index, anchor, pattern, candidate, bestMatch);
-  return isPlausible ? candidate : null;
-}
-
-/**
- * Locates an anchor. `reviewReason` is null only when the same text is found in the same context.
- * `span` and `passage` are null when no position is trustworthy.
- */
-export function locateTextAnchor(index, anchor) {
-  const pattern = createPattern(index, anchor);
-  const [bestMatch, runnerUp] = findTextCandidates(index, pattern);
-  const createLoss = (reviewReason) => ({ span: null, passage: null, reviewReason });
-
-  const editedCandidate = findEditedCandidate(index, anchor, pattern, bestMatch);
-  if (editedCandidate) {
-    const span = findEditedSpan(index, pattern, editedCandidate);
-    return span ? checkMatch(index, anchor, pattern, span) : createLoss(REVIEW_REASON.NOT_FOUND);
-  }
-  if (!bestMatch || !hasEvidence(pattern, bestMatch)) return createLoss(REVIEW_REASON.NOT_FOUND);
-  if (!isDistinct(index, anchor, pattern, bestMatch, runnerUp)) {
-    return createLoss(REVIEW_REASON.AMBIGUOUS);
-  }
-  return checkMatch(index, anchor, pattern, bestMatch);
 }

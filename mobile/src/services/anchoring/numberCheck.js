@@ -1,4 +1,5 @@
 // Detects that a number changed in the line or sentence around text that is itself unchanged.
+import { labelWords } from "./sentences";
 import { getWordKey } from "./words";
 
 // "250", "-10", "5km/h", "FL350" and "M0.78", but not a footnote mark or an e-mail address.
@@ -10,62 +11,14 @@ const NUMBER_WORD = /^(?:zero|two|three|four|five|six|seven|eight|nine|ten)$/;
 // The number in "see Figure 3.2" changes whenever a manual is renumbered, and states no value.
 const REFERENCE_WORD =
   /^(?:§+|(?:fig|figure|table|section|para|paragraph|chapter|page|appendix)s?)$/;
-const REFERENCE_CONNECTOR = /^(?:[:,]|and)$/;
+const REFERENCE_CONNECTOR = /^(?::|and)$/;
 const PARAGRAPH_NUMBER = /^(?:\d{1,2}|[a-z])(?:\.\d{1,2}){2,}$/;
-const HEADING_NUMBER = /^\d+(?:\.\d+)+\.? /;
-const LIST_NUMBER = /^\(?\d{1,2}[.)] [A-Z]/;
-const SENTENCE_END = /[.!?。]["'”’)\]]*$/;
-const ABBREVIATION = /^\(?(?:[a-z]\.){2,}$|^(?:approx|max|min|no|fig|para|ref)\.$/i;
-const STARTS_IN_LOWER_CASE = /^\(?[a-zß-ÿ]/;
-const ENDS_IN_LOWER_CASE = /(?:^| )[a-zß-ÿ]+$/;
-const ENDS_MID_SENTENCE = /[,:-]$/;
-const LIST_ITEM = /^(?:\d+(?:\.\d+)*[.)]? [A-Z][a-z]|\d+(?:\.\d+)*[.)] |\(?[a-z]\) |[•▪●◦*] )/;
-const MIN_WRAPPED_LINE_WORD_COUNT = 7;
 
-/** A checklist line has no full stop, so a line break ends a sentence unless the text wraps. */
-function isWrapped(line, nextLine) {
-  if (LIST_ITEM.test(nextLine)) return false;
-  return (
-    STARTS_IN_LOWER_CASE.test(nextLine) ||
-    ENDS_IN_LOWER_CASE.test(line) ||
-    ENDS_MID_SENTENCE.test(line) ||
-    line.split(" ").length >= MIN_WRAPPED_LINE_WORD_COUNT
-  );
-}
-
-function isSentenceEnd(word) {
-  return SENTENCE_END.test(word) && !ABBREVIATION.test(word);
-}
-
-/** Returns each word of `passage` with its offset and the indexes of its line and sentence. */
-function labelWords({ before, text, after, isHeading }) {
-  const textLineIndex = before.split("\n").length - 1;
-  const words = [];
-  let offset = 0;
-  let sentenceIndex = 0;
-  (before + text + after).split("\n").forEach((line, lineIndex, lines) => {
-    if (lineIndex > 0 && !isWrapped(lines[lineIndex - 1], line)) sentenceIndex += 1;
-    const isNumbered =
-      (isHeading && lineIndex === textLineIndex && HEADING_NUMBER.test(line)) ||
-      (LIST_NUMBER.test(line) && !ENDS_IN_LOWER_CASE.test(lines[lineIndex - 1] ?? ""));
-    const lineOffset = offset;
-    for (const word of line.split(" ")) {
-      const isLabel = isNumbered && offset === lineOffset;
-      words.push({ word, offset, lineIndex, sentenceIndex, isLabel });
-      if (isSentenceEnd(word)) sentenceIndex += 1;
-      offset += word.length + 1;
-    }
-  });
-  return words;
-}
-
-/** A reference is one number, or several inside parentheses or joined by colons: "4.1 : 8". */
+/** A reference is one number, or a list such as "4.1 : 6 and 8". */
 function continuesReference(words, index) {
   const nextWord = words[index + 1]?.word ?? "";
   const { word } = words[index];
-  const isInList =
-    REFERENCE_CONNECTOR.test(word) || word.endsWith(",") || REFERENCE_CONNECTOR.test(nextWord);
-  return isInList;
+  return REFERENCE_CONNECTOR.test(word) || REFERENCE_CONNECTOR.test(nextWord);
 }
 
 /** Returns the words that state a value, each with its normalized `key`. */
@@ -92,7 +45,7 @@ function listSides(passage) {
   const words = labelWords(passage);
   const quantities = listQuantities(words);
   const textEnd = before.length + text.length;
-  const textWords = words.filter(({ offset }) => offset >= before.length && offset < textEnd);
+  const textWords = words.filter((word) => word.isInText);
   const createSide = (all, edge) => ({
     all,
     related: all.filter(

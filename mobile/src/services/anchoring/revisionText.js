@@ -1,0 +1,60 @@
+// Loads the words of a stored revision for anchoring. The last revision used stays in memory,
+// because a user who makes one highlight usually makes another.
+import { listPageLines } from "@/db/pageText.repository";
+import { listPageHashes } from "@/db/anchoredItem.repository";
+import { ServiceError } from "@/services/serviceError";
+
+import { findMarginLines } from "./marginLines";
+import { mapInSlices } from "./timeSlicer";
+import { WordIndex } from "./WordIndex";
+
+const PAGES_PER_QUERY = 100;
+
+const lastTextByDatabase = new WeakMap();
+
+async function buildWordIndex(pages, includesMargins) {
+  const index = new WordIndex();
+  await mapInSlices(pages, (page, pageIndex) =>
+    index.addPage(page, includesMargins ? [] : findMarginLines(pages, pageIndex)),
+  );
+  return index;
+}
+
+async function readPages(database, revisionId, pageCount) {
+  const pages = [];
+  for (let firstPage = 1; firstPage <= pageCount; firstPage += PAGES_PER_QUERY) {
+    const lastPage = firstPage + PAGES_PER_QUERY - 1;
+    pages.push(...(await listPageLines(database, revisionId, firstPage, lastPage)));
+  }
+  if (pageCount === 0 || pages.length < pageCount) {
+    throw new ServiceError("not_stored", `the text of revision ${revisionId} is not stored`);
+  }
+  return pages;
+}
+
+/**
+ * @typedef {object} RevisionText
+ * @property {string} revisionId
+ * @property {string[]} pageHashes The SHA-256 of each page's image, in page order.
+ * @property {WordIndex} bodyIndex The words without running headers and footers.
+ * @property {() => Promise<WordIndex>} getFullIndex All words. Few anchors need it.
+ */
+
+/** @returns {Promise<RevisionText>} */
+export async function loadRevisionText(database, revisionId) {
+  const lastText = lastTextByDatabase.get(database);
+  if (lastText?.revisionId === revisionId) return lastText;
+  lastTextByDatabase.delete(database);
+
+  const pageHashes = await listPageHashes(database, revisionId);
+  const pages = await readPages(database, revisionId, pageHashes.length);
+  let fullIndex;
+  const revisionText = {
+    revisionId,
+    pageHashes,
+    bodyIndex: await buildWordIndex(pages, false),
+    getFullIndex: () => (fullIndex ??= buildWordIndex(pages, true)),
+  };
+  lastTextByDatabase.set(database, revisionText);
+  return revisionText;
+}

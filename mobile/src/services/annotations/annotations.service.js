@@ -1,0 +1,76 @@
+// Highlights and notes, in one document and across the library.
+import { listDocumentIds } from "@/db/anchoredItem.repository";
+import { listLibrary } from "@/services/library.service";
+import { ServiceError } from "@/services/serviceError";
+import { validateNoteBody } from "@/utils/annotationRules";
+
+import { createTarget, listItems, requireItem, saveAnchoredItem } from "./items.service";
+import { queueItem } from "./itemSync.service";
+
+function checkBody(body, isRequired) {
+  const message = validateNoteBody(body, { isRequired });
+  if (message) throw new ServiceError("invalid", message);
+}
+
+function compareItems(a, b) {
+  const getFirstWord = (item) => item.ranges[0]?.firstWord ?? -1;
+  return b.needsReview - a.needsReview || a.page - b.page || getFirstWord(a) - getFirstWord(b);
+}
+
+/** Returns the highlights and notes of a revision: those that need review, then in page order. */
+export async function listAnnotations(context, { documentId, revisionId }) {
+  const items = await listItems(context, { documentId, revisionId });
+  return items.filter((item) => item.kind !== "tab").sort(compareItems);
+}
+
+/** Creates a highlight on `range`, a note on it if there is a `body`, or a note on the page. */
+export async function createAnnotation(context, { documentId, body = "", ...location }) {
+  checkBody(body, !location.range);
+  const kind = body.trim() ? "note" : "highlight";
+  const item = { id: context.createId(), kind, documentId, body: body.trim() };
+  return saveAnchoredItem(context, createTarget(location), () => item);
+}
+
+/** `baseBody` is the text that the editor opened with, in case a pull has changed it since. */
+export function updateNote(context, { id, body, baseBody }) {
+  return context.database.transaction(async (transaction) => {
+    const item = await requireItem(transaction, id);
+    checkBody(body, item.anchorText === "");
+    await queueItem(context, transaction, { ...item, body: body.trim() }, baseBody ?? item.body);
+  });
+}
+
+/** An item that is in order today may need review in the revision that is about to take effect. */
+async function listDocumentEntries(context, documentId, document) {
+  const revisionId = document?.readableRevision?.id ?? null;
+  const items = await listItems(context, { documentId, revisionId });
+  const upcomingId = document?.upcomingRevision?.id;
+  const upcomingItems = upcomingId
+    ? await listItems(context, { documentId, revisionId: upcomingId })
+    : [];
+  const upcomingReviewById = new Map(upcomingItems.map((item) => [item.id, item.review]));
+  return items
+    .map((item) => {
+      const review = item.review ?? upcomingReviewById.get(item.id) ?? null;
+      return { ...item, review, needsReview: review !== null };
+    })
+    .filter((item) => item.kind !== "tab" || item.needsReview)
+    .sort(compareItems);
+}
+
+/**
+ * Returns `{ documentId, title, code, entries }` for each document with a highlight, a note or a
+ * tab that needs review. `title` is null for a document that is no longer assigned.
+ */
+export async function listNotebook(context) {
+  const library = await listLibrary(context);
+  const annotatedIds = await listDocumentIds(context.database);
+  const assignedIds = library.map(({ id }) => id).filter((id) => annotatedIds.includes(id));
+  const groups = [];
+  for (const documentId of new Set([...assignedIds, ...annotatedIds])) {
+    const document = library.find(({ id }) => id === documentId);
+    const entries = await listDocumentEntries(context, documentId, document);
+    groups.push({ documentId, title: document?.title ?? null, code: document?.code, entries });
+  }
+  return groups.filter((group) => group.entries.length > 0);
+}
