@@ -2,7 +2,8 @@
 
 import { markRevisionOpened } from "@/db/document.repository";
 import { getOutline, listPages } from "@/db/manifest.repository";
-import { getReadingPosition, saveReadingPosition } from "@/db/readingPosition.repository";
+import { saveReadingPosition } from "@/db/readingPosition.repository";
+import { findLastPage } from "@/services/annotations/reanchoring.service";
 import { getLibraryDocument, getPagePath } from "@/services/library.service";
 
 /** Opens `revisionId`, or else the document's readable revision. Null if that is not stored. */
@@ -16,7 +17,7 @@ export async function openDocument(context, { documentId, revisionId }) {
 
   const outline = await getOutline(database, revision.id);
   const pages = await listPages(database, revision.id);
-  const position = await getReadingPosition(database, documentId);
+  const lastPage = await findLastPage(context, revision);
   if (!revision.openedAt) {
     await markRevisionOpened(database, revision.id, clock.now().toISOString());
     context.notifyChanged(["Library"]);
@@ -26,7 +27,7 @@ export async function openDocument(context, { documentId, revisionId }) {
     revision,
     outline,
     pages: pages.map((page) => ({ ...page, path: getPagePath(page.sha256) })),
-    lastPage: Math.min(position?.page ?? 1, pages.length),
+    lastPage,
   };
 }
 

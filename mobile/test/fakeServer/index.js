@@ -7,6 +7,7 @@ import { buffer as readBuffer } from "node:stream/consumers";
 import { addTeardown } from "../setup/teardown";
 import { installAccounts } from "./accounts";
 import { installAcknowledgements } from "./acknowledgements";
+import { installAnnotations } from "./annotations";
 import { installBulletins } from "./bulletins";
 import { installDocuments } from "./documents";
 import { createFaults, matchesRequest } from "./faults";
@@ -19,6 +20,7 @@ const FEATURES = [
   installBulletins,
   installAcknowledgements,
   installPush,
+  installAnnotations,
 ];
 
 async function parseRequest(incomingMessage) {

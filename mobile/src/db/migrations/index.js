@@ -6,5 +6,6 @@ import search from "@/db/migrations/002-search";
 import outbox from "@/db/migrations/003-outbox";
 import compliance from "@/db/migrations/004-compliance";
 import notifications from "@/db/migrations/005-notifications";
+import annotations from "@/db/migrations/006-annotations";
 
-export const ACCOUNT_MIGRATIONS = [library, search, outbox, compliance, notifications];
+export const ACCOUNT_MIGRATIONS = [library, search, outbox, compliance, notifications, annotations];

@@ -10,6 +10,7 @@ import {
   markTextRangeIndexed,
   saveManifest,
 } from "@/db/manifest.repository";
+import { reanchorItems } from "@/services/annotations/reanchoring.service";
 import { listLibrary } from "@/services/library.service";
 import { indexTextRange } from "@/services/searchIndex.service";
 import { logError } from "@/utils/logError";
@@ -116,6 +117,7 @@ export async function downloadRequiredRevisions(context, signal) {
     } else {
       // The revision that this one supersedes frees space for the next download.
       await removeUnusedRevisions(context);
+      await reanchorItems(context, { documentId: revision.documentId, revisionId: revision.id });
     }
   }
   return isComplete;

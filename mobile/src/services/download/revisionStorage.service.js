@@ -16,6 +16,7 @@ import {
   listUnsharedImageHashes,
   resetIndexedTextRanges,
 } from "@/db/manifest.repository";
+import { carryReadingPositions } from "@/services/annotations/reanchoring.service";
 import { getPagePath, listLibrary } from "@/services/library.service";
 import { deleteRevisionIndex } from "@/services/searchIndex.service";
 import { listRetainedRevisionIds } from "@/utils/revisions";
@@ -54,6 +55,7 @@ export async function removeUnusedRevisions(context) {
   const documents = await listLibrary(context);
   const openIds = [...context.openRevisionGetters].map((getRevisionId) => getRevisionId());
   const retainedIds = listRetainedRevisionIds(documents, openIds);
+  await carryReadingPositions(context, documents, retainedIds);
   for (const revisionId of await listStartedRevisionIds(context.database)) {
     if (!retainedIds.includes(revisionId)) await removeRevisionContent(context, revisionId);
   }

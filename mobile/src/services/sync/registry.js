@@ -4,6 +4,7 @@ import {
   acknowledgementKind,
   acknowledgementsCollection,
 } from "@/services/acknowledgements.service";
+import { annotationKind, annotationsCollection, tabKind, tabsCollection } from "@/services/annotations/itemSync.service";
 import {
   bulletinProgressCollection,
   bulletinProgressKind,
@@ -17,7 +18,7 @@ import {
 import { documentsCollection } from "@/services/library.service";
 
 /** @type {import("./outbox.service").OutboxKind[]} */
-export const OUTBOX_KINDS = [acknowledgementKind, bulletinProgressKind];
+export const OUTBOX_KINDS = [acknowledgementKind, bulletinProgressKind, annotationKind, tabKind];
 
 /**
  * In pull order. Acknowledgements come first, so a new device never asks for one twice.
@@ -28,6 +29,8 @@ export const COLLECTIONS = [
   documentsCollection,
   bulletinsCollection,
   bulletinProgressCollection,
+  annotationsCollection,
+  tabsCollection,
 ];
 
 /**
