@@ -74,6 +74,95 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /annotations:
+    get:
+      operationId: annotations_retrieve
+      description: The user's highlights and notes, with a tombstone for each deleted
+        one.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - annotations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnnotationCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: annotations_create
+      description: Create or replace an annotation. Concurrent edits of the body keep
+        both texts.
+      tags:
+      - annotations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnnotationUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Annotation'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /annotations/{item_id}:
+    delete:
+      operationId: annotations_destroy
+      description: Delete an annotation for good, even if the server has not received
+        it yet.
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - annotations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /assignments:
     get:
       operationId: assignments_retrieve
@@ -531,6 +620,92 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /tabs:
+    get:
+      operationId: tabs_retrieve
+      description: The user's binder tabs, with a tombstone for each deleted one.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - tabs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TabCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: tabs_create
+      description: Create or replace a tab.
+      tags:
+      - tabs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TabUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tab'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tabs/{item_id}:
+    delete:
+      operationId: tabs_destroy
+      description: Delete a tab for good, even if the server has not received it yet.
+      parameters:
+      - in: path
+        name: item_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tabs
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Account:
@@ -635,6 +810,157 @@ components:
       - id
       - targetId
       - targetType
+    Anchor:
+      type: object
+      description: '`ranges` is empty for a whole page, and `passage` is null for
+        a page without text.'
+      properties:
+        ranges:
+          type: array
+          items:
+            $ref: '#/components/schemas/WordRange'
+        imageSha256:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        passage:
+          allOf:
+          - $ref: '#/components/schemas/Passage'
+          nullable: true
+      required:
+      - imageSha256
+      - passage
+      - ranges
+    AnchorRequest:
+      type: object
+      description: '`ranges` is empty for a whole page, and `passage` is null for
+        a page without text.'
+      properties:
+        ranges:
+          type: array
+          items:
+            $ref: '#/components/schemas/WordRangeRequest'
+        imageSha256:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{64}$
+        passage:
+          allOf:
+          - $ref: '#/components/schemas/PassageRequest'
+          nullable: true
+      required:
+      - imageSha256
+      - passage
+      - ranges
+    Annotation:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        isDeleted:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+        revisionId:
+          type: string
+          format: uuid
+          nullable: true
+        page:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        anchorText:
+          type: string
+          maxLength: 200
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/Anchor'
+          nullable: true
+        kind:
+          $ref: '#/components/schemas/AnnotationKind'
+        body:
+          type: string
+      required:
+      - anchor
+      - id
+      - updatedAt
+    AnnotationCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Annotation'
+      required:
+      - items
+    AnnotationKind:
+      enum:
+      - highlight
+      - note
+      type: string
+      description: |-
+        * `highlight` - Highlight
+        * `note` - Note
+    AnnotationUpdateRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        mutationId:
+          type: string
+          format: uuid
+          description: The same for every attempt of one write.
+        documentId:
+          type: string
+          format: uuid
+        revisionId:
+          type: string
+          format: uuid
+        page:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        anchorText:
+          type: string
+          maxLength: 200
+        anchor:
+          $ref: '#/components/schemas/AnchorRequest'
+        kind:
+          $ref: '#/components/schemas/AnnotationKind'
+        body:
+          type: string
+          maxLength: 4000
+        baseBody:
+          type: string
+          description: The body that this edit started from.
+      required:
+      - anchor
+      - anchorText
+      - baseBody
+      - body
+      - documentId
+      - id
+      - kind
+      - mutationId
+      - page
+      - revisionId
     Assignments:
       type: object
       description: |-
@@ -718,7 +1044,7 @@ components:
           readOnly: true
         kind:
           allOf:
-          - $ref: '#/components/schemas/KindEnum'
+          - $ref: '#/components/schemas/BulletinBlockKindEnum'
           readOnly: true
         level:
           nullable: true
@@ -735,6 +1061,11 @@ components:
       - id
       - kind
       - level
+    BulletinBlockKindEnum:
+      type: string
+      enum:
+      - text
+      - callout
     BulletinCollection:
       type: object
       properties:
@@ -911,11 +1242,6 @@ components:
       required:
       - code
       - message
-    KindEnum:
-      type: string
-      enum:
-      - text
-      - callout
     Level:
       enum:
       - caution
@@ -957,6 +1283,83 @@ components:
       - dutyPhone
       - id
       - name
+    Passage:
+      type: object
+      description: The anchored text with its context, as the device's matcher describes
+        it.
+      properties:
+        text:
+          type: string
+        before:
+          type: string
+        after:
+          type: string
+        heading:
+          type: string
+        isHeading:
+          type: boolean
+        isInMargin:
+          type: boolean
+        skippedPartCount:
+          type: integer
+          minimum: 0
+        rivalScore:
+          type: number
+          format: double
+          nullable: true
+        rivalDifferences:
+          type: array
+          items:
+            type: string
+      required:
+      - after
+      - before
+      - heading
+      - isHeading
+      - isInMargin
+      - rivalDifferences
+      - rivalScore
+      - skippedPartCount
+      - text
+    PassageRequest:
+      type: object
+      description: The anchored text with its context, as the device's matcher describes
+        it.
+      properties:
+        text:
+          type: string
+          minLength: 1
+        before:
+          type: string
+        after:
+          type: string
+        heading:
+          type: string
+        isHeading:
+          type: boolean
+        isInMargin:
+          type: boolean
+        skippedPartCount:
+          type: integer
+          minimum: 0
+        rivalScore:
+          type: number
+          format: double
+          nullable: true
+        rivalDifferences:
+          type: array
+          items:
+            type: string
+      required:
+      - after
+      - before
+      - heading
+      - isHeading
+      - isInMargin
+      - rivalDifferences
+      - rivalScore
+      - skippedPartCount
+      - text
     ProgressUpdateRequest:
       type: object
       description: |-
@@ -1050,6 +1453,133 @@ components:
       - organization
       - token
       - user
+    Tab:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        isDeleted:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+        revisionId:
+          type: string
+          format: uuid
+          nullable: true
+        page:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        anchorText:
+          type: string
+          maxLength: 200
+        anchor:
+          allOf:
+          - $ref: '#/components/schemas/Anchor'
+          nullable: true
+        label:
+          type: string
+          maxLength: 24
+        color:
+          $ref: '#/components/schemas/TabColor'
+        order:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - anchor
+      - id
+      - updatedAt
+    TabCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tab'
+      required:
+      - items
+    TabColor:
+      enum:
+      - blue
+      - violet
+      - teal
+      - green
+      - sky
+      - indigo
+      - slate
+      type: string
+      description: |-
+        * `blue` - Blue
+        * `violet` - Violet
+        * `teal` - Teal
+        * `green` - Green
+        * `sky` - Sky
+        * `indigo` - Indigo
+        * `slate` - Slate
+    TabUpdateRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        mutationId:
+          type: string
+          format: uuid
+          description: The same for every attempt of one write.
+        documentId:
+          type: string
+          format: uuid
+        revisionId:
+          type: string
+          format: uuid
+        page:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        anchorText:
+          type: string
+          maxLength: 200
+        anchor:
+          $ref: '#/components/schemas/AnchorRequest'
+        label:
+          type: string
+          minLength: 1
+          maxLength: 24
+        color:
+          $ref: '#/components/schemas/TabColor'
+        order:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - anchor
+      - anchorText
+      - color
+      - documentId
+      - id
+      - label
+      - mutationId
+      - order
+      - page
+      - revisionId
     TargetTypeEnum:
       enum:
       - revision
@@ -1090,6 +1620,46 @@ components:
       - orgId
       - status
       - username
+    WordRange:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        page:
+          type: integer
+          minimum: 1
+        firstWord:
+          type: integer
+          minimum: 0
+        lastWord:
+          type: integer
+          minimum: 0
+      required:
+      - firstWord
+      - lastWord
+      - page
+    WordRangeRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        page:
+          type: integer
+          minimum: 1
+        firstWord:
+          type: integer
+          minimum: 0
+        lastWord:
+          type: integer
+          minimum: 0
+      required:
+      - firstWord
+      - lastWord
+      - page
   securitySchemes:
     tokenAuth:
       type: http

@@ -44,6 +44,7 @@ INSTALLED_APPS = [
     "rest_framework",
     "accounts",
     "documents",
+    "annotations",
     "bulletins",
     "compliance",
     "notifications",
@@ -177,6 +178,8 @@ SPECTACULAR_SETTINGS = {
         "AccountStatus": "accounts.models.AccountStatus",
         "DocumentType": "documents.models.DocumentType",
         "Level": "bulletins.models.Level",
+        "AnnotationKind": "annotations.models.AnnotationKind",
+        "TabColor": "annotations.models.TabColor",
     },
 }
 

@@ -56,11 +56,14 @@ export function labelWords({ before, text, after, isHeading }) {
 export function getSurroundingText(passage, { includesLines = false } = {}) {
   const words = labelWords(passage);
   const textWords = words.filter((word) => word.isInText);
-  const isBetween = (word, key) => word[key] >= textWords[0][key] && word[key] <= textWords.at(-1)[key];
+  const isBetween = (word, key) =>
+    word[key] >= textWords[0][key] && word[key] <= textWords.at(-1)[key];
   const surroundingWords = words.filter(
     (word) => isBetween(word, "sentenceIndex") || (includesLines && isBetween(word, "lineIndex")),
   );
   const lastWord = surroundingWords.at(-1);
   const fullText = passage.before + passage.text + passage.after;
-  return formatPassage(fullText.slice(surroundingWords[0].offset, lastWord.offset + lastWord.word.length));
+  return formatPassage(
+    fullText.slice(surroundingWords[0].offset, lastWord.offset + lastWord.word.length),
+  );
 }

@@ -71,7 +71,10 @@ function dispatchItemMutation(context, transaction, item, payload) {
   return context.dispatchMutation(transaction, {
     kind: item.kind === "tab" ? tabKind : annotationKind,
     entityId: item.id,
-    description: { key: `annotations.outbox.${change}.${item.kind}`, values: { label: item.label } },
+    description: {
+      key: `annotations.outbox.${change}.${item.kind}`,
+      values: { label: item.label },
+    },
     payload,
   });
 }
@@ -124,4 +127,8 @@ export const annotationsCollection = createCollection({
   isTab: false,
 });
 
-export const tabsCollection = createCollection({ name: "tabs", fetchSnapshot: getTabs, isTab: true });
+export const tabsCollection = createCollection({
+  name: "tabs",
+  fetchSnapshot: getTabs,
+  isTab: true,
+});

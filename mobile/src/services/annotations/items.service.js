@@ -32,7 +32,12 @@ export async function listItems(context, { documentId, revisionId }) {
     revisionId,
     pageLabel: item.pageLabel ?? String(item.page),
     needsReview: item.review !== null,
-    review: item.review && { ...item.review, revisionId, version: revision.version, page: item.page },
+    review: item.review && {
+      ...item.review,
+      revisionId,
+      version: revision.version,
+      page: item.page,
+    },
   }));
 }
 
@@ -98,7 +103,9 @@ export function restoreItem(context, { item, positions }) {
     const { id, updatedAt } = await queueItem(context, transaction, copy);
     for (const position of positions) {
       if (!(await getRevision(transaction, position.revisionId))) continue;
-      await savePositions(transaction, position.revisionId, [{ ...position, itemId: id, updatedAt }]);
+      await savePositions(transaction, position.revisionId, [
+        { ...position, itemId: id, updatedAt },
+      ]);
     }
     return { id };
   });

@@ -4,7 +4,12 @@ import {
   acknowledgementKind,
   acknowledgementsCollection,
 } from "@/services/acknowledgements.service";
-import { annotationKind, annotationsCollection, tabKind, tabsCollection } from "@/services/annotations/itemSync.service";
+import {
+  annotationKind,
+  annotationsCollection,
+  tabKind,
+  tabsCollection,
+} from "@/services/annotations/itemSync.service";
 import {
   bulletinProgressCollection,
   bulletinProgressKind,
