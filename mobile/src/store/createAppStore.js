@@ -4,7 +4,7 @@ import { combineSlices, configureStore } from "@reduxjs/toolkit";
 
 import { getSessionManager } from "@/services/session/sessionManager";
 import { accountSlice } from "@/store/account.store";
-import { downloadsSlice } from "@/store/downloads.store";
+import { downloadsSlice, reportDownloadProgress } from "@/store/downloads.store";
 import { notificationsSlice } from "@/store/notifications.store";
 import { serviceApi } from "@/store/serviceApi";
 import { settingsSlice } from "@/store/settings.store";
@@ -21,9 +21,7 @@ function subscribeToSession({ dispatch }, { events }) {
   });
   events.dataChanged.subscribe((tags) => dispatch(serviceApi.util.invalidateTags(tags)));
   events.syncStatusChanged.subscribe((status) => dispatch(syncSlice.actions.updateStatus(status)));
-  events.downloadProgress.subscribe((progress) =>
-    dispatch(downloadsSlice.actions.updateProgress(progress)),
-  );
+  events.downloadProgress.subscribe((progress) => dispatch(reportDownloadProgress(progress)));
   events.notificationPermissionChanged.subscribe((isGranted) =>
     dispatch(notificationsSlice.actions.updatePermission(isGranted)),
   );

@@ -10,8 +10,7 @@ export const downloadsSlice = createSlice({
       if (fraction === null) {
         delete state[id];
       } else {
-        // Whole percents, so that a row renders a hundred times and not once a chunk.
-        state[id] = Math.min(Math.floor(fraction * 100) / 100, 1);
+        state[id] = fraction;
       }
     },
   },
@@ -19,3 +18,13 @@ export const downloadsSlice = createSlice({
 
 /** Returns a fraction from 0 to 1, or undefined when no transfer runs. */
 export const selectDownloadProgress = (state, id) => state.downloads[id];
+
+/** Dispatches whole percents only, so selectors run a hundred times and not once a chunk. */
+export function reportDownloadProgress({ id, fraction }) {
+  return (dispatch, getState) => {
+    const rounded = fraction === null ? null : Math.min(Math.floor(fraction * 100) / 100, 1);
+    if (rounded !== selectDownloadProgress(getState(), id)) {
+      dispatch(downloadsSlice.actions.updateProgress({ id, fraction: rounded }));
+    }
+  };
+}
