@@ -1,18 +1,19 @@
 // An open revision: its header, panels, pages and bars.
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { DisplayBar } from "@/components/reader/DisplayBar";
-import { LinkReturnBar } from "@/components/reader/LinkReturnBar";
-import { MatchBar } from "@/components/reader/MatchBar";
+import { AnnotationProvider } from "@/components/reader/AnnotationContext";
+import { AnnotationSheet } from "@/components/reader/AnnotationSheet";
 import { NavigationPanel } from "@/components/reader/NavigationPanel";
+import { NotesPanel } from "@/components/reader/NotesPanel";
 import { Page } from "@/components/reader/Page";
 import { PageViewport } from "@/components/reader/PageViewport";
 import { ReaderContext } from "@/components/reader/ReaderContext";
-import { HeaderControls, ReaderToolbar } from "@/components/reader/ReaderControls";
+import { HeaderControls } from "@/components/reader/ReaderControls";
+import { ReaderFooter } from "@/components/reader/ReaderFooter";
 import { ReaderHeader } from "@/components/reader/ReaderHeader";
 import { RevisionBanner } from "@/components/reader/RevisionBanner";
+import { TabGutter } from "@/components/reader/TabGutter";
 import { useDisplayOptions } from "@/components/reader/useDisplayOptions";
 import { useLinkHistory } from "@/components/reader/useLinkHistory";
 import { useMatchNavigation } from "@/components/reader/useMatchNavigation";
@@ -29,7 +30,6 @@ function getInitialPage({ pages, lastPage }, requestedPage) {
 export function DocumentView({ opened, request, frame, onOpenRevision }) {
   const { document, revision } = opened;
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const initialPage = getInitialPage(opened, request.page);
   const { pageListRef, position, setPosition, initialLocation, showLocation } =
     usePosition(initialPage);
@@ -49,7 +49,6 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
     () => ({ ...opened, showLocation, followLink }),
     [followLink, opened, showLocation],
   );
-  const controls = { page: position.page, panels, display };
 
   function renderPage(page, width) {
     return (
@@ -66,8 +65,9 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
 
   return (
     <ReaderContext value={reader}>
+      <AnnotationProvider initialAnnotationId={request.annotationId} initialMoveId={request.moveId}>
       <ReaderHeader frame={frame} isCompact={!panels.isDocked}>
-        <HeaderControls {...controls} frame={frame} />
+        <HeaderControls page={position.page} panels={panels} display={display} frame={frame} />
       </ReaderHeader>
       <RevisionBanner onOpenRevision={onOpenRevision} />
       {!frame.isFullscreen && (
@@ -83,21 +83,26 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
             renderPage={renderPage}
             onPositionChange={setPosition}
           />
+          <TabGutter currentPage={position.page} />
         </View>
+        {panels.right && <NotesPanel panels={panels} currentPage={position.page} />}
       </View>
-      <View style={{ paddingBottom: insets.bottom }}>
-        {history.originPage && <LinkReturnBar history={history} />}
-        {search && <MatchBar search={search} />}
-        {display.isBarOpen && !frame.isFullscreen && (
-          <DisplayBar {...position} onZoom={(zoom) => pageListRef.current.setZoom(zoom)} />
-        )}
-        {!panels.isWide && !frame.isFullscreen && <ReaderToolbar {...controls} />}
-      </View>
+      <ReaderFooter
+        position={position}
+        panels={panels}
+        display={display}
+        history={history}
+        search={search}
+        isFullscreen={frame.isFullscreen}
+        onZoom={(zoom) => pageListRef.current.setZoom(zoom)}
+      />
+      <AnnotationSheet />
+      </AnnotationProvider>
     </ReaderContext>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row" },
-  canvas: { flex: 1, flexDirection: "row", paddingHorizontal: spacing.sm },
+  canvas: { flex: 1, flexDirection: "row", paddingLeft: spacing.sm },
 });

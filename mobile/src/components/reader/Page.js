@@ -3,8 +3,8 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PageImage } from "@/components/reader/PageImage";
-import { PageLinks } from "@/components/reader/PageLinks";
 import { PageMatches } from "@/components/reader/PageMatches";
+import { PageOverlay } from "@/components/reader/PageOverlay";
 import { useReader } from "@/components/reader/ReaderContext";
 import { useGetPageTextQuery } from "@/store/search.store";
 import { useTheme } from "@/theme";
@@ -33,14 +33,9 @@ export const Page = memo(function Page({
       />
       <View style={[styles.edge, { borderColor: edgeColor }]} />
       {pageText && query ? (
-        <PageMatches
-          pageText={pageText}
-          query={query}
-          matchMode={matchMode}
-          activeIndex={activeMatchIndex}
-        />
+        <PageMatches pageText={pageText} query={query} matchMode={matchMode} activeIndex={activeMatchIndex} />
       ) : null}
-      {pageText && <PageLinks pageText={pageText} pageHeight={height} />}
+      {pageText && <PageOverlay pageText={pageText} width={width} height={height} />}
     </View>
   );
 });

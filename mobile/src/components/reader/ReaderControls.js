@@ -10,13 +10,20 @@ import { t } from "@/i18n";
 import { updateSettings } from "@/store/settings.store";
 import { useTheme } from "@/theme";
 
-function ContentsButton({ panels }) {
+const PANELS = {
+  contents: { side: "left", icon: "list" },
+  tabs: { side: "left", icon: "bookmarks-outline" },
+  notes: { side: "right", icon: "document-text-outline" },
+};
+
+function PanelButton({ name, panels }) {
+  const { side, icon } = PANELS[name];
   return (
     <IconButton
-      icon="list"
-      label={t("reader.contents.title")}
-      isSelected={panels.left === "contents"}
-      onPress={() => panels.togglePanel("left", "contents")}
+      icon={icon}
+      label={t(`reader.${name}.title`)}
+      isSelected={panels[side] === name}
+      onPress={() => panels.togglePanel(side, name)}
     />
   );
 }
@@ -69,7 +76,8 @@ export function HeaderControls({ page, panels, display, frame }) {
       {panels.isWide && (
         <>
           <PageIndicator page={page} />
-          <ContentsButton panels={panels} />
+          <PanelButton name={panels.left ?? "contents"} panels={panels} />
+          <PanelButton name="notes" panels={panels} />
           <DisplayButtons display={display} />
         </>
       )}
@@ -89,8 +97,10 @@ export function HeaderControls({ page, panels, display, frame }) {
 export function ReaderToolbar({ page, panels, display }) {
   return (
     <ReaderBar>
-      <ContentsButton panels={panels} />
+      <PanelButton name="contents" panels={panels} />
+      <PanelButton name="tabs" panels={panels} />
       <PageIndicator page={page} />
+      <PanelButton name="notes" panels={panels} />
       <DisplayButtons display={display} />
     </ReaderBar>
   );

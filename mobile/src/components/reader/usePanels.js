@@ -26,6 +26,7 @@ export function usePanels({ isSplit, isFullscreen }) {
   return {
     isDocked,
     isWide,
+    hasOpenDrawer: !isDocked && Boolean(left || right),
     left,
     right,
     showPanel,

@@ -1,0 +1,21 @@
+// An annotation's card with the reader's actions. `onLeave` closes whatever covers the pages.
+import { AnnotationCard } from "@/components/annotations/AnnotationCard";
+import { useAnnotations } from "@/components/reader/AnnotationContext";
+import { useShowAnnotation } from "@/components/reader/useShowAnnotation";
+
+export function ReaderAnnotationCard({ item, onLeave }) {
+  const { deleteItem, setMoveId } = useAnnotations();
+  const showAnnotation = useShowAnnotation();
+
+  function openItem() {
+    showAnnotation(item);
+    onLeave();
+  }
+
+  function startMove() {
+    setMoveId(item.id);
+    openItem();
+  }
+
+  return <AnnotationCard item={item} onOpen={openItem} onMove={startMove} onDelete={deleteItem} />;
+}

@@ -1,0 +1,30 @@
+// The bars below the pages. A selection or a move takes the toolbar's position while it lasts.
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAnnotations } from "@/components/reader/AnnotationContext";
+import { DisplayBar } from "@/components/reader/DisplayBar";
+import { LinkReturnBar } from "@/components/reader/LinkReturnBar";
+import { MatchBar } from "@/components/reader/MatchBar";
+import { MoveBar } from "@/components/reader/MoveBar";
+import { ReaderToolbar } from "@/components/reader/ReaderControls";
+import { SelectionBar } from "@/components/reader/SelectionBar";
+
+export function ReaderFooter({ position, panels, display, history, search, isFullscreen, onZoom }) {
+  const insets = useSafeAreaInsets();
+  const { annotations, tabs, moveId, selection, undoBar } = useAnnotations();
+  const movedItem = [...annotations, ...tabs].find(({ id }) => id === moveId);
+  const hasSelectionBar = selection !== null && !movedItem;
+  const hasToolbar = !panels.isWide && !isFullscreen && !hasSelectionBar;
+  return (
+    <View style={{ paddingBottom: insets.bottom }}>
+      {!panels.hasOpenDrawer && undoBar}
+      {history.originPage && <LinkReturnBar history={history} />}
+      {search && <MatchBar search={search} />}
+      {display.isBarOpen && !isFullscreen && <DisplayBar {...position} onZoom={onZoom} />}
+      {movedItem && <MoveBar item={movedItem} currentPage={position.page} />}
+      {hasSelectionBar && <SelectionBar />}
+      {hasToolbar && <ReaderToolbar page={position.page} panels={panels} display={display} />}
+    </View>
+  );
+}
