@@ -68,7 +68,8 @@ export function PageImage({ pageInfo, text, isHighContrast }) {
           key={uri}
           testID={`page-image-${page}`}
           source={{ uri }}
-          contentFit="fill"
+          // With "fill", Android would decode the full image whatever the size of the view.
+          contentFit="contain"
           cachePolicy="none"
           loading="eager"
           draggable={false}

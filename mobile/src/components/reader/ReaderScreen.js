@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { useHideRail } from "@/components/navigation/RailVisibility";
 import { ReaderPane } from "@/components/reader/ReaderPane";
@@ -11,13 +11,16 @@ import { SplitViewSheet } from "@/components/reader/SplitViewSheet";
 import { useBackHandler } from "@/components/reader/useBackHandler";
 import { Screen } from "@/components/ui";
 import { useGoBack } from "@/hooks/useGoBack";
-import { useIsTablet } from "@/hooks/useIsTablet";
 import { useTheme } from "@/theme";
+
+// The short side decides, so that a rotation never unmounts a pane, or a panel with a typed note.
+const TABLET_SHORT_SIDE = 600;
 
 export function ReaderScreen({ request }) {
   const { colors } = useTheme();
   const goBack = useGoBack();
-  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= TABLET_SHORT_SIDE;
   const isFocused = useIsFocused();
   const [isFullscreen, setIsFullscreen] = useState(false);
   const [isChoosingDocument, setIsChoosingDocument] = useState(false);
@@ -26,7 +29,7 @@ export function ReaderScreen({ request }) {
 
   const exitFullscreen = useCallback(() => setIsFullscreen(false), []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useHideRail(isFullscreen || isSplit);
+  useHideRail(isFullscreen || isSplit || !isTablet);
   useBackHandler(isFullscreen, exitFullscreen);
 
   function openSecondDocument(documentId) {
@@ -34,7 +37,7 @@ export function ReaderScreen({ request }) {
     setIsChoosingDocument(false);
   }
 
-  const frame = { isSplit, isFullscreen, onToggleFullscreen: () => setIsFullscreen(!isFullscreen) };
+  const frame = { isTablet, isSplit, isFullscreen, onToggleFullscreen: () => setIsFullscreen(!isFullscreen) };
   const onSplit = isTablet && !isSplit ? () => setIsChoosingDocument(true) : undefined;
 
   return (

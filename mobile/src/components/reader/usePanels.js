@@ -2,14 +2,12 @@
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { useIsTablet } from "@/hooks/useIsTablet";
-
 // From this window width, every control fits in the header and both sidebars fit beside a page.
 const WIDE_WINDOW_WIDTH = 1000;
 
-export function usePanels({ isSplit, isFullscreen }) {
+export function usePanels({ isTablet, isSplit, isFullscreen }) {
   const { width } = useWindowDimensions();
-  const isDocked = useIsTablet() && !isSplit;
+  const isDocked = isTablet && !isSplit;
   const isWide = isDocked && width >= WIDE_WINDOW_WIDTH;
   // Sidebars keep their state through fullscreen and split view, and never turn into open drawers.
   const [sidebars, setSidebars] = useState({ left: isWide ? "contents" : null, right: null });
