@@ -15,6 +15,7 @@ const SHORT_LIVED = { providesTags: ["Library"], keepUnusedDataFor: 5 };
 export const {
   useFindMatchingPagesQuery,
   useGetPageTextQuery,
+  useLazyGetPageTextQuery,
   useListUnsearchablePagesQuery,
   useSearchLibraryQuery,
   useSearchRevisionInfiniteQuery,

@@ -70,7 +70,11 @@ describe("selection", () => {
     await renderQrh();
     await selectWords(1, getWordPoint(0, 2));
     const translation = getTranslation(getWordPoint(0, 2), getWordPoint(1, 0));
-    performGesture("selection-handle-lastWord-1", { translationX: 0, translationY: 0 }, translation);
+    performGesture(
+      "selection-handle-lastWord-1",
+      { translationX: 0, translationY: 0 },
+      translation,
+    );
     await waitFor(() => expect(screen.getAllByTestId("selection")).toHaveLength(2));
 
     await pressButton("Copy");
@@ -141,7 +145,9 @@ describe("review", () => {
     await pressButton(/^Move/);
     await selectWords(1, getWordPoint(1, 0), getWordPoint(1, 2));
     await pressButton("Move here");
-    expect(await screen.findByRole("button", { name: "Highlight: Start the APU" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Highlight: Start the APU" }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -176,7 +182,9 @@ describe("tabs", () => {
     await addTab("Drill");
     await pressButton("Edit Drill");
     await pressButton("Move up");
-    await waitFor(() => expect(listGutterLabels()).toEqual(["Drill tab, page 2", "Fuel tab, page 2"]));
+    await waitFor(() =>
+      expect(listGutterLabels()).toEqual(["Drill tab, page 2", "Fuel tab, page 2"]),
+    );
   });
 
   test("Undo restores a deleted tab", async () => {

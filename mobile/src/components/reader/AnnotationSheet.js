@@ -10,7 +10,11 @@ export function AnnotationSheet() {
   const closeSheet = () => setOpenedIds([]);
   if (opened.length === 0) return null;
   return (
-    <BottomSheet isVisible title={t("reader.page.name", { label: opened[0].pageLabel })} onClose={closeSheet}>
+    <BottomSheet
+      isVisible
+      title={t("reader.page.name", { label: opened[0].pageLabel })}
+      onClose={closeSheet}
+    >
       {opened.map((item) => (
         <ReaderAnnotationCard key={item.id} item={item} onLeave={closeSheet} />
       ))}

@@ -66,37 +66,37 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
   return (
     <ReaderContext value={reader}>
       <AnnotationProvider initialAnnotationId={request.annotationId} initialMoveId={request.moveId}>
-      <ReaderHeader frame={frame} isCompact={!panels.isDocked}>
-        <HeaderControls page={position.page} panels={panels} display={display} frame={frame} />
-      </ReaderHeader>
-      <RevisionBanner onOpenRevision={onOpenRevision} />
-      {!frame.isFullscreen && (
-        <AcknowledgementBanner documentId={document.id} revisionId={revision.id} />
-      )}
-      <View style={styles.columns}>
-        {panels.left && <NavigationPanel panels={panels} currentPage={position.page} />}
-        <View style={[styles.canvas, { backgroundColor: colors.readerCanvas }]}>
-          <PageViewport
-            ref={pageListRef}
-            initialLocation={initialLocation}
-            hasOriginalColors={display.hasOriginalColors}
-            renderPage={renderPage}
-            onPositionChange={setPosition}
-          />
-          <TabGutter currentPage={position.page} />
+        <ReaderHeader frame={frame} isCompact={!panels.isDocked}>
+          <HeaderControls page={position.page} panels={panels} display={display} frame={frame} />
+        </ReaderHeader>
+        <RevisionBanner onOpenRevision={onOpenRevision} />
+        {!frame.isFullscreen && (
+          <AcknowledgementBanner documentId={document.id} revisionId={revision.id} />
+        )}
+        <View style={styles.columns}>
+          {panels.left && <NavigationPanel panels={panels} currentPage={position.page} />}
+          <View style={[styles.canvas, { backgroundColor: colors.readerCanvas }]}>
+            <PageViewport
+              ref={pageListRef}
+              initialLocation={initialLocation}
+              hasOriginalColors={display.hasOriginalColors}
+              renderPage={renderPage}
+              onPositionChange={setPosition}
+            />
+            <TabGutter currentPage={position.page} />
+          </View>
+          {panels.right && <NotesPanel panels={panels} currentPage={position.page} />}
         </View>
-        {panels.right && <NotesPanel panels={panels} currentPage={position.page} />}
-      </View>
-      <ReaderFooter
-        position={position}
-        panels={panels}
-        display={display}
-        history={history}
-        search={search}
-        isFullscreen={frame.isFullscreen}
-        onZoom={(zoom) => pageListRef.current.setZoom(zoom)}
-      />
-      <AnnotationSheet />
+        <ReaderFooter
+          position={position}
+          panels={panels}
+          display={display}
+          history={history}
+          search={search}
+          isFullscreen={frame.isFullscreen}
+          onZoom={(zoom) => pageListRef.current.setZoom(zoom)}
+        />
+        <AnnotationSheet />
       </AnnotationProvider>
     </ReaderContext>
   );

@@ -24,12 +24,19 @@ export function NotesPanel({ panels, currentPage }) {
   );
 
   return (
-    <SidePanel side="right" isDocked={panels.isDocked} header={header} onClose={panels.closeDrawers}>
+    <SidePanel
+      side="right"
+      isDocked={panels.isDocked}
+      header={header}
+      onClose={panels.closeDrawers}
+    >
       <QueryView query={annotationsQuery}>
         {(annotations) => (
           <FlatList
             data={annotations}
-            renderItem={({ item }) => <ReaderAnnotationCard item={item} onLeave={panels.closeDrawers} />}
+            renderItem={({ item }) => (
+              <ReaderAnnotationCard item={item} onLeave={panels.closeDrawers} />
+            )}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
             ListEmptyComponent={

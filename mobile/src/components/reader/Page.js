@@ -33,7 +33,12 @@ export const Page = memo(function Page({
       />
       <View style={[styles.edge, { borderColor: edgeColor }]} />
       {pageText && query ? (
-        <PageMatches pageText={pageText} query={query} matchMode={matchMode} activeIndex={activeMatchIndex} />
+        <PageMatches
+          pageText={pageText}
+          query={query}
+          matchMode={matchMode}
+          activeIndex={activeMatchIndex}
+        />
       ) : null}
       {pageText && <PageOverlay pageText={pageText} width={width} height={height} />}
     </View>

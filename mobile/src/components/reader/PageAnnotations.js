@@ -22,7 +22,12 @@ function Marker({ annotations, top, onPress }) {
       onPress={onPress}
       style={[styles.markerTarget, { top: top - MIN_TOUCH_SIZE / 2 }]}
     >
-      <View style={[styles.marker, { backgroundColor: accents[needsReview ? "amber" : "violet"].solid }]}>
+      <View
+        style={[
+          styles.marker,
+          { backgroundColor: accents[needsReview ? "amber" : "violet"].solid },
+        ]}
+      >
         <Icon name={needsReview ? "eye" : "document-text"} size={12} color="onSolid" />
       </View>
     </Touchable>

@@ -44,7 +44,12 @@ export function PageSelection({ words, range, gestures, ...size }) {
         boxes={getRangeBoxes(words, range)}
         style={{ backgroundColor: colors.pageSelection }}
       />
-      <SelectionHandle gesture={gestures.startHandle} box={words[range.firstWord].box} isStart {...size} />
+      <SelectionHandle
+        gesture={gestures.startHandle}
+        box={words[range.firstWord].box}
+        isStart
+        {...size}
+      />
       <SelectionHandle gesture={gestures.endHandle} box={words[range.lastWord].box} {...size} />
     </>
   );

@@ -37,7 +37,12 @@ export function ReaderScreen({ request }) {
     setIsChoosingDocument(false);
   }
 
-  const frame = { isTablet, isSplit, isFullscreen, onToggleFullscreen: () => setIsFullscreen(!isFullscreen) };
+  const frame = {
+    isTablet,
+    isSplit,
+    isFullscreen,
+    onToggleFullscreen: () => setIsFullscreen(!isFullscreen),
+  };
   const onSplit = isTablet && !isSplit ? () => setIsChoosingDocument(true) : undefined;
 
   return (

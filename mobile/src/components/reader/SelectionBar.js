@@ -48,7 +48,12 @@ export function SelectionBar() {
         label={t("reader.notes.add")}
         onPress={() => setIsWritingNote(true)}
       />
-      <Button variant="link" icon="copy-outline" label={t("reader.selection.copy")} onPress={copySelection} />
+      <Button
+        variant="link"
+        icon="copy-outline"
+        label={t("reader.selection.copy")}
+        onPress={copySelection}
+      />
       <IconButton icon="close" label={t("reader.selection.clear")} onPress={clearSelection} />
       {isWritingNote && (
         <NoteEditor
@@ -62,5 +67,10 @@ export function SelectionBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexWrap: "wrap", justifyContent: "center", columnGap: spacing.lg, paddingLeft: spacing.md },
+  bar: {
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.lg,
+    paddingLeft: spacing.md,
+  },
 });

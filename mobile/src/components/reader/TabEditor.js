@@ -94,10 +94,17 @@ export function TabEditor({ tab, onReorder, onClose }) {
           render={({ field }) => <TabColorPicker value={field.value} onChange={field.onChange} />}
         />
       </Field>
-      {index >= 0 && tabs.length > 1 && <OrderField tabs={tabs} index={index} onReorder={onReorder} />}
+      {index >= 0 && tabs.length > 1 && (
+        <OrderField tabs={tabs} index={index} onReorder={onReorder} />
+      )}
       <Button label={t("common.save")} isLoading={formState.isSubmitting} onPress={saveTab} />
       {tab.id && (
-        <Button variant="link" icon="trash-outline" label={t("reader.tabs.delete")} onPress={deleteTab} />
+        <Button
+          variant="link"
+          icon="trash-outline"
+          label={t("reader.tabs.delete")}
+          onPress={deleteTab}
+        />
       )}
     </BottomSheet>
   );

@@ -27,10 +27,18 @@ function BinderTab({ tab, isCurrent, onPress }) {
     backgroundColor: accents[tab.color].solid,
   };
   return (
-    <Touchable aria-label={describeTab(tab)} aria-selected={isCurrent} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={describeTab(tab)}
+      aria-selected={isCurrent}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.tab, shape]}>
         <View style={styles.rotated}>
-          <View style={styles.label} onLayout={({ nativeEvent }) => setLabelWidth(nativeEvent.layout.width)}>
+          <View
+            style={styles.label}
+            onLayout={({ nativeEvent }) => setLabelWidth(nativeEvent.layout.width)}
+          >
             {tab.needsReview && <Icon name="alert-circle" size={14} color="onSolid" />}
             <Text variant="label" color="onSolid" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {tab.label}

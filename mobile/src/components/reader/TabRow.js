@@ -12,7 +12,12 @@ export function TabRow({ tab, isCurrent, onOpen, onEdit }) {
   const { colors, accents } = useTheme();
   return (
     <View style={[styles.row, { backgroundColor: isCurrent ? accents.blue.tint : colors.surface }]}>
-      <Touchable aria-label={describeTab(tab)} aria-selected={isCurrent} onPress={onOpen} style={styles.main}>
+      <Touchable
+        aria-label={describeTab(tab)}
+        aria-selected={isCurrent}
+        onPress={onOpen}
+        style={styles.main}
+      >
         <View style={[styles.swatch, { backgroundColor: accents[tab.color].edge }]} />
         <View style={styles.texts}>
           <Text variant="rowTitle">{tab.label}</Text>

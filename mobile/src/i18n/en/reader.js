@@ -93,7 +93,10 @@ export default {
     emptyHint: "Press and hold a word to highlight it or add a note to it.",
     highlight: "Highlight: %{text}",
     marker: { one: "Open note", other: "Open %{count} notes" },
-    flaggedMarker: { one: "Open note that needs review", other: "Open %{count} notes. Needs review" },
+    flaggedMarker: {
+      one: "Open note that needs review",
+      other: "Open %{count} notes. Needs review",
+    },
   },
   move: {
     highlight: "Select the new text",

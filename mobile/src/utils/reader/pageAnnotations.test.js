@@ -18,7 +18,10 @@ test("listPageAnnotations includes a highlight that continues from the previous 
 test("groupMarkers merges markers whose touch targets would overlap", () => {
   const notes = [createNote("c", 0.8), createNote("a", 0.5), createNote("b", 0.53)];
   const markers = groupMarkers(notes, 500, 44);
-  expect(markers.map(({ annotations }) => annotations.map(({ id }) => id))).toEqual([["a", "b"], ["c"]]);
+  expect(markers.map(({ annotations }) => annotations.map(({ id }) => id))).toEqual([
+    ["a", "b"],
+    ["c"],
+  ]);
 });
 
 test("groupMarkers marks a flagged highlight whose text is gone at the top of the page", () => {
