@@ -41,6 +41,16 @@ async function readPages(database, revisionId, pageCount) {
  */
 
 /** @returns {Promise<RevisionText>} */
+export async function createRevisionText(revisionId, pages, pageHashes) {
+  let fullIndex;
+  return {
+    revisionId,
+    pageHashes,
+    bodyIndex: await buildWordIndex(pages, false),
+    getFullIndex: () => (fullIndex ??= buildWordIndex(pages, true)),
+  };
+}
+
 export async function loadRevisionText(database, revisionId) {
   const lastText = lastTextByDatabase.get(database);
   if (lastText?.revisionId === revisionId) return lastText;
@@ -48,13 +58,7 @@ export async function loadRevisionText(database, revisionId) {
 
   const pageHashes = await listPageHashes(database, revisionId);
   const pages = await readPages(database, revisionId, pageHashes.length);
-  let fullIndex;
-  const revisionText = {
-    revisionId,
-    pageHashes,
-    bodyIndex: await buildWordIndex(pages, false),
-    getFullIndex: () => (fullIndex ??= buildWordIndex(pages, true)),
-  };
+  const revisionText = await createRevisionText(revisionId, pages, pageHashes);
   lastTextByDatabase.set(database, revisionText);
   return revisionText;
 }

@@ -1,0 +1,65 @@
+// Chooses one manual or all: a row of chips on a phone, and a list with counts on a tablet.
+import { ScrollView, StyleSheet } from "react-native";
+
+import { Badge, CardList, Chips, Row } from "@/components/ui";
+import { t } from "@/i18n";
+import { spacing } from "@/theme";
+
+export function getGroupTitle(group) {
+  return group.title ?? t("annotations.unassigned");
+}
+
+export function NotebookFilterChips({ groups, documentId, onChange }) {
+  if (groups.length < 2) return null;
+  const options = [
+    { value: null, label: t("annotations.all") },
+    ...groups.map((group) => ({
+      value: group.documentId,
+      label: group.code || getGroupTitle(group),
+    })),
+  ];
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.chips}
+      contentContainerStyle={styles.chipContent}
+    >
+      <Chips label={t("annotations.filter")} options={options} value={documentId} onChange={onChange} />
+    </ScrollView>
+  );
+}
+
+export function NotebookFilterList({ groups, documentId, onChange }) {
+  const allManuals = {
+    documentId: null,
+    title: t("annotations.allManuals"),
+    entries: groups.flatMap((group) => group.entries),
+  };
+  return (
+    <CardList aria-label={t("annotations.filter")}>
+      {[allManuals, ...groups].map((group) => {
+        const reviewCount = group.entries.filter((entry) => entry.needsReview).length;
+        const reviewLabel = t("annotations.reviewCount", { count: reviewCount });
+        return (
+          <Row
+            key={group.documentId ?? "all"}
+            icon={group === allManuals ? "library" : "book"}
+            accent={group.title ? "blue" : "slate"}
+            title={getGroupTitle(group)}
+            subtitle={t("annotations.entryCount", { count: group.entries.length })}
+            trailing={reviewCount > 0 ? <Badge accent="amber" label={reviewLabel} /> : null}
+            isSelected={group.documentId === documentId}
+            onPress={() => onChange(group.documentId)}
+          />
+        );
+      })}
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  chipContent: { paddingHorizontal: spacing.lg },
+});
