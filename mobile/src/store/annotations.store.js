@@ -27,7 +27,7 @@ export const {
   useRestoreItemMutation,
   useUpdateNoteMutation,
   useUpdateTabMutation,
-} = serviceApi.enhanceEndpoints({ addTagTypes: ["Annotations"] }).injectEndpoints({
+} = serviceApi.injectEndpoints({
   endpoints(build) {
     const buildQuery = (service) =>
       build.query({ queryFn: createQueryFn(service), providesTags: ["Annotations", "Library"] });

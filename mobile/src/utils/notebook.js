@@ -7,7 +7,10 @@ const searchTextByEntry = new WeakMap();
 function getSearchText(entry) {
   if (!searchTextByEntry.has(entry)) {
     const text = [entry.label, entry.anchorText, entry.body].filter(Boolean).join("\n");
-    searchTextByEntry.set(entry, ` ${listSpellings(tokenizeText(text)).map(formatTerms).join(" ")}`);
+    searchTextByEntry.set(
+      entry,
+      ` ${listSpellings(tokenizeText(text)).map(formatTerms).join(" ")}`,
+    );
   }
   return searchTextByEntry.get(entry);
 }
@@ -16,7 +19,9 @@ function getSearchText(entry) {
 export function filterGroups(groups, { documentId, query }) {
   const spellings = listSpellings(tokenizeText(query));
   const isMatch = (entry) =>
-    spellings.some((tokens) => tokens.every(({ term }) => getSearchText(entry).includes(` ${term}`)));
+    spellings.some((tokens) =>
+      tokens.every(({ term }) => getSearchText(entry).includes(` ${term}`)),
+    );
   return groups
     .filter((group) => documentId === null || group.documentId === documentId)
     .map((group) => ({ ...group, entries: group.entries.filter(isMatch) }))
@@ -32,9 +37,15 @@ export function createNotebookRows(groups) {
   const addHeading = (rows, group) =>
     rows.length === 0
       ? []
-      : [{ type: "heading", key: group?.documentId ?? "review", group, count: rows.length }, ...rows];
+      : [
+          { type: "heading", key: group?.documentId ?? "review", group, count: rows.length },
+          ...rows,
+        ];
   return [
-    ...addHeading(groups.flatMap((group) => createRows(group, true)), null),
+    ...addHeading(
+      groups.flatMap((group) => createRows(group, true)),
+      null,
+    ),
     ...groups.flatMap((group) => addHeading(createRows(group, false), group)),
   ];
 }

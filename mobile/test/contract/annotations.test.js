@@ -40,7 +40,8 @@ describe.each([
   ["/annotations", getAnnotations, postAnnotation, deleteAnnotation, NOTE],
   ["/tabs", getTabs, postTab, deleteTab, { label: "Engine Fire", color: "violet", order: 0 }],
 ])("%s", (_, getItems, postItem, deleteItem, fields) => {
-  const findItem = async (client) => (await getItems(client)).items.find(({ id }) => id === item.id);
+  const findItem = async (client) =>
+    (await getItems(client)).items.find(({ id }) => id === item.id);
 
   test("GET returns the record that POST stored, with the app's whole anchor", async () => {
     const record = await postItem(api, createWrite(fields));
@@ -60,7 +61,10 @@ describe.each([
   test("POST after DELETE returns a tombstone", async () => {
     await deleteItem(api, item.id);
 
-    expect(await postItem(api, createWrite(fields))).toMatchObject({ id: item.id, isDeleted: true });
+    expect(await postItem(api, createWrite(fields))).toMatchObject({
+      id: item.id,
+      isDeleted: true,
+    });
   });
 
   test("another user does not receive the record", async () => {

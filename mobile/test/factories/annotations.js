@@ -34,7 +34,10 @@ export async function createAnnotatedManual(pages, { device: givenDevice, ...fie
     },
     /** Publishes and downloads a revision, and returns its id. */
     async revise(newPages, revisionFields) {
-      const { id } = device.server.publishRevision(document, { pages: newPages, ...revisionFields });
+      const { id } = device.server.publishRevision(document, {
+        pages: newPages,
+        ...revisionFields,
+      });
       await device.sync();
       return id;
     },

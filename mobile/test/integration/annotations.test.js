@@ -1,12 +1,22 @@
-import { listAnnotations, listNotebook, updateNote } from "@/services/annotations/annotations.service";
-import { confirmItem, moveItem, removeItem, restoreItem } from "@/services/annotations/items.service";
+import {
+  listAnnotations,
+  listNotebook,
+  updateNote,
+} from "@/services/annotations/annotations.service";
+import {
+  confirmItem,
+  moveItem,
+  removeItem,
+  restoreItem,
+} from "@/services/annotations/items.service";
 import { reorderTabs, updateTab } from "@/services/annotations/tabs.service";
 import { getLibraryDocument } from "@/services/library.service";
 import { openDocument, saveLastPage } from "@/services/reading.service";
 import { createAnnotatedManual, findPhraseRange } from "@test/factories/annotations";
 
 const COVER = "Operations Manual of Larkspur Air for all crew members.";
-const LIMITS = "Crosswind limits\nMaximum crosswind on compacted snow is 20 kt.\nGusts are included.";
+const LIMITS =
+  "Crosswind limits\nMaximum crosswind on compacted snow is 20 kt.\nGusts are included.";
 const NEW_LIMITS = LIMITS.replace("20 kt", "15 kt");
 const APPROACH = "Visual approach\nA visual approach at night is permitted over flat terrain.";
 const INSERTED = "Lithium batteries\nSpare cells travel in the cabin only.";

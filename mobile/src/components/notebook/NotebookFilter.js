@@ -26,7 +26,12 @@ export function NotebookFilterChips({ groups, documentId, onChange }) {
       style={styles.chips}
       contentContainerStyle={styles.chipContent}
     >
-      <Chips label={t("annotations.filter")} options={options} value={documentId} onChange={onChange} />
+      <Chips
+        label={t("annotations.filter")}
+        options={options}
+        value={documentId}
+        onChange={onChange}
+      />
     </ScrollView>
   );
 }

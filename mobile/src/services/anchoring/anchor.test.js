@@ -132,7 +132,9 @@ describe.each([
 
 describe("a changed number", () => {
   test("is reported with the old and the new sentence", async () => {
-    const { review } = await reanchor([ENGINE], 1, "Airspeed", [createChecklist("ENGINE FIRE", 230)]);
+    const { review } = await reanchor([ENGINE], 1, "Airspeed", [
+      createChecklist("ENGINE FIRE", 230),
+    ]);
 
     expect(review).toEqual({
       reason: "numberChanged",
@@ -155,7 +157,11 @@ describe("a changed number", () => {
 describe("reflowed text", () => {
   test("is marked on both sides of a page break, without the running header", async () => {
     const oldPages = addHeaders([INTRODUCTION, "Keep the fuel within limits at all times.", APU]);
-    const newPages = addHeaders([`${INTRODUCTION}\nKeep the fuel`, "within limits at all times.", APU]);
+    const newPages = addHeaders([
+      `${INTRODUCTION}\nKeep the fuel`,
+      "within limits at all times.",
+      APU,
+    ]);
 
     const result = await reanchor(oldPages, 2, "fuel within limits", newPages);
 

@@ -1,7 +1,13 @@
 import { createPageText, getWordBox } from "@test/factories/pageText";
 
 import { listPageWords } from "./pageWords";
-import { createRange, findWordAtPoint, getBoxCenter, getRangeBoxes, getRangeText } from "./selection";
+import {
+  createRange,
+  findWordAtPoint,
+  getBoxCenter,
+  getRangeBoxes,
+  getRangeText,
+} from "./selection";
 
 const PAGE_TEXT = createPageText("Reject the take-\noff below V1\n火 災 時");
 const WORDS = listPageWords(PAGE_TEXT);
