@@ -36,6 +36,7 @@ class PageSummary(TypedDict):
     byteCount: int
     highContrastPalette: str
     hasText: bool
+    isBlank: bool
 
 
 class ManifestPage(PageSummary):

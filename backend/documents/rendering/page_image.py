@@ -26,6 +26,7 @@ class PageImage:
     height: int
     png: bytes
     high_contrast_chunk: bytes
+    is_blank: bool
 
 
 def render_page_image(page: pdfium.PdfPage) -> PageImage:
@@ -36,6 +37,7 @@ def render_page_image(page: pdfium.PdfPage) -> PageImage:
         height=height,
         png=encode_png(indexes, palette),
         high_contrast_chunk=encode_palette_chunk(convert_to_high_contrast(palette)),
+        is_blank=bool(indexes.min() == indexes.max()),
     )
 
 

@@ -151,4 +151,5 @@ def _summarize_page(image: PageImage, text: PageText) -> PageSummary:
         "byteCount": len(image.png),
         "highContrastPalette": base64.b64encode(image.high_contrast_chunk).decode(),
         "hasText": bool(text["text"]),
+        "isBlank": image.is_blank,
     }

@@ -38,9 +38,10 @@ def test_missing_input_file_is_named(tmp_path):
         call_command("render_pdf", tmp_path / "missing.pdf", tmp_path / "output")
 
 
-def test_pages_without_text_are_listed(tmp_path, capsys):
+def test_printed_pages_without_text_are_listed(tmp_path, capsys):
     input_path = tmp_path / "input.pdf"
-    input_path.write_bytes(build_pdf(draw_lines("Limits"), draw_lines()).getvalue())
+    pdf = build_pdf(draw_lines("Limits"), lambda canvas: canvas.circle(300, 400, 50), draw_lines())
+    input_path.write_bytes(pdf.getvalue())
 
     call_command("render_pdf", input_path, tmp_path / "output")
 

@@ -46,6 +46,14 @@ def test_scanned_page_is_marked_as_having_no_text():
     assert [page["hasText"] for page in summary["pages"]] == [True, False]
 
 
+def test_only_a_page_with_nothing_printed_is_marked_as_blank():
+    pdf = build_pdf(draw_lines(), lambda canvas: canvas.line(100, 400, 500, 400))
+
+    summary = render_page_range(pdf, 1, 2).summary
+
+    assert [page["isBlank"] for page in summary["pages"]] == [True, False]
+
+
 def test_render_page_range_rejects_pages_outside_the_document(pdf):
     with pytest.raises(ValueError, match="between 1 and 3, got 3 and 4"):
         render_page_range(pdf, 3, 4)
