@@ -31,7 +31,7 @@ def format_page_numbers(page_numbers: Iterable[int]) -> str:
 
 
 def describe_unsearchable_pages(pages: list[ManifestPage]) -> str:
-    page_numbers = [page["page"] for page in pages if not page["hasText"]]
+    page_numbers = [page["page"] for page in pages if not page["hasText"] and not page["isBlank"]]
     if not page_numbers:
         return ""
     if len(page_numbers) == 1:

@@ -6,10 +6,10 @@ export async function saveManifest(database, revisionId, { outline, pages, textR
     await deleteManifest(transaction, revisionId);
     await transaction.run(
       `INSERT INTO pages (revision_id, page, label, width, height, sha256, byte_count,
-         high_contrast_palette, has_text)
+         high_contrast_palette, has_text, is_blank)
        SELECT ?, value ->> 'page', value ->> 'label', value ->> 'width', value ->> 'height',
          value ->> 'sha256', value ->> 'byteCount', value ->> 'highContrastPalette',
-         value ->> 'hasText'
+         value ->> 'hasText', value ->> 'isBlank'
        FROM json_each(?)`,
       [revisionId, JSON.stringify(pages)],
     );

@@ -83,7 +83,8 @@ export function listMatchingPages(database, revisionIds, matchExpression) {
 
 export function listPagesWithoutText(database, revisionId) {
   return database.getAll(
-    "SELECT page, label FROM pages WHERE revision_id = ? AND NOT has_text ORDER BY page",
+    `SELECT page, label FROM pages
+     WHERE revision_id = ? AND NOT has_text AND NOT is_blank ORDER BY page`,
     [revisionId],
   );
 }

@@ -60,6 +60,7 @@ test("GET /revisions/:id/file returns the manifest", async () => {
     byteCount: NUMBER,
     highContrastPalette: STRING,
     hasText: true,
+    isBlank: false,
   });
 });
 

@@ -32,6 +32,7 @@ export function createRevisionContent(pages, outline = []) {
       label = String(page),
       width = 1555,
       height = 2200,
+      isBlank = false,
       ...textFields
     } = typeof source === "string" ? { text: source } : source;
     const image = Buffer.concat([PNG, Buffer.from(text)]);
@@ -45,6 +46,7 @@ export function createRevisionContent(pages, outline = []) {
       ...describeBytes(image),
       highContrastPalette: HIGH_CONTRAST_PALETTE,
       hasText: text !== "",
+      isBlank,
     };
   });
 

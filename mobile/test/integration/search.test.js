@@ -220,6 +220,14 @@ describe("the index", () => {
     expect(pageText).toEqual(createPageText("go to", { links }));
   });
 
+  test("does not report a blank page", async () => {
+    const { device, revisionId } = await storeManual([{ text: "", isBlank: true }, "fuel", ""]);
+
+    const runs = await device.call(listUnsearchablePages, { revisionIds: [revisionId] });
+
+    expect(runs[revisionId].map(({ first }) => first.page)).toEqual([3]);
+  });
+
   test("reports runs of pages without text", async () => {
     const { device, revisionId } = await storeManual(["", "", "fuel", ""]);
 

@@ -46,6 +46,7 @@ CREATE TABLE pages (
   byte_count INTEGER NOT NULL,
   high_contrast_palette TEXT,
   has_text INTEGER NOT NULL,
+  is_blank INTEGER NOT NULL,
   PRIMARY KEY (revision_id, page)
 );
 CREATE INDEX pages_by_sha256 ON pages (sha256);

@@ -13,7 +13,7 @@
             <figcaption>
               <strong class="text-important">{{ page.page }}</strong>
               {% if page.label != page.page|stringformat:"d" %}<span class="truncate">· {{ page.label }}</span>{% endif %}
-              {% if not page.hasText %}
+              {% if not page.hasText and not page.isBlank %}
                 {% include "unfold/helpers/label.html" with text="Not searchable" variant="warning" size="md" %}
               {% endif %}
             </figcaption>
