@@ -479,6 +479,8 @@ paths:
                           type: string
                         hasText:
                           type: boolean
+                        isBlank:
+                          type: boolean
                         label:
                           type: string
                       required:
@@ -486,6 +488,7 @@ paths:
                       - hasText
                       - height
                       - highContrastPalette
+                      - isBlank
                       - label
                       - page
                       - sha256

@@ -25,6 +25,10 @@ class Command(BaseCommand):
             raise CommandError(str(error)) from error
 
         self.stdout.write(f"Rendered {manifest['pageCount']} page(s) to {output_directory}")
-        page_numbers = [str(page["page"]) for page in manifest["pages"] if not page["hasText"] and not page["isBlank"]]
+        page_numbers = [
+            str(page["page"])
+            for page in manifest["pages"]
+            if not page["hasText"] and not page["isBlank"]
+        ]
         if page_numbers:
             self.stdout.write(f"Pages with no text, not searchable: {', '.join(page_numbers)}")
