@@ -130,7 +130,8 @@ class CrewGroupAdmin(ScopedModelAdmin):
         names, _, missing_permissions, protected = super().get_deleted_objects(objs, request)
         if any(is_group_in_audience(group=group) for group in objs):
             protected = ["Content is assigned to this group. Change its audience first."]
-        return names, {}, missing_permissions, protected
+        memberships = User.crew_groups.through.objects.filter(crewgroup__in=objs)
+        return names, {"memberships": memberships.count()}, missing_permissions, protected
 
     @display(description="Active members", ordering="member_count")
     def format_member_link(self, group: Any) -> str:

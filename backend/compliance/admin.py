@@ -7,6 +7,7 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from unfold.decorators import display
+from unfold.paginator import InfinitePaginator
 
 from compliance.models import AssignmentEvent
 from compliance.selectors import annotate_compliance
@@ -23,7 +24,7 @@ class StatusFilter(admin.SimpleListFilter):
     def queryset(self, request: HttpRequest, queryset: QuerySet[Any]) -> QuerySet[Any]:
         if self.value() is None:
             return queryset
-        return queryset.filter(acked_at__isnull=self.value() == "outstanding")
+        return queryset.filter(is_acknowledged=self.value() == "acknowledged")
 
 
 @admin.register(AssignmentEvent)
@@ -45,6 +46,8 @@ class AssignmentAdmin(ScopedModelAdmin):
     allowed_lookups = ("target_id",)
     search_fields = ["user__name", "user__username", "target_title"]
     ordering = ["-id"]
+    # Counting the whole record takes seconds at 500,000 rows.
+    paginator = InfinitePaginator
     show_full_result_count = False
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:

@@ -27,8 +27,8 @@ def annotate_compliance(
 ) -> QuerySet[Any]:
     """Reduce `events` to one row for each user and target that is assigned or acknowledged.
 
-    A row's `recorded_at` is when it was assigned. Its `acked_at` and `synced_at` are null while
-    it is outstanding. With `as_of`, an acknowledgement counts from its device time, or from its
+    A row's `recorded_at` is when it was assigned. Its `acked_at` and `synced_at` are null unless
+    it `is_acknowledged`. With `as_of`, an acknowledgement counts from its device time, or from its
     receipt if the device's clock was ahead.
     """
     later_events = AssignmentEvent.objects.filter(SAME_USER_AND_TARGET, id__gt=OuterRef("id"))
@@ -42,6 +42,7 @@ def annotate_compliance(
         ~Exists(later_events) | Exists(acknowledgements),
         is_assigned=True,
     ).annotate(
+        is_acknowledged=Exists(acknowledgements),
         acked_at=Subquery(acknowledgements.values("acked_at")),
         synced_at=Subquery(acknowledgements.values("synced_at")),
     )

@@ -18,7 +18,7 @@ def acknowledgement_summary(context: dict[str, Any], target_id: UUID) -> dict[st
     if not context["request"].user.has_perm("compliance.view_assignmentevent"):
         return {}
     rows = annotate_compliance(AssignmentEvent.objects.filter(target_id=target_id))
-    outstanding = rows.filter(acked_at__isnull=True).select_related("user").order_by("user__name")
+    outstanding = rows.filter(is_acknowledged=False).select_related("user").order_by("user__name")
     assigned_count, outstanding_count = rows.count(), outstanding.count()
     return {
         "target_id": target_id,

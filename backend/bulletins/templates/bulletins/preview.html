@@ -10,8 +10,8 @@
     <div class="bulletin-layout">
         {% include "bulletins/phone_view.html" %}
 
-        <div>
-            {% component "unfold/components/card.html" with title="Publication" class="mb-6" %}
+        <div class="stack">
+            {% component "unfold/components/card.html" with title="Publication" %}
                 <dl class="fact-list">
                     <dt>Status</dt>
                     <dd>{% include "unfold/helpers/label.html" with text=bulletin.status.label variant=status_variant %}</dd>
