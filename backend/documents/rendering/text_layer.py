@@ -48,11 +48,11 @@ class TextLayer:
         self.text = "".join([chr(code) if code <= MAX_CODE_POINT else " " for code in codes])
 
     def read_boxes(self, indexes: Sequence[int]) -> NDArray[np.float32]:
-        """Return (left, top, right, bottom) in user space, at the full height of the font."""
+        """Return (left, bottom, right, top) in user space, at the full height of the font."""
         rects = (pdfium_c.FS_RECTF * len(indexes))()
         for index, rect in zip(indexes, rects, strict=True):
             pdfium_c.FPDFText_GetLooseCharBox(self._handle, index, rect)
-        return np.frombuffer(rects, dtype=np.float32).reshape(-1, 4)
+        return np.frombuffer(rects, dtype=np.float32).reshape(-1, 4)[:, [0, 3, 2, 1]]
 
     def read_rotation(self, index: int) -> int:
         """Return the page rotation (0, 90, 180 or 270) at which a character is most upright."""

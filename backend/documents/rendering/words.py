@@ -16,6 +16,7 @@ from numpy.typing import NDArray
 from .geometry import PageGeometry
 from .reading_order import sort_lines
 from .text_layer import FontStyle, TextLayer
+from .word_boxes import measure_words
 
 Boxes = NDArray[np.float64]
 
@@ -66,19 +67,19 @@ def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[Line]:
     text = LEADER_PATTERN.sub(
         lambda match: LEADER_MARK * len(match[0]), layer.text.replace(LEADER_MARK, " ")
     )
-    matches = list(WORD_PATTERN.finditer(text))
-    user_boxes = _read_word_boxes(layer, matches)
+    word_spans = [match.span() for match in WORD_PATTERN.finditer(text)]
+    word_spans, user_boxes = measure_words(layer, word_spans)
     boxes = geometry.convert_boxes(user_boxes)
     is_visible = (boxes[:, 0] < boxes[:, 2]) & (boxes[:, 1] < boxes[:, 3])
-    matches, boxes = list(compress(matches, is_visible)), boxes[is_visible]
-    if not matches:
+    word_spans, boxes = list(compress(word_spans, is_visible)), boxes[is_visible]
+    if not word_spans:
         return []
 
-    words = _normalize_words([match[0] for match in matches])
-    offsets = [match.start() for match in matches]
+    words = _normalize_words([text[start:end] for start, end in word_spans])
+    offsets = [start for start, _ in word_spans]
     upright_boxes = replace(geometry, rotation=layer.rotation).convert_boxes(user_boxes[is_visible])
     line_starts = _find_line_starts(layer, offsets, upright_boxes)
-    spans = list(pairwise([*line_starts, len(words)]))
+    line_spans = list(pairwise([*line_starts, len(words)]))
     line_order = sort_lines(
         tops=np.minimum.reduceat(upright_boxes[:, 1], line_starts),
         bottoms=np.maximum.reduceat(upright_boxes[:, 3], line_starts),
@@ -90,16 +91,8 @@ def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[Line]:
             style=_read_line_style(layer, offsets[start], offsets[end - 1]),
             has_leader=LEADER_MARK in text[offsets[start] : offsets[end - 1]],
         )
-        for start, end in (spans[index] for index in line_order)
+        for start, end in (line_spans[index] for index in line_order)
     ]
-
-
-def _read_word_boxes(layer: TextLayer, matches: list[re.Match[str]]) -> NDArray[np.float32]:
-    """Join the user-space boxes of each word's first and last character; the rest lie between."""
-    first = layer.read_boxes([match.start() for match in matches])
-    last = layer.read_boxes([match.end() - 1 for match in matches])
-    corners = np.hstack([first, last]).reshape(-1, 4, 2)
-    return np.hstack([corners.min(axis=1), corners.max(axis=1)])
 
 
 def _find_line_starts(layer: TextLayer, offsets: list[int], boxes: Boxes) -> list[int]:

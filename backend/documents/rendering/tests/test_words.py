@@ -97,3 +97,19 @@ def test_superscript_does_not_break_its_line():
         canvas.drawString(165, 700, "at most")
 
     assert "\n" not in render_text(build_pdf(draw_page))["text"]
+
+
+@pytest.mark.parametrize("rotation", [0, 90])
+def test_table_cells_set_apart_by_character_spacing_are_separate_words(rotation):
+    def draw_page(canvas):
+        canvas.translate(300, 400)
+        canvas.rotate(rotation)
+        canvas.drawString(0, 0, "037", charSpace=30)
+
+    assert render_text(build_pdf(draw_page))["text"] == "0 3 7"
+
+
+def test_letter_spaced_heading_is_one_word():
+    pdf = build_pdf(lambda canvas: canvas.drawString(100, 700, "WARNING", charSpace=3))
+
+    assert render_text(pdf)["text"] == "WARNING"
