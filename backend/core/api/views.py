@@ -55,8 +55,10 @@ class CollectionSchema(ErrorAwareSchema):
         ]
 
 
+# Without no-store, the phone's HTTP cache keeps a copy of notes and reports after a sign-out. It is
+# set last, because conditional_page gives no ETag to a response that already has it.
 @method_decorator(
-    [gzip_page, conditional_page, cache_control(private=True, no_cache=True)],
+    [cache_control(private=True, no_store=True), gzip_page, conditional_page],
     name="dispatch",
 )
 class CollectionView(DeviceView):

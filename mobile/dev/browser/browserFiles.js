@@ -59,8 +59,7 @@ export function createBrowserFiles() {
   }
 
   return createFiles({
-    // The HTTP cache would answer while the preview is offline, which a phone's would not.
-    fetch: (url, options) => fetch(url, { ...options, cache: "no-store" }),
+    fetch,
     openWriter(location) {
       const chunks = [];
       return {
