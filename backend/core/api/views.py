@@ -2,12 +2,12 @@
 
 from typing import Any, ClassVar, cast
 
-from django.http import HttpRequest, HttpResponse, JsonResponse
-from django.utils.decorators import method_decorator
+from django.http import HttpRequest, HttpResponse, HttpResponseBase, JsonResponse
+from django.middleware.http import ConditionalGetMiddleware
+from django.utils.decorators import decorator_from_middleware, method_decorator
 from django.views import defaults
 from django.views.decorators.cache import cache_control
 from django.views.decorators.gzip import gzip_page
-from django.views.decorators.http import conditional_page
 from drf_spectacular.utils import OpenApiParameter, OpenApiResponse, inline_serializer
 from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
@@ -55,10 +55,20 @@ class CollectionSchema(ErrorAwareSchema):
         ]
 
 
-# Without no-store, the phone's HTTP cache keeps a copy of notes and reports after a sign-out. It is
-# set last, because conditional_page gives no ETag to a response that already has it.
+class UncachedConditionalGetMiddleware(ConditionalGetMiddleware):
+    """Adds an ETag to a no-store response too: the app keeps the ETag in its own database."""
+
+    def needs_etag(self, response: HttpResponseBase) -> bool:
+        return True
+
+
 @method_decorator(
-    [cache_control(private=True, no_store=True), gzip_page, conditional_page],
+    [
+        gzip_page,
+        decorator_from_middleware(UncachedConditionalGetMiddleware),
+        # The phone's HTTP cache would keep a copy of notes and reports after a sign-out.
+        cache_control(private=True, no_store=True),
+    ],
     name="dispatch",
 )
 class CollectionView(DeviceView):
