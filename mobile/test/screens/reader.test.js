@@ -247,6 +247,14 @@ describe("revisions", () => {
     expect(await screen.findByText("Not yet in force. Effective on 15 Jan 2099")).toBeOnTheScreen();
   });
 
+  test("a revision that requires acknowledgement shows its banner and is recorded as opened", async () => {
+    const library = await createDeviceWithDocument({ ...QRH, requiresAck: true });
+    await renderReader(library);
+    await screen.findByText("Rev 14 awaits your acknowledgement");
+    const { currentRevision } = await library.device.call(getLibraryDocument, library.document.id);
+    expect(currentRevision.openedAt).toEqual(expect.any(String));
+  });
+
   test("a document that is not on the device opens after its download", async () => {
     const { device, document } = await createDeviceWithDocument(QRH);
     await device.call(removeDocumentFiles, document.id);

@@ -25,7 +25,13 @@ export function PageIndicator({ page, isLabelOnly = false }) {
         onPress={() => setIsJumping(true)}
         style={[styles.indicator, { backgroundColor: colors.surfaceMuted }]}
       >
-        <Text variant="compact" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="compact"
+          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+        >
           <Text variant="rowTitle">{label}</Text>
           {!isLabelOnly && text.slice(label.length)}
         </Text>

@@ -12,7 +12,7 @@ export function PageMatches({ pageText, query, matchMode, activeIndex }) {
     [matchMode, pageText, query],
   );
   // The inner ring keeps the outline visible on a coloured heading.
-  const outline = { boxShadow: `0 0 0 1px ${colors.page}, 0 0 0 3px ${colors.primary}` };
+  const outline = { boxShadow: `0 0 0 0.5px ${colors.page}, 0 0 0 2px ${colors.primary}` };
   return matches.map(({ start, boxes }, index) => (
     <PageMarks
       key={start}

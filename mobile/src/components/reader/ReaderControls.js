@@ -1,5 +1,6 @@
 // The reader's buttons. A wide window has them all in the header; a narrow one has a toolbar too.
 import { useRouter } from "expo-router";
+import { useWindowDimensions } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { PageIndicator } from "@/components/reader/PageIndicator";
@@ -9,6 +10,8 @@ import { IconButton } from "@/components/ui";
 import { t } from "@/i18n";
 import { updateSettings } from "@/store/settings.store";
 import { useTheme } from "@/theme";
+
+const FULL_INDICATOR_WINDOW_WIDTH = 360;
 
 const PANELS = {
   contents: { side: "left", icon: "list" },
@@ -73,7 +76,7 @@ export function HeaderControls({ page, panels, display, frame }) {
   }
   return (
     <>
-      {panels.isWide && (
+      {!panels.hasToolbar && (
         <>
           <PageIndicator page={page} />
           <PanelButton name={panels.left ?? "contents"} panels={panels} />
@@ -95,11 +98,12 @@ export function HeaderControls({ page, panels, display, frame }) {
 }
 
 export function ReaderToolbar({ page, panels, display }) {
+  const { width } = useWindowDimensions();
   return (
     <ReaderBar>
       <PanelButton name="contents" panels={panels} />
       <PanelButton name="tabs" panels={panels} />
-      <PageIndicator page={page} />
+      <PageIndicator page={page} isLabelOnly={width < FULL_INDICATOR_WINDOW_WIDTH} />
       <PanelButton name="notes" panels={panels} />
       <DisplayButtons display={display} />
     </ReaderBar>

@@ -15,7 +15,7 @@ export function ReaderFooter({ position, panels, display, history, search, isFul
   const { annotations, tabs, moveId, selection, undoBar } = useAnnotations();
   const movedItem = [...annotations, ...tabs].find(({ id }) => id === moveId);
   const hasSelectionBar = selection !== null && !movedItem;
-  const hasToolbar = !panels.isWide && !isFullscreen && !hasSelectionBar;
+  const hasToolbar = panels.hasToolbar && !isFullscreen && !hasSelectionBar;
   return (
     <View style={{ paddingBottom: insets.bottom }}>
       {!panels.hasOpenDrawer && undoBar}

@@ -2,15 +2,19 @@
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 
-// From this window width, every control fits in the header and both sidebars fit beside a page.
-const WIDE_WINDOW_WIDTH = 1000;
+// From this width, a tablet fits every control in the header and both sidebars beside a page.
+const WIDE_TABLET_WIDTH = 1000;
+// A phone in landscape has no rail and no split view, and needs the toolbar's height.
+const WIDE_PHONE_WIDTH = 740;
 
 export function usePanels({ isTablet, isSplit, isFullscreen }) {
   const { width } = useWindowDimensions();
   const isDocked = isTablet && !isSplit;
-  const isWide = isDocked && width >= WIDE_WINDOW_WIDTH;
+  const isWide = isDocked && width >= WIDE_TABLET_WIDTH;
+  const hasToolbar = isTablet ? !isWide : width < WIDE_PHONE_WIDTH;
   // Sidebars keep their state through fullscreen and split view, and never turn into open drawers.
-  const [sidebars, setSidebars] = useState({ left: isWide ? "contents" : null, right: null });
+  const [chosenSidebars, setSidebars] = useState(null);
+  const sidebars = chosenSidebars ?? (isWide ? { left: "contents" } : {});
   const [drawers, setDrawers] = useState({});
   const [panels, setPanels] = isDocked ? [sidebars, setSidebars] : [drawers, setDrawers];
 
@@ -23,7 +27,7 @@ export function usePanels({ isTablet, isSplit, isFullscreen }) {
 
   return {
     isDocked,
-    isWide,
+    hasToolbar,
     hasOpenDrawer: !isDocked && Boolean(left || right),
     left,
     right,

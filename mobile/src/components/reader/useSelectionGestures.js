@@ -5,15 +5,11 @@ import { useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 
 import { useAnnotations } from "@/components/reader/AnnotationContext";
-import { createRange, findWordAtPoint } from "@/utils/text/selection";
+import { createRange, findWordAtPoint, getBoxCenter } from "@/utils/text/selection";
 
 const LONG_PRESS_MS = 400;
 // How far from a word, in points, a long press still selects it.
 const WORD_SLOP = 20;
-
-function getCenter([left, top, right, bottom]) {
-  return { x: (left + right) / 2, y: (top + bottom) / 2 };
-}
 
 export function useSelectionGestures({ page, words, width, height }) {
   const { selection, setSelection, clearSelection } = useAnnotations();
@@ -30,7 +26,7 @@ export function useSelectionGestures({ page, words, width, height }) {
         return;
       }
       selectionAsync();
-      const origin = getCenter(words[index].box);
+      const origin = getBoxCenter(words[index].box);
       setSelection({ page, range: createRange(index, index), anchorIndex: index, origin });
     }
 
@@ -56,7 +52,7 @@ export function useSelectionGestures({ page, words, width, height }) {
               current && {
                 ...current,
                 anchorIndex: current.range[anchoredEnd],
-                origin: getCenter(words[current.range[draggedEnd]].box),
+                origin: getBoxCenter(words[current.range[draggedEnd]].box),
               },
           ),
         )

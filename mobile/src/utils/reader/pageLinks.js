@@ -1,11 +1,6 @@
 // Prepares a page's internal links for touch and for screen readers.
 import { listPageWords } from "@/utils/text/pageWords";
-
-function containsCenter([left, top, right, bottom], box) {
-  const x = (box[0] + box[2]) / 2;
-  const y = (box[1] + box[3]) / 2;
-  return x >= left && x <= right && y >= top && y <= bottom;
-}
+import { containsPoint, getBoxCenter } from "@/utils/text/selection";
 
 /** Grows `box` towards `minimumHeight`, by at most half the gap to a box above or below it. */
 function expandBox(box, otherBoxes, minimumHeight) {
@@ -27,7 +22,7 @@ export function listPageLinks(pageText, minimumHeight) {
     ...link,
     touchBox: expandBox(link.box, boxes, minimumHeight),
     text: words
-      .filter((word) => containsCenter(link.box, word.box))
+      .filter((word) => containsPoint(link.box, getBoxCenter(word.box)))
       .map((word) => word.text)
       .join(" "),
   }));

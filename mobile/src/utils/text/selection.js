@@ -13,13 +13,26 @@ export function getBoxCenter([left, top, right, bottom]) {
   return { x: (left + right) / 2, y: (top + bottom) / 2 };
 }
 
+export function containsPoint([left, top, right, bottom], { x, y }) {
+  return x >= left && x <= right && y >= top && y <= bottom;
+}
+
+function listEnclosingLines(words, point) {
+  const lineIndexes = [...new Set(words.map(({ lineIndex }) => lineIndex))];
+  const lineBoxes = getLineBoxes(words);
+  return lineIndexes.filter((_, index) => containsPoint(lineBoxes[index], point));
+}
+
 /**
  * Returns the index of the word nearest to `point`, or null when none is within `maxDistance`
  * page widths. `aspectRatio` is the page's height divided by its width.
  */
 export function findWordAtPoint(words, point, { maxDistance = Infinity, aspectRatio = 1 } = {}) {
   let nearest = { index: null, distance: maxDistance, centerDistance: Infinity };
-  words.forEach(({ box }, index) => {
+  // On a dot leader, a word of the next line is often nearer than the words of the point's own.
+  const enclosingLines = listEnclosingLines(words, point);
+  words.forEach(({ box, lineIndex }, index) => {
+    if (enclosingLines.length > 0 && !enclosingLines.includes(lineIndex)) return;
     const distance = calculateDistance(box, point, aspectRatio);
     if (distance > nearest.distance) return;
     // The boxes of tightly set lines overlap, so the nearer centre decides between them.

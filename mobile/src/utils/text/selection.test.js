@@ -21,6 +21,16 @@ describe("findWordAtPoint", () => {
     expect(findWordAtPoint(WORDS, { ...getBoxCenter(getWordBox(1, 0)), x: 0.9 })).toBe(5);
   });
 
+  test("stays on the point's line across a dot leader", () => {
+    const words = [
+      { lineIndex: 0, box: [0.1, 0.1, 0.9, 0.12] },
+      { lineIndex: 1, box: [0.1, 0.13, 0.2, 0.15] },
+      { lineIndex: 1, box: [0.8, 0.13, 0.9, 0.15] },
+    ];
+
+    expect(findWordAtPoint(words, { x: 0.6, y: 0.14 })).toBe(2);
+  });
+
   test("returns null beyond maxDistance", () => {
     expect(findWordAtPoint(WORDS, { x: 0.9, y: 0.9 }, { maxDistance: 0.05 })).toBeNull();
   });
