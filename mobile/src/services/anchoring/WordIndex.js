@@ -1,169 +1,194 @@
 // The words of a whole revision as one sequence across page breaks, with the positions at which
-// each word occurs. A position is an index into that sequence.
-import { canContinueWord, getWordKey, hasTrailingHyphen } from "./words";
-
-export const UNKNOWN_WORD_ID = -1;
+// each word occurs. A position is an index into that sequence, and a span is `{ start, end }`: the
+// positions from `start` up to, but excluding, `end`. Only numbers are stored for each word, because
+// a large manual has millions.
+import { Vocabulary } from "./Vocabulary";
+import { canContinueWord, countParts, hasDividedWord, hasTrailingHyphen, splitWords } from "./words";
 
 const SECTION_NUMBER = /^[\d.\s-]+/;
+// Equal to no word id, the id of an unknown word included.
+const UNUSED = -2;
+const INITIAL_CAPACITY = 1024;
+
+function growArray(array, capacity) {
+  const grownArray = new Int32Array(capacity).fill(UNUSED);
+  grownArray.set(array);
+  return grownArray;
+}
 
 export class WordIndex {
-  // Parallel arrays by position; an object for each word would take several times the memory.
-  ids = [];
-  texts = [];
+  vocabulary = new Vocabulary();
+  wordCount = 0;
+  ids = growArray([], INITIAL_CAPACITY);
+  lineIndexes = growArray([], INITIAL_CAPACITY);
+  /**
+   * `{ text, start, page, firstWord, isHeading, heading }`. A hyphenated word belongs to the line on
+   * which it starts: that line's `continuations` say where the other parts are printed, and the line
+   * that lost them `isRemainder`.
+   */
   lines = [];
-  pageWordIndexes = [];
-
-  idByKey = new Map();
-  entryByText = new Map();
-  positionsById = [];
-  firstPositionByPage = new Map();
-  /** The later parts of each hyphenated word, as `{ line, pageWordIndex }`. */
-  continuationsByPosition = new Map();
-
+  startByPage = new Map();
   heading = "";
-  isLastWordHyphenated = false;
+
+  // The occurrences of each word form a linked list, from its last position backwards.
+  previousPositions = null;
+  lastPositions = null;
+  occurrenceCounts = null;
 
   /** Appends a page, without the lines at `skippedLineIndexes`. Pages must come in order. */
   addPage({ page, text, headingLines }, skippedLineIndexes) {
-    this.firstPositionByPage.set(page, this.ids.length);
+    this.startByPage.set(page, this.wordCount);
     if (text === "") return;
-    let pageWordIndex = 0;
+    let firstWord = 0;
     text.split("\n").forEach((lineText, lineIndex) => {
-      const words = lineText.split(" ");
+      const parts = lineText.split(" ");
       if (!skippedLineIndexes.includes(lineIndex)) {
         const isHeading = headingLines.includes(lineIndex);
         if (isHeading) this.heading = lineText.replace(SECTION_NUMBER, "").toLowerCase();
-        this.addLine({ page, isHeading, heading: this.heading }, words, pageWordIndex);
+        this.addLine({ text: lineText, start: 0, page, firstWord, isHeading, heading: this.heading }, parts);
       }
-      pageWordIndex += words.length;
+      firstWord += parts.length;
     });
   }
 
-  addLine(line, words, firstPageWordIndex) {
-    const { ids, texts, lines, pageWordIndexes, entryByText } = this;
-    for (let offset = 0; offset < words.length; offset += 1) {
-      const word = words[offset];
-      if (this.isLastWordHyphenated && canContinueWord(word)) {
-        this.continueLastWord(word, { line, pageWordIndex: firstPageWordIndex + offset });
-        continue;
-      }
-      const entry = entryByText.get(word) ?? this.createEntry(word);
-      entry.positions.push(ids.length);
-      ids.push(entry.id);
-      texts.push(entry.text);
-      lines.push(line);
-      pageWordIndexes.push(firstPageWordIndex + offset);
-      this.isLastWordHyphenated = entry.isHyphenated;
+  addLine(line, parts) {
+    const previousLine = this.lines[this.lines.length - 1];
+    const isContinuation =
+      previousLine !== undefined && hasTrailingHyphen(previousLine.text) && canContinueWord(line.text);
+    if (isContinuation) this.moveFirstWord(line, previousLine);
+    if (line.text === "") return;
+
+    const words = isContinuation || hasDividedWord(line.text) ? splitWords(line.text) : parts;
+    const end = this.wordCount + words.length;
+    if (end > this.ids.length) {
+      this.ids = growArray(this.ids, end * 2);
+      this.lineIndexes = growArray(this.lineIndexes, end * 2);
+    }
+    line.start = this.wordCount;
+    this.ids.set(this.vocabulary.addWords(words), line.start);
+    this.lineIndexes.fill(this.lines.length, line.start, end);
+    this.lines.push(line);
+    this.wordCount = end;
+  }
+
+  moveFirstWord(line, previousLine) {
+    const [word] = splitWords(line.text);
+    previousLine.text += `\n${word}`;
+    previousLine.continuations ??= [];
+    for (let count = countParts(word); count > 0; count -= 1) {
+      previousLine.continuations.push({ page: line.page, word: line.firstWord });
+      line.firstWord += 1;
+    }
+    line.text = line.text.slice(word.length + 1);
+    line.isRemainder = true;
+    [this.ids[this.wordCount - 1]] = this.vocabulary.addWords(splitWords(previousLine.text).slice(-1));
+  }
+
+  /** Links the occurrences in a span. Call it for consecutive spans, after the last page is added. */
+  linkOccurrences({ start, end }) {
+    this.previousPositions ??= new Int32Array(this.wordCount);
+    this.lastPositions ??= new Int32Array(this.vocabulary.size).fill(-1);
+    this.occurrenceCounts ??= new Int32Array(this.vocabulary.size);
+    const { ids, previousPositions, lastPositions, occurrenceCounts } = this;
+    for (let position = start; position < end; position += 1) {
+      const id = ids[position];
+      previousPositions[position] = lastPositions[id];
+      lastPositions[id] = position;
+      occurrenceCounts[id] += 1;
     }
   }
 
-  continueLastWord(word, part) {
-    const position = this.ids.length - 1;
-    const text = this.texts[position] + (part.line === this.lines[position] ? " " : "\n") + word;
-    const entry = this.entryByText.get(text) ?? this.createEntry(text);
-    this.positionsById[this.ids[position]].pop();
-    entry.positions.push(position);
-    this.ids[position] = entry.id;
-    this.texts[position] = text;
-    this.continuationsByPosition.set(position, [...this.listParts(position).slice(1), part]);
-    this.isLastWordHyphenated = entry.isHyphenated;
+  /** Returns undefined outside the text. */
+  getLine(position) {
+    return this.lines[this.lineIndexes[position]];
   }
 
-  createEntry(text) {
-    const key = getWordKey(text);
-    if (!this.idByKey.has(key)) {
-      this.idByKey.set(key, this.positionsById.length);
-      this.positionsById.push([]);
-    }
-    const id = this.idByKey.get(key);
-    const isHyphenated = hasTrailingHyphen(text);
-    const entry = { id, text, isHyphenated, positions: this.positionsById[id] };
-    this.entryByText.set(text, entry);
-    return entry;
+  /** Returns "" outside the text. */
+  getWord(position) {
+    const line = this.getLine(position);
+    return line ? splitWords(line.text)[position - line.start] : "";
   }
 
-  getWordId(word) {
-    return this.entryByText.get(word)?.id ?? this.idByKey.get(getWordKey(word)) ?? UNKNOWN_WORD_ID;
-  }
-
-  /** Returns where the word at `position` is printed: once, or once for each hyphenated part. */
-  listParts(position) {
-    return [
-      { line: this.lines[position], pageWordIndex: this.pageWordIndexes[position] },
-      ...(this.continuationsByPosition.get(position) ?? []),
-    ];
-  }
-
-  /** Returns `{ position, partIndex }` of a word of a page, or null if its line was skipped. */
-  findPosition(page, pageWordIndex) {
-    const { start, end } = this.getPageSpan(page);
-    for (let position = Math.max(0, start - 1); position < end; position += 1) {
-      const partIndex = this.listParts(position).findIndex(
-        (part) => part.line.page === page && part.pageWordIndex === pageWordIndex,
-      );
-      if (partIndex >= 0) return { position, partIndex };
-    }
-    return null;
-  }
-
-  /** A span is `{ start, end }`: the positions from `start` up to, but excluding, `end`. */
   getPageSpan(page) {
-    const start = this.firstPositionByPage.get(page) ?? this.ids.length;
-    return { start, end: this.firstPositionByPage.get(page + 1) ?? this.ids.length };
+    const start = this.startByPage.get(page) ?? this.wordCount;
+    return { start, end: this.startByPage.get(page + 1) ?? this.wordCount };
   }
 
   /** Returns the space or line feed that precedes the word at `position`. */
   getSeparator(position) {
-    if (position <= 0 || position >= this.ids.length) return "";
-    const continuations = this.continuationsByPosition.get(position - 1);
-    const previousLine = continuations?.[continuations.length - 1].line ?? this.lines[position - 1];
-    return previousLine === this.lines[position] ? " " : "\n";
+    if (position <= 0 || position >= this.wordCount) return "";
+    const line = this.getLine(position);
+    return position === line.start && !line.isRemainder ? "\n" : " ";
   }
 
   /** Returns the text of a span with its line breaks. The span may extend past either end. */
-  getText({ start, end }) {
-    const first = Math.max(0, start);
-    const last = Math.min(this.ids.length, end) - 1;
+  getText(span) {
+    const end = Math.min(this.wordCount, span.end);
     let text = "";
-    for (let position = first; position <= last; position += 1) {
-      text +=
-        position === first ? this.texts[first] : this.getSeparator(position) + this.texts[position];
+    for (let position = Math.max(0, span.start); position < end; ) {
+      const line = this.getLine(position);
+      const words = splitWords(line.text).slice(position - line.start, end - line.start);
+      text += (text === "" ? "" : this.getSeparator(position)) + words.join(" ");
+      position += words.length;
     }
     return text;
   }
 
-  /** Returns a span as `{ page, firstWord, lastWord }` for each run of words on a page. */
-  listRanges({ start, end }, skippedPartCount = 0) {
-    const ranges = [];
-    for (let position = start; position < end; position += 1) {
-      const parts = this.listParts(position);
-      const firstPartIndex = position === start ? Math.min(skippedPartCount, parts.length - 1) : 0;
-      for (const { line, pageWordIndex } of parts.slice(firstPartIndex)) {
-        const range = ranges[ranges.length - 1];
-        const isAdjacent = range?.page === line.page && range.lastWord === pageWordIndex - 1;
-        if (isAdjacent) range.lastWord = pageWordIndex;
-        else ranges.push({ page: line.page, firstWord: pageWordIndex, lastWord: pageWordIndex });
+  /** Returns `{ position, partIndex, page, word }` for each printed part of the words of a span. */
+  listParts({ start, end }) {
+    const parts = [];
+    for (let position = start; position < end; ) {
+      const line = this.getLine(position);
+      const locations = line.text.split("\n")[0].split(" ").map((_, offset) => ({ page: line.page, word: line.firstWord + offset }));
+      locations.push(...(line.continuations ?? []));
+      position = line.start;
+      for (const word of splitWords(line.text)) {
+        const wordLocations = locations.splice(0, countParts(word));
+        if (position >= start && position < end) {
+          parts.push(...wordLocations.map((location, partIndex) => ({ ...location, position, partIndex })));
+        }
+        position += 1;
       }
+    }
+    return parts;
+  }
+
+  /** Returns `{ position, partIndex }` of a word of a page, or undefined if its line was skipped. */
+  findPosition(page, word) {
+    const { start, end } = this.getPageSpan(page);
+    const parts = this.listParts({ start: Math.max(0, start - 1), end });
+    return parts.find((part) => part.page === page && part.word === word);
+  }
+
+  /** Returns a span as `{ page, firstWord, lastWord }` for each run of words on a page. */
+  listRanges(span, skippedPartCount) {
+    const parts = this.listParts(span);
+    const firstWordPartCount = parts.filter(({ position }) => position === span.start).length;
+    const ranges = [];
+    for (const { page, word } of parts.slice(Math.min(skippedPartCount, firstWordPartCount - 1))) {
+      const range = ranges.at(-1);
+      if (range?.page === page && range.lastWord === word - 1) range.lastWord = word;
+      else ranges.push({ page, firstWord: word, lastWord: word });
     }
     return ranges;
   }
 
   /**
-   * Returns the start position of each occurrence of `wordIds`, by way of its rarest word. Returns
-   * none if even that word occurs more than `maxOccurrenceCount` times.
+   * Returns the start position of each occurrence of `wordIds`, by way of its rarest word, or null
+   * if even that word occurs more than `maxOccurrenceCount` times.
    */
   findOccurrences(wordIds, maxOccurrenceCount = Infinity) {
-    if (wordIds.length === 0 || wordIds.includes(UNKNOWN_WORD_ID)) return [];
-    const counts = wordIds.map((id) => this.positionsById[id].length);
+    const counts = wordIds.map((id) => this.occurrenceCounts[id] ?? 0);
     const minCount = Math.min(...counts);
-    if (minCount > maxOccurrenceCount) return [];
+    if (minCount === 0) return [];
+    if (minCount > maxOccurrenceCount) return null;
 
     const rarestOffset = counts.indexOf(minCount);
-    const positions = this.positionsById[wordIds[rarestOffset]];
-    const { ids } = this;
+    const { ids, previousPositions } = this;
     const starts = [];
-    for (let index = 0; index < positions.length; index += 1) {
-      const start = positions[index] - rarestOffset;
+    let position = this.lastPositions[wordIds[rarestOffset]];
+    for (; position >= 0; position = previousPositions[position]) {
+      const start = position - rarestOffset;
       let offset = 0;
       while (offset < wordIds.length && ids[start + offset] === wordIds[offset]) offset += 1;
       if (offset === wordIds.length) starts.push(start);

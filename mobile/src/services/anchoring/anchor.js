@@ -3,7 +3,7 @@
 import { REVIEW_REASON } from "@/utils/annotationRules";
 
 import { getSurroundingText } from "./sentences";
-import { createTextAnchor, findPageAnchorSpan, locateTextAnchor } from "./textAnchor";
+import { createTextAnchor, findContextPage, findPageAnchorSpan, locateTextAnchor } from "./textAnchor";
 
 /** @import { RevisionText } from "./revisionText" */
 /** @import { components } from "@/api/schema" */
@@ -36,7 +36,7 @@ function createPagePassage(index, page) {
  * @returns {Promise<Anchor>}
  */
 export async function createAnchor(revisionText, { page, ranges }) {
-  const { pageHashes, bodyIndex, getFullIndex } = revisionText;
+  const { pageHashes, bodyIndex, buildNearbyIndex } = revisionText;
   const imageSha256 = pageHashes[page - 1];
   if (imageSha256 === undefined) {
     throw new RangeError(`page must be between 1 and ${pageHashes.length}, got ${page}`);
@@ -46,7 +46,7 @@ export async function createAnchor(revisionText, { page, ranges }) {
   }
   const passage =
     createRangePassage(bodyIndex, ranges, false) ??
-    createRangePassage(await getFullIndex(), ranges, true);
+    createRangePassage(await buildNearbyIndex(page), ranges, true);
   if (!passage) throw new RangeError(`ranges must name words, got ${JSON.stringify(ranges)}`);
   return { ranges, imageSha256, passage };
 }
@@ -65,6 +65,12 @@ function locateImage(revisionText, page, imageSha256) {
   return isUnique
     ? { page: pageIndex + 1, ranges: [], review: null }
     : createLostPosition(revisionText, page, REVIEW_REASON.PAGE_CHANGED);
+}
+
+/** Margin text recurs on every page, so the body text around it decides which pages to search. */
+function findMarginIndex({ bodyIndex, buildNearbyIndex }, passage) {
+  const page = findContextPage(bodyIndex, passage);
+  return page && buildNearbyIndex(page);
 }
 
 function describeChange(reason, oldPassage, newPassage) {
@@ -86,7 +92,8 @@ export async function locateAnchor(revisionText, { revisionId, page, anchor }) {
   if (!anchor.passage) return locateImage(revisionText, page, anchor.imageSha256);
 
   const { isInMargin, skippedPartCount } = anchor.passage;
-  const index = isInMargin ? await revisionText.getFullIndex() : revisionText.bodyIndex;
+  const index = isInMargin ? await findMarginIndex(revisionText, anchor.passage) : revisionText.bodyIndex;
+  if (!index) return createLostPosition(revisionText, page, REVIEW_REASON.AMBIGUOUS);
   const { span, passage, reviewReason } = locateTextAnchor(index, anchor.passage);
   if (!span) return createLostPosition(revisionText, page, reviewReason);
 

@@ -13,7 +13,7 @@ const HALF_CREDIT_SHIFT = 4;
 const HEADING_WEIGHT = 4;
 const SEED_WORD_COUNT = 3;
 const MAX_SEED_DISTANCE = 18;
-const MAX_SEED_OCCURRENCE_COUNT = 2000;
+const MAX_OCCURRENCE_COUNT = 400;
 
 const WEIGHTS = Array.from(
   { length: CONTEXT_WORD_COUNT },
@@ -22,7 +22,7 @@ const WEIGHTS = Array.from(
 
 /** Converts an anchor's words to the ids of `index`. Both contexts run outwards from the text. */
 export function createPattern(index, { text, before, after, heading }) {
-  const convertToIds = (passage) => splitWords(passage).map((word) => index.getWordId(word));
+  const convertToIds = (passage) => splitWords(passage).map((word) => index.vocabulary.getWordId(word));
   const pattern = {
     text: convertToIds(text),
     before: convertToIds(before).reverse().slice(0, CONTEXT_WORD_COUNT),
@@ -46,10 +46,11 @@ function countEqualWords(ids, first, step, context) {
  * Words count in pairs, so that a stray "the" earns nothing, and may be shifted by an edit.
  */
 function measureSide(ids, first, step, context) {
-  const window = [];
-  for (let distance = 0; distance < context.length + MAX_SHIFT; distance += 1) {
-    window.push(ids[first + distance * step]);
-  }
+  const length = context.length + MAX_SHIFT;
+  const window =
+    step > 0
+      ? ids.subarray(Math.max(0, first), Math.max(0, first + length))
+      : ids.slice(Math.max(0, first + 1 - length), Math.max(0, first + 1)).reverse();
   let weight = window[0] === context[0] && context.length > 0 ? WEIGHTS[0] : 0;
   let shift = 0;
   for (let distance = 1; distance < context.length; distance += 1) {
@@ -72,7 +73,7 @@ function measureSide(ids, first, step, context) {
 /** `score` is the matching fraction of the context, and `weight` its size in words. */
 function createCandidate(index, pattern, start) {
   const end = start + pattern.text.length;
-  const hasSameHeading = (index.lines[start]?.heading ?? "") === pattern.heading;
+  const hasSameHeading = (index.getLine(start)?.heading ?? "") === pattern.heading;
   const weight =
     measureSide(index.ids, start - 1, -1, pattern.before) +
     measureSide(index.ids, end, 1, pattern.after) +
@@ -82,15 +83,15 @@ function createCandidate(index, pattern, start) {
 }
 
 /** Keeps the starts with the longest unchanged context, because scoring thousands is too slow. */
-function shortlistStarts({ ids, lines }, { text, before, after, heading }, starts) {
+function shortlistStarts(index, { text, before, after, heading }, starts) {
   if (starts.length <= MAX_CANDIDATE_COUNT) return starts;
   const startsByCount = [];
-  for (let index = 0; index < starts.length; index += 1) {
-    const start = starts[index];
+  const { ids } = index;
+  for (const start of starts) {
     const count =
       countEqualWords(ids, start - 1, -1, before) +
       countEqualWords(ids, start + text.length, 1, after) +
-      (lines[start]?.heading === heading ? HEADING_WEIGHT : 0);
+      (index.getLine(start)?.heading === heading ? HEADING_WEIGHT : 0);
     (startsByCount[count] ??= []).push(start);
   }
   return startsByCount.reverse().flat().slice(0, MAX_CANDIDATE_COUNT);
@@ -102,16 +103,26 @@ function rankCandidates(index, pattern, starts) {
     .sort((a, b) => b.score - a.score);
 }
 
+/** Finds text such as "of the" only where the words on at least one side of it are unchanged. */
+function findCommonText(index, { text, before, after }) {
+  const previousIds = before.slice(0, SEED_WORD_COUNT).reverse();
+  const nextIds = after.slice(0, SEED_WORD_COUNT);
+  const previousStarts = index.findOccurrences([...previousIds, ...text]);
+  const starts = index.findOccurrences([...text, ...nextIds]);
+  return [...new Set([...previousStarts.map((start) => start + previousIds.length), ...starts])];
+}
+
 /** Returns the occurrences of the pattern's text, best context first. */
 export function findTextCandidates(index, pattern) {
-  return rankCandidates(index, pattern, index.findOccurrences(pattern.text));
+  const starts = index.findOccurrences(pattern.text, MAX_OCCURRENCE_COUNT);
+  return rankCandidates(index, pattern, starts ?? findCommonText(index, pattern));
 }
 
 /** Returns where the pattern's context suggests that its text was, whatever is there now. */
 export function findContextCandidates(index, pattern) {
   const starts = new Set();
   const findSeed = (ids) =>
-    ids.length === SEED_WORD_COUNT ? index.findOccurrences(ids, MAX_SEED_OCCURRENCE_COUNT) : [];
+    ids.length === SEED_WORD_COUNT ? (index.findOccurrences(ids, MAX_OCCURRENCE_COUNT) ?? []) : [];
   for (let distance = 0; distance <= MAX_SEED_DISTANCE; distance += SEED_WORD_COUNT) {
     const seedEnd = distance + SEED_WORD_COUNT;
     for (const position of findSeed(pattern.before.slice(distance, seedEnd).reverse())) {
@@ -124,20 +135,19 @@ export function findContextCandidates(index, pattern) {
   return rankCandidates(index, pattern, [...starts]);
 }
 
-/** Names the nearest word on each side, and the heading, in which a candidate's context differs. */
+/** Names where a candidate's context first differs on each side, and its heading if that does. */
 export function listDifferences(index, pattern, { start, end }) {
-  const differences = [];
-  const heading = index.lines[start]?.heading ?? "";
-  if (heading !== pattern.heading) differences.push(`heading ${heading}`);
-  for (const [side, first, step] of [
-    ["before", start - 1, -1],
-    ["after", end, 1],
-  ]) {
-    const distance = countEqualWords(index.ids, first, step, pattern[side]);
-    const word = index.texts[first + distance * step];
-    if (distance < pattern[side].length && word !== undefined) {
-      differences.push(`${side} ${distance} ${getWordKey(word)}`);
-    }
-  }
-  return differences;
+  const { ids } = index;
+  const heading = index.getLine(start)?.heading ?? "";
+  const beforeCount = countEqualWords(ids, start - 1, -1, pattern.before);
+  const afterCount = countEqualWords(ids, end, 1, pattern.after);
+  const getKeyAt = (position) => getWordKey(index.getWord(position));
+  // Shared text usually starts after a title, so any other word at that distance is another title.
+  const beforeKey = getKeyAt(start - 1 - beforeCount);
+  const isTitle = beforeCount > 0 && !/\d/.test(beforeKey);
+  return [
+    heading !== pattern.heading && `heading ${heading}`,
+    beforeCount < pattern.before.length && `before ${beforeCount} ${isTitle ? "" : beforeKey}`,
+    afterCount < pattern.after.length && `after ${afterCount} ${getKeyAt(end + afterCount)}`,
+  ].filter(Boolean);
 }

@@ -70,8 +70,8 @@ function isPrefix(quantities, otherQuantities) {
  * quantities of each passage are looked for in the whole context of the other.
  */
 export function hasNumberChanged(oldPassage, newPassage) {
-  if (oldPassage.before === newPassage.before && oldPassage.after === newPassage.after)
-    return false;
+  const joinLines = ({ before, after }) => `${before}|${after}`.replaceAll("\n", " ");
+  if (joinLines(oldPassage) === joinLines(newPassage)) return false;
   const newSides = listSides(newPassage);
   return listSides(oldPassage).some(
     (oldSide, index) =>

@@ -8,7 +8,8 @@ import { findMarginLines } from "./marginLines";
 import { mapInSlices } from "./timeSlicer";
 import { WordIndex } from "./WordIndex";
 
-const PAGES_PER_QUERY = 100;
+const PAGES_PER_QUERY = 50;
+const NEARBY_PAGE_COUNT = 3;
 
 const lastTextByDatabase = new WeakMap();
 
@@ -17,6 +18,7 @@ async function buildWordIndex(pages, includesMargins) {
   await mapInSlices(pages, (page, pageIndex) =>
     index.addPage(page, includesMargins ? [] : findMarginLines(pages, pageIndex)),
   );
+  await mapInSlices(pages, ({ page }) => index.linkOccurrences(index.getPageSpan(page)));
   return index;
 }
 
@@ -37,17 +39,17 @@ async function readPages(database, revisionId, pageCount) {
  * @property {string} revisionId
  * @property {string[]} pageHashes The SHA-256 of each page's image, in page order.
  * @property {WordIndex} bodyIndex The words without running headers and footers.
- * @property {() => Promise<WordIndex>} getFullIndex All words. Few anchors need it.
+ * @property {(page: number) => Promise<WordIndex>} buildNearbyIndex All words of the pages around
+ *   `page`, for a selection that starts or ends in a running header or footer.
  */
 
 /** @returns {Promise<RevisionText>} */
 export async function createRevisionText(revisionId, pages, pageHashes) {
-  let fullIndex;
   return {
     revisionId,
     pageHashes,
     bodyIndex: await buildWordIndex(pages, false),
-    getFullIndex: () => (fullIndex ??= buildWordIndex(pages, true)),
+    buildNearbyIndex: (page) => buildWordIndex(pages.filter((other) => Math.abs(other.page - page) <= NEARBY_PAGE_COUNT), true),
   };
 }
 

@@ -6,6 +6,7 @@ const LIST_NUMBER = /^\(?\d{1,2}[.)] [A-Z]/;
 const SENTENCE_END = /[.!?。]["'”’)\]]*$/;
 const ABBREVIATION = /^\(?(?:[a-z]\.){2,}$|^(?:approx|max|min|no|fig|para|ref)\.$/i;
 const STARTS_IN_LOWER_CASE = /^\(?[a-zß-ÿ]/;
+const STARTS_WITH_CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const ENDS_IN_LOWER_CASE = /(?:^| )[a-zß-ÿ]+$/;
 const ENDS_MID_SENTENCE = /[,:-]$/;
 const LIST_ITEM = /^(?:\d+(?:\.\d+)*[.)]? [A-Z][a-z]|\d+(?:\.\d+)*[.)] |\(?[a-z]\) |[•▪●◦*] )/;
@@ -16,7 +17,7 @@ function isWrapped(line, nextLine) {
   if (LIST_ITEM.test(nextLine)) return false;
   return (
     STARTS_IN_LOWER_CASE.test(nextLine) ||
-    ENDS_IN_LOWER_CASE.test(line) ||
+    (ENDS_IN_LOWER_CASE.test(line) && !STARTS_WITH_CAPITALIZED_WORD.test(nextLine)) ||
     ENDS_MID_SENTENCE.test(line) ||
     line.split(" ").length >= MIN_WRAPPED_LINE_WORD_COUNT
   );

@@ -11,11 +11,12 @@ import {
 } from "./candidates";
 import { findEditedSpan } from "./findEditedSpan";
 import { hasNumberChanged } from "./numberCheck";
+import { splitWords } from "./words";
 
 // A match must close this fraction of the gap between its best rival and a perfect score.
 const MIN_LEAD = 0.2;
-// A rival with this score is a near copy, such as the same step of another checklist.
-const NEAR_COPY_SCORE = 0.3;
+// A rival with this context weight is a near copy, such as the same step of another checklist.
+const NEAR_COPY_WEIGHT = 6;
 // Fewer matching words than this, in the text and its context together, may be a coincidence.
 const MIN_EVIDENCE_WORD_COUNT = 8;
 const MIN_CONTEXT_SCORE = 0.3;
@@ -30,7 +31,7 @@ function getPassage(index, { start, end }) {
     before: before + index.getSeparator(start),
     text: index.getText({ start, end }),
     after: index.getSeparator(end) + after,
-    isHeading: index.lines[start].isHeading,
+    isHeading: index.getLine(start).isHeading,
   };
 }
 
@@ -40,11 +41,11 @@ function getPassage(index, { start, end }) {
  * words that tell the near copies apart, so that none is mistaken for the span once that is gone.
  */
 export function createTextAnchor(index, span) {
-  const anchor = { ...getPassage(index, span), heading: index.lines[span.start].heading };
+  const anchor = { ...getPassage(index, span), heading: index.getLine(span.start).heading };
   const pattern = createPattern(index, anchor);
   const rivals = findTextCandidates(index, pattern).filter(({ start }) => start !== span.start);
   const differences = rivals
-    .filter(({ score }) => score >= NEAR_COPY_SCORE)
+    .filter(({ weight }) => weight >= NEAR_COPY_WEIGHT)
     .flatMap((rival) => listDifferences(index, pattern, rival));
   return {
     ...anchor,
@@ -57,16 +58,25 @@ export function createTextAnchor(index, span) {
 export function findPageAnchorSpan(index, page) {
   const pageSpan = index.getPageSpan(page);
   if (pageSpan.start === pageSpan.end) return null;
-  const lines = index.lines.slice(pageSpan.start, pageSpan.end);
+  const lines = index.lines.slice(index.lineIndexes[pageSpan.start], index.lineIndexes[pageSpan.end - 1] + 1);
   const line = lines.find((candidate) => candidate.isHeading) ?? lines[0];
-  const end = pageSpan.start + lines.lastIndexOf(line) + 1;
-  let start = pageSpan.start + lines.indexOf(line);
-  if (end - start > 1 && SECTION_NUMBER.test(index.texts[start])) start += 1;
+  const end = line.start + splitWords(line.text).length;
+  let { start } = line;
+  if (end - start > 1 && SECTION_NUMBER.test(index.getWord(start))) start += 1;
   return { start, end: Math.min(end, start + PAGE_ANCHOR_WORD_COUNT) };
 }
 
 function isAheadOf(candidate, rivalScore) {
   return rivalScore === null || candidate.score > rivalScore + MIN_LEAD * (1 - rivalScore);
+}
+
+/** Returns the page that an anchor's context alone points to, or null if it points to none or several. */
+export function findContextPage(index, anchor) {
+  const [best, ...others] = findContextCandidates(index, createPattern(index, anchor));
+  if (!best) return null;
+  const runnerUp = others.find(({ start }) => Math.abs(start - best.start) > 2 * CONTEXT_WORD_COUNT);
+  const position = Math.max(0, Math.min(best.start, index.wordCount - 1));
+  return isAheadOf(best, runnerUp?.score ?? null) ? index.getLine(position).page : null;
 }
 
 function isDistinct(index, anchor, pattern, candidate, runnerUp) {

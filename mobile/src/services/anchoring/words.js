@@ -5,13 +5,21 @@ const DASHES = /[\u00ad\u2010-\u2015\u2212]/g;
 const BULLETS = /[\u25a0-\u25ff\uf000-\uf0ff]/g;
 const SINGLE_QUOTES = /[\u2018\u2019\u201a\u2032]/g;
 const DOUBLE_QUOTES = /[\u201c-\u201e\u2033]/g;
-const HYPHEN_BETWEEN_LETTERS = /([A-Za-z\u00c0-\u1fff])-\s?(?=[A-Za-z\u00c0-\u1fff])/g;
-const TRAILING_HYPHEN = /[A-Za-z\u00c0-\u1fff][-\u00ad\u2010\u2011\u2212]$/;
-const LEADING_LETTER = /^[A-Za-z\u00c0-\u1fff]/;
+const LETTER = "[A-Za-z\\u00c0-\\u1fff]";
+const HYPHEN = "[-\\u00ad\\u2010\\u2011\\u2212]";
+const HYPHEN_BETWEEN_LETTERS = new RegExp(`(${LETTER})-\\s?(?=${LETTER})`, "g");
+const TRAILING_HYPHEN = new RegExp(`${LETTER}${HYPHEN}$`);
+const LEADING_LETTER = new RegExp(`^${LETTER}`);
+const SEPARATOR = /[ \n]/;
+const DIVISION = new RegExp(`${HYPHEN}[ \\n]`);
+const WORD = /[^ \n]+/g;
+const POSSIBLY_DIVIDED_WORD = new RegExp(`(?:${LETTER}${HYPHEN}[ \\n](?=${LETTER})|[^ \\n])+`, "g");
+const PLAIN_WORD = /^[a-z0-9]+$/;
 const OUTER_PUNCTUATION = /^[([{"']+|[)\]}"'.,;:!?]+$/g;
 
 /** Returns `word` without letter case, outer punctuation, hyphenation and glyph variants. */
 export function getWordKey(word) {
+  if (PLAIN_WORD.test(word)) return word;
   const normalizedWord = word
     .replace(DASHES, "-")
     .replace(BULLETS, "•")
@@ -22,22 +30,23 @@ export function getWordKey(word) {
   return normalizedWord.replace(OUTER_PUNCTUATION, "") || normalizedWord;
 }
 
-export function hasTrailingHyphen(word) {
-  return TRAILING_HYPHEN.test(word);
+export function hasTrailingHyphen(text) {
+  return TRAILING_HYPHEN.test(text.slice(-2));
 }
 
-export function canContinueWord(word) {
-  return LEADING_LETTER.test(word);
+export function canContinueWord(text) {
+  return LEADING_LETTER.test(text);
+}
+
+export function hasDividedWord(text) {
+  return DIVISION.test(text);
+}
+
+export function countParts(word) {
+  return word.split(SEPARATOR).length;
 }
 
 /** Splits `text` at spaces and line feeds, and keeps the parts of a hyphenated word together. */
 export function splitWords(text) {
-  const words = [];
-  for (const part of text.split(/[ \n]/)) {
-    const isContinuation =
-      words.length > 0 && hasTrailingHyphen(words[words.length - 1]) && canContinueWord(part);
-    if (isContinuation) words[words.length - 1] += ` ${part}`;
-    else if (part !== "") words.push(part);
-  }
-  return words;
+  return text.match(hasDividedWord(text) ? POSSIBLY_DIVIDED_WORD : WORD) ?? [];
 }
