@@ -1,7 +1,9 @@
+import { useRouter } from "expo-router";
+
 import { LibraryBrowser } from "@/components/library/LibraryBrowser";
 import { EmptyCollection } from "@/components/sync/EmptyCollection";
 import { SyncBanner } from "@/components/sync/SyncBanner";
-import { Header, QueryView, Screen, ScreenContent } from "@/components/ui";
+import { Header, IconButton, QueryView, Screen, ScreenContent } from "@/components/ui";
 import { useRefresh } from "@/hooks/useRefresh";
 import { t } from "@/i18n";
 import { useGetLibraryQuery } from "@/store/library.store";
@@ -19,13 +21,20 @@ function describeLibrary(documents) {
 }
 
 export default function LibraryScreen() {
+  const router = useRouter();
   const libraryQuery = useGetLibraryQuery();
   const refreshProps = useRefresh();
   const documents = libraryQuery.data ?? [];
   const hasDocuments = documents.length > 0;
   return (
     <Screen>
-      <Header title={t("library.title")} subtitle={hasDocuments && describeLibrary(documents)} />
+      <Header title={t("library.title")} subtitle={hasDocuments && describeLibrary(documents)}>
+        <IconButton
+          icon="create-outline"
+          label={t("annotations.notebook")}
+          onPress={() => router.push("/notebook")}
+        />
+      </Header>
       <SyncBanner />
       {hasDocuments ? (
         <LibraryBrowser documents={documents} />

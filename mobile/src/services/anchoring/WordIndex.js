@@ -3,7 +3,13 @@
 // positions from `start` up to, but excluding, `end`. Only numbers are stored for each word, because
 // a large manual has millions.
 import { Vocabulary } from "./Vocabulary";
-import { canContinueWord, countParts, hasDividedWord, hasTrailingHyphen, splitWords } from "./words";
+import {
+  canContinueWord,
+  countParts,
+  hasDividedWord,
+  hasTrailingHyphen,
+  splitWords,
+} from "./words";
 
 const SECTION_NUMBER = /^[\d.\s-]+/;
 // Equal to no word id, the id of an unknown word included.
@@ -45,7 +51,10 @@ export class WordIndex {
       if (!skippedLineIndexes.includes(lineIndex)) {
         const isHeading = headingLines.includes(lineIndex);
         if (isHeading) this.heading = lineText.replace(SECTION_NUMBER, "").toLowerCase();
-        this.addLine({ text: lineText, start: 0, page, firstWord, isHeading, heading: this.heading }, parts);
+        this.addLine(
+          { text: lineText, start: 0, page, firstWord, isHeading, heading: this.heading },
+          parts,
+        );
       }
       firstWord += parts.length;
     });
@@ -54,7 +63,9 @@ export class WordIndex {
   addLine(line, parts) {
     const previousLine = this.lines[this.lines.length - 1];
     const isContinuation =
-      previousLine !== undefined && hasTrailingHyphen(previousLine.text) && canContinueWord(line.text);
+      previousLine !== undefined &&
+      hasTrailingHyphen(previousLine.text) &&
+      canContinueWord(line.text);
     if (isContinuation) this.moveFirstWord(line, previousLine);
     if (line.text === "") return;
 
@@ -81,7 +92,9 @@ export class WordIndex {
     }
     line.text = line.text.slice(word.length + 1);
     line.isRemainder = true;
-    [this.ids[this.wordCount - 1]] = this.vocabulary.addWords(splitWords(previousLine.text).slice(-1));
+    [this.ids[this.wordCount - 1]] = this.vocabulary.addWords(
+      splitWords(previousLine.text).slice(-1),
+    );
   }
 
   /** Links the occurrences in a span. Call it for consecutive spans, after the last page is added. */
@@ -125,7 +138,7 @@ export class WordIndex {
   getText(span) {
     const end = Math.min(this.wordCount, span.end);
     let text = "";
-    for (let position = Math.max(0, span.start); position < end; ) {
+    for (let position = Math.max(0, span.start); position < end;) {
       const line = this.getLine(position);
       const words = splitWords(line.text).slice(position - line.start, end - line.start);
       text += (text === "" ? "" : this.getSeparator(position)) + words.join(" ");
@@ -137,15 +150,20 @@ export class WordIndex {
   /** Returns `{ position, partIndex, page, word }` for each printed part of the words of a span. */
   listParts({ start, end }) {
     const parts = [];
-    for (let position = start; position < end; ) {
+    for (let position = start; position < end;) {
       const line = this.getLine(position);
-      const locations = line.text.split("\n")[0].split(" ").map((_, offset) => ({ page: line.page, word: line.firstWord + offset }));
+      const locations = line.text
+        .split("\n")[0]
+        .split(" ")
+        .map((_, offset) => ({ page: line.page, word: line.firstWord + offset }));
       locations.push(...(line.continuations ?? []));
       position = line.start;
       for (const word of splitWords(line.text)) {
         const wordLocations = locations.splice(0, countParts(word));
         if (position >= start && position < end) {
-          parts.push(...wordLocations.map((location, partIndex) => ({ ...location, position, partIndex })));
+          parts.push(
+            ...wordLocations.map((location, partIndex) => ({ ...location, position, partIndex })),
+          );
         }
         position += 1;
       }

@@ -3,7 +3,12 @@
 import { REVIEW_REASON } from "@/utils/annotationRules";
 
 import { getSurroundingText } from "./sentences";
-import { createTextAnchor, findContextPage, findPageAnchorSpan, locateTextAnchor } from "./textAnchor";
+import {
+  createTextAnchor,
+  findContextPage,
+  findPageAnchorSpan,
+  locateTextAnchor,
+} from "./textAnchor";
 
 /** @import { RevisionText } from "./revisionText" */
 /** @import { components } from "@/api/schema" */
@@ -92,7 +97,9 @@ export async function locateAnchor(revisionText, { revisionId, page, anchor }) {
   if (!anchor.passage) return locateImage(revisionText, page, anchor.imageSha256);
 
   const { isInMargin, skippedPartCount } = anchor.passage;
-  const index = isInMargin ? await findMarginIndex(revisionText, anchor.passage) : revisionText.bodyIndex;
+  const index = isInMargin
+    ? await findMarginIndex(revisionText, anchor.passage)
+    : revisionText.bodyIndex;
   if (!index) return createLostPosition(revisionText, page, REVIEW_REASON.AMBIGUOUS);
   const { span, passage, reviewReason } = locateTextAnchor(index, anchor.passage);
   if (!span) return createLostPosition(revisionText, page, reviewReason);

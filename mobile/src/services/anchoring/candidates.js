@@ -22,7 +22,8 @@ const WEIGHTS = Array.from(
 
 /** Converts an anchor's words to the ids of `index`. Both contexts run outwards from the text. */
 export function createPattern(index, { text, before, after, heading }) {
-  const convertToIds = (passage) => splitWords(passage).map((word) => index.vocabulary.getWordId(word));
+  const convertToIds = (passage) =>
+    splitWords(passage).map((word) => index.vocabulary.getWordId(word));
   const pattern = {
     text: convertToIds(text),
     before: convertToIds(before).reverse().slice(0, CONTEXT_WORD_COUNT),

@@ -30,7 +30,9 @@ export function findEditedSpan(index, pattern, candidate) {
   const after = pattern.after.slice(0, ALIGNED_WORD_COUNT);
   const margin = ALIGNED_WORD_COUNT + SLACK_WORD_COUNT;
   const windowStart = Math.max(0, candidate.start - margin);
-  const window = Array.from(index.ids.subarray(windowStart, Math.min(index.wordCount, candidate.end + margin)));
+  const window = Array.from(
+    index.ids.subarray(windowStart, Math.min(index.wordCount, candidate.end + margin)),
+  );
   const newIndexes = alignWords([...before, ...pattern.text, ...after], window);
 
   const textEnd = before.length + pattern.text.length;

@@ -49,7 +49,11 @@ export async function createRevisionText(revisionId, pages, pageHashes) {
     revisionId,
     pageHashes,
     bodyIndex: await buildWordIndex(pages, false),
-    buildNearbyIndex: (page) => buildWordIndex(pages.filter((other) => Math.abs(other.page - page) <= NEARBY_PAGE_COUNT), true),
+    buildNearbyIndex: (page) =>
+      buildWordIndex(
+        pages.filter((other) => Math.abs(other.page - page) <= NEARBY_PAGE_COUNT),
+        true,
+      ),
   };
 }
 

@@ -58,7 +58,10 @@ export function createTextAnchor(index, span) {
 export function findPageAnchorSpan(index, page) {
   const pageSpan = index.getPageSpan(page);
   if (pageSpan.start === pageSpan.end) return null;
-  const lines = index.lines.slice(index.lineIndexes[pageSpan.start], index.lineIndexes[pageSpan.end - 1] + 1);
+  const lines = index.lines.slice(
+    index.lineIndexes[pageSpan.start],
+    index.lineIndexes[pageSpan.end - 1] + 1,
+  );
   const line = lines.find((candidate) => candidate.isHeading) ?? lines[0];
   const end = line.start + splitWords(line.text).length;
   let { start } = line;
@@ -74,7 +77,9 @@ function isAheadOf(candidate, rivalScore) {
 export function findContextPage(index, anchor) {
   const [best, ...others] = findContextCandidates(index, createPattern(index, anchor));
   if (!best) return null;
-  const runnerUp = others.find(({ start }) => Math.abs(start - best.start) > 2 * CONTEXT_WORD_COUNT);
+  const runnerUp = others.find(
+    ({ start }) => Math.abs(start - best.start) > 2 * CONTEXT_WORD_COUNT,
+  );
   const position = Math.max(0, Math.min(best.start, index.wordCount - 1));
   return isAheadOf(best, runnerUp?.score ?? null) ? index.getLine(position).page : null;
 }
