@@ -1,5 +1,5 @@
 // One destination of the tab bar or the rail.
-import { useRouter } from "expo-router";
+import { useRouter, useSegments } from "expo-router";
 import { StyleSheet } from "react-native";
 
 import { Icon, Text, Touchable } from "@/components/ui";
@@ -7,11 +7,12 @@ import { t } from "@/i18n";
 
 export function TabButton({ tab, isActive, style }) {
   const router = useRouter();
+  // The rail is also beside the screens that are stacked above the tabs.
+  const isAboveTabs = !useSegments().includes("(tabs)");
   const color = isActive ? "primary" : "textTertiary";
 
   function openTab() {
-    // The rail is also beside screens that are stacked above the tabs.
-    if (router.canDismiss()) router.dismissTo(tab.href);
+    if (isAboveTabs) router.dismissTo(tab.href);
     else router.navigate(tab.href);
   }
 
