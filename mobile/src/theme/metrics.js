@@ -6,9 +6,10 @@ export const radii = { badge: 8, input: 10, button: 12, card: 14, sheet: 16, pil
 
 export const MIN_TOUCH_SIZE = 44;
 
-// Android does not synthesize weights of a bundled font, so each weight is its own family.
+// expo-font registers each file as its own family, so fontWeight and fontStyle select nothing.
 export const fonts = {
   regular: "Inter_400Regular",
+  italic: "Inter_400Regular_Italic",
   semibold: "Inter_600SemiBold",
   bold: "Inter_700Bold",
   extrabold: "Inter_800ExtraBold",

@@ -134,9 +134,9 @@ describe("on a tablet", () => {
 
   test("a tap shows the document beside the list", async () => {
     await renderLibrary(publishDocuments, options);
-    fireEvent.press(await screen.findByText("Operations Manual"));
+    fireEvent.press(await screen.findByText("Quick Reference"));
 
-    expect(await screen.findByRole("heading", { name: "Operations Manual" })).toBeOnTheScreen();
+    expect(await screen.findByRole("heading", { name: "Quick Reference" })).toBeOnTheScreen();
     expect(getPathname()).toBe("/library");
   });
 

@@ -39,7 +39,7 @@ export default function SafetyScreen() {
             <BulletinList selectedId={isTablet ? selectedId : null} onSelect={openBulletin} />
           </ScreenContent>
         }
-        detail={<BulletinPane bulletinId={selectedId} />}
+        detail={bulletins.length > 0 && <BulletinPane bulletinId={selectedId} />}
       />
     </Screen>
   );

@@ -1,11 +1,11 @@
-// The brand panel above the sign-in form on a phone, and beside it on a tablet. Both keep the form
+// The brand above the sign-in form on a phone, and beside it on a tablet. Both keep the form
 // at one position in the tree, so a rotation loses no typed text.
 import { StatusBar } from "expo-status-bar";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BrandPanel } from "@/components/account/BrandPanel";
+import { BrandBackdrop, BrandTitle } from "@/components/account/Brand";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { spacing, useTheme } from "@/theme";
 
@@ -18,8 +18,8 @@ export function SignInLayout({ children }) {
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const panelStyle = isTablet
-    ? [styles.sidePanel, { paddingLeft: 48 + insets.left }]
-    : [styles.topPanel, { paddingTop: 48 + insets.top }];
+    ? [styles.sidePanel, { paddingLeft: spacing.xl + insets.left }]
+    : [styles.topPanel, { paddingTop: 64 + insets.top }];
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -29,7 +29,11 @@ export function SignInLayout({ children }) {
       contentContainerStyle={[styles.content, isTablet && styles.sideBySide]}
     >
       <StatusBar style="light" />
-      <BrandPanel style={panelStyle} />
+      {isTablet && <BrandBackdrop ringScale={2.4} />}
+      <View style={panelStyle}>
+        {!isTablet && <BrandBackdrop />}
+        <BrandTitle />
+      </View>
       <View
         style={[
           styles.formArea,
@@ -47,7 +51,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   sideBySide: { flexDirection: "row" },
   topPanel: { minHeight: 300, paddingHorizontal: 28, paddingBottom: FORM_OVERLAP + 40 },
-  sidePanel: { width: "44%", paddingRight: 48 },
+  sidePanel: { width: "44%", alignItems: "center", justifyContent: "center" },
   formArea: { alignItems: "center", paddingLeft: spacing.lg },
   belowPanel: { marginTop: -FORM_OVERLAP },
   besidePanel: { flex: 1, justifyContent: "center", paddingTop: spacing.xl },

@@ -26,7 +26,9 @@ export function SignInMessage({ error }) {
     const minuteCount = Math.max(1, Math.ceil((error.retryAfterSeconds ?? 0) / 60));
     return (
       <StatusCard
+        accessible
         role="alert"
+        aria-live="assertive"
         accent="red"
         icon={ERROR_ICONS[error.code] ?? ERROR_ICONS.unavailable}
         title={t(`${key}.title`)}

@@ -29,6 +29,7 @@ function createTagStyles({ linkColor, borderColor }) {
     ol: list,
     li: { paddingLeft: spacing.xs, marginBottom: spacing.xs },
     strong: bold,
+    em: { fontFamily: fonts.italic, fontStyle: "normal" },
     h1: { ...heading, fontSize: 20, lineHeight: 26 },
     h2: { ...heading, fontSize: 18, lineHeight: 24 },
     h3: { ...heading, fontSize: 16 },

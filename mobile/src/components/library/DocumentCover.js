@@ -6,7 +6,7 @@ import { fonts, useTheme } from "@/theme";
 
 const ASPECT_RATIO = 3 / 4;
 const ACCENT_BY_TYPE = { qrh: "indigo", sop: "teal" };
-const MANUAL_ACCENTS = ["blue", "sky", "slate"];
+const MANUAL_ACCENTS = ["slate", "sky", "blue"];
 
 // A manual's colour depends only on its code, so it stays the same as the library changes.
 function getCoverAccent({ type, code }) {

@@ -1,7 +1,7 @@
 // A document's state and actions: beside the list on a tablet, and in a sheet on a phone.
 import { StyleSheet, View } from "react-native";
 
-import { describeDocument } from "@/components/library/describeRevision";
+import { describeDocument, describeRevisionSize } from "@/components/library/describeRevision";
 import { DocumentCover } from "@/components/library/DocumentCover";
 import { DocumentStatus } from "@/components/library/DocumentStatus";
 import { RemoveDocumentButton } from "@/components/library/RemoveDocumentButton";
@@ -11,7 +11,6 @@ import { Button, Card, Columns, SectionHeader, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { useDownloadDocumentMutation } from "@/store/library.store";
 import { spacing } from "@/theme";
-import { formatByteCount, joinDetails } from "@/utils/format";
 
 export function DocumentDetail({ document, isTitleShown = false, onNavigate }) {
   const [downloadDocument] = useDownloadDocumentMutation();
@@ -29,12 +28,7 @@ export function DocumentDetail({ document, isTitleShown = false, onNavigate }) {
             </Text>
           )}
           <Text variant="secondary">{describeDocument(document)}</Text>
-          <Text variant="secondary">
-            {joinDetails(
-              t("library.pageCount", { count: currentRevision.pageCount }),
-              formatByteCount(currentRevision.byteCount),
-            )}
-          </Text>
+          <Text variant="secondary">{describeRevisionSize(currentRevision)}</Text>
           <DocumentStatus document={document} />
         </View>
       </View>

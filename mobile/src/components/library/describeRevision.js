@@ -1,6 +1,6 @@
-// The wording of a revision's version and effective date.
+// The wording of a revision's version, effective date and size.
 import { t } from "@/i18n";
-import { formatDate, joinDetails } from "@/utils/format";
+import { formatByteCount, formatDate, joinDetails } from "@/utils/format";
 
 /** "Rev 21 · effective 1 Oct 2026", or "Rev 22 · Effective on 15 Jan 2027" for a future one. */
 export function describeRevision({ version, effectiveDate, isFuture }) {
@@ -8,6 +8,10 @@ export function describeRevision({ version, effectiveDate, isFuture }) {
     t("library.revision", { version }),
     t(isFuture ? "library.effectiveOn" : "library.effective", { date: formatDate(effectiveDate) }),
   );
+}
+
+export function describeRevisionSize({ pageCount, byteCount }) {
+  return joinDetails(t("library.pageCount", { count: pageCount }), formatByteCount(byteCount));
 }
 
 export function describeDocument({ type, currentRevision }) {

@@ -2,20 +2,24 @@
 import { useRouter } from "expo-router";
 
 import { AcknowledgementReceipt } from "@/components/acknowledgements/AcknowledgementReceipt";
+import { describeRevisionSize } from "@/components/library/describeRevision";
+import { DocumentCover } from "@/components/library/DocumentCover";
 import { DownloadStatus } from "@/components/library/DownloadStatus";
 import { RevisionFooter } from "@/components/revisions/RevisionFooter";
 import { RevisionList } from "@/components/revisions/RevisionList";
 import { RevisionStateCard } from "@/components/revisions/RevisionStateCard";
 import {
-  Badge,
   BadgeGroup,
+  CardList,
   ListDetail,
+  Row,
   ScreenContent,
   SectionHeader,
   WithoutInsets,
 } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { t } from "@/i18n";
+import { formatDateTime } from "@/utils/format";
 
 export function RevisionDetail({ document, revision }) {
   const router = useRouter();
@@ -42,10 +46,19 @@ export function RevisionDetail({ document, revision }) {
           {revision.acknowledgement && (
             <AcknowledgementReceipt acknowledgement={revision.acknowledgement} />
           )}
-          <BadgeGroup>
-            <Badge label={t("library.pageCount", { count: revision.pageCount })} />
-            {isObtainable && <DownloadStatus document={document} revision={revision} />}
-          </BadgeGroup>
+          <CardList>
+            <Row
+              leading={<DocumentCover document={document} />}
+              title={t("revisions.published", { time: formatDateTime(revision.publishedAt) })}
+              subtitle={describeRevisionSize(revision)}
+            >
+              {isObtainable && (
+                <BadgeGroup>
+                  <DownloadStatus document={document} revision={revision} />
+                </BadgeGroup>
+              )}
+            </Row>
+          </CardList>
           {!isTablet && history}
         </ScreenContent>
       </WithoutInsets>

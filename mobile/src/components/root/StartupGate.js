@@ -2,6 +2,7 @@
 // that the first frame has the right theme and the router opens the right screen.
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_400Regular_Italic } from "@expo-google-fonts/inter/400Regular_Italic";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
@@ -16,6 +17,7 @@ import { restoreSession, selectAccount } from "@/store/account.store";
 
 const FONT_FILES = {
   Inter_400Regular,
+  Inter_400Regular_Italic,
   Inter_600SemiBold,
   Inter_700Bold,
   Inter_800ExtraBold,

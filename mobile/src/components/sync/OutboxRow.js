@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { reportFailure } from "@/components/notices/reportFailure";
-import { Badge, BadgeGroup, Button, Dialog, Row, Text } from "@/components/ui";
+import { Badge, Button, Dialog, Row, Text } from "@/components/ui";
 import { hasSendError } from "@/hooks/useSyncSummary";
 import { t } from "@/i18n";
 import { useDiscardOutboxItemMutation, useRetryOutboxItemMutation } from "@/store/outbox.store";
@@ -59,12 +59,10 @@ export function OutboxRow({ item, syncSummary }) {
   const title = t(item.description.key, item.description.values);
   return (
     <Row title={title} subtitle={formatDateTime(item.createdAt)}>
-      <BadgeGroup>
+      <View style={styles.state}>
         <Badge label={t(`sync.itemStates.${item.state}`)} {...STATE_STYLES[item.state]} />
-      </BadgeGroup>
-      <Text variant="secondary" style={styles.reason}>
-        {describeReason(item, syncSummary)}
-      </Text>
+        <Text variant="secondary">{describeReason(item, syncSummary)}</Text>
+      </View>
       {hasSendError(item) && (
         <View style={styles.actions}>
           <Button
@@ -81,6 +79,12 @@ export function OutboxRow({ item, syncSummary }) {
 }
 
 const styles = StyleSheet.create({
-  reason: { marginTop: spacing.xs },
+  state: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 6,
+    marginTop: spacing.xs,
+  },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xl, marginBottom: -spacing.sm },
 });

@@ -1,4 +1,5 @@
 // A list beside its detail on a tablet. A phone shows only the list, and opens the detail's route.
+// With no `detail` the list takes the whole width.
 import { StyleSheet, View } from "react-native";
 
 import { useIsTablet } from "@/hooks/useIsTablet";
@@ -6,13 +7,13 @@ import { useTheme } from "@/theme";
 
 export function ListDetail({ list, detail }) {
   const { colors } = useTheme();
-  const isTablet = useIsTablet();
+  const isSplit = useIsTablet() && Boolean(detail);
   return (
     <View style={[styles.container, { backgroundColor: colors.background }]}>
-      <View style={isTablet ? [styles.listPane, { borderColor: colors.border }] : styles.fill}>
+      <View style={isSplit ? [styles.listPane, { borderColor: colors.border }] : styles.fill}>
         {list}
       </View>
-      {isTablet && <View style={styles.fill}>{detail}</View>}
+      {isSplit && <View style={styles.fill}>{detail}</View>}
     </View>
   );
 }

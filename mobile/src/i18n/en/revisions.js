@@ -2,6 +2,7 @@ export default {
   title: "Revision %{version}",
   genericTitle: "Revision",
   itemTitle: "%{title} Rev %{version}",
+  published: "Published %{time}",
   history: "History",
   listTitle: "Revisions",
   current: "In force",

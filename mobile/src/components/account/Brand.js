@@ -1,4 +1,4 @@
-// The name and mark on the brand gradient, with range rings behind them.
+// The brand gradient with its range rings, and the mark and name that go on it.
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 
@@ -9,16 +9,17 @@ import { spacing, useTheme } from "@/theme";
 
 const RING_RADII = [80, 150, 220, 290, 360, 430];
 
-export function BrandPanel({ style }) {
-  const { colors, accents } = useTheme();
+/** Fills its parent. */
+export function BrandBackdrop({ ringScale = 1 }) {
+  const { colors } = useTheme();
   return (
     <LinearGradient
       colors={colors.brandGradient}
       start={{ x: 0.2, y: 0 }}
       end={{ x: 0.8, y: 1 }}
-      style={[styles.panel, style]}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
     >
-      {RING_RADII.map((radius) => (
+      {RING_RADII.map((radius) => radius * ringScale).map((radius) => (
         <View
           key={radius}
           style={[
@@ -28,6 +29,14 @@ export function BrandPanel({ style }) {
           ]}
         />
       ))}
+    </LinearGradient>
+  );
+}
+
+export function BrandTitle() {
+  const { colors, accents } = useTheme();
+  return (
+    <View style={styles.title}>
       <View style={[styles.mark, { backgroundColor: colors.brandMark }]}>
         <BrandMark size={44} color={accents.blue.text} />
       </View>
@@ -35,13 +44,14 @@ export function BrandPanel({ style }) {
         {t("common.appName")}
       </Text>
       <Text color="onSolid">{t("account.tagline")}</Text>
-    </LinearGradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { justifyContent: "center", gap: spacing.xs, overflow: "hidden" },
+  backdrop: { overflow: "hidden" },
   ring: { position: "absolute", borderWidth: 1 },
+  title: { gap: spacing.xs },
   mark: {
     width: 64,
     height: 64,

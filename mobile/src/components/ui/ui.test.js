@@ -1,0 +1,54 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+
+import { Button, ProgressBar, QueryView, Text, TextField } from "@/components/ui";
+import { ThemeProvider } from "@/theme";
+
+test("a Button with disabledReason shows the reason and ignores a press", () => {
+  const onPress = jest.fn();
+  render(<Button label="Submit" disabledReason="Enter the duty hours" onPress={onPress} />);
+  fireEvent.press(screen.getByRole("button", { name: "Submit" }));
+
+  expect(screen.getByText("Enter the duty hours")).toBeOnTheScreen();
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test("a TextField asks for the dark keyboard in high contrast", () => {
+  render(
+    <ThemeProvider isHighContrast>
+      <TextField label="Location" />
+    </ThemeProvider>,
+  );
+
+  expect(screen.getByLabelText("Location")).toHaveProp("keyboardAppearance", "dark");
+});
+
+test("a ProgressBar clamps its fraction", () => {
+  render(<ProgressBar label="Download" fraction={1.2} />);
+
+  expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 100 });
+});
+
+describe("QueryView", () => {
+  const renderQuery = (query) =>
+    render(<QueryView query={query}>{(data) => <Text>{data}</Text>}</QueryView>);
+
+  test("shows a skeleton while there is no data", () => {
+    renderQuery({});
+
+    expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+  });
+
+  test("refetches on Retry after an error", () => {
+    const refetch = jest.fn();
+    renderQuery({ isError: true, refetch });
+    fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+
+    expect(refetch).toHaveBeenCalledTimes(1);
+  });
+
+  test("keeps loaded data after an error", () => {
+    renderQuery({ isError: true, currentData: "Stored content" });
+
+    expect(screen.getByText("Stored content")).toBeOnTheScreen();
+  });
+});
