@@ -21,9 +21,9 @@ function getSyncState({ errorCount, unsentCount, needsSignIn, status }) {
 export function useSyncSummary() {
   const status = useSelector(selectSyncStatus);
   const { needsSignIn } = useSelector(selectAccount);
-  const { data: outboxItems = [] } = useListOutboxQuery();
+  const { data: outboxItems = [], isLoading } = useListOutboxQuery();
   const unsentCount = outboxItems.length;
   const errorCount = outboxItems.filter(hasSendError).length;
   const state = getSyncState({ errorCount, unsentCount, needsSignIn, status });
-  return { ...status, state, unsentCount, errorCount, needsSignIn };
+  return { ...status, state, unsentCount, errorCount, needsSignIn, isLoading };
 }

@@ -49,7 +49,7 @@ export default function HomeScreen() {
             <AttentionSection summary={summary} />
           </ScreenContent>
           {/* Outside the scroll view, so a long list never pushes the QRH off the screen. */}
-          <ReadingShortcuts style={styles.pinned} />
+          <ReadingShortcuts isPinned />
         </>
       )}
     </Screen>
@@ -59,5 +59,4 @@ export default function HomeScreen() {
 const styles = StyleSheet.create({
   columns: { flexDirection: "row", alignItems: "flex-start", gap: spacing.lg },
   column: { flex: 1, gap: spacing.md },
-  pinned: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -1,4 +1,5 @@
 // The greeting, with the time in UTC. On a tablet the avatar is in the rail.
+import { useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 
 import { SettingsButton } from "@/components/account/Avatar";
@@ -11,6 +12,8 @@ import { selectAccount } from "@/store/account.store";
 import { formatTime, joinDetails } from "@/utils/format";
 import { getFirstName } from "@/utils/names";
 
+const ORGANIZATION_MIN_WIDTH = 390;
+
 function getDayPeriod(localHour) {
   if (localHour >= 4 && localHour < 12) return "morning";
   return localHour >= 12 && localHour < 18 ? "afternoon" : "evening";
@@ -18,6 +21,7 @@ function getDayPeriod(localHour) {
 
 export function HomeHeader() {
   const { user, organization } = useSelector(selectAccount);
+  const { width } = useWindowDimensions();
   const now = useNow();
   const isTablet = useIsTablet();
   return (
@@ -25,7 +29,7 @@ export function HomeHeader() {
       title={t(`home.greetings.${getDayPeriod(now.getHours())}`, { name: getFirstName(user.name) })}
       subtitle={joinDetails(
         t(`account.crewRoles.${user.crewRole}`),
-        organization.name,
+        width >= ORGANIZATION_MIN_WIDTH && organization.name,
         formatTime(now),
       )}
     >

@@ -6,7 +6,7 @@ import { QrhButton } from "@/components/home/QrhButton";
 import { CardList, Row, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { useGetLibraryQuery } from "@/store/library.store";
-import { spacing } from "@/theme";
+import { spacing, useTheme } from "@/theme";
 
 function findLastRead(documents) {
   return documents
@@ -14,7 +14,8 @@ function findLastRead(documents) {
     .sort((first, second) => new Date(second.lastViewedAt) - new Date(first.lastViewedAt))[0];
 }
 
-export function ReadingShortcuts({ style }) {
+export function ReadingShortcuts({ isPinned = false }) {
+  const { colors } = useTheme();
   const router = useRouter();
   const { data: documents = [] } = useGetLibraryQuery();
   const lastRead = findLastRead(documents);
@@ -22,7 +23,7 @@ export function ReadingShortcuts({ style }) {
   if (!lastRead && handbooks.length === 0) return null;
 
   return (
-    <View style={[styles.shortcuts, style]}>
+    <View style={[styles.shortcuts, isPinned && [styles.pinned, { borderColor: colors.border }]]}>
       {lastRead && (
         <CardList style={styles.fill}>
           <Row onPress={() => router.push(`/reader/${lastRead.id}`)} style={styles.row}>
@@ -43,6 +44,7 @@ export function ReadingShortcuts({ style }) {
 
 const styles = StyleSheet.create({
   shortcuts: { flexDirection: "row", gap: spacing.md },
+  pinned: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderTopWidth: 1 },
   fill: { flex: 1 },
   row: { paddingVertical: 10 },
 });

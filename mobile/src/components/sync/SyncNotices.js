@@ -7,17 +7,19 @@ import { useSyncSummary } from "@/hooks/useSyncSummary";
 import { t } from "@/i18n";
 
 export function SyncNotices() {
-  const { isOnline, unsentCount, errorCount } = useSyncSummary();
-  const previousErrorCount = useRef(errorCount);
+  const { isOnline, unsentCount, errorCount, isLoading } = useSyncSummary();
+  // The errors that the app starts with are not new.
+  const previousErrorCount = useRef(Infinity);
   const hasWaitedOffline = useRef(false);
 
   useEffect(() => {
+    if (isLoading) return;
     if (errorCount > previousErrorCount.current) {
       hasWaitedOffline.current = false;
       showErrorNotice(t("sync.errorCount", { count: errorCount }));
     }
     previousErrorCount.current = errorCount;
-  }, [errorCount]);
+  }, [errorCount, isLoading]);
 
   useEffect(() => {
     if (!isOnline) {

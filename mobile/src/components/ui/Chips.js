@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 13,
     borderWidth: 1,
     borderRadius: radii.pill,
   },

@@ -6,12 +6,14 @@ import { useTheme } from "@/theme";
 
 export function SwitchRow({ value, onChange, ...props }) {
   const { colors, accents, isHighContrast } = useTheme();
+  const thumbColor = isHighContrast ? colors.text : colors.surface;
   const indicator = (
     <View aria-hidden style={styles.indicator}>
       <Switch
         value={value}
         trackColor={{ false: colors.borderStrong, true: accents.blue.edge }}
-        thumbColor={isHighContrast ? colors.text : colors.surface}
+        thumbColor={thumbColor}
+        activeThumbColor={thumbColor}
       />
     </View>
   );

@@ -38,10 +38,10 @@ describe("QueryView", () => {
     expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
   });
 
-  test("refetches on Retry after an error", () => {
+  test("refetches on Retry after an error", async () => {
     const refetch = jest.fn();
     renderQuery({ isError: true, refetch });
-    fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+    fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
 
     expect(refetch).toHaveBeenCalledTimes(1);
   });

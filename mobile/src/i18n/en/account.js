@@ -1,5 +1,5 @@
 export default {
-  tagline: "Manuals, safety and training. Works offline.",
+  tagline: "Manuals, safety and training. Works\u00A0offline.",
   organizationCode: "Organization code",
   organizationCodePlaceholder: "Given by your company",
   organizationCodeRequired: "Enter your organization code",
