@@ -396,6 +396,294 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports:
+    get:
+      operationId: reports_retrieve
+      description: The user's reports with their photos, thread and reveal log, and
+        tombstones of drafts.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{report_id}:
+    put:
+      operationId: reports_update
+      description: |-
+        Save a draft, or save and submit it. A replayed `mutationId` changes nothing.
+
+        Conflicts: `version_conflict`, `report_submitted`, `report_deleted`.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportSaveRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReport'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportConflict'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: reports_destroy
+      description: 'Replace a draft with a tombstone. Conflicts: `version_conflict`,
+        `report_submitted`.'
+      parameters:
+      - in: query
+        name: baseVersion
+        schema:
+          type: integer
+          maximum: 2147483648
+          minimum: 0
+          format: int64
+        description: The version that was edited. 0 if new.
+        required: true
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportConflict'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{report_id}/attachments:
+    post:
+      operationId: reports_attachments_create
+      description: |-
+        Add a photo to a draft. A known `key` answers 200 and changes nothing.
+
+        Errors: 400 `too_many_photos`, `photo_too_large`, `unsupported_photo`.
+        Conflicts: `report_submitted`, `report_deleted`.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AttachmentUploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttachmentUpload'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttachmentUpload'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportConflict'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{report_id}/attachments/{key}:
+    get:
+      operationId: reports_attachments_retrieve
+      description: 'The stored photo: upright, scaled down and without metadata.'
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: reports_attachments_destroy
+      description: 'Remove a photo from a draft, for good. Conflict: `report_submitted`.'
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportConflict'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{report_id}/messages:
+    post:
+      operationId: reports_messages_create
+      description: |-
+        Reply to the Safety Department. A known `id` answers 200, also after closure.
+
+        Conflicts: `report_closed`, `report_not_submitted`.
+      parameters:
+      - in: path
+        name: report_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportMessageRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportMessage'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportMessage'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportConflict'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /revisions/{revision_id}/file:
     get:
       operationId: revisions_file_retrieve
@@ -984,6 +1272,70 @@ components:
       required:
       - bulletinIds
       - documentIds
+    Attachment:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        key:
+          type: string
+          format: uuid
+        width:
+          type: integer
+        height:
+          type: integer
+        byteCount:
+          type: integer
+        sha256:
+          type: string
+      required:
+      - byteCount
+      - height
+      - key
+      - sha256
+      - width
+    AttachmentUpload:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        key:
+          type: string
+          format: uuid
+      required:
+      - key
+    AttachmentUploadRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        key:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - file
+      - key
+    AuthorEnum:
+      enum:
+      - reporter
+      - safety
+      type: string
+      description: |-
+        * `reporter` - Reporter
+        * `safety` - Safety
+    BlankEnum:
+      enum:
+      - ''
     Bulletin:
       type: object
       description: |-
@@ -1245,6 +1597,38 @@ components:
       required:
       - code
       - message
+    FlightRoleEnum:
+      enum:
+      - pilot_flying
+      - pilot_monitoring
+      - other
+      type: string
+      description: |-
+        * `pilot_flying` - Pilot flying
+        * `pilot_monitoring` - Pilot monitoring
+        * `other` - Other
+    IdentityReveal:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        revealedBy:
+          type: string
+        revealedAt:
+          type: string
+          format: date-time
+        reason:
+          type: string
+      required:
+      - id
+      - reason
+      - revealedAt
+      - revealedBy
     Level:
       enum:
       - caution
@@ -1392,6 +1776,290 @@ components:
           maxLength: 200
       required:
       - pushToken
+    Report:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        type:
+          $ref: '#/components/schemas/ReportType'
+        eventAt:
+          type: string
+          format: date-time
+          nullable: true
+        location:
+          type: string
+        narrative:
+          type: string
+        dutyHoursText:
+          type: string
+        crewRole:
+          oneOf:
+          - $ref: '#/components/schemas/CrewRole'
+          - $ref: '#/components/schemas/BlankEnum'
+        flightRole:
+          oneOf:
+          - $ref: '#/components/schemas/FlightRoleEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        tripNumber:
+          type: string
+        weatherCategory:
+          oneOf:
+          - $ref: '#/components/schemas/WeatherCategoryEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        emergency:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ReportStatus'
+        isDeleted:
+          type: boolean
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        updatedFrom:
+          $ref: '#/components/schemas/UpdatedFromEnum'
+        dutyHours:
+          type: number
+          format: double
+          nullable: true
+        reference:
+          type: string
+        outcome:
+          type: string
+        submittedAt:
+          type: string
+          format: date-time
+          nullable: true
+        receivedAt:
+          type: string
+          format: date-time
+          nullable: true
+        reviewStartedAt:
+          type: string
+          format: date-time
+          nullable: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportMessage'
+        identityReveals:
+          type: array
+          items:
+            $ref: '#/components/schemas/IdentityReveal'
+      required:
+      - attachments
+      - closedAt
+      - crewRole
+      - dutyHours
+      - dutyHoursText
+      - emergency
+      - eventAt
+      - flightRole
+      - id
+      - identityReveals
+      - isDeleted
+      - location
+      - messages
+      - narrative
+      - outcome
+      - receivedAt
+      - reference
+      - reviewStartedAt
+      - status
+      - submittedAt
+      - tripNumber
+      - type
+      - updatedAt
+      - updatedFrom
+      - userId
+      - version
+      - weatherCategory
+    ReportCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Report'
+      required:
+      - items
+    ReportConflict:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        report:
+          $ref: '#/components/schemas/Report'
+      required:
+      - code
+      - message
+      - report
+    ReportMessage:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reportId:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          allOf:
+          - $ref: '#/components/schemas/AuthorEnum'
+          readOnly: true
+        body:
+          type: string
+          maxLength: 4000
+        sentAt:
+          type: string
+          format: date-time
+          description: The sender's time.
+        receivedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - author
+      - body
+      - id
+      - receivedAt
+      - reportId
+      - sentAt
+    ReportMessageRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        sentAt:
+          type: string
+          format: date-time
+          description: The sender's time.
+      required:
+      - body
+      - id
+      - sentAt
+    ReportSaveRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        type:
+          $ref: '#/components/schemas/ReportType'
+        eventAt:
+          type: string
+          format: date-time
+          nullable: true
+        location:
+          type: string
+        narrative:
+          type: string
+        dutyHoursText:
+          type: string
+        crewRole:
+          oneOf:
+          - $ref: '#/components/schemas/CrewRole'
+          - $ref: '#/components/schemas/BlankEnum'
+        flightRole:
+          oneOf:
+          - $ref: '#/components/schemas/FlightRoleEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        tripNumber:
+          type: string
+        weatherCategory:
+          oneOf:
+          - $ref: '#/components/schemas/WeatherCategoryEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        emergency:
+          type: boolean
+        baseVersion:
+          type: integer
+          maximum: 2147483648
+          minimum: 0
+          format: int64
+          description: The version that was edited. 0 if new.
+        mutationId:
+          type: string
+          format: uuid
+        submittedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The device's time. If given, it submits.
+      required:
+      - baseVersion
+      - crewRole
+      - dutyHoursText
+      - emergency
+      - eventAt
+      - flightRole
+      - location
+      - mutationId
+      - narrative
+      - tripNumber
+      - type
+      - weatherCategory
+    ReportStatus:
+      enum:
+      - draft
+      - submitted
+      - under_review
+      - closed
+      type: string
+      description: |-
+        * `draft` - Draft
+        * `submitted` - Submitted
+        * `under_review` - Under review
+        * `closed` - Closed
+    ReportType:
+      enum:
+      - safety
+      - hazard
+      - confidential
+      type: string
+      description: |-
+        * `safety` - Safety report
+        * `hazard` - Hazard report
+        * `confidential` - Confidential report
     Revision:
       type: object
       description: |-
@@ -1436,6 +2104,128 @@ components:
       - requiresAck
       - summary
       - version
+    SavedReport:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        type:
+          $ref: '#/components/schemas/ReportType'
+        eventAt:
+          type: string
+          format: date-time
+          nullable: true
+        location:
+          type: string
+        narrative:
+          type: string
+        dutyHoursText:
+          type: string
+        crewRole:
+          oneOf:
+          - $ref: '#/components/schemas/CrewRole'
+          - $ref: '#/components/schemas/BlankEnum'
+        flightRole:
+          oneOf:
+          - $ref: '#/components/schemas/FlightRoleEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        tripNumber:
+          type: string
+        weatherCategory:
+          oneOf:
+          - $ref: '#/components/schemas/WeatherCategoryEnum'
+          - $ref: '#/components/schemas/BlankEnum'
+        emergency:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ReportStatus'
+        isDeleted:
+          type: boolean
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        updatedFrom:
+          $ref: '#/components/schemas/UpdatedFromEnum'
+        dutyHours:
+          type: number
+          format: double
+          nullable: true
+        reference:
+          type: string
+        outcome:
+          type: string
+        submittedAt:
+          type: string
+          format: date-time
+          nullable: true
+        receivedAt:
+          type: string
+          format: date-time
+          nullable: true
+        reviewStartedAt:
+          type: string
+          format: date-time
+          nullable: true
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportMessage'
+        identityReveals:
+          type: array
+          items:
+            $ref: '#/components/schemas/IdentityReveal'
+        savedVersion:
+          type: integer
+          readOnly: true
+          description: The version that this mutation produced, and the base of the
+            next one.
+      required:
+      - attachments
+      - closedAt
+      - crewRole
+      - dutyHours
+      - dutyHoursText
+      - emergency
+      - eventAt
+      - flightRole
+      - id
+      - identityReveals
+      - isDeleted
+      - location
+      - messages
+      - narrative
+      - outcome
+      - receivedAt
+      - reference
+      - reviewStartedAt
+      - savedVersion
+      - status
+      - submittedAt
+      - tripNumber
+      - type
+      - updatedAt
+      - updatedFrom
+      - userId
+      - version
+      - weatherCategory
     Session:
       type: object
       description: |-
@@ -1591,6 +2381,14 @@ components:
       description: |-
         * `revision` - Revision
         * `bulletin` - Bulletin
+    UpdatedFromEnum:
+      enum:
+      - mobile
+      - console
+      type: string
+      description: |-
+        * `mobile` - Mobile
+        * `console` - Console
     User:
       type: object
       description: |-
@@ -1623,6 +2421,22 @@ components:
       - orgId
       - status
       - username
+    WeatherCategoryEnum:
+      enum:
+      - vmc
+      - imc
+      - icing
+      - convective
+      - wind
+      - other
+      type: string
+      description: |-
+        * `vmc` - VMC
+        * `imc` - IMC
+        * `icing` - Icing
+        * `convective` - Convective
+        * `wind` - Wind
+        * `other` - Other
     WordRange:
       type: object
       description: |-

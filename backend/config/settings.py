@@ -48,6 +48,7 @@ INSTALLED_APPS = [
     "bulletins",
     "compliance",
     "notifications",
+    "reports",
 ]
 
 MIDDLEWARE = [
@@ -178,6 +179,8 @@ SPECTACULAR_SETTINGS = {
         "AccountStatus": "accounts.models.AccountStatus",
         "DocumentType": "documents.models.DocumentType",
         "Level": "bulletins.models.Level",
+        "ReportType": "reports.models.ReportType",
+        "ReportStatus": "reports.models.ReportStatus",
         "AnnotationKind": "annotations.models.AnnotationKind",
         "TabColor": "annotations.models.TabColor",
     },

@@ -13,11 +13,13 @@ api_patterns = [
     path("", include("bulletins.urls")),
     path("", include("compliance.urls")),
     path("", include("notifications.urls")),
+    path("", include("reports.urls")),
 ]
 
 urlpatterns = [
     path("", RedirectView.as_view(pattern_name="admin:index")),
     path("account/", include("accounts.pages")),
+    path("drafts/", include("reports.desktop.urls")),
     path("console/", admin.site.urls),
     path("api/v1/", include(api_patterns)),
     re_path(r"^api/", UnknownPathView.as_view()),

@@ -19,12 +19,15 @@ GROUP_KINDS = {
 # The key in logins.json, full name, crew role and group names.
 ACCOUNTS = (
     ("administrator", "Priya Raman", CrewRole.OTHER, ["Dublin"]),
+    ("safetyOfficer", "Elena Brandt", CrewRole.OTHER, ["Dublin"]),
+    ("identityCustodian", "Tunde Adeyemi", CrewRole.OTHER, ["Dublin"]),
     ("captain", "Maya Okafor", CrewRole.CAPTAIN, ["M200", "Dublin"]),
     ("firstOfficer", "Jonas Lindqvist", CrewRole.FIRST_OFFICER, ["M200", "Lisbon"]),
     ("cabin", "Sofia Moreau", CrewRole.CABIN, ["M200", "Dublin"]),
     ("dispatcher", "Ren Tanaka", CrewRole.DISPATCH, ["Dublin"]),
     ("disabled", "Daniel Keller", CrewRole.FIRST_OFFICER, ["M200", "Lisbon"]),
 )
+STAFF_KEYS = ("administrator", "safetyOfficer", "identityCustodian")
 
 
 def seed_accounts() -> dict[str, User]:
@@ -48,7 +51,7 @@ def seed_accounts() -> dict[str, User]:
             password=password_hash,
             crew_role=crew_role,
             is_active=key != "disabled",
-            is_staff=key == "administrator",
+            is_staff=key in STAFF_KEYS,
             is_superuser=key == "administrator",
         )
         users[key].crew_groups.set(groups[group_name] for group_name in group_names)

@@ -7,6 +7,7 @@ from accounts.models import Organization
 from dev.seeding.accounts import LOGINS, seed_accounts
 from dev.seeding.bulletins import seed_bulletins
 from dev.seeding.documents import seed_documents
+from dev.seeding.reports import seed_reports
 
 
 class Command(BaseCommand):
@@ -20,4 +21,5 @@ class Command(BaseCommand):
         users = seed_accounts()
         seed_documents(users)
         seed_bulletins(users)
+        seed_reports(users)
         self.stdout.write("Created the sample organization.")

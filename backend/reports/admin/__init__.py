@@ -1,0 +1,3 @@
+from reports.admin.reports import ReportAdmin
+
+__all__ = ["ReportAdmin"]

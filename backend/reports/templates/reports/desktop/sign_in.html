@@ -1,0 +1,4 @@
+{% extends "core/public_page.html" %}
+
+{% block introduction %}Sign in as you do in the Crewbinder app, to start a safety report or finish one from your phone.{% endblock %}
+{% block page %}{% include "core/public_form.html" with submit_label="Sign in" %}{% endblock %}
