@@ -1,10 +1,19 @@
-// Acknowledgements of revisions and bulletins, from the device to the compliance record.
+// Revisions and bulletins, from their notification to the acknowledgement in the compliance record.
 
+import { publishBulletin } from "./support/bulletins";
 import { queryDatabase } from "./support/database.mjs";
 import { expect, test } from "./support/fixtures";
+import {
+  launchWithPushOptions,
+  listNotifications,
+  signInAndConnect,
+  signInAndSync,
+  tapNotification,
+} from "./support/push";
 import { signInToApp } from "./support/signIn";
 
 const BULLETIN_TITLE = "Lithium battery fire in cabin";
+const URGENT_BULLETIN = { title: "Volcanic ash over Iceland", text: "Avoid the published area." };
 
 function listAcknowledgements() {
   return queryDatabase("SELECT * FROM compliance_acknowledgement");
@@ -62,4 +71,58 @@ test("a bulletin can be acknowledged only after both required items are ticked",
   await expect(page.getByText("It is in your company's record.")).toBeVisible();
   const [acknowledgement] = await listAcknowledgements();
   expect(acknowledgement.checked_item_ids).toHaveLength(2);
+});
+
+test("a bulletin published in the console appears in a connected app with no refresh", async ({
+  consolePage,
+  device,
+}) => {
+  await signInAndConnect(device.page);
+
+  await publishBulletin(consolePage, URGENT_BULLETIN);
+
+  await expect(device.page.getByRole("button", { name: URGENT_BULLETIN.title })).toBeVisible();
+});
+
+test("tapping the notification of an urgent bulletin opens its detail", async ({
+  consolePage,
+  device: { page },
+}) => {
+  await signInAndConnect(page);
+  await publishBulletin(consolePage, URGENT_BULLETIN);
+  await expect
+    .poll(() => listNotifications(page))
+    .toMatchObject([{ title: "Critical bulletin", body: URGENT_BULLETIN.title, isUrgent: true }]);
+
+  await tapNotification(page, URGENT_BULLETIN.title);
+
+  await expect(page.getByText(URGENT_BULLETIN.text)).toBeVisible();
+});
+
+test("a tap that launches the app opens a bulletin that has not synced yet", async ({
+  consolePage,
+  device: { page },
+}) => {
+  await signInAndConnect(page);
+  await page.goto("about:blank");
+  await publishBulletin(consolePage, URGENT_BULLETIN);
+  const [, id] = consolePage.url().match(/bulletin\/([^/]+)\//);
+
+  await launchWithPushOptions(page, { launchTarget: { type: "bulletin", id } });
+
+  await expect(page.getByText(URGENT_BULLETIN.text)).toBeVisible();
+});
+
+test("the background task raises the notification when the socket is silent", async ({
+  consolePage,
+  device: { page },
+}) => {
+  await page.routeWebSocket(/events$/, () => {});
+  await page.reload();
+  await signInAndSync(page);
+  await publishBulletin(consolePage, URGENT_BULLETIN);
+
+  await page.evaluate(() => globalThis.crewbinder.backgroundTask.run());
+
+  expect(await listNotifications(page)).toMatchObject([{ body: URGENT_BULLETIN.title }]);
 });

@@ -4,15 +4,19 @@ import { expect } from "@playwright/test";
 
 import { signInToApp } from "./signIn";
 
-/** Signs in, and waits until the socket is ready and the backlog has been pulled. */
+/** Signs in, and waits until the backlog has been pulled. */
+export async function signInAndSync(page) {
+  await signInToApp(page);
+  await expect(page.getByText("Lithium battery fire in cabin")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Sync status: Synced" })).toBeVisible();
+}
+
+/** Also waits for the server's first message on the event socket. */
 export async function signInAndConnect(page) {
   const socketReady = page
     .waitForEvent("websocket")
     .then((socket) => socket.waitForEvent("framereceived"));
-  await signInToApp(page);
-  await socketReady;
-  await expect(page.getByText("Lithium battery fire in cabin")).toBeVisible();
-  await expect(page.getByRole("button", { name: "Sync status: Synced" })).toBeVisible();
+  await Promise.all([signInAndSync(page), socketReady]);
 }
 
 /** Starts the app with the constructor options of FakePushService. */

@@ -1,20 +1,22 @@
 // Runs SQLite for browser/browserDatabases.js, on the origin private file system.
-// eslint-disable-next-line import/no-unresolved -- metro.config.js copies the package here.
-import initializeSqlite from "./sqlite-wasm/dist/index.mjs";
 
+// metro.config.js copies the package here.
+const SQLITE_MODULE_URL = "/sqlite-wasm/dist/index.mjs";
 // The pool preallocates its files. Each database takes one, and one more for its journal.
 const POOL_FILE_COUNT = 24;
 
 const databaseByName = new Map();
 
+async function createPool() {
+  const { default: initializeSqlite } = await import(SQLITE_MODULE_URL);
+  const sqlite = await initializeSqlite();
+  return sqlite.installOpfsSAHPoolVfs({ initialCapacity: POOL_FILE_COUNT });
+}
+
 // Only one worker can hold the pool. After a reload, this waits for the previous one to end.
 const poolPromise = new Promise((resolve) => {
   navigator.locks.request("crewbinder-databases", () => {
-    resolve(
-      initializeSqlite().then((sqlite) =>
-        sqlite.installOpfsSAHPoolVfs({ initialCapacity: POOL_FILE_COUNT }),
-      ),
-    );
+    resolve(createPool());
     return new Promise(() => {});
   });
 });
