@@ -16,7 +16,11 @@ export default defineConfig({
   use: {
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium") },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      // Phones draw text without hinting, which would widen it.
+      args: ["--disable-gpu", "--font-render-hinting=none"],
+    },
   },
   webServer: {
     command: "node e2e/start-servers.mjs",

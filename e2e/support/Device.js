@@ -18,6 +18,8 @@ export class Device {
     const context = await browser.newContext({
       baseURL: PREVIEW_URL,
       hasTouch: true,
+      // Chromium treats a page that was loaded offline as remote, which needs this to reach loopback.
+      permissions: ["local-network-access"],
       viewport: PHONE_VIEWPORT,
       ...contextOptions,
     });
