@@ -1,4 +1,5 @@
-// Adds the server address to app.json, and stops a release build that has no HTTPS address.
+// Adds the server address and Sentry's DSN to app.json, and stops a release build that has no
+// HTTPS address.
 
 function readServerUrl() {
   const value = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -16,4 +17,7 @@ function readServerUrl() {
   return url.origin;
 }
 
-module.exports = ({ config }) => ({ ...config, extra: { serverUrl: readServerUrl() } });
+module.exports = ({ config }) => ({
+  ...config,
+  extra: { serverUrl: readServerUrl(), sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN },
+});

@@ -5,6 +5,7 @@ import Constants from "expo-constants";
 import { createDeviceAdapters } from "@/adapters/createDeviceAdapters";
 import { createAppRoot } from "@/createAppRoot";
 
-const adapters = createDeviceAdapters({ serverUrl: Constants.expoConfig.extra.serverUrl });
+const { serverUrl, sentryDsn } = Constants.expoConfig.extra;
+const adapters = createDeviceAdapters({ serverUrl, sentryDsn });
 
 registerRootComponent(createAppRoot(adapters));

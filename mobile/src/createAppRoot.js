@@ -22,7 +22,7 @@ export function createAppRoot(adapters) {
 
   return function AppRoot() {
     return (
-      <AppProviders store={store}>
+      <AppProviders store={store} views={adapters.views}>
         <ExpoRoot context={routes} />
       </AppProviders>
     );

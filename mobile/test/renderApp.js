@@ -38,7 +38,7 @@ export async function renderApp(
 
   const onRouterMount = jest.fn();
   const view = render(
-    <AppProviders store={device.store}>
+    <AppProviders store={device.store} views={device.adapters.views}>
       <ExpoRoot context={routes} location={path} />
       <MountListener onMount={onRouterMount} />
     </AppProviders>,

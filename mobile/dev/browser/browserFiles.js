@@ -3,6 +3,8 @@
 import { createFiles } from "@/adapters/createFiles";
 import { calculateSha256 } from "@/adapters/sha256";
 
+import { uploadWithFetch } from "../uploadWithFetch";
+
 const CACHE_NAME = "crewbinder-files";
 const URI_PREFIX = "/device-files/";
 
@@ -60,6 +62,7 @@ export function createBrowserFiles() {
 
   return createFiles({
     fetch,
+    upload: async (location, request) => uploadWithFetch(fetch, await readBytes(location), request),
     openWriter(location) {
       const chunks = [];
       return {

@@ -4,9 +4,12 @@ import { deviceNetwork } from "@/adapters/deviceNetwork";
 import { openEventSocket } from "@/adapters/eventSocket";
 
 import { FakeBackgroundTask } from "../FakeBackgroundTask";
+import { FakeCrashReporter } from "../FakeCrashReporter";
 import { FakePushService } from "../FakePushService";
 import { createBrowserDatabases } from "./browserDatabases";
+import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createBrowserFiles } from "./browserFiles";
+import { browserPhotoPicker } from "./browserPhotoPicker";
 
 const browserSecureStorage = {
   get: async (key) => localStorage.getItem(key),
@@ -33,6 +36,9 @@ export function createBrowserAdapters({ serverUrl }) {
     secureStorage: browserSecureStorage,
     push,
     backgroundTask,
+    photoPicker: browserPhotoPicker,
+    crashReporter: new FakeCrashReporter(),
+    views: { DateTimePicker: BrowserDateTimePicker },
     ids: { create: () => crypto.randomUUID() },
   };
 }

@@ -5,13 +5,16 @@ import { Platform } from "react-native";
 
 import { deviceAppState } from "./deviceAppState";
 import { deviceBackgroundTask } from "./deviceBackgroundTask";
+import { createDeviceCrashReporter } from "./deviceCrashReporter";
 import { deviceDatabases } from "./deviceDatabases";
+import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
 import { deviceFiles } from "./deviceFiles";
 import { deviceNetwork } from "./deviceNetwork";
+import { devicePhotoPicker } from "./devicePhotoPicker";
 import { createDevicePushService } from "./devicePushService";
 import { deviceSecureStorage } from "./deviceSecureStorage";
 
-export function createDeviceAdapters({ serverUrl }) {
+export function createDeviceAdapters({ serverUrl, sentryDsn }) {
   const adapters = {
     serverUrl,
     deviceName: modelName ?? Platform.OS,
@@ -22,6 +25,9 @@ export function createDeviceAdapters({ serverUrl }) {
     appState: deviceAppState,
     ids: { create: randomUUID },
     backgroundTask: deviceBackgroundTask,
+    photoPicker: devicePhotoPicker,
+    crashReporter: createDeviceCrashReporter({ dsn: sentryDsn }),
+    views: { DateTimePicker: DeviceDateTimePicker },
   };
   return { ...adapters, push: createDevicePushService(adapters) };
 }

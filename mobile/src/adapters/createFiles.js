@@ -3,12 +3,14 @@
 import { FILE_ERROR, FileError } from "@/utils/fileErrors";
 
 import { streamDownload } from "./streamDownload";
+import { uploadFile } from "./uploadFile";
 
 /**
  * Every driver function takes a location: `[root, ...segments]`, where root is "durable" or "cache".
  *
  * @typedef {object} FileDriver
  * @property {Function} fetch
+ * @property {Function} upload Posts a file as multipart; returns `{ status, headers, body }`.
  * @property {Function} openWriter Creates or truncates a file; returns `{ write(bytes), close() }`.
  * @property {Function} readBytes
  * @property {Function} readText
@@ -73,6 +75,8 @@ function createFileStore(driver, baseLocation) {
         fetch: driver.fetch,
         consumeBody: (readChunk) => writeAtomically(path, readChunk),
       }),
+    upload: ({ path, ...request }) =>
+      uploadFile((control) => driver.upload(locate(path), { ...request, ...control }), request),
     writeBytes(path, bytes) {
       const chunks = [bytes];
       return writeAtomically(path, () => chunks.shift());

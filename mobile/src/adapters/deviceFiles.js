@@ -1,6 +1,6 @@
 // The files adapter on expo-file-system. Locations are resolved on every call, because the iOS
 // container moves when the app is updated.
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths, UploadType } from "expo-file-system";
 import { fetch } from "expo/fetch";
 
 import { createFiles } from "./createFiles";
@@ -28,6 +28,14 @@ function listFiles(directory, location) {
 
 export const deviceFiles = createFiles({
   fetch,
+  // An iOS background session waits for a connection and retries by itself. The outbox does that.
+  upload: (location, { url, ...options }) =>
+    getFile(location).upload(url, {
+      ...options,
+      uploadType: UploadType.MULTIPART,
+      fieldName: "file",
+      sessionType: "foreground",
+    }),
   // On iOS, File.write with `append` raises an uncatchable exception on a full disk. A handle throws.
   openWriter(location) {
     const file = getFile(location);

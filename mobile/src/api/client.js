@@ -77,6 +77,17 @@ export function createApiClient({
     }
   }
 
+  async function transferFile(transfer, { url, ...options }) {
+    const headers = await getAuthorizationHeaders();
+    try {
+      return await transfer({ signal, ...options, url: baseURL + url, headers });
+    } catch (error) {
+      throw TRANSPORT_FILE_ERRORS.includes(error.code)
+        ? createTransportError(error.code, error)
+        : error;
+    }
+  }
+
   return {
     getToken,
 
@@ -101,19 +112,19 @@ export function createApiClient({
     },
 
     /** Writes the body of GET `url` to `path` in `fileStore`. */
-    async download(fileStore, { url, ...options }) {
-      const headers = await getAuthorizationHeaders();
-      let response;
-      try {
-        response = await fileStore.download({ signal, ...options, url: baseURL + url, headers });
-      } catch (error) {
-        throw TRANSPORT_FILE_ERRORS.includes(error.code)
-          ? createTransportError(error.code, error)
-          : error;
-      }
+    async download(fileStore, options) {
+      const response = await transferFile(fileStore.download, options);
       if (!isSuccessStatus(response.status)) {
         throwResponseError({ ...response, data: parseJsonBody(response.errorText) });
       }
+    },
+
+    /** Posts `path` in `fileStore` as the multipart field "file", and returns the JSON body. */
+    async upload(fileStore, { expectedFields, ...options }) {
+      const { body, ...metadata } = await transferFile(fileStore.upload, options);
+      const response = { ...metadata, data: parseJsonBody(body) };
+      if (!hasExpectedBody(response, expectedFields)) throwResponseError(response);
+      return response.data;
     },
   };
 }

@@ -10,6 +10,7 @@ import home from "@/i18n/en/home";
 import library from "@/i18n/en/library";
 import notifications from "@/i18n/en/notifications";
 import reader from "@/i18n/en/reader";
+import reports from "@/i18n/en/reports";
 import revisions from "@/i18n/en/revisions";
 import search from "@/i18n/en/search";
 import settings from "@/i18n/en/settings";
@@ -25,6 +26,7 @@ const en = {
   library,
   notifications,
   reader,
+  reports,
   revisions,
   search,
   settings,

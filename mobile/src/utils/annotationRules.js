@@ -1,5 +1,6 @@
 // The limits and vocabulary of highlights, notes and tabs, shared by forms and services.
 import { t } from "@/i18n";
+import { countCodePoints } from "@/utils/text/countCodePoints";
 
 export const MAX_ANCHOR_TEXT_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 4000;
@@ -15,10 +16,6 @@ export const REVIEW_REASON = {
   AMBIGUOUS: "ambiguous",
   PAGE_CHANGED: "pageChanged",
 };
-
-function countCodePoints(text) {
-  return Array.from(text).length;
-}
 
 /** Returns a message for the user, or undefined when `label` is valid. */
 export function validateTabLabel(label) {

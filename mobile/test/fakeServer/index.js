@@ -12,6 +12,7 @@ import { installBulletins } from "./bulletins";
 import { installDocuments } from "./documents";
 import { createFaults, matchesRequest } from "./faults";
 import { installPush } from "./push";
+import { installReports } from "./reports";
 import { respondWithError } from "./responses";
 
 const FEATURES = [
@@ -21,6 +22,7 @@ const FEATURES = [
   installAcknowledgements,
   installPush,
   installAnnotations,
+  installReports,
 ];
 
 async function parseRequest(incomingMessage) {

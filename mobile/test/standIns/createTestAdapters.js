@@ -4,7 +4,9 @@ import { randomUUID } from "node:crypto";
 import { createEmitter } from "@/utils/emitter";
 
 import { FakeBackgroundTask } from "../../dev/FakeBackgroundTask";
+import { FakeCrashReporter } from "../../dev/FakeCrashReporter";
 import { FakePushService } from "../../dev/FakePushService";
+import { FakePhotoPicker } from "./FakePhotoPicker";
 import { createNodeDatabases } from "./nodeDatabases";
 import { createNodeFiles } from "./nodeFiles";
 import { createTemporaryDirectory } from "./temporaryDirectories";
@@ -49,6 +51,10 @@ export function createTestAdapters({ serverUrl, fetch } = {}) {
     network: createFakeNetwork(),
     appState: createFakeAppState(),
     ids: { create: randomUUID },
+    photoPicker: new FakePhotoPicker(),
+    crashReporter: new FakeCrashReporter(),
+    // A string renders as a host element, whose props a screen test reads and calls.
+    views: { DateTimePicker: "DateTimePicker" },
     push: new FakePushService(),
     backgroundTask: new FakeBackgroundTask(),
   };

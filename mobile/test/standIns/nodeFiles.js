@@ -6,6 +6,8 @@ import { pathToFileURL } from "node:url";
 
 import { createFiles } from "@/adapters/createFiles";
 
+import { uploadWithFetch } from "../../dev/uploadWithFetch";
+
 const DEFAULT_CAPACITY_BYTES = 64e9;
 
 export function createNodeFiles(directory, { fetch = globalThis.fetch } = {}) {
@@ -44,6 +46,8 @@ export function createNodeFiles(directory, { fetch = globalThis.fetch } = {}) {
 
   const files = createFiles({
     fetch,
+    upload: (location, request) =>
+      uploadWithFetch(fetch, fs.readFileSync(resolvePath(location)), request),
     openWriter(location) {
       createParentDirectory(location);
       const descriptor = fs.openSync(resolvePath(location), "w");

@@ -7,15 +7,18 @@ import { Provider } from "react-redux";
 
 import { AppTheme } from "@/components/root/AppTheme";
 import { StartupGate } from "@/components/root/StartupGate";
+import { DeviceViewsContext } from "@/hooks/useDeviceViews";
 
-export function AppProviders({ store, children }) {
+export function AppProviders({ store, views, children }) {
   return (
     <Provider store={store}>
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <AppTheme>
-              <StartupGate>{children}</StartupGate>
+              <StartupGate>
+                <DeviceViewsContext value={views}>{children}</DeviceViewsContext>
+              </StartupGate>
             </AppTheme>
           </KeyboardProvider>
         </SafeAreaProvider>

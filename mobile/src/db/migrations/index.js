@@ -7,5 +7,14 @@ import outbox from "@/db/migrations/003-outbox";
 import compliance from "@/db/migrations/004-compliance";
 import notifications from "@/db/migrations/005-notifications";
 import annotations from "@/db/migrations/006-annotations";
+import reports from "@/db/migrations/007-reports";
 
-export const ACCOUNT_MIGRATIONS = [library, search, outbox, compliance, notifications, annotations];
+export const ACCOUNT_MIGRATIONS = [
+  library,
+  search,
+  outbox,
+  compliance,
+  notifications,
+  annotations,
+  reports,
+];

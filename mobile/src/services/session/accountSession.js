@@ -88,6 +88,9 @@ export async function openAccountSession(options) {
     },
   });
 
+  // Only an account has a session, so nothing is reported before sign-in or from the demo.
+  const stopCrashReporting = adapters.crashReporter.start();
+
   function refreshDate() {
     context.notifyChanged(["Library"]);
     downloads.request();
@@ -147,6 +150,7 @@ export async function openAccountSession(options) {
       removeTriggers();
       controller.abort();
       await Promise.all([sync.stop(), downloads.stop()]);
+      await stopCrashReporting();
     },
   };
 }

@@ -21,9 +21,17 @@ import {
   removeUnusedRevisions,
 } from "@/services/download/revisionStorage.service";
 import { documentsCollection } from "@/services/library.service";
+import { photoDownloadJob } from "@/services/reports/photos.service";
+import { REPORT_KINDS } from "@/services/reports/reportMutations";
 
 /** @type {import("./outbox.service").OutboxKind[]} */
-export const OUTBOX_KINDS = [acknowledgementKind, bulletinProgressKind, annotationKind, tabKind];
+export const OUTBOX_KINDS = [
+  acknowledgementKind,
+  bulletinProgressKind,
+  annotationKind,
+  tabKind,
+  ...REPORT_KINDS,
+];
 
 /**
  * In pull order. Acknowledgements come first, so a new device never asks for one twice.
@@ -48,6 +56,7 @@ export const DOWNLOAD_JOBS = [
     removeUnused: removeUnusedRevisions,
     download: downloadRequiredRevisions,
   },
+  photoDownloadJob,
 ];
 
 export function getOutboxKind(name) {

@@ -1,0 +1,69 @@
+// Safety reports: drafts, photos, the conflict choice and replies.
+
+import { createAsyncThunk } from "@reduxjs/toolkit";
+
+import { acceptServerVersion, keepLocalVersion } from "@/services/reports/conflicts.service";
+import {
+  createReportId,
+  deleteDraft,
+  openDraft,
+  saveDraft,
+  submitDraft,
+} from "@/services/reports/drafts.service";
+import { pickPhotos, removePhoto } from "@/services/reports/photos.service";
+import {
+  getReplyDraft,
+  getReport,
+  listReports,
+  markUpdatesSeen,
+  saveReplyDraft,
+  sendReply,
+} from "@/services/reports/reports.service";
+import { createQueryFn, serviceApi } from "@/store/serviceApi";
+
+function pickPhotosWithAdapter(argument, api) {
+  const { photoPicker } = api.extra.adapters;
+  return createQueryFn(pickPhotos)({ ...argument, photoPicker }, api);
+}
+
+export const {
+  useListReportsQuery,
+  useGetReportQuery,
+  useOpenDraftQuery,
+  useGetReplyDraftQuery,
+  useCreateReportIdMutation,
+  useSaveDraftMutation,
+  useSubmitDraftMutation,
+  useDeleteDraftMutation,
+  usePickPhotosMutation,
+  useRemovePhotoMutation,
+  useKeepLocalVersionMutation,
+  useAcceptServerVersionMutation,
+  useMarkUpdatesSeenMutation,
+  useSaveReplyDraftMutation,
+  useSendReplyMutation,
+} = serviceApi.enhanceEndpoints({ addTagTypes: ["Reports"] }).injectEndpoints({
+  endpoints: (build) => ({
+    listReports: build.query({ queryFn: createQueryFn(listReports), providesTags: ["Reports"] }),
+    getReport: build.query({ queryFn: createQueryFn(getReport), providesTags: ["Reports"] }),
+    // An editor must start from the stored text, never from a cached copy of it. Each passes an
+    // `editorId` of its own, and these two queries are read once and not refetched.
+    openDraft: build.query({ queryFn: createQueryFn(openDraft), keepUnusedDataFor: 0 }),
+    getReplyDraft: build.query({ queryFn: createQueryFn(getReplyDraft), keepUnusedDataFor: 0 }),
+    createReportId: build.mutation({ queryFn: createQueryFn(createReportId) }),
+    saveDraft: build.mutation({ queryFn: createQueryFn(saveDraft) }),
+    submitDraft: build.mutation({ queryFn: createQueryFn(submitDraft) }),
+    deleteDraft: build.mutation({ queryFn: createQueryFn(deleteDraft) }),
+    pickPhotos: build.mutation({ queryFn: pickPhotosWithAdapter }),
+    removePhoto: build.mutation({ queryFn: createQueryFn(removePhoto) }),
+    keepLocalVersion: build.mutation({ queryFn: createQueryFn(keepLocalVersion) }),
+    acceptServerVersion: build.mutation({ queryFn: createQueryFn(acceptServerVersion) }),
+    markUpdatesSeen: build.mutation({ queryFn: createQueryFn(markUpdatesSeen) }),
+    saveReplyDraft: build.mutation({ queryFn: createQueryFn(saveReplyDraft) }),
+    sendReply: build.mutation({ queryFn: createQueryFn(sendReply) }),
+  }),
+});
+
+export const openCameraSettings = createAsyncThunk("reports/openCameraSettings", (_, { extra }) =>
+  extra.adapters.photoPicker.openSettings(),
+);
