@@ -1,9 +1,9 @@
 import { useRouter } from "expo-router";
 
+import { EmptyLibrary } from "@/components/library/EmptyLibrary";
 import { LibraryBrowser } from "@/components/library/LibraryBrowser";
-import { EmptyCollection } from "@/components/sync/EmptyCollection";
 import { SyncBanner } from "@/components/sync/SyncBanner";
-import { Header, IconButton, QueryView, Screen, ScreenContent } from "@/components/ui";
+import { Header, IconButton, Screen, ScreenContent } from "@/components/ui";
 import { useRefresh } from "@/hooks/useRefresh";
 import { t } from "@/i18n";
 import { useGetLibraryQuery } from "@/store/library.store";
@@ -22,15 +22,14 @@ function describeLibrary(documents) {
 
 export default function LibraryScreen() {
   const router = useRouter();
-  const libraryQuery = useGetLibraryQuery();
+  const { data: documents = [] } = useGetLibraryQuery();
   const refreshProps = useRefresh();
-  const documents = libraryQuery.data ?? [];
   const hasDocuments = documents.length > 0;
   return (
     <Screen>
       <Header title={t("library.title")} subtitle={hasDocuments && describeLibrary(documents)}>
         <IconButton
-          icon="create-outline"
+          icon="journal-outline"
           label={t("annotations.notebook")}
           onPress={() => router.push("/notebook")}
         />
@@ -40,15 +39,7 @@ export default function LibraryScreen() {
         <LibraryBrowser documents={documents} />
       ) : (
         <ScreenContent testID="library-list" {...refreshProps}>
-          <QueryView query={libraryQuery}>
-            {() => (
-              <EmptyCollection
-                icon="library"
-                title={t("library.empty")}
-                hint={t("library.emptyHint")}
-              />
-            )}
-          </QueryView>
+          <EmptyLibrary />
         </ScreenContent>
       )}
     </Screen>

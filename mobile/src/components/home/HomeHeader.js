@@ -12,7 +12,7 @@ import { selectAccount } from "@/store/account.store";
 import { formatTime, joinDetails } from "@/utils/format";
 import { getFirstName } from "@/utils/names";
 
-const ORGANIZATION_MIN_WIDTH = 390;
+const FULL_HEADER_MIN_WIDTH = 390;
 
 function getDayPeriod(localHour) {
   if (localHour >= 4 && localHour < 12) return "morning";
@@ -21,15 +21,20 @@ function getDayPeriod(localHour) {
 
 export function HomeHeader() {
   const { user, organization } = useSelector(selectAccount);
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < FULL_HEADER_MIN_WIDTH;
   const now = useNow();
   const isTablet = useIsTablet();
+  const greeting = t(`home.greetings.${getDayPeriod(now.getHours())}`);
   return (
     <Header
-      title={t(`home.greetings.${getDayPeriod(now.getHours())}`, { name: getFirstName(user.name) })}
+      title={
+        isNarrow
+          ? greeting
+          : t("home.greetingWithName", { greeting, name: getFirstName(user.name) })
+      }
       subtitle={joinDetails(
         t(`account.crewRoles.${user.crewRole}`),
-        width >= ORGANIZATION_MIN_WIDTH && organization.name,
+        !isNarrow && organization.name,
         formatTime(now),
       )}
     >

@@ -2,6 +2,7 @@
 import { useRouter } from "expo-router";
 
 import { DocumentRow } from "@/components/library/DocumentRow";
+import { EmptyLibrary } from "@/components/library/EmptyLibrary";
 import { CardList, SectionHeader } from "@/components/ui";
 import { t } from "@/i18n";
 import { useGetLibraryQuery } from "@/store/library.store";
@@ -9,19 +10,22 @@ import { useGetLibraryQuery } from "@/store/library.store";
 export function ManualsSection() {
   const router = useRouter();
   const { data: documents = [] } = useGetLibraryQuery();
-  if (documents.length === 0) return null;
   return (
     <>
       <SectionHeader title={t("home.manuals")} />
-      <CardList>
-        {documents.map((document) => (
-          <DocumentRow
-            key={document.id}
-            document={document}
-            onPress={() => router.push(`/reader/${document.id}`)}
-          />
-        ))}
-      </CardList>
+      {documents.length === 0 ? (
+        <EmptyLibrary />
+      ) : (
+        <CardList>
+          {documents.map((document) => (
+            <DocumentRow
+              key={document.id}
+              document={document}
+              onPress={() => router.push(`/reader/${document.id}`)}
+            />
+          ))}
+        </CardList>
+      )}
     </>
   );
 }

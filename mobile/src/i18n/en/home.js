@@ -1,10 +1,11 @@
 export default {
   title: "Home",
   greetings: {
-    morning: "Good morning, %{name}",
-    afternoon: "Good afternoon, %{name}",
-    evening: "Good evening, %{name}",
+    morning: "Good morning",
+    afternoon: "Good afternoon",
+    evening: "Good evening",
   },
+  greetingWithName: "%{greeting}, %{name}",
   attention: "Needs your attention",
   upToDate: "You are up to date",
   upToDateHint: "New revisions and bulletins appear here.",
