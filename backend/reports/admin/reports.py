@@ -60,15 +60,17 @@ class ReportAdmin(ScopedModelAdmin):
     list_filter = [StatusFilter, "type", "emergency", "has_unanswered_reply", "category"]
     search_fields = ["reference", "location", "narrative", "trip_number"]
     search_help_text = "Reference, place, trip or text"
-    # Open reports first: emergencies, then the oldest. Closed ones follow, the latest first.
-    ordering: Any = [F("closed_at").desc(nulls_first=True), "-emergency", "received_at"]
 
     class Media:
         css = {"all": ["reports/reports.css"]}
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Report]:
         reports = list_submitted_reports(organization_id=get_staff_user(request).organization_id)
-        return reports.select_related("reporter").order_by(*self.ordering)
+        return reports.select_related("reporter")
+
+    def get_ordering(self, request: HttpRequest) -> list[Any]:
+        """List open emergencies, then open reports from the oldest, then the latest closed."""
+        return [F("closed_at").desc(nulls_first=True), "-emergency", "received_at"]
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False

@@ -25,8 +25,10 @@ def start_session(request: HttpRequest, user: User) -> None:
 
 def get_session_user(request: HttpRequest) -> User | None:
     """Return None once the account is disabled or its password changes."""
-    user = User.objects.filter(pk=request.session.get(USER_ID_KEY), is_active=True).first()
-    stored_hash = request.session.get(AUTH_HASH_KEY, "")
+    if USER_ID_KEY not in request.session:
+        return None
+    user = User.objects.filter(pk=request.session[USER_ID_KEY], is_active=True).first()
+    stored_hash = request.session[AUTH_HASH_KEY]
     if user and constant_time_compare(stored_hash, user.get_session_auth_hash()):
         return user
     return None
