@@ -102,7 +102,7 @@ class ReportAdmin(ScopedModelAdmin):
 
     @display(description="Category", ordering="category")
     def describe_category(self, report: Report) -> str:
-        return report.get_category_display()
+        return report.get_category_display() or self.get_empty_value_display()
 
     @display(description="Risk", label=presentation.TOLERABILITY_VARIANTS)
     def describe_risk(self, report: Report) -> tuple[str, str] | None:

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from django.contrib import messages
 from django.core.exceptions import ValidationError
 from django.http import HttpRequest, HttpResponse
-from django.shortcuts import redirect
+from django.shortcuts import redirect, render
 from django.utils import timezone
 from django.views.generic import TemplateView
 
@@ -49,7 +49,8 @@ class DraftEditorView(CrewView, ConsoleThemeMixin, TemplateView):
             return redirect("drafts:edit", report_id)
         form = DraftForm(request.POST)
         if not form.is_valid():
-            return self.render_form(form, base_version=form.cleaned_data.get("base_version", 0))
+            base_version = form.cleaned_data.get("base_version", 0)
+            return self.render_form(form, base_version=base_version, is_unsaved=True)
         if action == "copy":
             self.report_id = form.derive_id("copy")
         try:
@@ -59,8 +60,16 @@ class DraftEditorView(CrewView, ConsoleThemeMixin, TemplateView):
                 return self.submit_draft(form, base_version=version)
         except ReportConflictError as conflict:
             return self.render_conflict(form, conflict)
-        messages.success(request, "Your draft is saved.")
+        messages.success(request, "Your draft is saved. It is not submitted yet.")
         return redirect("drafts:edit", self.report_id)
+
+    def handle_missing_session(self) -> HttpResponse:
+        """Show the narrative of a refused save, which a redirect to sign-in would discard."""
+        narrative = self.request.POST.get("narrative")
+        if not narrative:
+            return super().handle_missing_session()
+        context = self.get_context_data(title="You were signed out", narrative=narrative)
+        return render(self.request, "reports/desktop/signed_out.html", context, status=403)
 
     def find_report(self) -> Report | None:
         return list_own_reports(user=self.user).filter(pk=self.report_id).first()
@@ -109,7 +118,7 @@ class DraftEditorView(CrewView, ConsoleThemeMixin, TemplateView):
             )
         except ValidationError as error:
             form.add_error(None, error)
-            messages.error(self.request, "Saved, but not submitted. Check the marked fields.")
+            messages.error(self.request, f"Saved, but not submitted. {form.summarize_errors()}")
             return self.render_form(form, base_version=base_version)
         return self.confirm_submission(report)
 
@@ -130,6 +139,7 @@ class DraftEditorView(CrewView, ConsoleThemeMixin, TemplateView):
         return self.render_form(
             form,
             base_version=report.version,
+            is_unsaved=True,
             conflict=conflict,
             differences=form.compare_with(report),
         )

@@ -53,20 +53,27 @@ class DraftForm(BaseVersionForm):
     def get_content(self) -> dict[str, Any]:
         return {name: self.cleaned_data[name] for name in CONTENT_FIELDS}
 
+    def summarize_errors(self) -> str:
+        return " ".join(f"{field.label}: {error}." for field in self for error in field.errors)
+
     def derive_id(self, *values: object) -> UUID:
         """Return the same id for a repeated request, and a new one once `values` differ."""
         return uuid5(self.cleaned_data["form_id"], repr(values))
 
     def compare_with(self, report: Report) -> list[dict[str, Any]]:
         """List each field whose value differs from that of `report`, with both values."""
+        stored_content = report.get_content()
+        if report.event_at:
+            # The app may send seconds, which this form's field does not hold.
+            stored_content["event_at"] = report.event_at.replace(second=0, microsecond=0)
         return [
             {
                 "label": self[name].label,
                 "typed_value": self.format_value(name, value),
-                "stored_value": self.format_value(name, getattr(report, name)),
+                "stored_value": self.format_value(name, stored_content[name]),
             }
             for name, value in self.get_content().items()
-            if value != getattr(report, name)
+            if value != stored_content[name]
         ]
 
     def format_value(self, name: str, value: Any) -> str:

@@ -52,9 +52,12 @@ class CrewView(View):
     def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
         user = get_session_user(request)
         if user is None:
-            return redirect_to_login(request.get_full_path(), reverse("drafts:sign-in"))
+            return self.handle_missing_session()
         self.user = user
         return super().dispatch(request, *args, **kwargs)
+
+    def handle_missing_session(self) -> HttpResponse:
+        return redirect_to_login(self.request.get_full_path(), reverse("drafts:sign-in"))
 
 
 class DraftListView(CrewView, ConsoleThemeMixin, TemplateView):

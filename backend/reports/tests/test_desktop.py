@@ -71,6 +71,13 @@ def test_disabling_the_account_ends_the_session(desktop_client):
     assert not is_signed_in(desktop_client)
 
 
+def test_save_after_the_session_ended_shows_the_typed_text(draft):
+    response = post_draft(Client(), draft.id, narrative="Typed overnight")
+
+    assert (response.status_code, Report.objects.get().narrative) == (403, NARRATIVE)
+    assert "Typed overnight" in response.text
+
+
 def test_list_holds_only_the_own_drafts(desktop_client, organization, user, draft, report):
     DraftFactory(reporter=UserFactory(organization=organization))
     DraftFactory(reporter=user, is_deleted=True)
@@ -104,6 +111,8 @@ def test_desktop_save_conflicts_with_a_stale_app_save(desktop_client, api_client
 
 
 def test_unchanged_content_keeps_the_version(desktop_client, draft):
+    Report.objects.update(event_at=draft.event_at.replace(second=30))
+
     post_draft(desktop_client, draft.id)
 
     assert Report.objects.get().version == 1
@@ -171,6 +180,7 @@ def test_invalid_submit_saves_the_draft_and_marks_the_field(desktop_client, draf
     response = post_draft(desktop_client, draft.id, action="submit", duty_hours_text="25")
 
     assert response.context["form"].errors == {"duty_hours_text": ["Enter 0 to 24 hours"]}
+    assert "Duty hours: Enter 0 to 24 hours." in response.text
     stored = Report.objects.get()
     assert (stored.status, stored.duty_hours_text) == (ReportStatus.DRAFT, "25")
 

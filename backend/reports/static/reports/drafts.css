@@ -233,3 +233,14 @@
 .draft-conflict th {
   font-weight: 600;
 }
+
+/* Keeps a focused field and its error clear of the fixed actions. */
+html {
+  scroll-padding-bottom: 120px;
+}
+
+@media (max-width: 480px) {
+  .draft-actions {
+    padding: 8px;
+  }
+}

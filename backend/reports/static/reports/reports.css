@@ -136,3 +136,7 @@
   object-fit: cover;
   width: 144px;
 }
+
+.field-describe_age {
+  white-space: nowrap;
+}

@@ -18,7 +18,7 @@
     </ol>
     {# A reply that was refused because the report closed meanwhile stays on the page. #}
     {% if can_review or form.is_bound %}
-        <form method="post" class="mt-6" data-guard-unsaved>
+        <form method="post" class="mt-6" data-guard-unsaved{% if form.is_bound %} data-is-unsaved{% endif %}>
             {% include "unfold/helpers/field.html" with field=form.body %}
             {% if can_review %}{% include "reports/console/action_button.html" with action="reply" button_label="Send reply" %}{% endif %}
         </form>

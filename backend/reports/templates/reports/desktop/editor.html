@@ -10,10 +10,10 @@
     <div class="page-heading mb-6">
         <a class="text-link" href="{% url 'drafts:list' %}">All drafts</a>
         <h2>{{ title }}</h2>
-        <p>{% if draft %}{% include "reports/desktop/last_save.html" with report=draft %}. {% endif %}Only the time and what happened are required.</p>
+        <p>{% if draft %}{% include "reports/desktop/last_save.html" with report=draft %}· {% endif %}Only the time and what happened are required</p>
     </div>
 
-    <form method="post" enctype="multipart/form-data" class="draft-form" autocomplete="off" novalidate data-guard-unsaved{% if conflict %} data-is-unsaved{% endif %}>
+    <form method="post" enctype="multipart/form-data" class="draft-form" autocomplete="off" novalidate data-guard-unsaved{% if is_unsaved %} data-is-unsaved{% endif %}>
         {% csrf_token %}
         <input type="hidden" name="form_id" value="{{ form_id }}">
         <input type="hidden" name="base_version" value="{{ base_version }}">
@@ -55,7 +55,7 @@
                 <span>
                     <strong>Emergency</strong>
                     Goes to the top of the Safety Department's queue when you submit.
-                    {% with phone=view.user.organization.duty_phone %}{% if phone %}If it cannot wait, call {{ phone }}.{% endif %}{% endwith %}
+                    {% with phone=view.user.organization.duty_phone %}{% if phone %}If it cannot wait, call <span class="whitespace-nowrap">{{ phone }}</span>.{% endif %}{% endwith %}
                 </span>
             </label>
         {% endcomponent %}
@@ -63,8 +63,8 @@
         {% if not conflict %}
             <div class="draft-actions">
                 {% if draft %}<a class="text-link" href="{% url 'drafts:delete' draft.id %}">Delete draft</a>{% endif %}
-                {% component "unfold/components/button.html" with submit=1 size="lg" variant="default" %}Save draft{% endcomponent %}
-                {% component "unfold/components/button.html" with submit=1 size="lg" name="action" value="submit" %}Submit{% endcomponent %}
+                {% component "unfold/components/button.html" with submit=1 size="md" variant="default" %}Save draft{% endcomponent %}
+                {% component "unfold/components/button.html" with submit=1 size="md" name="action" value="submit" %}Submit{% endcomponent %}
             </div>
         {% endif %}
     </form>
