@@ -4,16 +4,10 @@ import { useSelector } from "react-redux";
 
 import { NoticeHost } from "@/components/notices/NoticeHost";
 import { NavigationTheme } from "@/components/root/NavigationTheme";
-import { ErrorState, Screen } from "@/components/ui";
+import { RecoveryScreen } from "@/components/root/RecoveryScreen";
 import { selectAccount } from "@/store/account.store";
 
-export function ErrorBoundary({ retry }) {
-  return (
-    <Screen>
-      <ErrorState onRetry={retry} />
-    </Screen>
-  );
-}
+export const ErrorBoundary = RecoveryScreen;
 
 export default function RootLayout() {
   const { status, needsSignIn } = useSelector(selectAccount);

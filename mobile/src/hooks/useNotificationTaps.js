@@ -7,6 +7,7 @@ import { subscribeToNotificationTaps } from "@/store/notifications.store";
 
 const PATH_BY_TARGET_TYPE = {
   bulletin: "/bulletins",
+  report: "/reports",
   revision: "/revisions",
 };
 

@@ -2,10 +2,11 @@
 // { query, tile?: { label, value, icon, accent, href }, attentionItems: [{ href, title, subtitle,
 // icon, accent, rank, needsAcknowledgement? }] }.
 import { useBulletinSummary } from "@/components/bulletins/useBulletinSummary";
+import { useReportSummary } from "@/components/reports/useReportSummary";
 import { useRevisionSummary } from "@/components/revisions/useRevisionSummary";
 
 export function useHomeSummary() {
-  const summaries = [useBulletinSummary(), useRevisionSummary()];
+  const summaries = [useBulletinSummary(), useRevisionSummary(), useReportSummary()];
   const queries = summaries.map((summary) => summary.query);
   return {
     isLoading: queries.some((query) => query.isLoading),

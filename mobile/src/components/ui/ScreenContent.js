@@ -11,6 +11,7 @@ export function ScreenContent({
   onRefresh,
   isRefreshing = false,
   contentStyle,
+  ScrollComponent = ScrollView,
   ...props
 }) {
   const { colors } = useTheme();
@@ -25,7 +26,7 @@ export function ScreenContent({
     />
   );
   return (
-    <ScrollView
+    <ScrollComponent
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[

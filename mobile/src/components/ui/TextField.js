@@ -6,7 +6,7 @@ import { Field } from "@/components/ui/Field";
 import { Input } from "@/components/ui/Input";
 import { radii, spacing, useTheme } from "@/theme";
 
-export function TextField({ label, error, hint, trailing, onFocus, onBlur, style, ...props }) {
+export function TextField({ label, error, hint, trailing, onFocus, onBlur, style, inputStyle, ...props }) {
   const { colors, accents } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.borderStrong;
@@ -30,7 +30,7 @@ export function TextField({ label, error, hint, trailing, onFocus, onBlur, style
           aria-label={label}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, props.multiline && styles.multiline]}
+          style={[styles.input, props.multiline && styles.multiline, inputStyle]}
           {...props}
         />
         {trailing}

@@ -23,6 +23,7 @@ import {
 import { documentsCollection } from "@/services/library.service";
 import { photoDownloadJob } from "@/services/reports/photos.service";
 import { REPORT_KINDS } from "@/services/reports/reportMutations";
+import { reportsCollection } from "@/services/reports/reportsCollection";
 
 /** @type {import("./outbox.service").OutboxKind[]} */
 export const OUTBOX_KINDS = [
@@ -43,8 +44,7 @@ export const COLLECTIONS = [
   bulletinsCollection,
   bulletinProgressCollection,
   annotationsCollection,
-  tabsCollection,
-];
+  tabsCollection, reportsCollection];
 
 /**
  * In download order.

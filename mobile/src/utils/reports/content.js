@@ -27,7 +27,8 @@ export const CONTENT_FIELDS = Object.keys(EMPTY_CONTENT);
 
 /** Removes U+0000 and lone surrogates, which are not characters that PostgreSQL can store. */
 export function removeUnstorableCodePoints(text) {
-  return text.replace(/[\0\ud800-\udfff]/gu, "");
+  // Not with the u flag: Babel compiles that into a pattern that also takes the preceding character.
+  return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, "$1");
 }
 
 /** Returns the content fields of a form or a server report, in the form that is stored. */

@@ -4,7 +4,7 @@ import cases from "../../../../backend/reports/tests/validation_cases.json";
 import { removeUnstorableCodePoints } from "./content";
 import { parseDutyHours, validateReply, validateReport } from "./validation";
 
-const expandValue = (value) => (value?.repeat ? value.repeat.repeat(value.count) : value);
+const expandValue = (value) => (value?.count ? value.repeat.repeat(value.count) : value);
 
 test.each(cases.dutyHoursCases)(
   "parseDutyHours parses $text",

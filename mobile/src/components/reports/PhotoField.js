@@ -1,0 +1,65 @@
+// A draft's photos, and the two ways to add one.
+import { useDispatch } from "react-redux";
+
+import { reportFailure } from "@/components/notices/reportFailure";
+import { PhotoGrid } from "@/components/reports/PhotoGrid";
+import { Button, Columns, Field } from "@/components/ui";
+import { t } from "@/i18n";
+import {
+  openCameraSettings,
+  usePickPhotosMutation,
+  useRemovePhotoMutation,
+} from "@/store/reports.store";
+import { joinDetails } from "@/utils/format";
+import { MAX_PHOTO_COUNT } from "@/utils/reports/content";
+
+const SOURCES = [
+  { source: "camera", icon: "camera-outline", labelKey: "reports.photos.take" },
+  { source: "library", icon: "images-outline", labelKey: "reports.photos.choose" },
+];
+
+function describeError({ code }) {
+  return t(`reports.photos.errors.${code}`, { defaultValue: t("reports.photos.errors.other") });
+}
+
+export function PhotoField({ reportId, photos, saveDraft }) {
+  const dispatch = useDispatch();
+  const [pickPhotos, { error, isLoading, originalArgs }] = usePickPhotosMutation();
+  const [removePhoto] = useRemovePhotoMutation();
+  const count = t("reports.photos.count", { count: photos.length, limit: MAX_PHOTO_COUNT });
+
+  // A photo needs a stored draft, and Android may end the app while the camera is open.
+  async function addPhotos(source) {
+    if (await saveDraft()) await pickPhotos({ reportId, source });
+  }
+
+  return (
+    <Field label={joinDetails(t("reports.photos.title"), count)} error={error && describeError(error)}>
+      <PhotoGrid photos={photos} onRemove={(key) => reportFailure(removePhoto({ reportId, key }))} />
+      {photos.length < MAX_PHOTO_COUNT && (
+        <Columns minWidth={160}>
+          {SOURCES.map(({ source, icon, labelKey }) => (
+            <Button
+              key={source}
+              variant="secondary"
+              isCompact
+              icon={icon}
+              label={t(labelKey)}
+              disabled={isLoading && originalArgs.source !== source}
+              isLoading={isLoading && originalArgs.source === source}
+              onPress={() => addPhotos(source)}
+            />
+          ))}
+        </Columns>
+      )}
+      {error?.code === "permission_denied" && (
+        <Button
+          variant="link"
+          icon="settings-outline"
+          label={t("reports.photos.openSettings")}
+          onPress={() => reportFailure(dispatch(openCameraSettings()), t("common.linkFailed"))}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,96 @@
+// A report that is not being edited: its progress, its content and the feedback thread.
+import { useIsFocused, useRouter } from "expo-router";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
+
+import { reportFailure } from "@/components/notices/reportFailure";
+import { ConfidentialNotice } from "@/components/reports/ConfidentialNotice";
+import { ConflictChoice } from "@/components/reports/ConflictChoice";
+import { describeState, getReportHref, getTitle } from "@/components/reports/describeReport";
+import { QueuedNotice } from "@/components/reports/QueuedNotice";
+import { ReplyComposer } from "@/components/reports/ReplyComposer";
+import { ReportCard } from "@/components/reports/ReportCard";
+import { StatusTimeline } from "@/components/reports/StatusTimeline";
+import { Thread } from "@/components/reports/Thread";
+import { Button, Footer, ScreenContent, StatusCard, Text, TintedCard } from "@/components/ui";
+import { useRefresh } from "@/hooks/useRefresh";
+import { t } from "@/i18n";
+import { useMarkUpdatesSeenMutation } from "@/store/reports.store";
+import { acceptsReplies } from "@/utils/reports/updates";
+
+function useSeenMarker({ id, unseenUpdate }) {
+  const isFocused = useIsFocused();
+  const [markUpdatesSeen] = useMarkUpdatesSeenMutation();
+  const updateId = unseenUpdate?.id;
+  useEffect(() => {
+    if (updateId && isFocused) reportFailure(markUpdatesSeen(id));
+  }, [id, updateId, isFocused, markUpdatesSeen]);
+}
+
+function Outcome({ text }) {
+  return (
+    <TintedCard accent="green">
+      <Text variant="label" accent="green">
+        {t("reports.detail.outcome")}
+      </Text>
+      <Text selectable>{text}</Text>
+    </TintedCard>
+  );
+}
+
+/** `onResolve` gets the report to show after a conflict choice, or null. */
+export function ReportDetail({ report, onResolve, isTitleShown = false }) {
+  const router = useRouter();
+  const refreshProps = useRefresh();
+  const scrollView = useRef(null);
+  const scrollsToReply = useRef(false);
+  useSeenMarker(report);
+  if (report.conflict) return <ConflictChoice report={report} onResolve={onResolve} />;
+
+  const { status, content, timeline, refusal } = report;
+  const isDraft = status === "draft";
+
+  function scrollToReply() {
+    if (scrollsToReply.current) scrollView.current.scrollToEnd();
+  }
+
+  return (
+    <>
+      <ScreenContent
+        ref={scrollView}
+        onLayout={scrollToReply}
+        onContentSizeChange={scrollToReply}
+        {...refreshProps}
+      >
+        {isTitleShown && (
+          <View>
+            <Text role="heading" variant="title">
+              {getTitle(content)}
+            </Text>
+            <Text variant="secondary">{describeState(report)}</Text>
+          </View>
+        )}
+        {refusal && (
+          <StatusCard accent="red" icon="alert-circle" title={t("reports.updates.refusal")} subtitle={refusal} />
+        )}
+        {status === "queued" && <QueuedNotice report={report} />}
+        {!isDraft && <StatusTimeline report={report} />}
+        {timeline.outcome !== "" && <Outcome text={timeline.outcome} />}
+        {content.type === "confidential" && <ConfidentialNotice reveals={timeline.identityReveals} />}
+        <ReportCard report={report} isExpandedAtFirst={isDraft} />
+        {!isDraft && status !== "queued" && <Thread report={report} />}
+      </ScreenContent>
+      {isDraft && (
+        <Footer>
+          <Button icon="create-outline" label={t("reports.form.continue")} onPress={() => router.push(getReportHref(report))} />
+        </Footer>
+      )}
+      {acceptsReplies(report) && (
+        <ReplyComposer
+          reportId={report.id}
+          onFocusChange={(isFocused) => (scrollsToReply.current = isFocused)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+// The screen on which a draft is written. A tablet shows the event and its context side by side.
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+
+import { ConfidentialNotice } from "@/components/reports/ConfidentialNotice";
+import { DeleteDraftButton } from "@/components/reports/DeleteDraftButton";
+import { describeState, getTitle } from "@/components/reports/describeReport";
+import { FormBanner } from "@/components/reports/FormBanner";
+import { LeaveGuard } from "@/components/reports/LeaveGuard";
+import { PhotoField } from "@/components/reports/PhotoField";
+import { ContextFields, EventFields } from "@/components/reports/ReportFields";
+import { useDraftEditor } from "@/components/reports/useDraftEditor";
+import {
+  Badge,
+  Button,
+  Columns,
+  Footer,
+  Header,
+  Screen,
+  ScreenContent,
+} from "@/components/ui";
+import { useGoBack } from "@/hooks/useGoBack";
+import { t } from "@/i18n";
+import { selectSyncStatus } from "@/store/sync.store";
+import { spacing } from "@/theme";
+
+const TWO_COLUMN_WIDTH = 1040;
+
+function describeFirstError(errors) {
+  const [field, code] = Object.entries(errors)[0] ?? [];
+  const values = field && { field: t(`reports.fields.${field}`), error: t(`reports.errors.${code}`) };
+  return values && t("reports.form.submitBlocked", values);
+}
+
+export function ReportForm({ draft }) {
+  const { isOnline } = useSelector(selectSyncStatus);
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const editor = useDraftEditor(draft);
+  const { content, report, autosave } = editor;
+  const blockedReason = describeFirstError(editor.errors);
+  return (
+    <Screen>
+      <Header
+        title={getTitle(content)}
+        subtitle={report ? describeState(report) : t("reports.form.notSaved")}
+        onBack={useGoBack()}
+      >
+        {!isOnline && <Badge label={t("reports.form.offline")} icon="cloud-offline-outline" />}
+        <DeleteDraftButton onDelete={editor.remove} />
+      </Header>
+      <FormBanner editor={editor} />
+      <ScreenContent maxWidth={TWO_COLUMN_WIDTH} ScrollComponent={KeyboardAwareScrollView} bottomOffset={footerHeight + spacing.lg}>
+        <View style={styles.columns}>
+          <View style={styles.column}>
+            {content.type === "confidential" && <ConfidentialNotice />}
+            <EventFields editor={editor} />
+          </View>
+          <View style={styles.column}>
+            <ContextFields editor={editor} />
+            <PhotoField reportId={draft.reportId} photos={report?.photos ?? []} saveDraft={autosave.saveNow} />
+          </View>
+        </View>
+      </ScreenContent>
+      <KeyboardStickyView offset={{ opened: insets.bottom }} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}><Footer hint={blockedReason}>
+        <Columns>
+          <Button variant="secondary" label={t("reports.form.saveDraft")} onPress={editor.save} />
+          <Button
+            label={t("reports.form.submit")}
+            accessibilityHint={blockedReason}
+            disabled={Boolean(blockedReason)}
+            isLoading={editor.isSubmitting}
+            onPress={editor.submit}
+          />
+        </Columns>
+      </Footer></KeyboardStickyView>
+      <LeaveGuard autosave={autosave} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Both columns stay mounted when they wrap, so a rotation keeps the focus and the keyboard.
+  columns: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xl, rowGap: spacing.lg },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: spacing.lg },
+});

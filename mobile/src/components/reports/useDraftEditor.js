@@ -1,0 +1,67 @@
+// The state and actions of an open draft. The form owns the text: nothing stored is written back
+// into it while it is open.
+import * as Haptics from "expo-haptics";
+import { useRouter } from "expo-router";
+import { useEffect, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
+
+import { reportFailure } from "@/components/notices/reportFailure";
+import { showNotice } from "@/components/notices/showNotice";
+import { useAutosave } from "@/hooks/useAutosave";
+import { useGoBack } from "@/hooks/useGoBack";
+import { useNow } from "@/hooks/useNow";
+import { t } from "@/i18n";
+import {
+  useDeleteDraftMutation,
+  useGetReportQuery,
+  useSaveDraftMutation,
+  useSubmitDraftMutation,
+} from "@/store/reports.store";
+import { listChangedFields } from "@/utils/reports/content";
+import { validateReport } from "@/utils/reports/validation";
+
+export function useDraftEditor(draft) {
+  const { reportId } = draft;
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { data: report } = useGetReportQuery(reportId);
+  const [saveDraft] = useSaveDraftMutation();
+  const [submitDraft, { isLoading: isSubmitting }] = useSubmitDraftMutation();
+  const [deleteDraft] = useDeleteDraftMutation();
+  const form = useForm({ defaultValues: draft.content });
+  const content = useWatch({ control: form.control });
+  const autosave = useAutosave(content, () => saveDraft({ ...draft, content }));
+  const [manuallySavedContent, setManuallySavedContent] = useState(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  // A conflict opens the choice after "Save draft". While the user types it only shows a banner,
+  // so that a tap meant for the keyboard cannot choose a version.
+  const isAtRest = manuallySavedContent && listChangedFields(manuallySavedContent, content).length === 0;
+  const opensDetail = isSubmitted || Boolean(report?.conflict && isAtRest);
+  useEffect(() => {
+    if (opensDetail) router.replace(`/reports/${reportId}`);
+  }, [opensDetail, router, reportId]);
+
+  async function save() {
+    Keyboard.dismiss();
+    if (!(await autosave.saveNow())) return;
+    setManuallySavedContent({ ...content });
+    if (!report?.conflict) showNotice(t("reports.form.saved"));
+  }
+
+  async function submit() {
+    Keyboard.dismiss();
+    if (await autosave.stopAfter(() => reportFailure(submitDraft({ ...draft, content })))) {
+      setIsSubmitted(true);
+      await Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    }
+  }
+
+  async function remove() {
+    if (await autosave.stopAfter(() => reportFailure(deleteDraft(draft)))) goBack();
+  }
+
+  const errors = validateReport(content, useNow());
+  return { form, content, errors, report, autosave, isSubmitting, save, submit, remove };
+}

@@ -1,0 +1,46 @@
+// Runs expo-file-system's own upload JavaScript over a recording native task.
+import ExpoFileSystem from "expo-file-system/src/ExpoFileSystem";
+
+import { deviceFiles } from "@/adapters/deviceFiles";
+import { FILE_ERROR } from "@/utils/fileErrors";
+
+import { readNativeSource } from "./support/librarySource";
+
+const store = deviceFiles.open("uploads").durable;
+const request = {
+  url: "https://crew.example.com/attachments",
+  path: "photo.jpg",
+  headers: { Authorization: "Bearer token" },
+  mimeType: "image/jpeg",
+  parameters: { key: "photo-key" },
+};
+const start = jest.spyOn(ExpoFileSystem.FileSystemUploadTask.prototype, "start");
+
+beforeEach(() => store.writeBytes(request.path, Uint8Array.of(1)));
+
+test("upload posts the file as multipart, and resolves on a refusal", async () => {
+  start.mockResolvedValue({ status: 400, headers: {}, body: "refused" });
+  const { url, path, ...options } = request;
+
+  expect(await store.upload(request)).toEqual({ status: 400, headers: {}, body: "refused" });
+  expect(start).toHaveBeenLastCalledWith(
+    url,
+    expect.objectContaining({ uri: store.getUri(path) }),
+    { ...options, httpMethod: "POST", uploadType: 1, fieldName: "file", sessionType: "foreground" },
+  );
+});
+
+test("a dropped connection rejects with unreachable", async () => {
+  start.mockRejectedValue(new Error("The network connection was lost"));
+
+  await expect(store.upload(request)).rejects.toMatchObject({ code: FILE_ERROR.UNREACHABLE });
+});
+
+test.each(["fieldName", "mimeType", "parameters", "headers"])("the native task reads %s", (name) => {
+  const source = readNativeSource("expo-file-system", {
+    ios: "ios/FileSystemUploadTask.swift",
+    android: "android/src/main/java/expo/modules/filesystem/FileSystemUploadTask.kt",
+  });
+
+  expect(source).toContain(`options.${name}`);
+});
