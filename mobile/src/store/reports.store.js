@@ -42,7 +42,7 @@ export const {
   useMarkUpdatesSeenMutation,
   useSaveReplyDraftMutation,
   useSendReplyMutation,
-} = serviceApi.enhanceEndpoints({ addTagTypes: ["Reports"] }).injectEndpoints({
+} = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     listReports: build.query({ queryFn: createQueryFn(listReports), providesTags: ["Reports"] }),
     getReport: build.query({ queryFn: createQueryFn(getReport), providesTags: ["Reports"] }),

@@ -8,7 +8,7 @@ import { logError } from "@/utils/logError";
 export const serviceApi = createApi({
   reducerPath: "services",
   baseQuery: fakeBaseQuery(),
-  tagTypes: ["Library", "ReadingPosition", "Outbox", "Bulletins", "Annotations"],
+  tagTypes: ["Library", "ReadingPosition", "Outbox", "Bulletins", "Annotations", "Reports"],
   endpoints: () => ({}),
 });
 

@@ -34,7 +34,9 @@ jest.mock("@sentry/react-native", () => {
 
 const nativeModule = NativeModules.RNSentry;
 const listEnvelopes = () =>
-  nativeModule.captureEnvelope.mock.calls.map(([base64]) => Buffer.from(base64, "base64").toString());
+  nativeModule.captureEnvelope.mock.calls.map(([base64]) =>
+    Buffer.from(base64, "base64").toString(),
+  );
 
 function createError() {
   const error = new TypeError(`cannot parse "${NARRATIVE}"`, { cause: new Error(USER_NAME) });
@@ -70,7 +72,10 @@ test("the sent event has the stack, and no report text or user", async () => {
   Sentry.setUser({ username: USER_NAME });
   Sentry.setExtra("draft", NARRATIVE);
   Sentry.addBreadcrumb({ category: "xhr", data: { body: NARRATIVE } });
-  Sentry.getIsolationScope().addEventProcessor((event) => ({ ...event, request: { data: NARRATIVE } }));
+  Sentry.getIsolationScope().addEventProcessor((event) => ({
+    ...event,
+    request: { data: NARRATIVE },
+  }));
 
   logError("saveDraft", createError());
   await stop();

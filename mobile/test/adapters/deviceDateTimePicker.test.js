@@ -32,7 +32,12 @@ function defineIosTests() {
   test("the wheel is in UTC and follows the theme", () => {
     renderPicker();
 
-    expect(screen.root.props).toMatchObject({ mode: "datetime", timeZoneName: "UTC", themeVariant: "dark", date: value.getTime() });
+    expect(screen.root.props).toMatchObject({
+      mode: "datetime",
+      timeZoneName: "UTC",
+      themeVariant: "dark",
+      date: value.getTime(),
+    });
   });
 
   test("a turn of the wheel reports the time", () => {
@@ -72,9 +77,13 @@ function defineAndroidTests() {
   });
 
   test("the native time dialog keeps the date of its value", () => {
-    const source = readNativeSource(PACKAGE_NAME, { android: `${JAVA_DIRECTORY}/TimePickerModule.java` });
+    const source = readNativeSource(PACKAGE_NAME, {
+      android: `${JAVA_DIRECTORY}/TimePickerModule.java`,
+    });
 
-    expect(source).toContain("calendar.set(date.year(), date.month(), date.day(), hour, minute, 0)");
+    expect(source).toContain(
+      "calendar.set(date.year(), date.month(), date.day(), hour, minute, 0)",
+    );
   });
 }
 

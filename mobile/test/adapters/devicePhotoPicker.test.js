@@ -13,7 +13,9 @@ jest.mock("expo-image-picker/src/ExponentImagePicker", () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
-jest.mock("expo-image-manipulator/src/NativeImageManipulatorModule", () => ({ manipulate: jest.fn() }));
+jest.mock("expo-image-manipulator/src/NativeImageManipulatorModule", () => ({
+  manipulate: jest.fn(),
+}));
 
 beforeEach(() => jest.resetAllMocks());
 
@@ -39,24 +41,40 @@ describe("pick", () => {
     const { assets } = await devicePhotoPicker.pick({ source: "library", selectionLimit: 3 });
 
     expect(assets).toEqual([]);
-    expect(nativePicker.launchImageLibraryAsync).toHaveBeenCalledWith({ mediaTypes: ["images"], allowsMultipleSelection: true, selectionLimit: 3 });
+    expect(nativePicker.launchImageLibraryAsync).toHaveBeenCalledWith({
+      mediaTypes: ["images"],
+      allowsMultipleSelection: true,
+      selectionLimit: 3,
+    });
   });
 });
 
 describe("convertToJpeg", () => {
   function arrangeImage(size) {
-    const [original, scaled] = ["photo.heic", "scaled.jpg"].map((name) => new File(Paths.cache, name));
+    const [original, scaled] = ["photo.heic", "scaled.jpg"].map(
+      (name) => new File(Paths.cache, name),
+    );
     original.write("original");
     scaled.write(Uint8Array.of(0xff, 0xd8));
     const image = { ...size, release() {}, saveAsync: jest.fn(async () => ({ uri: scaled.uri })) };
-    const context = { release() {}, renderAsync: async () => image, resize: jest.fn(() => context) };
+    const context = {
+      release() {},
+      renderAsync: async () => image,
+      resize: jest.fn(() => context),
+    };
     nativeManipulator.manipulate.mockReturnValue(context);
     return { asset: { uri: original.uri }, files: [original, scaled], image, context };
   }
 
   test.each([
-    [{ width: 3024, height: 4032 }, { width: 1536, height: 2048 }],
-    [{ width: 640, height: 480 }, { width: 640, height: 480 }],
+    [
+      { width: 3024, height: 4032 },
+      { width: 1536, height: 2048 },
+    ],
+    [
+      { width: 640, height: 480 },
+      { width: 640, height: 480 },
+    ],
   ])("scales %j to %j", async (size, expectedSize) => {
     const { asset, context } = arrangeImage(size);
 
@@ -83,7 +101,10 @@ describe("the native manipulator", () => {
   test("loads an image upright", () => {
     // Android's image loader is Glide, which applies the EXIF orientation while decoding.
     expect(source).toContain(
-      Platform.select({ ios: "ImageFixOrientationTransformer()", android: "loadImageForManipulationFromURL" }),
+      Platform.select({
+        ios: "ImageFixOrientationTransformer()",
+        android: "loadImageForManipulationFromURL",
+      }),
     );
   });
 

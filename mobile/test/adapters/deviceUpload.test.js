@@ -36,11 +36,14 @@ test("a dropped connection rejects with unreachable", async () => {
   await expect(store.upload(request)).rejects.toMatchObject({ code: FILE_ERROR.UNREACHABLE });
 });
 
-test.each(["fieldName", "mimeType", "parameters", "headers"])("the native task reads %s", (name) => {
-  const source = readNativeSource("expo-file-system", {
-    ios: "ios/FileSystemUploadTask.swift",
-    android: "android/src/main/java/expo/modules/filesystem/FileSystemUploadTask.kt",
-  });
+test.each(["fieldName", "mimeType", "parameters", "headers"])(
+  "the native task reads %s",
+  (name) => {
+    const source = readNativeSource("expo-file-system", {
+      ios: "ios/FileSystemUploadTask.swift",
+      android: "android/src/main/java/expo/modules/filesystem/FileSystemUploadTask.kt",
+    });
 
-  expect(source).toContain(`options.${name}`);
-});
+    expect(source).toContain(`options.${name}`);
+  },
+);

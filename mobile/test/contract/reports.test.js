@@ -45,14 +45,29 @@ async function upload(key, bytes = ONE_PIXEL_PNG) {
 }
 
 const pullReport = async () => (await getReports(api, null)).items.find((item) => item.id === id);
-const createMessage = () => ({ id: randomUUID(), body: "Five hours", sentAt: SUBMISSION.submittedAt });
+const createMessage = () => ({
+  id: randomUUID(),
+  body: "Five hours",
+  sentAt: SUBMISSION.submittedAt,
+});
 
 test("a draft keeps invalid content exactly as sent", async () => {
-  const content = { narrative: " =1 <script>😀\n", dutyHoursText: " 25,5 ", tripNumber: "1".repeat(30) };
+  const content = {
+    narrative: " =1 <script>😀\n",
+    dutyHoursText: " 25,5 ",
+    tripNumber: "1".repeat(30),
+  };
 
   await save(content);
 
-  expect(await pullReport()).toMatchObject({ ...content, status: "draft", version: 1, reference: "", messages: [], identityReveals: [] });
+  expect(await pullReport()).toMatchObject({
+    ...content,
+    status: "draft",
+    version: 1,
+    reference: "",
+    messages: [],
+    identityReveals: [],
+  });
 });
 
 test("a replayed save returns the version that it made", async () => {
@@ -71,7 +86,11 @@ test.each([
   await save();
   await changeReport();
 
-  await expect(save({ baseVersion: 1 })).rejects.toMatchObject({ status: 409, code, body: { report: { id, version: 2 } } });
+  await expect(save({ baseVersion: 1 })).rejects.toMatchObject({
+    status: 409,
+    code,
+    body: { report: { id, version: 2 } },
+  });
 });
 
 test("a submission is validated against the device's time", async () => {
@@ -84,7 +103,10 @@ test("a submission is validated against the device's time", async () => {
 });
 
 test("an invalid submission is refused", async () => {
-  await expect(save({ ...SUBMISSION, dutyHoursText: "25" })).rejects.toMatchObject({ status: 400, code: "invalid" });
+  await expect(save({ ...SUBMISSION, dutyHoursText: "25" })).rejects.toMatchObject({
+    status: 400,
+    code: "invalid",
+  });
 });
 
 test("a deleted draft is a tombstone", async () => {
@@ -116,7 +138,9 @@ test("a replayed upload stores one photo, which downloads with its hash", async 
 test("an upload that is no image is refused", async () => {
   await save();
 
-  await expect(upload(randomUUID(), Buffer.from("text"))).rejects.toMatchObject({ code: "unsupported_photo" });
+  await expect(upload(randomUUID(), Buffer.from("text"))).rejects.toMatchObject({
+    code: "unsupported_photo",
+  });
 });
 
 test("a removed photo is not restored by a replayed upload", async () => {
@@ -143,5 +167,7 @@ test("a replayed message is stored once", async () => {
 test("a draft takes no message", async () => {
   await save();
 
-  await expect(postMessage(api, id, createMessage())).rejects.toMatchObject({ code: "report_not_submitted" });
+  await expect(postMessage(api, id, createMessage())).rejects.toMatchObject({
+    code: "report_not_submitted",
+  });
 });

@@ -127,7 +127,10 @@ describe("submitDraft", () => {
     await device.setOnline(true);
 
     expect(server.listReports()).toMatchObject([{ id: form.id, status: "submitted" }]);
-    expect(await form.getReport()).toMatchObject({ status: "submitted", timeline: { reference: "7K2M-Q9" } });
+    expect(await form.getReport()).toMatchObject({
+      status: "submitted",
+      timeline: { reference: "7K2M-Q9" },
+    });
   });
 
   test("a replayed submission is accepted once", async () => {
@@ -230,7 +233,10 @@ describe("a draft that changes on the server under an open form", () => {
   ])("raises %s and keeps the local text", async (code, changeOnServer) => {
     const form = await saveAfterPull(changeOnServer);
 
-    expect(await form.getReport()).toMatchObject({ conflict: { code }, content: { narrative: "Mine" } });
+    expect(await form.getReport()).toMatchObject({
+      conflict: { code },
+      content: { narrative: "Mine" },
+    });
   });
 
   test("keepLocalVersion sends text that was typed after the conflict", async () => {
@@ -260,7 +266,10 @@ describe("a draft that changes on the server under an open form", () => {
     await device.waitForSync();
 
     expect(server.getReport(copy.id)).toMatchObject({ narrative: "Mine", attachments: [{}] });
-    expect(await form.getReport()).toMatchObject({ status: "submitted", content: { narrative: NARRATIVE } });
+    expect(await form.getReport()).toMatchObject({
+      status: "submitted",
+      content: { narrative: NARRATIVE },
+    });
   });
 
   test("acceptServerVersion replaces the text and empties the outbox", async () => {

@@ -35,7 +35,10 @@ describe("photos", () => {
 
     await device.setOnline(true);
 
-    expect(server.getReport(form.id)).toMatchObject({ status: "submitted", attachments: [{ byteCount: 4 }] });
+    expect(server.getReport(form.id)).toMatchObject({
+      status: "submitted",
+      attachments: [{ byteCount: 4 }],
+    });
     expect(server.listRequests(UPLOAD)).toHaveLength(1);
   });
 
@@ -59,7 +62,10 @@ describe("photos", () => {
 
     await device.setOnline(true);
 
-    expect(await form.getReport()).toMatchObject({ status: "queued", photos: [{ hasUploadFailed: true }] });
+    expect(await form.getReport()).toMatchObject({
+      status: "queued",
+      photos: [{ hasUploadFailed: true }],
+    });
     expect(server.getReport(form.id).status).toBe("draft");
   });
 

@@ -19,7 +19,8 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const typeText = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const waitForStoredReport = (expectedFields) =>
   waitFor(async () => expect(await device.call(listReports)).toMatchObject([expectedFields]));
@@ -78,7 +79,11 @@ describe("the form", () => {
     await openNewReport();
     await pressControl(/^When/);
 
-    fireEvent(screen.UNSAFE_getByType("DateTimePicker"), "change", new Date("2099-01-01T18:05:30Z"));
+    fireEvent(
+      screen.UNSAFE_getByType("DateTimePicker"),
+      "change",
+      new Date("2099-01-01T18:05:30Z"),
+    );
 
     expect(await screen.findByText("1 Jan 2099, 18:05Z")).toBeOnTheScreen();
     expect(screen.getByText("This time is in the future")).toBeOnTheScreen();
@@ -107,7 +112,9 @@ describe("the form", () => {
 
     await act(async () => onAppStateChange("background"));
 
-    await waitFor(() => expect(server.listReports()).toMatchObject([{ narrative: "First" }]), { timeout: 3000 });
+    await waitFor(() => expect(server.listReports()).toMatchObject([{ narrative: "First" }]), {
+      timeout: 3000,
+    });
   });
 
   test("a draft that is left and opened again has its last character", async () => {

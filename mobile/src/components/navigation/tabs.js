@@ -16,7 +16,13 @@ export const TABS = [
     icon: "shield-checkmark",
     stackRoutes: ["bulletins"],
   },
-  { name: "reports", href: "/reports", labelKey: "reports.title", icon: "create", stackRoutes: ["reports", "drafts"] },
+  {
+    name: "reports",
+    href: "/reports",
+    labelKey: "reports.title",
+    icon: "create",
+    stackRoutes: ["reports", "drafts"],
+  },
 ];
 
 export function findActiveTabName(pathname) {

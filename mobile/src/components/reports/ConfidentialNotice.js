@@ -39,7 +39,13 @@ export function ConfidentialNotice({ reveals }) {
         {isRevealed && (
           <CardList>
             {reveals.map(({ id, revealedBy, revealedAt, reason }) => (
-              <Row key={id} title={revealedBy} subtitle={formatDateTime(revealedAt)} icon="eye" accent="amber">
+              <Row
+                key={id}
+                title={revealedBy}
+                subtitle={formatDateTime(revealedAt)}
+                icon="eye"
+                accent="amber"
+              >
                 <Text variant="compact">{t("reports.confidential.reason", { reason })}</Text>
               </Row>
             ))}

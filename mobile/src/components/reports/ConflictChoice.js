@@ -31,7 +31,9 @@ function VersionCard({ title, savedAt, accent, content, otherContent, fields }) 
         <Text role="heading" variant="section" accent={accent}>
           {title}
         </Text>
-        <Text variant="secondary">{t("reports.conflict.savedAt", { time: formatDateTime(savedAt) })}</Text>
+        <Text variant="secondary">
+          {t("reports.conflict.savedAt", { time: formatDateTime(savedAt) })}
+        </Text>
       </View>
       {fields.map((field) => (
         <View key={field}>
@@ -50,7 +52,9 @@ export function ConflictChoice({ report, onResolve }) {
   const [acceptServerVersion, accepting] = useAcceptServerVersionMutation();
   const { code, report: serverReport } = report.conflict;
   const serverContent = extractContent(serverReport);
-  const fields = serverReport.isDeleted ? ["narrative"] : listChangedFields(report.content, serverContent);
+  const fields = serverReport.isDeleted
+    ? ["narrative"]
+    : listChangedFields(report.content, serverContent);
   const getText = (name) => t(`reports.conflict.${code}.${name}`);
   const isBusy = keeping.isLoading || accepting.isLoading;
 
@@ -63,7 +67,12 @@ export function ConflictChoice({ report, onResolve }) {
   return (
     <>
       <ScreenContent>
-        <StatusCard accent="amber" icon="git-compare" title={getText("title")} subtitle={getText("hint")} />
+        <StatusCard
+          accent="amber"
+          icon="git-compare"
+          title={getText("title")}
+          subtitle={getText("hint")}
+        />
         <Columns minWidth={260}>
           <VersionCard
             title={t("reports.conflict.mine")}
@@ -92,8 +101,17 @@ export function ConflictChoice({ report, onResolve }) {
       </ScreenContent>
       <Footer>
         <Columns minWidth={240}>
-          <Button label={getText("keep")} disabled={isBusy} onPress={() => choose(keepLocalVersion)} />
-          <Button variant="secondary" label={getText("accept")} disabled={isBusy} onPress={() => choose(acceptServerVersion)} />
+          <Button
+            label={getText("keep")}
+            disabled={isBusy}
+            onPress={() => choose(keepLocalVersion)}
+          />
+          <Button
+            variant="secondary"
+            label={getText("accept")}
+            disabled={isBusy}
+            onPress={() => choose(acceptServerVersion)}
+          />
         </Columns>
       </Footer>
     </>

@@ -15,7 +15,12 @@ export function DeleteDraftButton({ onDelete }) {
 
   return (
     <>
-      <IconButton icon="trash-outline" size={22} label={t("reports.form.deleteDraft")} onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon="trash-outline"
+        size={22}
+        label={t("reports.form.deleteDraft")}
+        onPress={() => setIsConfirming(true)}
+      />
       <Dialog
         isVisible={isConfirming}
         onClose={closeDialog}
@@ -29,4 +34,3 @@ export function DeleteDraftButton({ onDelete }) {
     </>
   );
 }
-

@@ -28,7 +28,11 @@ export function EventTimeField({ value, onChange, error }) {
   }
 
   return (
-    <Field label={t("reports.fields.eventAt")} error={error} hint={isPicking && t("reports.form.pickerHint")}>
+    <Field
+      label={t("reports.fields.eventAt")}
+      error={error}
+      hint={isPicking && t("reports.form.pickerHint")}
+    >
       <Touchable
         aria-label={t("reports.form.eventTimeLabel", { time: text })}
         aria-expanded={isPicking}
@@ -39,7 +43,11 @@ export function EventTimeField({ value, onChange, error }) {
         <Text color={value ? "text" : "textTertiary"} style={styles.value}>
           {text}
         </Text>
-        {value && <Text variant="secondary">{t("reports.form.localTime", { time: formatLocalTime(value) })}</Text>}
+        {value && (
+          <Text variant="secondary">
+            {t("reports.form.localTime", { time: formatLocalTime(value) })}
+          </Text>
+        )}
       </Touchable>
       {isPicking && (
         <DateTimePicker

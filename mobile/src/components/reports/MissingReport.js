@@ -11,5 +11,12 @@ export function MissingReport({ query }) {
       </ScreenContent>
     );
   }
-  return <MissingItem query={query} icon="create" title={t("reports.missing")} hint={t("reports.missingHint")} />;
+  return (
+    <MissingItem
+      query={query}
+      icon="create"
+      title={t("reports.missing")}
+      hint={t("reports.missingHint")}
+    />
+  );
 }

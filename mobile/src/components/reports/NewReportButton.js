@@ -23,7 +23,12 @@ export function NewReportButton() {
 
   return (
     <>
-      <Button isCompact icon="add" label={t("reports.newReport")} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        isCompact
+        icon="add"
+        label={t("reports.newReport")}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <BottomSheet
         isVisible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -34,8 +34,14 @@ export function PhotoField({ reportId, photos, saveDraft }) {
   }
 
   return (
-    <Field label={joinDetails(t("reports.photos.title"), count)} error={error && describeError(error)}>
-      <PhotoGrid photos={photos} onRemove={(key) => reportFailure(removePhoto({ reportId, key }))} />
+    <Field
+      label={joinDetails(t("reports.photos.title"), count)}
+      error={error && describeError(error)}
+    >
+      <PhotoGrid
+        photos={photos}
+        onRemove={(key) => reportFailure(removePhoto({ reportId, key }))}
+      />
       {photos.length < MAX_PHOTO_COUNT && (
         <Columns minWidth={160}>
           {SOURCES.map(({ source, icon, labelKey }) => (

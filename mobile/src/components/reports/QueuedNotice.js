@@ -62,7 +62,9 @@ export function QueuedNotice({ report: { id, content, photos } }) {
           <Button
             isCompact
             label={t("reports.photos.submitWithout")}
-            onPress={() => reportFailure(removePhoto({ reportId: id, key: photos[failedIndex].key }))}
+            onPress={() =>
+              reportFailure(removePhoto({ reportId: id, key: photos[failedIndex].key }))
+            }
           />
         </StatusCard>
       )}

@@ -65,7 +65,12 @@ export function ReportCard({ report: { content, photos }, isExpandedAtFirst }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
-  fields: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm, marginVertical: spacing.xs },
+  fields: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: spacing.sm,
+    marginVertical: spacing.xs,
+  },
   field: { minWidth: 150, maxWidth: "100%", paddingRight: spacing.md },
   toggle: { alignSelf: "flex-start", marginTop: -spacing.sm },
 });

@@ -71,18 +71,29 @@ export function ReportDetail({ report, onResolve, isTitleShown = false }) {
           </View>
         )}
         {refusal && (
-          <StatusCard accent="red" icon="alert-circle" title={t("reports.updates.refusal")} subtitle={refusal} />
+          <StatusCard
+            accent="red"
+            icon="alert-circle"
+            title={t("reports.updates.refusal")}
+            subtitle={refusal}
+          />
         )}
         {status === "queued" && <QueuedNotice report={report} />}
         {!isDraft && <StatusTimeline report={report} />}
         {timeline.outcome !== "" && <Outcome text={timeline.outcome} />}
-        {content.type === "confidential" && <ConfidentialNotice reveals={timeline.identityReveals} />}
+        {content.type === "confidential" && (
+          <ConfidentialNotice reveals={timeline.identityReveals} />
+        )}
         <ReportCard report={report} isExpandedAtFirst={isDraft} />
         {!isDraft && status !== "queued" && <Thread report={report} />}
       </ScreenContent>
       {isDraft && (
         <Footer>
-          <Button icon="create-outline" label={t("reports.form.continue")} onPress={() => router.push(getReportHref(report))} />
+          <Button
+            icon="create-outline"
+            label={t("reports.form.continue")}
+            onPress={() => router.push(getReportHref(report))}
+          />
         </Footer>
       )}
       {acceptsReplies(report) && (

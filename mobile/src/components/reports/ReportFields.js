@@ -39,7 +39,10 @@ function ReportTextField({ editor: { form, errors, isSubmitting }, name, ...prop
 /** Choosing the selected option again clears it. */
 function OptionField({ control, name }) {
   const label = t(`reports.fields.${name}`);
-  const options = OPTIONS_BY_FIELD[name].map((value) => ({ value, label: t(`reports.options.${value}`) }));
+  const options = OPTIONS_BY_FIELD[name].map((value) => ({
+    value,
+    label: t(`reports.options.${value}`),
+  }));
   const renderChips = ({ field: { value, onChange } }) => (
     <Chips
       accent="teal"
@@ -65,7 +68,9 @@ export function EventFields({ editor }) {
       <Controller
         control={control}
         name="eventAt"
-        render={({ field }) => <EventTimeField value={field.value} onChange={field.onChange} error={timeError} />}
+        render={({ field }) => (
+          <EventTimeField value={field.value} onChange={field.onChange} error={timeError} />
+        )}
       />
       <ReportTextField
         editor={editor}
@@ -81,7 +86,10 @@ export function EventFields({ editor }) {
         name="narrative"
         placeholder={t("reports.form.narrativePlaceholder")}
         multiline
-        inputStyle={{ minHeight: MIN_NARRATIVE_HEIGHTS[isTablet ? "tablet" : "phone"], maxHeight: MAX_NARRATIVE_HEIGHT }}
+        inputStyle={{
+          minHeight: MIN_NARRATIVE_HEIGHTS[isTablet ? "tablet" : "phone"],
+          maxHeight: MAX_NARRATIVE_HEIGHT,
+        }}
       />
       <Controller
         control={control}
@@ -107,8 +115,20 @@ export function ContextFields({ editor }) {
   return (
     <>
       <Columns>
-        <ReportTextField editor={editor} name="dutyHoursText" keyboardType={DUTY_HOURS_KEYBOARD} autoCorrect={false} returnKeyType="done" />
-        <ReportTextField editor={editor} name="tripNumber" autoCapitalize="characters" autoCorrect={false} returnKeyType="done" />
+        <ReportTextField
+          editor={editor}
+          name="dutyHoursText"
+          keyboardType={DUTY_HOURS_KEYBOARD}
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <ReportTextField
+          editor={editor}
+          name="tripNumber"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
       </Columns>
       {Object.keys(OPTIONS_BY_FIELD).map((name) => (
         <OptionField key={name} control={editor.form.control} name={name} />

@@ -13,15 +13,7 @@ import { LeaveGuard } from "@/components/reports/LeaveGuard";
 import { PhotoField } from "@/components/reports/PhotoField";
 import { ContextFields, EventFields } from "@/components/reports/ReportFields";
 import { useDraftEditor } from "@/components/reports/useDraftEditor";
-import {
-  Badge,
-  Button,
-  Columns,
-  Footer,
-  Header,
-  Screen,
-  ScreenContent,
-} from "@/components/ui";
+import { Badge, Button, Columns, Footer, Header, Screen, ScreenContent } from "@/components/ui";
 import { useGoBack } from "@/hooks/useGoBack";
 import { t } from "@/i18n";
 import { selectSyncStatus } from "@/store/sync.store";
@@ -31,7 +23,10 @@ const TWO_COLUMN_WIDTH = 1040;
 
 function describeFirstError(errors) {
   const [field, code] = Object.entries(errors)[0] ?? [];
-  const values = field && { field: t(`reports.fields.${field}`), error: t(`reports.errors.${code}`) };
+  const values = field && {
+    field: t(`reports.fields.${field}`),
+    error: t(`reports.errors.${code}`),
+  };
   return values && t("reports.form.submitBlocked", values);
 }
 
@@ -53,7 +48,11 @@ export function ReportForm({ draft }) {
         <DeleteDraftButton onDelete={editor.remove} />
       </Header>
       <FormBanner editor={editor} />
-      <ScreenContent maxWidth={TWO_COLUMN_WIDTH} ScrollComponent={KeyboardAwareScrollView} bottomOffset={footerHeight + spacing.lg}>
+      <ScreenContent
+        maxWidth={TWO_COLUMN_WIDTH}
+        ScrollComponent={KeyboardAwareScrollView}
+        bottomOffset={footerHeight + spacing.lg}
+      >
         <View style={styles.columns}>
           <View style={styles.column}>
             {content.type === "confidential" && <ConfidentialNotice />}
@@ -61,22 +60,31 @@ export function ReportForm({ draft }) {
           </View>
           <View style={styles.column}>
             <ContextFields editor={editor} />
-            <PhotoField reportId={draft.reportId} photos={report?.photos ?? []} saveDraft={autosave.saveNow} />
+            <PhotoField
+              reportId={draft.reportId}
+              photos={report?.photos ?? []}
+              saveDraft={autosave.saveNow}
+            />
           </View>
         </View>
       </ScreenContent>
-      <KeyboardStickyView offset={{ opened: insets.bottom }} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}><Footer hint={blockedReason}>
-        <Columns>
-          <Button variant="secondary" label={t("reports.form.saveDraft")} onPress={editor.save} />
-          <Button
-            label={t("reports.form.submit")}
-            accessibilityHint={blockedReason}
-            disabled={Boolean(blockedReason)}
-            isLoading={editor.isSubmitting}
-            onPress={editor.submit}
-          />
-        </Columns>
-      </Footer></KeyboardStickyView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        <Footer hint={blockedReason}>
+          <Columns>
+            <Button variant="secondary" label={t("reports.form.saveDraft")} onPress={editor.save} />
+            <Button
+              label={t("reports.form.submit")}
+              accessibilityHint={blockedReason}
+              disabled={Boolean(blockedReason)}
+              isLoading={editor.isSubmitting}
+              onPress={editor.submit}
+            />
+          </Columns>
+        </Footer>
+      </KeyboardStickyView>
       <LeaveGuard autosave={autosave} />
     </Screen>
   );

@@ -62,7 +62,12 @@ export function ReportList({ selectedId, onSelect, onChangeGroup }) {
 
   return (
     <ScreenContent {...useRefresh()}>
-      <SegmentedControl label={t("reports.title")} options={options} value={group} onChange={changeGroup} />
+      <SegmentedControl
+        label={t("reports.title")}
+        options={options}
+        value={group}
+        onChange={changeGroup}
+      />
       <QueryView query={reportsQuery}>{renderGroup}</QueryView>
     </ScreenContent>
   );

@@ -8,9 +8,15 @@ import { useListReportsQuery } from "@/store/reports.store";
 export function ReportPane({ reportId, onSelect }) {
   const { data: reports = [] } = useListReportsQuery();
   const report = reports.find(({ id }) => id === reportId);
-  if (report) return <ReportDetail key={report.id} report={report} onResolve={onSelect} isTitleShown />;
+  if (report)
+    return <ReportDetail key={report.id} report={report} onResolve={onSelect} isTitleShown />;
   if (reports.length === 0) return null;
   return (
-    <EmptyState icon="chatbubbles" accent="teal" title={t("reports.select")} hint={t("reports.selectHint")} />
+    <EmptyState
+      icon="chatbubbles"
+      accent="teal"
+      title={t("reports.select")}
+      hint={t("reports.selectHint")}
+    />
   );
 }

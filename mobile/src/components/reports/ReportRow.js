@@ -1,9 +1,5 @@
 // One report of the list: its type, the start of its narrative, and its state.
-import {
-  describeAttention,
-  getTitle,
-  ICON_BY_TYPE,
-} from "@/components/reports/describeReport";
+import { describeAttention, getTitle, ICON_BY_TYPE } from "@/components/reports/describeReport";
 import { Badge, BadgeGroup, Row, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { formatDate, formatTimeAgo, joinDetails } from "@/utils/format";
@@ -37,7 +33,9 @@ export function ReportRow({ report, now, isSelected, onPress }) {
       {(!isDraft || content.emergency || attention) && (
         <BadgeGroup>
           {!isDraft && <Badge label={t(`reports.statuses.${status}`)} {...STATUS_STYLES[status]} />}
-          {content.emergency && <Badge label={t("reports.emergency")} accent="red" icon="alert-circle" />}
+          {content.emergency && (
+            <Badge label={t("reports.emergency")} accent="red" icon="alert-circle" />
+          )}
           {attention && <Badge isSolid {...attention} />}
         </BadgeGroup>
       )}

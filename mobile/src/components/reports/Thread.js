@@ -55,13 +55,20 @@ function UnsentReply({ body, isClosed }) {
 
   return (
     <View style={styles.reply}>
-      <Card style={[styles.bubble, styles.outgoing, { backgroundColor: tint, borderColor: border }]}>
+      <Card
+        style={[styles.bubble, styles.outgoing, { backgroundColor: tint, borderColor: border }]}
+      >
         <Text variant="label" accent="amber">
           {t(isClosed ? "reports.thread.refusedClosed" : "reports.thread.refused")}
         </Text>
         <Text selectable>{body}</Text>
       </Card>
-      <Button variant="link" icon="copy-outline" label={t("reports.thread.copy")} onPress={copyText} />
+      <Button
+        variant="link"
+        icon="copy-outline"
+        label={t("reports.thread.copy")}
+        onPress={copyText}
+      />
     </View>
   );
 }
@@ -90,7 +97,13 @@ export function Thread({ report: { status, messages, replyDraft } }) {
 }
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: "85%", gap: 2, paddingHorizontal: 14, paddingVertical: 10, borderRadius: radii.card },
+  bubble: {
+    maxWidth: "85%",
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+  },
   incoming: { alignSelf: "flex-start", borderBottomLeftRadius: spacing.xs },
   outgoing: { borderBottomRightRadius: spacing.xs },
   reply: { alignItems: "flex-end", gap: spacing.xs },

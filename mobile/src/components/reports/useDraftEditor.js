@@ -37,7 +37,8 @@ export function useDraftEditor(draft) {
 
   // A conflict opens the choice after "Save draft". While the user types it only shows a banner,
   // so that a tap meant for the keyboard cannot choose a version.
-  const isAtRest = manuallySavedContent && listChangedFields(manuallySavedContent, content).length === 0;
+  const isAtRest =
+    manuallySavedContent && listChangedFields(manuallySavedContent, content).length === 0;
   const opensDetail = isSubmitted || Boolean(report?.conflict && isAtRest);
   useEffect(() => {
     if (opensDetail) router.replace(`/reports/${reportId}`);

@@ -6,7 +6,17 @@ import { Field } from "@/components/ui/Field";
 import { Input } from "@/components/ui/Input";
 import { radii, spacing, useTheme } from "@/theme";
 
-export function TextField({ label, error, hint, trailing, onFocus, onBlur, style, inputStyle, ...props }) {
+export function TextField({
+  label,
+  error,
+  hint,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...props
+}) {
   const { colors, accents } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.borderStrong;

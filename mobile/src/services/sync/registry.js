@@ -44,7 +44,9 @@ export const COLLECTIONS = [
   bulletinsCollection,
   bulletinProgressCollection,
   annotationsCollection,
-  tabsCollection, reportsCollection];
+  tabsCollection,
+  reportsCollection,
+];
 
 /**
  * In download order.

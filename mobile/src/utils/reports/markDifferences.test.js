@@ -11,7 +11,10 @@ test("markDifferences marks only the words that the other text lacks", () => {
 });
 
 test("markDifferences returns every character of the text", () => {
-  const textArbitrary = fc.string({ unit: fc.constantFrom("a", "b", " ", "\n", "😀"), size: "medium" });
+  const textArbitrary = fc.string({
+    unit: fc.constantFrom("a", "b", " ", "\n", "😀"),
+    size: "medium",
+  });
   const property = fc.property(textArbitrary, textArbitrary, (text, otherText) => {
     const parts = markDifferences(text, otherText);
     expect(parts.map((part) => part.text).join("")).toBe(text);

@@ -22,7 +22,8 @@ export async function openForm(device, id = randomUUID()) {
     id,
     draft,
     save: (changes) => device.call(saveDraft, applyChanges(changes)),
-    submit: (changes) => device.call(submitDraft, applyChanges({ narrative: NARRATIVE, ...changes })),
+    submit: (changes) =>
+      device.call(submitDraft, applyChanges({ narrative: NARRATIVE, ...changes })),
     addPhoto: (jpegBytes = createJpegBytes()) => device.call(addPhoto, { reportId: id, jpegBytes }),
     getReport: () => device.call(getReport, id),
   };
