@@ -55,6 +55,8 @@ def decode_upright_image(upload: "File[bytes]") -> Image.Image:
     image: Image.Image = Image.open(upload, formats=ACCEPTED_FORMATS)
     if image.width * image.height > MAX_UPLOAD_PIXEL_COUNT:
         raise PhotoTooLargeError
+    # A large JPEG decodes at a fraction of its size. Other formats ignore this.
+    image.draft(None, MAX_STORED_SIZE)
     if image.mode == "I;16":
         # `convert` clips 16-bit values at 255 instead of scaling them.
         image = image.point(lambda value: value / 257).convert("L")
