@@ -14,6 +14,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { ErrorState, Screen } from "@/components/ui";
 import { t } from "@/i18n";
 import { restoreSession, selectAccount } from "@/store/account.store";
+import { logError } from "@/utils/logError";
 
 const FONT_FILES = {
   Inter_400Regular,
@@ -38,6 +39,10 @@ export function StartupGate({ children }) {
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();
   }, [isReady]);
+
+  useEffect(() => {
+    if (fontError) logError("loadFonts", fontError);
+  }, [fontError]);
 
   if (!isReady) return null;
   if (status !== "failed") return children;

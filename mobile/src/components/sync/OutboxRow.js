@@ -1,9 +1,9 @@
 // One unsent item: what it is, why it has not gone, and what the user can do about it.
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { reportFailure } from "@/components/notices/reportFailure";
-import { Badge, Button, Dialog, Row, Text } from "@/components/ui";
+import { Badge, Button, Row, Text } from "@/components/ui";
+import { ConfirmButton } from "@/components/ui/ConfirmButton";
 import { hasSendError } from "@/hooks/useSyncSummary";
 import { t } from "@/i18n";
 import { useDiscardOutboxItemMutation, useRetryOutboxItemMutation } from "@/store/outbox.store";
@@ -27,35 +27,9 @@ function describeReason({ state, lastError, nextAttemptAt }, { isOnline, needsSi
   return t("sync.reasons.noAnswer", { time: formatTime(nextAttemptAt) });
 }
 
-function DiscardButton({ itemId, title }) {
-  const [discardOutboxItem] = useDiscardOutboxItemMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = () => setIsConfirming(false);
-
-  function confirmDiscard() {
-    closeDialog();
-    reportFailure(discardOutboxItem(itemId));
-  }
-
-  return (
-    <>
-      <Button variant="link" label={t("sync.discard")} onPress={() => setIsConfirming(true)} />
-      <Dialog
-        isVisible={isConfirming}
-        onClose={closeDialog}
-        title={t("sync.discardQuestion")}
-        message={t("sync.discardHint", { title })}
-        actions={[
-          { variant: "danger", label: t("sync.discardConfirm"), onPress: confirmDiscard },
-          { variant: "secondary", label: t("common.cancel"), onPress: closeDialog },
-        ]}
-      />
-    </>
-  );
-}
-
 export function OutboxRow({ item, syncSummary }) {
   const [retryOutboxItem] = useRetryOutboxItemMutation();
+  const [discardOutboxItem] = useDiscardOutboxItemMutation();
   const title = t(item.description.key, item.description.values);
   return (
     <Row title={title} subtitle={formatDateTime(item.createdAt)}>
@@ -71,7 +45,15 @@ export function OutboxRow({ item, syncSummary }) {
             label={t("common.retry")}
             onPress={() => reportFailure(retryOutboxItem(item.id))}
           />
-          {item.state === "failed" && <DiscardButton itemId={item.id} title={title} />}
+          {item.state === "failed" && (
+            <ConfirmButton
+              label={t("sync.discard")}
+              question={t("sync.discardQuestion")}
+              hint={t("sync.discardHint", { title })}
+              confirmLabel={t("sync.discardConfirm")}
+              onConfirm={() => reportFailure(discardOutboxItem(item.id))}
+            />
+          )}
         </View>
       )}
     </Row>

@@ -1,0 +1,32 @@
+// A button for a destructive action, which asks first. Other props go to the Button.
+import { useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Dialog } from "@/components/ui/Dialog";
+import { t } from "@/i18n";
+
+export function ConfirmButton({ question, hint, confirmLabel, onConfirm, ...props }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = () => setIsConfirming(false);
+
+  function confirmAction() {
+    closeDialog();
+    onConfirm();
+  }
+
+  return (
+    <>
+      <Button variant="link" onPress={() => setIsConfirming(true)} {...props} />
+      <Dialog
+        isVisible={isConfirming}
+        onClose={closeDialog}
+        title={question}
+        message={hint}
+        actions={[
+          { variant: "danger", label: confirmLabel, onPress: confirmAction },
+          { variant: "secondary", label: t("common.cancel"), onPress: closeDialog },
+        ]}
+      />
+    </>
+  );
+}
