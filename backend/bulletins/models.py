@@ -6,7 +6,7 @@ import pgtrigger
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
-from core.models import AudienceModel, UuidModel
+from core.models import OrderedPart, PublicationModel
 from core.rich_text import RichTextField
 
 
@@ -16,14 +16,7 @@ class Level(models.TextChoices):
     CRITICAL = "critical"
 
 
-class BulletinStatus(models.TextChoices):
-    DRAFT = "draft"
-    PUBLISHED = "published"
-    WITHDRAWN = "withdrawn"
-
-
-class Bulletin(AudienceModel):
-    title = models.CharField(max_length=120)
+class Bulletin(PublicationModel):
     level = models.CharField(
         max_length=10,
         choices=Level.choices,
@@ -33,12 +26,6 @@ class Bulletin(AudienceModel):
 
     # The SHA-256 of the title, level, blocks and checklist, set at publication.
     content_hash = models.CharField(max_length=64, blank=True)
-    created_at = models.DateTimeField(auto_now_add=True)
-    published_at = models.DateTimeField("published", null=True, blank=True)
-    published_by = models.ForeignKey(
-        "accounts.User", on_delete=models.PROTECT, null=True, blank=True, related_name="+"
-    )
-    withdrawn_at = models.DateTimeField(null=True, blank=True)
 
     class Meta:
         ordering = ["-published_at", "-created_at", "id"]
@@ -59,25 +46,12 @@ class Bulletin(AudienceModel):
             ),
         ]
 
-    def __str__(self) -> str:
-        return self.title
 
-    @property
-    def status(self) -> BulletinStatus:
-        if self.published_at is None:
-            return BulletinStatus.DRAFT
-        return BulletinStatus.WITHDRAWN if self.withdrawn_at else BulletinStatus.PUBLISHED
-
-
-class BulletinPart(UuidModel):
+class BulletinPart(OrderedPart):
     organization_lookup: ClassVar[str] = "bulletin__organization"
 
-    position = models.PositiveIntegerField(default=0)
-
-    class Meta:
+    class Meta(OrderedPart.Meta):
         abstract = True
-        ordering = ["position", "id"]
-        default_permissions = []
         triggers = [
             pgtrigger.Trigger(
                 name="protect_published",

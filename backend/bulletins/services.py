@@ -6,31 +6,27 @@ from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
-from django.utils import timezone
 
 from accounts.models import User
-from bulletins.models import Bulletin, BulletinProgress, BulletinStatus, Level
+from bulletins.models import Bulletin, BulletinProgress, Level
 from compliance.services import record_bulletin_assignments
 from core.audience import list_audience_users
 from core.errors import ApplicationError
 from core.mail import queue_email
+from core.publishing import lock_publishable, mark_published, mark_withdrawn
 from notifications.services import notify_organization, notify_user
 
 
 @transaction.atomic
 def publish_bulletin(*, bulletin: Bulletin, published_by: User) -> Bulletin:
     """Release a draft to its audience. Publishing it again changes nothing."""
-    bulletin = Bulletin.objects.select_for_update().get(id=bulletin.id)
-    if bulletin.status == BulletinStatus.PUBLISHED:
+    bulletin = lock_publishable(bulletin)
+    if bulletin.published_at:
         return bulletin
-    if bulletin.status == BulletinStatus.WITHDRAWN:
-        raise ApplicationError("withdrawn", "A withdrawn bulletin cannot be published again.")
     if not bulletin.blocks.exists():
         raise ApplicationError("empty_bulletin", "Add at least one block before you publish.")
     bulletin.content_hash = calculate_content_hash(bulletin)
-    bulletin.published_at = timezone.now()
-    bulletin.published_by = published_by
-    bulletin.save()
+    mark_published(bulletin, published_by=published_by)
     _propagate_change(bulletin)
     if bulletin.level == Level.CRITICAL:
         queue_email(
@@ -45,12 +41,7 @@ def publish_bulletin(*, bulletin: Bulletin, published_by: User) -> Bulletin:
 @transaction.atomic
 def withdraw_bulletin(*, bulletin: Bulletin) -> None:
     """Remove a bulletin from devices. Its acknowledgements stay in the compliance record."""
-    bulletin = Bulletin.objects.select_for_update().get(id=bulletin.id)
-    if bulletin.status != BulletinStatus.PUBLISHED:
-        raise ApplicationError("not_published", "Only a published bulletin can be withdrawn.")
-    bulletin.withdrawn_at = timezone.now()
-    bulletin.save(update_fields=["withdrawn_at"])
-    _propagate_change(bulletin)
+    _propagate_change(mark_withdrawn(bulletin))
 
 
 def _propagate_change(bulletin: Bulletin) -> None:

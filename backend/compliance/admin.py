@@ -9,9 +9,11 @@ from django.http import HttpRequest
 from unfold.decorators import display
 from unfold.paginator import InfinitePaginator
 
-from compliance.models import AssignmentEvent
+from compliance.models import AssignmentEvent, TargetType
 from compliance.selectors import annotate_compliance
 from core.admin import ScopedModelAdmin
+
+STATUS_VARIANTS = {"Acknowledged": "success", "Completed": "success", "Outstanding": "warning"}
 
 
 class StatusFilter(admin.SimpleListFilter):
@@ -19,7 +21,7 @@ class StatusFilter(admin.SimpleListFilter):
     parameter_name = "status"
 
     def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
-        return [("outstanding", "Outstanding"), ("acknowledged", "Acknowledged")]
+        return [("outstanding", "Outstanding"), ("acknowledged", "Acknowledged or completed")]
 
     def queryset(self, request: HttpRequest, queryset: QuerySet[Any]) -> QuerySet[Any]:
         if self.value() is None:
@@ -66,15 +68,17 @@ class AssignmentAdmin(ScopedModelAdmin):
     def get_user_name(self, row: Any) -> str:
         return f"{row.user.name} ({row.user.get_crew_role_display()})"
 
-    @display(description="Status", label={"Acknowledged": "success", "Outstanding": "warning"})
+    @display(description="Status", label=STATUS_VARIANTS)
     def describe_status(self, row: Any) -> str:
-        return "Acknowledged" if row.acked_at else "Outstanding"
+        if not row.acked_at:
+            return "Outstanding"
+        return "Completed" if row.target_type == TargetType.COURSE else "Acknowledged"
 
     @display(description="Assigned", ordering="recorded_at")
     def get_assigned_at(self, row: Any) -> datetime:
         return row.recorded_at
 
-    @display(description="Acknowledged on device", ordering="acked_at")
+    @display(description="Time on device", ordering="acked_at")
     def get_acked_at(self, row: Any) -> datetime | None:
         return row.acked_at
 

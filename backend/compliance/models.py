@@ -13,6 +13,11 @@ from core.models import UuidModel
 class TargetType(models.TextChoices):
     REVISION = "revision"
     BULLETIN = "bulletin"
+    COURSE = "course"
+
+
+# A device acknowledges these. The server itself records the completion of a course.
+ACKNOWLEDGEABLE_TYPES = [TargetType.REVISION.value, TargetType.BULLETIN.value]
 
 
 class RecordEntry(models.Model):
@@ -48,6 +53,12 @@ class AssignmentEvent(RecordEntry):
 
 
 class Acknowledgement(UuidModel, RecordEntry):
+    """A user fulfilled an assignment.
+
+    For a course it is the completion: `content_hash` is that of the edition, and
+    `checked_item_ids` are its lessons.
+    """
+
     acked_at = models.DateTimeField("device time")
     synced_at = models.DateTimeField("receipt time", default=timezone.now)
     content_hash = models.CharField(max_length=64)

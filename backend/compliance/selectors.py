@@ -2,11 +2,12 @@
 
 from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
 
 from accounts.models import User
-from compliance.models import Acknowledgement, AssignmentEvent
+from compliance.models import ACKNOWLEDGEABLE_TYPES, Acknowledgement, AssignmentEvent, TargetType
 
 SAME_USER_AND_TARGET = Q(
     user=OuterRef("user"), target_type=OuterRef("target_type"), target_id=OuterRef("target_id")
@@ -14,7 +15,16 @@ SAME_USER_AND_TARGET = Q(
 
 
 def list_acknowledgements(*, user: User) -> QuerySet[Acknowledgement]:
-    return Acknowledgement.objects.filter(user=user).order_by("synced_at", "id")
+    entries = Acknowledgement.objects.filter(user=user, target_type__in=ACKNOWLEDGEABLE_TYPES)
+    return entries.order_by("synced_at", "id")
+
+
+def list_course_completions() -> QuerySet[Acknowledgement]:
+    return Acknowledgement.objects.filter(target_type=TargetType.COURSE)
+
+
+def was_ever_assigned(*, user: User, target_id: UUID) -> bool:
+    return AssignmentEvent.objects.filter(user=user, target_id=target_id).exists()
 
 
 def list_current_assignments() -> QuerySet[AssignmentEvent]:

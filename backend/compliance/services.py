@@ -15,11 +15,12 @@ from django.utils import timezone
 
 from accounts.models import Organization, User
 from bulletins.models import Bulletin
-from compliance.models import Acknowledgement, AssignmentEvent
-from compliance.selectors import list_current_assignments
+from compliance.models import Acknowledgement, AssignmentEvent, TargetType
+from compliance.selectors import list_current_assignments, was_ever_assigned
 from compliance.targets import (
     Target,
     build_bulletin_targets,
+    build_course_targets,
     build_revision_targets,
     find_target,
     list_user_targets,
@@ -29,6 +30,7 @@ from core.errors import ApplicationError
 from documents.models import Document
 from documents.selectors import list_published_revisions
 from notifications.services import notify_user
+from training.models import Course, Edition
 
 
 @transaction.atomic
@@ -52,6 +54,26 @@ def record_document_assignments(*, document: Document) -> None:
 def record_bulletin_assignments(*, bulletin: Bulletin) -> None:
     _lock_organization(bulletin.organization_id)
     _record_audiences(build_bulletin_targets(Bulletin.objects.filter(id=bulletin.id)))
+
+
+@transaction.atomic
+def record_course_assignments(*, course: Course) -> None:
+    _lock_organization(course.organization_id)
+    _record_audiences(build_course_targets(Course.objects.filter(id=course.id)))
+
+
+def record_course_completion(*, user: User, edition: Edition, completed_at: datetime) -> None:
+    """Append the user's completion of the edition's course, unless the record has one."""
+    Acknowledgement.objects.get_or_create(
+        user=user,
+        target_type=TargetType.COURSE,
+        target_id=edition.course_id,
+        defaults={
+            "acked_at": completed_at,
+            "content_hash": edition.content_hash,
+            "checked_item_ids": edition.lesson_ids,
+        },
+    )
 
 
 def _lock_organization(organization_id: UUID) -> None:
@@ -142,7 +164,7 @@ def _get_acknowledgeable_target(user: User, target_type: str, target_id: UUID) -
         organization_id=user.organization_id, target_type=target_type, target_id=target_id
     )
     if target is None or not (
-        AssignmentEvent.objects.filter(user=user, target_id=target_id).exists()
+        was_ever_assigned(user=user, target_id=target_id)
         or list_audience_users(target.audience).contains(user)
     ):
         raise ApplicationError("not_found", "This item is not assigned to you.", status_code=404)

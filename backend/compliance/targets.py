@@ -14,6 +14,8 @@ from core.models import AudienceModel
 from core.scoping import scope_to_organization
 from documents.models import Revision
 from documents.selectors import list_assigned_revisions, list_published_revisions
+from training.models import Course
+from training.selectors import list_assigned_courses
 
 
 @dataclass(frozen=True)
@@ -72,11 +74,28 @@ def build_bulletin_targets(bulletins: QuerySet[Bulletin]) -> list[Target]:
     ]
 
 
+def build_course_targets(courses: QuerySet[Course]) -> list[Target]:
+    return [
+        Target(
+            type=TargetType.COURSE,
+            id=course.id,
+            title=course.current_edition.title,
+            audience=course,
+            content_hash=course.current_edition.content_hash,
+            requires_ack=True,
+            is_withdrawn=course.withdrawn_at is not None,
+        )
+        for course in courses.select_related("current_edition")
+        if course.current_edition
+    ]
+
+
 def list_user_targets(*, user: User) -> list[Target]:
     """Return the content that the audiences of `user` receive now."""
     return [
         *build_revision_targets(list_assigned_revisions(user=user)),
         *build_bulletin_targets(list_assigned_bulletins(user=user)),
+        *build_course_targets(list_assigned_courses(user=user)),
     ]
 
 

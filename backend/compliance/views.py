@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import User
-from compliance.models import Acknowledgement, TargetType
+from compliance.models import ACKNOWLEDGEABLE_TYPES, Acknowledgement
 from compliance.selectors import list_acknowledgements
 from compliance.services import acknowledge_target
 from core.api.serializers import CamelCaseSerializer
@@ -14,7 +14,7 @@ from core.api.views import CollectionView
 
 class AcknowledgementSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
-    target_type = serializers.ChoiceField(TargetType.choices)
+    target_type = serializers.ChoiceField(ACKNOWLEDGEABLE_TYPES)
     target_id = serializers.UUIDField()
     acked_at = serializers.DateTimeField(help_text="The device's time when the user acknowledged.")
     synced_at = serializers.DateTimeField(read_only=True, help_text="The server's receipt time.")

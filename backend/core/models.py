@@ -63,6 +63,47 @@ class AudienceModel(OrganizationModel):
         abstract = True
 
 
+class PublicationStatus(models.TextChoices):
+    DRAFT = "draft"
+    PUBLISHED = "published"
+    WITHDRAWN = "withdrawn"
+
+
+class PublicationModel(AudienceModel):
+    """Content that is drafted, published and perhaps withdrawn. See `core.publishing`."""
+
+    title = models.CharField(max_length=120)
+    created_at = models.DateTimeField(auto_now_add=True)
+    published_at = models.DateTimeField("published", null=True, blank=True)
+    published_by = models.ForeignKey(
+        "accounts.User", on_delete=models.PROTECT, null=True, blank=True, related_name="+"
+    )
+    withdrawn_at = models.DateTimeField(null=True, blank=True)
+
+    class Meta:
+        abstract = True
+
+    def __str__(self) -> str:
+        return self.title
+
+    @property
+    def status(self) -> PublicationStatus:
+        if self.published_at is None:
+            return PublicationStatus.DRAFT
+        return PublicationStatus.WITHDRAWN if self.withdrawn_at else PublicationStatus.PUBLISHED
+
+
+class OrderedPart(UuidModel):
+    """A part of a publication. The permissions of the publication cover it."""
+
+    position = models.PositiveIntegerField(default=0)
+
+    class Meta:
+        abstract = True
+        ordering = ["position", "id"]
+        default_permissions = []
+
+
 class OutgoingEmail(models.Model):
     """A message that the mail server has not accepted yet. Sending it deletes the row."""
 

@@ -1,4 +1,4 @@
-"""`{% acknowledgement_summary target_id %}`, for the console page of a revision or bulletin."""
+"""`{% acknowledgement_summary target_id %}`, for the console page of assigned content."""
 
 from typing import Any
 from uuid import UUID
@@ -14,13 +14,15 @@ LISTED_USER_COUNT = 10
 
 
 @register.inclusion_tag("compliance/summary.html", takes_context=True)
-def acknowledgement_summary(context: dict[str, Any], target_id: UUID) -> dict[str, Any]:
+def acknowledgement_summary(context: dict[str, Any], target_id: UUID, title: str = "Acknowledgements", verb: str = "acknowledged") -> dict[str, Any]:
     if not context["request"].user.has_perm("compliance.view_assignmentevent"):
         return {}
     rows = annotate_compliance(AssignmentEvent.objects.filter(target_id=target_id))
     outstanding = rows.filter(is_acknowledged=False).select_related("user").order_by("user__name")
     assigned_count, outstanding_count = rows.count(), outstanding.count()
     return {
+        "title": title,
+        "verb": verb,
         "target_id": target_id,
         "assigned_count": assigned_count,
         "acknowledged_count": assigned_count - outstanding_count,

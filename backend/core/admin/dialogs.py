@@ -16,13 +16,13 @@ def get_change_url(instance: Model) -> str:
 
 
 def run_dialog_action(
-    request: HttpRequest, instance: Model, action: Callable[[], object], *, success_message: str
+    request: HttpRequest, instance: Model, action: Callable[[], object], *, success_message: str, next_url: str | None = None
 ) -> HttpResponse:
-    """Call `action`, then show its outcome on the page of `instance`."""
+    """Call `action`, then show its outcome at `next_url`, or on the page of `instance`."""
     try:
         action()
     except ApplicationError as error:
         messages.error(request, error.message)
     else:
         messages.success(request, success_message)
-    return HttpResponse(headers={"HX-Redirect": get_change_url(instance)})
+    return HttpResponse(headers={"HX-Redirect": next_url or get_change_url(instance)})

@@ -1,48 +1,4 @@
-/* A bulletin's console page. The preview keeps the app's day colours in both console themes. */
-
-.bulletin-layout {
-  align-items: start;
-  display: grid;
-  gap: 24px;
-}
-
-@media (width >= 1100px) {
-  .bulletin-layout {
-    grid-template-columns: 400px minmax(0, 640px);
-  }
-}
-
-.bulletin-preview {
-  background: #f8fafc;
-  border: 1px solid #e2e8f0;
-  border-radius: 16px;
-  color: #0f172a;
-  font-size: 16px;
-  line-height: 1.45;
-  overflow: hidden;
-  overflow-wrap: anywhere;
-}
-
-.bulletin-preview > * {
-  padding: 16px;
-}
-
-.bulletin-preview > header {
-  background: #ffffff;
-  border-bottom: 1px solid #e2e8f0;
-  font-size: 15px;
-  font-weight: 600;
-}
-
-.bulletin-preview > .stack > h2 {
-  font-size: 22px;
-  font-weight: 700;
-  line-height: 1.25;
-}
-
-.bulletin-preview h3 {
-  font-weight: 700;
-}
+/* The callouts and checklist of a bulletin's preview. */
 
 .callout {
   background: var(--tint);
@@ -103,10 +59,4 @@
   content: "";
   flex: 0 0 24px;
   height: 24px;
-}
-
-.checklist small {
-  color: #475569;
-  display: block;
-  font-size: 13px;
 }

@@ -1,12 +1,12 @@
 {% load unfold %}
 {% if assigned_count %}
     {% url "admin:compliance_assignmentevent_changelist" as list_url %}
-    {% component "unfold/components/card.html" with title="Acknowledgements" class="mb-6" %}
+    {% component "unfold/components/card.html" with title=title class="mb-6" %}
         <div class="stack">
-            <p><strong class="figure">{{ acknowledged_count }} of {{ assigned_count }}</strong> acknowledged</p>
-            <progress class="progress-bar" value="{{ acknowledged_count }}" max="{{ assigned_count }}" aria-label="Acknowledged"></progress>
+            <p><strong class="figure">{{ acknowledged_count }} of {{ assigned_count }}</strong> {{ verb }}</p>
+            <progress class="progress-bar" value="{{ acknowledged_count }}" max="{{ assigned_count }}" aria-label="{{ verb|capfirst }}"></progress>
             {% if outstanding_users %}
-                <h3 class="font-semibold text-important">Not acknowledged yet</h3>
+                <h3 class="font-semibold text-important">Not {{ verb }} yet</h3>
                 <ul class="divided-list">
                     {% for user in outstanding_users %}
                         <li><span class="text-important">{{ user.name }}</span> {{ user.get_crew_role_display }}</li>
