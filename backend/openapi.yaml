@@ -336,6 +336,86 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /courses:
+    get:
+      operationId: courses_retrieve
+      description: The courses assigned to the user, by due date. A withdrawn one
+        is absent.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - courses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /courses/{course_id}/media/{sha256}:
+    get:
+      operationId: courses_media_retrieve
+      description: Return one part of an image or video of a course that is assigned
+        to the user.
+      parameters:
+      - in: path
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: part
+        schema:
+          type: integer
+          minimum: 0
+        description: An index of the file's `parts`.
+        required: true
+      - in: path
+        name: sha256
+        schema:
+          type: string
+          pattern: ^[0-9a-f]{64}$
+        required: true
+      tags:
+      - courses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /documents:
     get:
       operationId: documents_retrieve
@@ -367,6 +447,178 @@ paths:
               schema:
                 type: string
           description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /newsletter-reads:
+    get:
+      operationId: newsletter_reads_retrieve
+      description: The newsletters that the user has opened.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - newsletter-reads
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsletterReadCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /newsletters:
+    get:
+      operationId: newsletters_retrieve
+      description: The newsletters assigned to the user, newest first. A withdrawn
+        one is absent.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - newsletters
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsletterCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /newsletters/{newsletter_id}/read:
+    put:
+      operationId: newsletters_read_update
+      description: Keep the earliest `readAt`. Works after a withdrawal.
+      parameters:
+      - in: path
+        name: newsletter_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - newsletters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewsletterReadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsletterRead'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /progress:
+    get:
+      operationId: progress_retrieve
+      description: The user's progress in each course that they have started.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - progress
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseProgressCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: progress_create
+      description: |-
+        Add completed lessons and quiz attempts. The server scores each attempt itself.
+
+        Errors: 400 `invalid_attempt`, 400 `duplicate_id`, 404 `not_found`.
+      tags:
+      - progress
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CourseProgressUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseProgress'
+          description: ''
         default:
           description: An error. `code` is stable; `message` is for the user.
           content:
@@ -1252,6 +1504,61 @@ components:
       - mutationId
       - page
       - revisionId
+    Answer:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        optionIndex:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: An index of the unshuffled options.
+      required:
+      - optionIndex
+      - questionId
+    AnswerRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        questionId:
+          type: string
+          format: uuid
+        optionIndex:
+          type: integer
+          minimum: 0
+          nullable: true
+          description: An index of the unshuffled options.
+      required:
+      - optionIndex
+      - questionId
+    Article:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        heading:
+          type: string
+        body:
+          type: string
+          description: Sanitized HTML.
+      required:
+      - body
+      - heading
+      - id
     Assignments:
       type: object
       description: |-
@@ -1269,9 +1576,21 @@ components:
           items:
             type: string
             format: uuid
+        courseIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        newsletterIds:
+          type: array
+          items:
+            type: string
+            format: uuid
       required:
       - bulletinIds
+      - courseIds
       - documentIds
+      - newsletterIds
     Attachment:
       type: object
       description: |-
@@ -1325,6 +1644,62 @@ components:
       required:
       - file
       - key
+    Attempt:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        editionId:
+          type: string
+          format: uuid
+          description: The edition that the questions were drawn from.
+        finishedAt:
+          type: string
+          format: date-time
+        score:
+          type: integer
+          readOnly: true
+        passed:
+          type: boolean
+          readOnly: true
+      required:
+      - editionId
+      - finishedAt
+      - id
+      - passed
+      - score
+    AttemptRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        editionId:
+          type: string
+          format: uuid
+          description: The edition that the questions were drawn from.
+        finishedAt:
+          type: string
+          format: date-time
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerRequest'
+          writeOnly: true
+      required:
+      - answers
+      - editionId
+      - finishedAt
+      - id
     AuthorEnum:
       enum:
       - reporter
@@ -1462,6 +1837,28 @@ components:
             $ref: '#/components/schemas/BulletinProgress'
       required:
       - items
+    CheckContent:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        prompt:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        correctIndex:
+          type: integer
+        explanation:
+          type: string
+      required:
+      - correctIndex
+      - explanation
+      - options
+      - prompt
     ChecklistItem:
       type: object
       description: |-
@@ -1483,6 +1880,146 @@ components:
       - id
       - required
       - text
+    CompletedLessonRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        lessonId:
+          type: string
+          format: uuid
+        completedAt:
+          type: string
+          format: date-time
+      required:
+      - completedAt
+      - lessonId
+    Course:
+      type: object
+      description: The current edition of a course.
+      properties:
+        title:
+          type: string
+        description:
+          type: string
+        dueDate:
+          type: string
+          format: date
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lesson'
+        quiz:
+          $ref: '#/components/schemas/Quiz'
+        id:
+          type: string
+          format: uuid
+        editionId:
+          type: string
+          format: uuid
+        publishedAt:
+          type: string
+          format: date-time
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/Media'
+      required:
+      - description
+      - dueDate
+      - editionId
+      - id
+      - lessons
+      - media
+      - publishedAt
+      - quiz
+      - title
+    CourseCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Course'
+      required:
+      - items
+    CourseProgress:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        courseId:
+          type: string
+          format: uuid
+        completedLessonIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        lastScore:
+          type: integer
+          nullable: true
+        bestScore:
+          type: integer
+          nullable: true
+        passed:
+          type: boolean
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        attempts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attempt'
+      required:
+      - attempts
+      - bestScore
+      - completedAt
+      - completedLessonIds
+      - courseId
+      - lastScore
+      - passed
+    CourseProgressCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/CourseProgress'
+      required:
+      - items
+    CourseProgressUpdateRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        courseId:
+          type: string
+          format: uuid
+        editionId:
+          type: string
+          format: uuid
+          description: The edition that the device holds.
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/CompletedLessonRequest'
+          maxItems: 500
+        attempts:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttemptRequest'
+          maxItems: 500
+      required:
+      - courseId
+      - editionId
     CredentialsRequest:
       type: object
       description: |-
@@ -1607,6 +2144,19 @@ components:
         * `pilot_flying` - Pilot flying
         * `pilot_monitoring` - Pilot monitoring
         * `other` - Other
+    GalleryContent:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImageContent'
+      required:
+      - images
     IdentityReveal:
       type: object
       description: |-
@@ -1629,6 +2179,40 @@ components:
       - reason
       - revealedAt
       - revealedBy
+    ImageContent:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        media:
+          $ref: '#/components/schemas/Media'
+        caption:
+          type: string
+      required:
+      - caption
+      - media
+    Lesson:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        slides:
+          type: array
+          items:
+            $ref: '#/components/schemas/Slide'
+      required:
+      - id
+      - slides
+      - title
     Level:
       enum:
       - caution
@@ -1639,6 +2223,167 @@ components:
         * `caution` - Caution
         * `warning` - Warning
         * `critical` - Critical
+    Media:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        sha256:
+          type: string
+        byteCount:
+          type: integer
+        parts:
+          type: array
+          items:
+            $ref: '#/components/schemas/MediaPart'
+        contentType:
+          type: string
+          description: image/png, image/jpeg or video/mp4.
+        width:
+          type: integer
+        height:
+          type: integer
+        durationSeconds:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - byteCount
+      - contentType
+      - durationSeconds
+      - height
+      - parts
+      - sha256
+      - width
+    MediaPart:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        sha256:
+          type: string
+        byteCount:
+          type: integer
+      required:
+      - byteCount
+      - sha256
+    Metric:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        value:
+          type: number
+          format: double
+        unit:
+          type: string
+      required:
+      - id
+      - label
+      - unit
+      - value
+    Newsletter:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        subtitle:
+          type: string
+        publishedAt:
+          type: string
+          format: date-time
+        articles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Article'
+        metrics:
+          type: array
+          items:
+            $ref: '#/components/schemas/Metric'
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/Series'
+        featuredBulletinIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+      required:
+      - articles
+      - featuredBulletinIds
+      - id
+      - metrics
+      - publishedAt
+      - series
+      - subtitle
+      - title
+    NewsletterCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Newsletter'
+      required:
+      - items
+    NewsletterRead:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        newsletterId:
+          type: string
+          format: uuid
+          readOnly: true
+        readAt:
+          type: string
+          format: date-time
+      required:
+      - newsletterId
+      - readAt
+    NewsletterReadCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsletterRead'
+      required:
+      - items
+    NewsletterReadRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        readAt:
+          type: string
+          format: date-time
+      required:
+      - readAt
     NullEnum:
       enum:
       - null
@@ -1747,6 +2492,22 @@ components:
       - rivalScore
       - skippedPartCount
       - text
+    Point:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        date:
+          type: string
+          format: date
+        value:
+          type: number
+          format: double
+      required:
+      - date
+      - value
     ProgressUpdateRequest:
       type: object
       description: |-
@@ -1776,6 +2537,51 @@ components:
           maxLength: 200
       required:
       - pushToken
+    Question:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        prompt:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        correctIndex:
+          type: integer
+        explanation:
+          type: string
+        id:
+          type: string
+          format: uuid
+      required:
+      - correctIndex
+      - explanation
+      - id
+      - options
+      - prompt
+    Quiz:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        questionPool:
+          type: array
+          items:
+            $ref: '#/components/schemas/Question'
+        drawCount:
+          type: integer
+        passMark:
+          type: integer
+      required:
+      - drawCount
+      - passMark
+      - questionPool
     Report:
       type: object
       description: |-
@@ -2226,6 +3032,30 @@ components:
       - userId
       - version
       - weatherCategory
+    Series:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        chartTitle:
+          type: string
+          description: Series with the same title share a chart.
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/Point'
+      required:
+      - chartTitle
+      - id
+      - name
+      - points
     Session:
       type: object
       description: |-
@@ -2246,6 +3076,50 @@ components:
       - organization
       - token
       - user
+    Slide:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/SlideKind'
+        title:
+          type: string
+        content:
+          allOf:
+          - $ref: '#/components/schemas/SlideContent'
+          readOnly: true
+      required:
+      - content
+      - id
+      - kind
+      - title
+    SlideContent:
+      oneOf:
+      - $ref: '#/components/schemas/TextContent'
+      - $ref: '#/components/schemas/ImageContent'
+      - $ref: '#/components/schemas/GalleryContent'
+      - $ref: '#/components/schemas/VideoContent'
+      - $ref: '#/components/schemas/CheckContent'
+    SlideKind:
+      enum:
+      - text
+      - image
+      - gallery
+      - video
+      - check
+      type: string
+      description: |-
+        * `text` - Text
+        * `image` - Image
+        * `gallery` - Gallery
+        * `video` - Video
+        * `check` - Knowledge check
     Tab:
       type: object
       description: |-
@@ -2379,8 +3253,19 @@ components:
       - bulletin
       type: string
       description: |-
-        * `revision` - Revision
-        * `bulletin` - Bulletin
+        * `revision` - revision
+        * `bulletin` - bulletin
+    TextContent:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        html:
+          type: string
+      required:
+      - html
     UpdatedFromEnum:
       enum:
       - mobile
@@ -2421,6 +3306,24 @@ components:
       - orgId
       - status
       - username
+    VideoContent:
+      type: object
+      description: Exactly one of `media` and `url` is null.
+      properties:
+        media:
+          allOf:
+          - $ref: '#/components/schemas/Media'
+          nullable: true
+        url:
+          type: string
+          nullable: true
+          readOnly: true
+        caption:
+          type: string
+      required:
+      - caption
+      - media
+      - url
     WeatherCategoryEnum:
       enum:
       - vmc

@@ -46,6 +46,8 @@ INSTALLED_APPS = [
     "documents",
     "annotations",
     "bulletins",
+    "newsletters",
+    "training",
     "compliance",
     "notifications",
     "reports",
@@ -182,6 +184,7 @@ SPECTACULAR_SETTINGS = {
         "ReportType": "reports.models.ReportType",
         "ReportStatus": "reports.models.ReportStatus",
         "AnnotationKind": "annotations.models.AnnotationKind",
+        "SlideKind": "training.models.SlideKind",
         "TabColor": "annotations.models.TabColor",
     },
 }

@@ -11,6 +11,8 @@ api_patterns = [
     path("", include("documents.urls")),
     path("", include("annotations.urls")),
     path("", include("bulletins.urls")),
+    path("", include("newsletters.urls")),
+    path("", include("training.urls")),
     path("", include("compliance.urls")),
     path("", include("notifications.urls")),
     path("", include("reports.urls")),

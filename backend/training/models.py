@@ -31,7 +31,8 @@ class MediaFile(OrganizationModel):
     """An image or video. An organization stores each content once, and never replaces it."""
 
     sha256 = models.CharField(max_length=64)
-    storage_key = models.CharField(max_length=200)
+    # Consecutive slices, as {sha256, byte_count, key}. A device verifies and resumes by slice.
+    parts = models.JSONField()
     content_type = models.CharField(max_length=20)
     byte_count = models.PositiveBigIntegerField()
     width = models.PositiveIntegerField()

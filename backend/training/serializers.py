@@ -9,9 +9,17 @@ from training.models import Edition, Slide, SlideKind
 MAX_ENTRY_COUNT = 500
 
 
-class MediaSerializer(CamelCaseSerializer):
+class MediaPartSerializer(CamelCaseSerializer):
     sha256 = serializers.CharField()
     byte_count = serializers.IntegerField()
+
+
+class MediaQuerySerializer(CamelCaseSerializer):
+    part = serializers.IntegerField(min_value=0, help_text="An index of the file's `parts`.")
+
+
+class MediaSerializer(MediaPartSerializer):
+    parts = MediaPartSerializer(many=True)
     content_type = serializers.CharField(help_text="image/png, image/jpeg or video/mp4.")
     width = serializers.IntegerField()
     height = serializers.IntegerField()

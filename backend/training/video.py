@@ -38,7 +38,7 @@ def inspect_video(file: IO[bytes], *, byte_count: int) -> VideoProperties:
     file.seek(0)
     try:
         # With a detected format, FFmpeg would open the files and URLs that a playlist names.
-        with av.open(file, "r", format="mp4", metadata_errors="ignore") as container:
+        with av.open(file, "r", format="mp4") as container:
             return _inspect_container(container)
     # A damaged file can also make FFmpeg seek to an offset that `file` refuses.
     except (av.FFmpegError, OSError, ValueError) as error:
@@ -51,7 +51,7 @@ def _inspect_container(container: InputContainer) -> VideoProperties:
     stream = container.streams.video[0]
     _check_video_stream(stream)
     for audio in container.streams.audio:
-        if not audio.codec_context or audio.codec_context.name != "aac":
+        if not audio.cctx or audio.cctx.name != "aac":
             raise UnplayableVideoError("its sound is not AAC")
 
     packet_count = sum(
@@ -68,7 +68,7 @@ def _inspect_container(container: InputContainer) -> VideoProperties:
 
 
 def _check_video_stream(stream: VideoStream) -> None:
-    codec = stream.codec_context
+    codec = stream.cctx
     if not codec or codec.name != "h264":
         raise UnplayableVideoError("its picture is not H.264")
     if codec.profile not in PROFILES or codec.pix_fmt not in PIXEL_FORMATS:
@@ -76,6 +76,6 @@ def _check_video_stream(stream: VideoStream) -> None:
     short_edge, long_edge = sorted([codec.width, codec.height])
     if short_edge > MAX_SHORT_EDGE or long_edge > MAX_LONG_EDGE:
         raise UnplayableVideoError(f"it is {codec.width} by {codec.height} pixels")
-    frame_rate = round(stream.average_rate or 0)
+    frame_rate = round(float(stream.average_rate or 0))
     if frame_rate > MAX_FRAME_RATE:
         raise UnplayableVideoError(f"it has {frame_rate} frames a second")

@@ -17,6 +17,7 @@ from training.serializers import (
     CourseProgressSerializer,
     CourseProgressUpdateSerializer,
     CourseSerializer,
+    MediaQuerySerializer,
 )
 from training.services.progress import record_progress
 
@@ -31,13 +32,20 @@ class CoursesView(CollectionView):
 
 
 class MediaView(DeviceView):
-    @extend_schema(responses={(200, "*/*"): OpenApiTypes.BINARY})
+    @extend_schema(
+        parameters=[MediaQuerySerializer],
+        responses={(200, "application/octet-stream"): OpenApiTypes.BINARY},
+    )
     def get(self, request: Request, course_id: UUID, sha256: str) -> StreamingHttpResponse:
-        """Return an image or video of a course that is assigned to the user."""
+        """Return one part of an image or video of a course that is assigned to the user."""
+        query = MediaQuerySerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+        part_index = query.validated_data["part"]
         media = selectors.find_assigned_media(user=self.user, course_id=course_id, sha256=sha256)
-        if media is None:
+        if media is None or part_index >= len(media.parts):
             raise Http404
-        return stream_stored_file(media.storage_key, content_type=media.content_type)
+        key = media.parts[part_index]["key"]
+        return stream_stored_file(key, content_type="application/octet-stream")
 
 
 class CourseProgressView(CollectionView):
@@ -57,4 +65,6 @@ class CourseProgressView(CollectionView):
         body = self.validate_body(CourseProgressUpdateSerializer)
         record_progress(user=self.user, **body)
         progress = selectors.get_progress_by_course(user=self.user).get(body["course_id"])
-        return Response(CourseProgressSerializer(progress or CourseProgress(body["course_id"])).data)
+        return Response(
+            CourseProgressSerializer(progress or CourseProgress(body["course_id"])).data
+        )

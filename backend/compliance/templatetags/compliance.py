@@ -14,7 +14,12 @@ LISTED_USER_COUNT = 10
 
 
 @register.inclusion_tag("compliance/summary.html", takes_context=True)
-def acknowledgement_summary(context: dict[str, Any], target_id: UUID, title: str = "Acknowledgements", verb: str = "acknowledged") -> dict[str, Any]:
+def acknowledgement_summary(
+    context: dict[str, Any],
+    target_id: UUID,
+    title: str = "Acknowledgements",
+    verb: str = "acknowledged",
+) -> dict[str, Any]:
     if not context["request"].user.has_perm("compliance.view_assignmentevent"):
         return {}
     rows = annotate_compliance(AssignmentEvent.objects.filter(target_id=target_id))

@@ -16,7 +16,12 @@ def get_change_url(instance: Model) -> str:
 
 
 def run_dialog_action(
-    request: HttpRequest, instance: Model, action: Callable[[], object], *, success_message: str, next_url: str | None = None
+    request: HttpRequest,
+    instance: Model,
+    action: Callable[[], object],
+    *,
+    success_message: str,
+    next_url: str | None = None,
 ) -> HttpResponse:
     """Call `action`, then show its outcome at `next_url`, or on the page of `instance`."""
     try:

@@ -34,7 +34,9 @@ def seed_course(sample: dict[str, Any], publisher: User) -> None:
         pass_mark=sample["pass_mark"],
     )
     for position, lesson in enumerate(sample["lessons"]):
-        seed_slides(course.lessons.create(position=position, title=lesson["title"]), lesson["slides"])
+        seed_slides(
+            course.lessons.create(position=position, title=lesson["title"]), lesson["slides"]
+        )
     for position, question in enumerate(sample["questions"]):
         course.questions.create(position=position, **question)
     with time_machine.travel(now + timedelta(days=sample["published_day_offset"])):

@@ -12,8 +12,8 @@ from django.db import transaction
 
 from accounts.models import User
 from core.errors import ApplicationError
+from core.images import encode_photo
 from reports.models import Attachment
-from reports.photos import encode_photo
 from reports.services.announcements import notify_reporter
 from reports.services.locks import lock_own_report, require_draft
 

@@ -9,9 +9,9 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from PIL import ExifTags, Image, ImageCms
 
 from accounts.tests.factories import UserFactory
+from core.images import MAX_UPLOAD_BYTE_COUNT, encode_photo
 from core.tests.clients import create_api_client, read_streaming_content
 from reports.models import Attachment, ReportStatus
-from reports.photos import MAX_UPLOAD_BYTE_COUNT, encode_photo
 from reports.tests.factories import add_photo, build_upload, set_status
 from reports.tests.requests import get_error, list_reports, post_photo
 

@@ -1,7 +1,6 @@
 """Checks and stores lesson media. A form prepares a file, and stores it only if all is valid."""
 
 import hashlib
-import mimetypes
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -9,9 +8,11 @@ from django.core.files import File
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 
-from core.images import encode_image
+from core.images import encode_photo
 from training.models import MediaFile
 from training.video import inspect_video
+
+PART_BYTE_COUNT = 4_000_000
 
 
 @dataclass(frozen=True)
@@ -24,7 +25,7 @@ class PreparedMedia:
 
 
 def prepare_image(upload: "File[bytes]") -> PreparedMedia:
-    image = encode_image(upload, keep_png=True)
+    image = encode_photo(upload, keep_png=True)
     return PreparedMedia(ContentFile(image.content), image.content_type, image.width, image.height)
 
 
@@ -38,8 +39,6 @@ def store_media(*, organization_id: UUID, media: PreparedMedia) -> MediaFile:
     for chunk in media.file.chunks():
         digest.update(chunk)
     sha256 = digest.hexdigest()
-    key = f"training/{organization_id}/{sha256}{mimetypes.guess_extension(media.content_type)}"
-    media.file.seek(0)
     media_file, _ = MediaFile.objects.get_or_create(
         organization_id=organization_id,
         sha256=sha256,
@@ -50,7 +49,21 @@ def store_media(*, organization_id: UUID, media: PreparedMedia) -> MediaFile:
             "height": media.height,
             "duration_seconds": media.duration_seconds,
             # Django calls this only when it creates the row.
-            "storage_key": lambda: default_storage.save(key, media.file),
+            "parts": lambda: _store_parts(media.file, f"training/{organization_id}/{sha256}"),
         },
     )
     return media_file
+
+
+def _store_parts(file: "File[bytes]", key_prefix: str) -> list[dict[str, object]]:
+    parts: list[dict[str, object]] = []
+    file.seek(0)
+    while content := file.read(PART_BYTE_COUNT):
+        parts.append(
+            {
+                "sha256": hashlib.sha256(content).hexdigest(),
+                "byte_count": len(content),
+                "key": default_storage.save(f"{key_prefix}-{len(parts)}", ContentFile(content)),
+            }
+        )
+    return parts

@@ -58,7 +58,9 @@ def complete_waiting_users(*, edition: Edition) -> None:
         .annotate(lesson_count=Count("id"))
     )
     users = (
-        User.objects.filter(id__in=lesson_counts.filter(lesson_count=len(edition.lesson_ids)).values("user"))
+        User.objects.filter(
+            id__in=lesson_counts.filter(lesson_count=len(edition.lesson_ids)).values("user")
+        )
         .filter(id__in=QuizAttempt.objects.filter(course=course_id, passed=True).values("user"))
         .exclude(id__in=list_course_completions().filter(target_id=course_id).values("user"))
     )
@@ -75,9 +77,7 @@ def _get_edition(editions: dict[UUID, Edition], edition_id: UUID) -> Edition:
 def _record_lessons(user: User, course: Course, lessons: list[dict[str, Any]]) -> None:
     if not lessons:
         return
-    known_ids = {
-        lesson_id for edition in course.editions.all() for lesson_id in edition.lesson_ids
-    }
+    known_ids = {lesson_id for edition in course.editions.all() for lesson_id in edition.lesson_ids}
     completions = [
         LessonCompletion(user=user, course=course, **lesson)
         for lesson in lessons

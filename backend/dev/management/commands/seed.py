@@ -7,7 +7,9 @@ from accounts.models import Organization
 from dev.seeding.accounts import LOGINS, seed_accounts
 from dev.seeding.bulletins import seed_bulletins
 from dev.seeding.documents import seed_documents
+from dev.seeding.newsletters import seed_newsletter
 from dev.seeding.reports import seed_reports
+from dev.seeding.training import seed_courses
 
 
 class Command(BaseCommand):
@@ -22,4 +24,6 @@ class Command(BaseCommand):
         seed_documents(users)
         seed_bulletins(users)
         seed_reports(users)
+        seed_courses(users)
+        seed_newsletter(users)
         self.stdout.write("Created the sample organization.")

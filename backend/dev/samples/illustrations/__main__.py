@@ -27,8 +27,8 @@ VIDEOS = {"de-icing.mp4": winter.draw_deicing_frame, "cooling.mp4": battery.draw
 def write_video(path: Path, draw_frame: Callable[[float], Canvas]) -> None:
     with av.open(path, "w", options={"movflags": "faststart"}) as container:
         stream = container.add_stream("h264", FRAME_RATE, {"crf": "26", "profile": "main"})
-        stream.width, stream.height = VIDEO_SIZE
-        stream.pix_fmt = "yuv420p"
+        stream.cctx.width, stream.cctx.height = VIDEO_SIZE
+        stream.cctx.pix_fmt = "yuv420p"
         for index in range(DURATION_SECONDS * FRAME_RATE):
             frame = av.VideoFrame.from_image(draw_frame(index / FRAME_RATE).render_image())
             container.mux(stream.encode(frame))

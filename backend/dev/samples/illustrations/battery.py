@@ -19,7 +19,11 @@ def draw_runaway_curve() -> Canvas:
     canvas.draw_line([(150, 230), (150, 740), (1070, 740)], colors.STEEL, 4)
     canvas.draw_text((110, 195), "Temperature", 34, colors.SLATE, anchor="lm")
     canvas.draw_text((1030, 785), "Time", 34, colors.SLATE)
-    stages = [(310, "Hot and\nswollen", 0, -110), (600, "Hissing\nand smoke", -20, -110), (830, "Flames", -135, 0)]
+    stages = [
+        (310, "Hot and\nswollen", 0, -110),
+        (600, "Hissing\nand smoke", -20, -110),
+        (830, "Flames", -135, 0),
+    ]
     for index, (x, label, offset_x, offset_y) in enumerate(stages):
         canvas.draw_badge((x, get_y(x)), str(index + 1), colors.INK)
         canvas.draw_text((x + offset_x, get_y(x) + offset_y), label, 42, is_bold=True)
@@ -39,7 +43,9 @@ def draw_device(canvas: Canvas, x: float, y: float) -> None:
 
 
 def draw_extinguish_step() -> Canvas:
-    canvas = create_drill_canvas("1  Put out the flames", "Aim at the base. Do not move the device.")
+    canvas = create_drill_canvas(
+        "1  Put out the flames", "Aim at the base. Do not move the device."
+    )
     canvas.draw_polygon([(445, 310), (900, 360), (720, 600)], colors.ICE)
     draw_device(canvas, 850, 580)
     for x, y, radius in ((775, 495, 50), (925, 495, 54), (850, 455, 82)):
@@ -54,20 +60,30 @@ def draw_extinguish_step() -> Canvas:
 
 
 def draw_cool_step() -> Canvas:
-    canvas = create_drill_canvas("2  Cool it with water", "Any non-alcoholic drink will do. Never use ice.")
+    canvas = create_drill_canvas(
+        "2  Cool it with water", "Any non-alcoholic drink will do. Never use ice."
+    )
     draw_device(canvas, 680, 580)
     canvas.draw_box((200, 200, 560, 330), colors.ICE, 50)
     canvas.draw_box((540, 240, 640, 290), colors.ICE, 12)
     canvas.draw_box((320, 200, 470, 330), colors.BLUE, 0)
     canvas.draw_text((395, 265), "WATER", 34, colors.WHITE, is_bold=True)
-    for x, y, radius in ((665, 315, 16), (705, 385, 22), (645, 420, 20), (750, 465, 18), (680, 540, 32)):
+    for x, y, radius in (
+        (665, 315, 16),
+        (705, 385, 22),
+        (645, 420, 20),
+        (750, 465, 18),
+        (680, 540, 32),
+    ):
         canvas.draw_drop((x, y), radius, colors.SKY)
     canvas.draw_box((450, 650, 910, 685), colors.SKY, 17)
     return canvas
 
 
 def draw_contain_step() -> Canvas:
-    canvas = create_drill_canvas("3  Contain it and watch it", "Move it only when cool. Keep it under water.")
+    canvas = create_drill_canvas(
+        "3  Contain it and watch it", "Move it only when cool. Keep it under water."
+    )
     canvas.draw_box((190, 220, 690, 680), colors.ORANGE, 44)
     canvas.draw_box((220, 310, 660, 650), colors.WHITE)
     canvas.draw_box((220, 370, 660, 650), colors.SKY)

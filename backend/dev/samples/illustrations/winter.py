@@ -6,7 +6,9 @@ from dev.samples.illustrations import canvas as colors
 from dev.samples.illustrations.canvas import VIDEO_SIZE, Canvas, Point
 
 # The right half of an airliner seen from above, nose up, in half wingspans.
-FUSELAGE = [(0.11 * math.sin(step / 6.4), -0.72 - 0.28 * math.cos(step / 6.4)) for step in range(11)]
+FUSELAGE = [
+    (0.11 * math.sin(step / 6.4), -0.72 - 0.28 * math.cos(step / 6.4)) for step in range(11)
+]
 FUSELAGE += [(0.11, 0.5), (0.09, 0.72), (0.025, 1)]
 WING = [(0.1, -0.28), (0.98, 0.2), (1, 0.31), (0.36, 0.12), (0.1, 0.12)]
 STABILIZER = [(0.05, 0.7), (0.38, 0.93), (0.38, 1), (0.03, 0.92)]
@@ -14,7 +16,9 @@ ENGINE = [(0.28, -0.34), (0.4, -0.34), (0.41, -0.25), (0.38, -0.1), (0.3, -0.1),
 WINDSCREEN = [(0, -0.89), (0.05, -0.875), (0.075, -0.81), (0.04, -0.835), (0, -0.845)]
 
 
-def draw_mirrored(canvas: Canvas, half: list[Point], center: Point, scale: float, color: str) -> None:
+def draw_mirrored(
+    canvas: Canvas, half: list[Point], center: Point, scale: float, color: str
+) -> None:
     for side in (-1, 1):
         points = [(center[0] + side * x * scale, center[1] + y * scale) for x, y in half]
         canvas.draw_polygon(points, color)
@@ -65,7 +69,9 @@ def draw_wing_panel(canvas: Canvas, top: float, label: str, *, has_frost: bool) 
             downwash = 0 if has_frost else 50 / (1 + math.exp((800 - x) / 120))
             line.append((x, top + 200 - offset - rise + downwash))
         canvas.draw_line(line, colors.SKY)
-    canvas.draw_line([(x, top + 262 + 45 * math.tanh((x - 100) / 400)) for x in range(100, 1101, 10)], colors.SKY)
+    canvas.draw_line(
+        [(x, top + 262 + 45 * math.tanh((x - 100) / 400)) for x in range(100, 1101, 10)], colors.SKY
+    )
     fractions = [(step / 60) ** 2 for step in range(61)]
     upper = [get_wing_point(x, top) for x in fractions]
     lower = [get_wing_point(x, top, side=1) for x in reversed(fractions)]
@@ -93,7 +99,12 @@ def draw_critical_surfaces() -> Canvas:
     canvas = Canvas("Critical surfaces")
     canvas.draw_box((60, 145, 1140, 830), colors.WHITE)
     draw_aircraft(canvas, (405, 485), 305, [(colors.BLUE, 1)])
-    parts = [("Probes", 460, 240), ("Engine inlets", 555, 365), ("Wings", 625, 515), ("Tail", 545, 745)]
+    parts = [
+        ("Probes", 460, 240),
+        ("Engine inlets", 555, 365),
+        ("Wings", 625, 515),
+        ("Tail", 545, 745),
+    ]
     for index, (label, x, y) in enumerate(parts):
         canvas.draw_badge((x, y), str(index + 1), colors.VIOLET)
         canvas.draw_badge((790, 320 + index * 110), str(index + 1), colors.VIOLET)
@@ -168,7 +179,9 @@ def draw_deicing_frame(seconds: float) -> Canvas:
         if has_started:
             coats.append((color, min((seconds - start) / 3, 1)))
         canvas.draw_badge((525, y), str(index + 1), color if has_started else colors.BORDER)
-        canvas.draw_text((575, y), label, 30, colors.INK if has_started else colors.STEEL, anchor="lm")
+        canvas.draw_text(
+            (575, y), label, 30, colors.INK if has_started else colors.STEEL, anchor="lm"
+        )
     draw_aircraft(canvas, (265, 285), 175, coats)
     elapsed_seconds = int(max(seconds - 4, 0) * 30)
     canvas.draw_box((490, 320, 880, 455), colors.VIOLET if seconds > 4 else colors.STEEL)

@@ -1,4 +1,4 @@
-"""Re-encodes an upload as an upright JPEG that holds only its pixels."""
+"""Re-encodes an upload as an upright image that holds only its pixels."""
 
 import io
 from dataclasses import dataclass
@@ -21,6 +21,7 @@ JPEG_QUALITY = 85
 @dataclass(frozen=True)
 class EncodedPhoto:
     content: bytes
+    content_type: str
     width: int
     height: int
 
@@ -30,11 +31,13 @@ class PhotoTooLargeError(ApplicationError):
         super().__init__("photo_too_large", "A photo may be at most 25 MB and 100 megapixels.")
 
 
-def encode_photo(upload: "File[bytes]") -> EncodedPhoto:
+def encode_photo(upload: "File[bytes]", *, keep_png: bool = False) -> EncodedPhoto:
+    """Return a JPEG. With `keep_png` a PNG stays one, so that a diagram's lines stay sharp."""
     if upload.size > MAX_UPLOAD_BYTE_COUNT:
         raise PhotoTooLargeError
     try:
-        image = decode_upright_image(upload)
+        source = Image.open(upload, formats=ACCEPTED_FORMATS)
+        image = decode_upright_image(source)
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError from error
     # Pillow and libheif report a damaged file with any of these.
@@ -46,13 +49,13 @@ def encode_photo(upload: "File[bytes]") -> EncodedPhoto:
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(image, mask=image)
     output = io.BytesIO()
-    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
-    return EncodedPhoto(output.getvalue(), canvas.width, canvas.height)
+    image_format = "PNG" if keep_png and source.format == "PNG" else "JPEG"
+    canvas.save(output, image_format, quality=JPEG_QUALITY)
+    return EncodedPhoto(output.getvalue(), Image.MIME[image_format], canvas.width, canvas.height)
 
 
-def decode_upright_image(upload: "File[bytes]") -> Image.Image:
+def decode_upright_image(image: Image.Image) -> Image.Image:
     """Return RGBA pixels within MAX_STORED_SIZE, with the EXIF orientation applied."""
-    image: Image.Image = Image.open(upload, formats=ACCEPTED_FORMATS)
     if image.width * image.height > MAX_UPLOAD_PIXEL_COUNT:
         raise PhotoTooLargeError
     # A large JPEG decodes at a fraction of its size. Other formats ignore this.
