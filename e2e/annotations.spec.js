@@ -74,9 +74,9 @@ test("a highlight whose text a revision deletes is kept and needs review", async
   await expectCurrentPage(page, 1);
 
   const pageView = page.getByTestId("page-1");
-  await longPressPoint(page, await getElementPoint(pageView, { x: 0.06, y: 0.34 }));
+  await longPressPoint(page, await getElementPoint(pageView, { x: 0.12, y: 0.46 }));
   const handle = await getElementPoint(page.getByTestId("selection-end"));
-  await dragFinger(page, handle, await getElementPoint(pageView, { x: 0.7, y: 0.5 }));
+  await dragFinger(page, handle, await getElementPoint(pageView, { x: 0.7, y: 0.56 }));
   await page.getByRole("button", { name: "Highlight", exact: true }).tap();
   await expect(page.getByRole("button", { name: `Highlight: ${sentence}` })).toBeVisible();
 
