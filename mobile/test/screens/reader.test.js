@@ -193,6 +193,14 @@ describe("pages", () => {
     expect(await screen.findByTestId("page-image-1")).toBeOnTheScreen();
   });
 
+  test("a page that fails to decode has no links over its Retry button", async () => {
+    await renderQrh();
+    await screen.findByRole("link", { name: "Evacuation" });
+    fireEvent(await screen.findByTestId("page-image-1"), "error", { nativeEvent: {} });
+    await screen.findByRole("button", { name: "Retry" });
+    expect(screen.queryByRole("link")).toBeNull();
+  });
+
   test("high contrast removes the white image before the dark one is ready", async () => {
     await renderQrh();
     const whiteUri = await findImageUri(1);

@@ -30,8 +30,7 @@ export const Page = memo(function Page({
         pageInfo={pageInfo}
         text={pageText?.text}
         isHighContrast={isHighContrast && !hasOriginalColors}
-      />
-      <View style={[styles.edge, { borderColor: edgeColor }]} />
+      >
       {pageText && query ? (
         <PageMatches
           pageText={pageText}
@@ -41,6 +40,8 @@ export const Page = memo(function Page({
         />
       ) : null}
       {pageText && <PageOverlay pageText={pageText} width={width} height={height} />}
+      </PageImage>
+      <View style={[styles.edge, { borderColor: edgeColor }]} />
     </View>
   );
 });

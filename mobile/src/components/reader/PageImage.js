@@ -37,7 +37,8 @@ function DamagedPage({ pageInfo, onRetry }) {
   );
 }
 
-export function PageImage({ pageInfo, text, isHighContrast }) {
+/** `children` lie on top of the image, and are left out when it cannot be shown. */
+export function PageImage({ pageInfo, text, isHighContrast, children }) {
   const { revision } = useReader();
   const [attempt, setAttempt] = useState({ count: 0, hasFailed: false });
   const { page, label, sha256 } = pageInfo;
@@ -56,6 +57,7 @@ export function PageImage({ pageInfo, text, isHighContrast }) {
 
   const description = pageInfo.hasText ? (text ?? "") : t("reader.page.noText");
   return (
+    <>
     <View
       accessible
       role="img"
@@ -78,6 +80,8 @@ export function PageImage({ pageInfo, text, isHighContrast }) {
         />
       ) : null}
     </View>
+    {children}
+    </>
   );
 }
 

@@ -4,38 +4,41 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 import { PageMarks } from "@/components/reader/PageMarks";
 import { MIN_TOUCH_SIZE, useTheme } from "@/theme";
+import { getSelectionEdge } from "@/utils/reader/selectionEdge";
 import { getRangeBoxes } from "@/utils/text/selection";
 
 const KNOB_SIZE = 14;
 const STEM_WIDTH = 2;
 
-/** The start handle extends above its line and the end handle below, so they never overlap. */
-function SelectionHandle({ gesture, isStart, box, width, height }) {
-  const { colors } = useTheme();
-  const [left, top, right, bottom] = box;
-  const lineHeight = (bottom - top) * height;
-  const targetHeight = Math.max(MIN_TOUCH_SIZE, lineHeight + KNOB_SIZE);
-  const frame = {
-    left: (isStart ? left : right) * width - MIN_TOUCH_SIZE / 2,
-    top: isStart ? bottom * height - targetHeight : top * height,
-    height: targetHeight,
-    flexDirection: isStart ? "column-reverse" : "column",
+/** Returns a touch target that starts at the edge's inner end and extends past its outer end. */
+function getHandleFrame({ x, y, length, outward }) {
+  const targetLength = Math.max(MIN_TOUCH_SIZE, length + KNOB_SIZE);
+  const offset = (targetLength - length) / 2;
+  const isRow = outward.y === 0;
+  const [width, height] = isRow ? [targetLength, MIN_TOUCH_SIZE] : [MIN_TOUCH_SIZE, targetLength];
+  const axis = isRow ? "row" : "column";
+  return {
+    left: x + outward.x * offset - width / 2,
+    top: y + outward.y * offset - height / 2,
+    width,
+    height,
+    flexDirection: outward.x + outward.y > 0 ? axis : `${axis}-reverse`,
   };
+}
+
+function SelectionHandle({ gesture, edge, testID }) {
+  const fill = { backgroundColor: useTheme().colors.primary };
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        testID={isStart ? "selection-start" : "selection-end"}
-        collapsable={false}
-        style={[styles.handle, frame]}
-      >
-        <View style={{ width: STEM_WIDTH, height: lineHeight, backgroundColor: colors.primary }} />
-        <View style={[styles.knob, { backgroundColor: colors.primary }]} />
+      <View testID={testID} collapsable={false} style={[styles.handle, getHandleFrame(edge)]}>
+        <View style={[styles.stem, fill, { flexBasis: edge.length }]} />
+        <View style={[styles.knob, fill]} />
       </View>
     </GestureDetector>
   );
 }
 
-export function PageSelection({ words, range, gestures, ...size }) {
+export function PageSelection({ words, range, gestures, width, height }) {
   const { colors } = useTheme();
   return (
     <>
@@ -45,17 +48,21 @@ export function PageSelection({ words, range, gestures, ...size }) {
         style={{ backgroundColor: colors.pageSelection }}
       />
       <SelectionHandle
+        testID="selection-start"
         gesture={gestures.startHandle}
-        box={words[range.firstWord].box}
-        isStart
-        {...size}
+        edge={getSelectionEdge(words, range.firstWord, true, { width, height })}
       />
-      <SelectionHandle gesture={gestures.endHandle} box={words[range.lastWord].box} {...size} />
+      <SelectionHandle
+        testID="selection-end"
+        gesture={gestures.endHandle}
+        edge={getSelectionEdge(words, range.lastWord, false, { width, height })}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  handle: { position: "absolute", width: MIN_TOUCH_SIZE, alignItems: "center" },
-  knob: { width: KNOB_SIZE, height: KNOB_SIZE, marginVertical: -1, borderRadius: KNOB_SIZE / 2 },
+  handle: { position: "absolute", alignItems: "center" },
+  stem: { minWidth: STEM_WIDTH, minHeight: STEM_WIDTH },
+  knob: { width: KNOB_SIZE, height: KNOB_SIZE, margin: -1, borderRadius: KNOB_SIZE / 2 },
 });

@@ -46,6 +46,7 @@ export function TabManager({ currentPage, onNavigate, onLeave }) {
         <Sortable.Grid
           data={tabs}
           columns={1}
+          rowGap={spacing.xs}
           customHandle
           dragActivationDelay={0}
           activeItemScale={1.02}
