@@ -39,13 +39,16 @@ export async function getOutline(database, revisionId) {
   return row?.outline ? JSON.parse(row.outline) : null;
 }
 
+/** Reads one JSON value, because converting thousands of rows delays opening a long manual. */
 export async function listPages(database, revisionId) {
-  const rows = await database.getAll(
-    `SELECT page, label, width, height, sha256, has_text
-     FROM pages WHERE revision_id = ? ORDER BY page`,
+  const row = await database.getFirst(
+    `SELECT json_group_array(json_object('page', page, 'label', label, 'width', width,
+       'height', height, 'sha256', sha256, 'hasText', json(iif(has_text, 'true', 'false')))) AS pages
+     FROM (SELECT page, label, width, height, sha256, has_text
+           FROM pages WHERE revision_id = ? ORDER BY page)`,
     [revisionId],
   );
-  return rows.map((row) => ({ ...row, hasText: row.hasText === 1 }));
+  return JSON.parse(row.pages);
 }
 
 /** Returns each distinct image of the revision once, in page order. */

@@ -31,15 +31,15 @@ export const Page = memo(function Page({
         text={pageText?.text}
         isHighContrast={isHighContrast && !hasOriginalColors}
       >
-      {pageText && query ? (
-        <PageMatches
-          pageText={pageText}
-          query={query}
-          matchMode={matchMode}
-          activeIndex={activeMatchIndex}
-        />
-      ) : null}
-      {pageText && <PageOverlay pageText={pageText} width={width} height={height} />}
+        {pageText && query ? (
+          <PageMatches
+            pageText={pageText}
+            query={query}
+            matchMode={matchMode}
+            activeIndex={activeMatchIndex}
+          />
+        ) : null}
+        {pageText && <PageOverlay pageText={pageText} width={width} height={height} />}
       </PageImage>
       <View style={[styles.edge, { borderColor: edgeColor }]} />
     </View>

@@ -58,29 +58,29 @@ export function PageImage({ pageInfo, text, isHighContrast, children }) {
   const description = pageInfo.hasText ? (text ?? "") : t("reader.page.noText");
   return (
     <>
-    <View
-      accessible
-      role="img"
-      aria-label={`${t("reader.page.name", { label })}. ${description}`}
-      style={styles.fill}
-    >
-      {uri ? (
-        <Image
-          // A new view for each URI: the old one would show the white page until the dark one loads.
-          key={uri}
-          testID={`page-image-${page}`}
-          source={{ uri }}
-          // With "fill", Android would decode the full image whatever the size of the view.
-          contentFit="contain"
-          cachePolicy="none"
-          loading="eager"
-          draggable={false}
-          onError={() => setAttempt({ ...attempt, hasFailed: true })}
-          style={styles.fill}
-        />
-      ) : null}
-    </View>
-    {children}
+      <View
+        accessible
+        role="img"
+        aria-label={`${t("reader.page.name", { label })}. ${description}`}
+        style={styles.fill}
+      >
+        {uri ? (
+          <Image
+            // A new view for each URI: the old one would show the white page until the dark one loads.
+            key={uri}
+            testID={`page-image-${page}`}
+            source={{ uri }}
+            // With "fill", Android would decode the full image whatever the size of the view.
+            contentFit="contain"
+            cachePolicy="none"
+            loading="eager"
+            draggable={false}
+            onError={() => setAttempt({ ...attempt, hasFailed: true })}
+            style={styles.fill}
+          />
+        ) : null}
+      </View>
+      {children}
     </>
   );
 }
