@@ -81,6 +81,10 @@ export async function setDocumentRemoved(database, documentId, isRemoved) {
   await database.run("UPDATE documents SET is_removed = ? WHERE id = ?", [isRemoved, documentId]);
 }
 
+export async function restoreRemovedDocuments(database) {
+  await database.run("UPDATE documents SET is_removed = 0");
+}
+
 export async function setDownloadState(database, revisionId, { state, error, requiredByteCount }) {
   await database.run(
     `UPDATE revisions SET download_state = ?, download_error = ?, required_byte_count = ?,

@@ -60,6 +60,13 @@ export function listPageImages(database, revisionId) {
   );
 }
 
+/** Returns each image once for each document, however many of its revisions show it. */
+export function listDocumentImages(database) {
+  return database.getAll(
+    "SELECT DISTINCT document_id, sha256 FROM pages JOIN revisions ON revisions.id = revision_id",
+  );
+}
+
 export function getPageImage(database, revisionId, page) {
   return database.getFirst(
     "SELECT sha256, byte_count FROM pages WHERE revision_id = ? AND page = ?",

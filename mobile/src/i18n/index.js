@@ -6,10 +6,12 @@ import acknowledgements from "@/i18n/en/acknowledgements";
 import annotations from "@/i18n/en/annotations";
 import bulletins from "@/i18n/en/bulletins";
 import common from "@/i18n/en/common";
+import demo from "@/i18n/en/demo";
 import home from "@/i18n/en/home";
 import library from "@/i18n/en/library";
 import notifications from "@/i18n/en/notifications";
 import reader from "@/i18n/en/reader";
+import readiness from "@/i18n/en/readiness";
 import reports from "@/i18n/en/reports";
 import revisions from "@/i18n/en/revisions";
 import search from "@/i18n/en/search";
@@ -22,10 +24,12 @@ const en = {
   annotations,
   bulletins,
   common,
+  demo,
   home,
   library,
   notifications,
   reader,
+  readiness,
   reports,
   revisions,
   search,

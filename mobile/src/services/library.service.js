@@ -48,8 +48,10 @@ async function updateRemoval(context, documentId, isRemoved) {
 }
 
 /** Starts the download, or retries a failed one, and returns without waiting for it. */
-export function requestDocumentDownload(context, documentId) {
-  return updateRemoval(context, documentId, false);
+export async function requestDocumentDownload(context, documentId) {
+  const document = await getLibraryDocument(context, documentId);
+  context.downloadPolicy.permit(document?.revisions.map(({ id }) => id) ?? []);
+  await updateRemoval(context, documentId, false);
 }
 
 /** Frees the document's files. It stays removed until the user asks for it again. */

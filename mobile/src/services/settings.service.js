@@ -4,7 +4,11 @@ import { getProperty, setProperty } from "@/db/property.repository";
 
 const SETTINGS_KEY = "settings";
 
-export const DEFAULT_SETTINGS = { isHighContrast: false, pageBrightnessPercent: 100 };
+export const DEFAULT_SETTINGS = {
+  isHighContrast: false,
+  isWifiOnly: false,
+  pageBrightnessPercent: 100,
+};
 
 export async function readSettings(deviceDatabase) {
   return { ...DEFAULT_SETTINGS, ...(await getProperty(deviceDatabase, SETTINGS_KEY)) };

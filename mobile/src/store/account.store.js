@@ -38,11 +38,21 @@ export const signOut = createAsyncThunk("account/signOut", (_, { extra }) =>
   extra.sessionManager.signOut(),
 );
 
+export const startDemo = createAsyncThunk("account/startDemo", (_, { extra }) =>
+  extra.sessionManager.startDemo(),
+);
+
+export const exitDemo = createAsyncThunk("account/exitDemo", (_, { extra }) =>
+  extra.sessionManager.exitDemo(),
+);
+
 export const accountSlice = createSlice({
   name: "account",
   initialState: {
     /** @type {"restoring" | "signedOut" | "signedIn" | "failed"} */
     status: "restoring",
+    /** The open session is the demo. Its status is "signedIn". */
+    isDemo: false,
     user: null,
     organization: null,
     /** The server answered 401. The outbox is paused, and manuals stay readable. */

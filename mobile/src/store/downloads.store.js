@@ -19,6 +19,8 @@ export const downloadsSlice = createSlice({
 /** Returns a fraction from 0 to 1, or undefined when no transfer runs. */
 export const selectDownloadProgress = (state, id) => state.downloads[id];
 
+export const selectAllDownloadProgress = (state) => state.downloads;
+
 /** Dispatches whole percents only, so selectors run a hundred times and not once a chunk. */
 export function reportDownloadProgress({ id, fraction }) {
   return (dispatch, getState) => {

@@ -14,6 +14,15 @@ export const updateSettings = createAsyncThunk("settings/update", async (changes
   return changes;
 });
 
+/** Also stops or resumes the downloads that the setting concerns. */
+export const updateWifiOnly = createAsyncThunk(
+  "settings/updateWifiOnly",
+  async (isWifiOnly, { dispatch, extra }) => {
+    await dispatch(updateSettings({ isWifiOnly })).unwrap();
+    extra.sessionManager.getContext()?.restartDownloads();
+  },
+);
+
 export const settingsSlice = createSlice({
   name: "settings",
   initialState: DEFAULT_SETTINGS,

@@ -4,6 +4,7 @@ import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
 
 const INITIAL_STATUS = {
   isOnline: true,
+  isCellular: false,
   isSyncing: false,
   /** When every collection was last pulled. Null until the first pull. */
   lastSyncedAt: null,
@@ -27,3 +28,6 @@ export const syncSlice = createSlice({
 });
 
 export const selectSyncStatus = (state) => state.sync;
+
+/** Whether automatic downloads are deferred until the device is on Wi-Fi. */
+export const selectIsWifiRequired = (state) => state.settings.isWifiOnly && state.sync.isCellular;

@@ -31,6 +31,17 @@ test("subscribe drops repeated states", () => {
   expect(listener.mock.calls).toEqual([[false], [true], [false]]);
 });
 
+test("subscribeToCellular reports a change of type while the device stays connected", () => {
+  const listener = jest.fn();
+  deviceNetwork.subscribeToCellular(listener);
+
+  for (const type of ["WIFI", "CELLULAR", "CELLULAR", "WIFI"]) {
+    nativeModule.emit(EVENT_NAME, { isConnected: true, type });
+  }
+
+  expect(listener.mock.calls).toEqual([[false], [true], [false]]);
+});
+
 test("an unsubscribed listener is not called", () => {
   const listener = jest.fn();
   const unsubscribe = deviceNetwork.subscribe(listener);
@@ -41,7 +52,7 @@ test("an unsubscribed listener is not called", () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test("the native module sends isConnected in the event that the tests emit", () => {
+test("the native module sends isConnected and type in the event that the tests emit", () => {
   const source = readNativeSource("expo-network", {
     ios: "ios/NetworkModule.swift",
     android: "android/src/main/java/expo/modules/network/NetworkModule.kt",
@@ -49,4 +60,5 @@ test("the native module sends isConnected in the event that the tests emit", () 
 
   expect(source).toContain(`"${EVENT_NAME}"`);
   expect(source).toContain('"isConnected"');
+  expect(source).toContain('"type"');
 });

@@ -59,13 +59,13 @@ test("the acknowledgement tile opens its only item", async () => {
   await waitForPathname(`/bulletins/${server.listBulletins()[0].id}`);
 });
 
-test("a manual that is not stored is counted as not ready", async () => {
+test("a manual that is not stored is named as not ready", async () => {
   await renderHome((server) => {
-    server.publishDocument();
+    server.publishDocument({ title: "M200 QRH" });
     server.fail(/\/pages\//);
   });
 
-  expect(await screen.findByText("1 manual is not ready offline")).toBeOnTheScreen();
+  expect(await screen.findByText("M200 QRH is not ready offline")).toBeOnTheScreen();
 });
 
 test("the QRH opens with one tap", async () => {

@@ -8,6 +8,7 @@ import { FakeCrashReporter } from "../../dev/FakeCrashReporter";
 import { FakePushService } from "../../dev/FakePushService";
 import { FakePhotoPicker } from "./FakePhotoPicker";
 import { createNodeDatabases } from "./nodeDatabases";
+import { nodeDemoContent } from "./nodeDemoContent";
 import { createNodeFiles } from "./nodeFiles";
 import { createTemporaryDirectory } from "./temporaryDirectories";
 
@@ -22,10 +23,18 @@ function createMemorySecureStorage() {
 
 function createFakeNetwork() {
   const changes = createEmitter();
+  const cellularChanges = createEmitter();
   let isOnline = true;
+  let isCellular = false;
   return {
     isOnline: async () => isOnline,
     subscribe: changes.subscribe,
+    isCellular: async () => isCellular,
+    subscribeToCellular: cellularChanges.subscribe,
+    setCellular(value) {
+      isCellular = value;
+      cellularChanges.emit(value);
+    },
     setOnline(value) {
       if (value !== isOnline) {
         isOnline = value;
@@ -47,6 +56,7 @@ export function createTestAdapters({ serverUrl, fetch } = {}) {
     deviceName: "Test device",
     databases: createNodeDatabases(directory),
     files: createNodeFiles(directory, { fetch }),
+    demoContent: nodeDemoContent,
     secureStorage: createMemorySecureStorage(),
     network: createFakeNetwork(),
     appState: createFakeAppState(),

@@ -5,13 +5,14 @@ import { useSelector } from "react-redux";
 import { Badge, ProgressBar, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { selectDownloadProgress } from "@/store/downloads.store";
-import { selectSyncStatus } from "@/store/sync.store";
+import { selectIsWifiRequired, selectSyncStatus } from "@/store/sync.store";
 import { spacing } from "@/theme";
 import { formatByteCount } from "@/utils/format";
 
 export function DownloadStatus({ document, revision = document.currentRevision }) {
   const fraction = useSelector((state) => selectDownloadProgress(state, revision.id));
   const { isOnline } = useSelector(selectSyncStatus);
+  const isWifiRequired = useSelector(selectIsWifiRequired);
 
   if (revision.downloadState === "ready") {
     return <Badge accent="green" icon="checkmark" label={t("library.onDevice")} />;
@@ -38,6 +39,7 @@ export function DownloadStatus({ document, revision = document.currentRevision }
     return <Badge accent="red" icon="alert-circle-outline" label={label} />;
   }
   if (document.isRemoved) return <Badge icon="cloud-outline" label={t("library.removed")} />;
+  if (isWifiRequired) return <Badge icon="wifi-outline" label={t("library.waitingForWifi")} />;
   if (isOnline) return <Badge icon="time-outline" label={t("library.waiting")} />;
   return <Badge icon="cloud-offline-outline" label={t("library.waitingForConnection")} />;
 }

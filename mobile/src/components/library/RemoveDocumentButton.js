@@ -2,13 +2,14 @@
 import { useState } from "react";
 
 import { reportFailure } from "@/components/notices/reportFailure";
-import { Button, Dialog } from "@/components/ui";
+import { Button, Dialog, IconButton } from "@/components/ui";
 import { t } from "@/i18n";
 import { useRemoveDocumentMutation } from "@/store/library.store";
 
-export function RemoveDocumentButton({ document }) {
+export function RemoveDocumentButton({ document, isIconOnly = false }) {
   const [removeDocument] = useRemoveDocumentMutation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const openDialog = () => setIsConfirming(true);
   const closeDialog = () => setIsConfirming(false);
 
   function confirmRemoval() {
@@ -18,12 +19,21 @@ export function RemoveDocumentButton({ document }) {
 
   return (
     <>
-      <Button
-        variant="link"
-        icon="trash-outline"
-        label={t("library.remove")}
-        onPress={() => setIsConfirming(true)}
-      />
+      {isIconOnly ? (
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          label={t("library.removeDocument", { title: document.title })}
+          onPress={openDialog}
+        />
+      ) : (
+        <Button
+          variant="link"
+          icon="trash-outline"
+          label={t("library.remove")}
+          onPress={openDialog}
+        />
+      )}
       <Dialog
         isVisible={isConfirming}
         onClose={closeDialog}

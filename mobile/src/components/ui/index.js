@@ -25,6 +25,7 @@ export { SectionHeader } from "@/components/ui/SectionHeader";
 export { SegmentedControl } from "@/components/ui/SegmentedControl";
 export { Skeleton, SkeletonList } from "@/components/ui/Skeleton";
 export { SwitchRow } from "@/components/ui/SwitchRow";
+export { TABLET_CONTENT_WIDTH, TabletColumns } from "@/components/ui/TabletColumns";
 export { Text } from "@/components/ui/Text";
 export { TextField } from "@/components/ui/TextField";
 export { StatusCard, Tile, TintedCard } from "@/components/ui/Tinted";

@@ -14,11 +14,4 @@ export default {
   readingPosition: "%{code} · page %{page}",
   qrh: "QRH",
   chooseQrh: "Which QRH?",
-  manualsReady: "Manuals ready offline",
-  manualsNotReady: {
-    one: "1 manual is not ready offline",
-    other: "%{count} manuals are not ready offline",
-  },
-  currentCount: "%{readyCount} of %{totalCount} current",
-  checked: "checked %{time}",
 };

@@ -109,6 +109,7 @@ export async function downloadRequiredRevisions(context, signal) {
   let isComplete = true;
   for (const revision of revisions.filter(({ downloadState }) => downloadState !== "ready")) {
     if (signal.aborted) return false;
+    if (!(await context.downloadPolicy.isPermitted(revision.id))) continue;
     const error = await downloadRevision(context, revision, signal);
     // The revisions after this one would fail the same way, each after its own timeout.
     if ([ERROR_CATEGORY.CONNECTION, ERROR_CATEGORY.ACCESS].includes(error?.category)) return false;

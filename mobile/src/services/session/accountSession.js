@@ -1,15 +1,12 @@
 // One open account: its service context, its workers, and the triggers that start them.
 
 import { createApiClient } from "@/api/client";
-import { openDatabase } from "@/db/database";
-import { ACCOUNT_MIGRATIONS } from "@/db/migrations";
 import { getProperty } from "@/db/property.repository";
-import { createDownloadWorker } from "@/services/download/downloadWorker";
 import { enqueueMutation } from "@/services/sync/outbox.service";
-import { DOWNLOAD_JOBS } from "@/services/sync/registry";
 import { createSyncWorker, LAST_SYNCED_AT_KEY } from "@/services/sync/syncWorker";
 
 import { getTokenKey } from "./deviceAccounts.service";
+import { openLocalContext } from "./localContext";
 import { startPushSession } from "./pushSession";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -38,11 +35,12 @@ function subscribeToUtcMidnight(clock, listener) {
  * @param {object} options
  * @param {object} options.account A row of the device's `accounts` table.
  * @param {object} options.events The session manager's emitters.
+ * @param {() => Promise<object>} options.getSettings
  * @param {(error: import("@/api/apiError").ApiError) => void} options.onAccessError
  * @param {(profile: object) => Promise<void>} options.onProfile
  */
 export async function openAccountSession(options) {
-  const { adapters, clock, account, events, onAccessError, onProfile } = options;
+  const { adapters, clock, account, events, getSettings, onAccessError, onProfile } = options;
   const { storageName } = account;
   const controller = new AbortController();
   let isPaused = account.needsSignIn;
@@ -51,10 +49,19 @@ export async function openAccountSession(options) {
   const canConnect = async () =>
     !isPaused && !controller.signal.aborted && (await adapters.network.isOnline());
 
-  const context = {
+  const isWifiRequired = async () =>
+    (await getSettings()).isWifiOnly && (await adapters.network.isCellular());
+
+  const { context, downloads } = await openLocalContext({
+    adapters,
+    clock,
+    events,
+    storageName,
+    canConnect,
+    isWifiRequired,
+  });
+  Object.assign(context, {
     account: account.profile,
-    database: await openDatabase(adapters.databases, storageName, ACCOUNT_MIGRATIONS),
-    files: adapters.files.open(storageName),
     api: createApiClient({
       serverUrl: adapters.serverUrl,
       getToken: createTokenReader(adapters.secureStorage, storageName),
@@ -66,18 +73,10 @@ export async function openAccountSession(options) {
     }),
     push: adapters.push,
     unsentPushToken: null,
-    clock,
-    createId: () => adapters.ids.create(),
-    openRevisionGetters: new Set(),
-    notifyChanged: events.dataChanged.emit,
-    reportDownloadProgress: (id, fraction) => events.downloadProgress.emit({ id, fraction }),
     dispatchMutation: (transaction, mutation) => enqueueMutation(context, transaction, mutation),
     requestFlush: () => sync.requestFlush(),
     requestSync: (request) => sync.requestSync(request),
-    requestDownloads: () => downloads.request(),
-    restartDownloads: () => downloads.restart(),
-  };
-  const downloads = createDownloadWorker({ context, jobs: DOWNLOAD_JOBS, canConnect });
+  });
   const sync = createSyncWorker({
     context,
     canConnect,
@@ -101,11 +100,24 @@ export async function openAccountSession(options) {
     if (isOnline) sync.requestSync({ clearDelays: true });
   }
 
+  /** A transfer that began on Wi-Fi must not go on over mobile data. */
+  async function handleCellularChange(isCellular) {
+    events.syncStatusChanged.emit({ isCellular });
+    if ((await getSettings()).isWifiOnly) downloads.restart();
+  }
+
+  async function emitNetworkStatus() {
+    events.syncStatusChanged.emit({
+      isOnline: await adapters.network.isOnline(),
+      isCellular: await adapters.network.isCellular(),
+    });
+  }
+
   async function handleForeground() {
     // Timers and network events do not fire while the app is suspended.
     context.notifyChanged(["Library"]);
     sync.requestSync();
-    events.syncStatusChanged.emit({ isOnline: await adapters.network.isOnline() });
+    await emitNetworkStatus();
   }
 
   function removeTriggers() {
@@ -122,6 +134,7 @@ export async function openAccountSession(options) {
       removeTriggers();
       unsubscribers = [
         adapters.network.subscribe(handleNetworkChange),
+        adapters.network.subscribeToCellular(handleCellularChange),
         adapters.appState.onForeground(handleForeground),
         subscribeToUtcMidnight(clock, refreshDate),
         startPushSession({
@@ -130,8 +143,8 @@ export async function openAccountSession(options) {
           onPermission: events.notificationPermissionChanged.emit,
         }),
       ];
+      await emitNetworkStatus();
       events.syncStatusChanged.emit({
-        isOnline: await adapters.network.isOnline(),
         lastSyncedAt: await getProperty(context.database, LAST_SYNCED_AT_KEY),
       });
       // The device may have reconnected while the app was not running.

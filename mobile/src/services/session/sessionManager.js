@@ -1,5 +1,5 @@
-// Owns the device's database and the open account. Sign-in, sign-out and restoring go through one
-// queue, so that the store and the background task can call them at any time.
+// Owns the device's database and the open account or demo. Sign-in, sign-out and restoring go
+// through one queue, so that the store and the background task can call them at any time.
 
 import pLimit from "p-limit";
 
@@ -7,10 +7,12 @@ import { getActiveAccount, markNeedsSignIn, updateProfile } from "@/db/account.r
 import { openDatabase } from "@/db/database";
 import { DEVICE_MIGRATIONS } from "@/db/migrations/device";
 import { countItems } from "@/db/outbox.repository";
+import { readSettings } from "@/services/settings.service";
 import { createEmitter } from "@/utils/emitter";
 import { logError } from "@/utils/logError";
 
 import { openAccountSession } from "./accountSession";
+import { deleteDemoStorage, openDemoSession } from "./demoSession";
 import {
   deleteExpiredAccounts,
   getSignOutNotice,
@@ -26,7 +28,7 @@ function createSessionManager(adapters) {
   const clock = adapters.clock ?? SYSTEM_CLOCK;
   const enqueue = pLimit(1);
   const events = {
-    /** `{ status, user, organization, needsSignIn, signOutReason, retainedUntil }`, or a part. */
+    /** `{ status, isDemo, user, organization, needsSignIn, signOutReason, retainedUntil }`, or a part. */
     accountChanged: createEmitter(),
     /** The open account's context, or null, each time it is replaced. */
     contextChanged: createEmitter(),
@@ -49,10 +51,14 @@ function createSessionManager(adapters) {
   }
 
   async function emitAccount() {
-    const account = await getActiveAccount(device.database, adapters.serverUrl);
+    const isDemo = Boolean(session?.isDemo);
+    const account = isDemo
+      ? { profile: session.context.account }
+      : await getActiveAccount(device.database, adapters.serverUrl);
     const notice = await getSignOutNotice(device);
     events.accountChanged.emit({
       status: account ? "signedIn" : "signedOut",
+      isDemo,
       // A sign-out leaves the last profile in place, for the screens that are still unmounting.
       ...account?.profile,
       needsSignIn: account?.needsSignIn ?? false,
@@ -67,6 +73,7 @@ function createSessionManager(adapters) {
       clock,
       account,
       events,
+      getSettings: () => readSettings(device.database),
       onAccessError(error) {
         // Not awaited: ending the session waits for the worker that reports the error.
         enqueue(handleAccessError, openedSession, error).catch((cause) =>
@@ -124,6 +131,8 @@ function createSessionManager(adapters) {
 
   async function restore() {
     await openActiveSession();
+    // A demo that was open when the app was killed has left its store behind.
+    if (!session?.isDemo) await deleteDemoStorage(adapters);
     await session?.start();
     await emitAccount();
   }
@@ -152,6 +161,30 @@ function createSessionManager(adapters) {
     if (token) await revokeToken(adapters, token);
   }
 
+  async function startDemo() {
+    await openActiveSession();
+    if (session) throw new Error("the demo cannot start while a session is open");
+    session = await openDemoSession({ adapters, clock, events });
+    events.contextChanged.emit(session.context);
+    try {
+      await session.load();
+      await session.start();
+    } catch (error) {
+      await exitDemo();
+      throw error;
+    }
+    await emitAccount();
+  }
+
+  async function exitDemo() {
+    if (!session?.isDemo) return;
+    // The screens unmount while their store is still open.
+    events.accountChanged.emit({ status: "signedOut" });
+    await closeSession();
+    await emitAccount();
+    await deleteDemoStorage(adapters);
+  }
+
   async function close() {
     if (session) await closeSession();
     await device?.database.close();
@@ -170,6 +203,8 @@ function createSessionManager(adapters) {
     restore: () => enqueue(restore),
     signIn: (credentials) => enqueue(signIn, credentials),
     signOut: () => enqueue(signOut),
+    startDemo: () => enqueue(startDemo),
+    exitDemo: () => enqueue(exitDemo),
     /** Closes the databases and leaves the account signed in. */
     close: () => enqueue(close),
     waitUntilIdle,
