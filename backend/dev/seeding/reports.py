@@ -8,7 +8,6 @@ from django.utils import timezone
 
 from accounts.models import User
 from reports.models import Category, FlightRole, Report, ReportStatus, ReportType, UpdateSource
-from reports.services.drafts import generate_reference
 
 PERMISSION_CODENAMES = {
     "safetyOfficer": ["view_report", "review_report"],
@@ -34,6 +33,7 @@ def seed_reports(users: dict[str, User]) -> None:
         reporter,
         age_days=1,
         status=ReportStatus.SUBMITTED,
+        reference="7K2M-Q9",
         type=ReportType.SAFETY,
         location="EIDW runway 28L",
         narrative="We struck a gull at about 300 ft on final. Engine indications stayed normal "
@@ -47,6 +47,7 @@ def seed_reports(users: dict[str, User]) -> None:
         reporter,
         age_days=4,
         status=ReportStatus.UNDER_REVIEW,
+        reference="D4XT-3H",
         type=ReportType.CONFIDENTIAL,
         location="EKCH",
         narrative="After a fourth late duty in a row I missed a level-off call and we went 200 ft "
@@ -66,6 +67,7 @@ def seed_reports(users: dict[str, User]) -> None:
         reporter,
         age_days=21,
         status=ReportStatus.CLOSED,
+        reference="W8RC-5N",
         type=ReportType.HAZARD,
         location="ENGM taxiway N",
         narrative="The holding point sign at N4 was unlit and half covered by snow. We stopped "
@@ -96,7 +98,6 @@ def create_report(reporter: User, *, age_days: int, **fields: Any) -> Report:
         **fields,
     )
     if report.status != ReportStatus.DRAFT:
-        report.reference = generate_reference(organization_id=reporter.organization_id)
         report.submitted_at = report.received_at = saved_at
     report.save()
     return report

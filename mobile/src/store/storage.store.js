@@ -15,11 +15,11 @@ export const {
   useDownloadAllMutation,
   useVerifyFileSizesMutation,
   useRunReadinessCheckMutation,
-} = serviceApi.injectEndpoints({
+} = serviceApi.enhanceEndpoints({ addTagTypes: ["StorageUsage"] }).injectEndpoints({
   endpoints: (build) => ({
     getStorageUsage: build.query({
       queryFn: createQueryFn(getStorageUsage),
-      providesTags: ["Library"],
+      providesTags: ["Library", "StorageUsage"],
       // Listing thousands of files is too slow to repeat for a screen that has closed.
       keepUnusedDataFor: 0,
     }),

@@ -16,8 +16,10 @@ export function Screen({ avoidsKeyboard = false, style, children }) {
   if (!avoidsKeyboard) return <View style={[styles.screen, frame, style]}>{children}</View>;
 
   // The keyboard covers the bottom safe area, which the content has already reserved.
+  // `automaticOffset` measures what lies above the screen, such as the demo's banner.
   return (
     <KeyboardAvoidingView
+      automaticOffset
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, frame, style]}

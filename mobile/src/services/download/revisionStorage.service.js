@@ -48,6 +48,7 @@ async function removeRevisionContent(context, revisionId) {
     await files.durable.remove(getPagePath(sha256));
   }
   await deleteManifest(database, revisionId);
+  context.notifyChanged(["StorageUsage"]);
 }
 
 /** Deletes the files and text of revisions that are unassigned, removed or superseded. */

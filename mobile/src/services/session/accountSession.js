@@ -100,10 +100,10 @@ export async function openAccountSession(options) {
     if (isOnline) sync.requestSync({ clearDelays: true });
   }
 
-  /** A transfer that began on Wi-Fi must not go on over mobile data. */
-  async function handleCellularChange(isCellular) {
+  /** The restart applies the download policy to the new connection, in the middle of a manual too. */
+  function handleCellularChange(isCellular) {
     events.syncStatusChanged.emit({ isCellular });
-    if ((await getSettings()).isWifiOnly) downloads.restart();
+    downloads.restart();
   }
 
   async function emitNetworkStatus() {
