@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// The files of the demo. src/adapters/deviceDemoContent.js says why they have this extension.
+config.resolver.assetExts.push("bin");
+
+module.exports = config;

@@ -13,3 +13,18 @@ export const DEV_ENVIRONMENT = {
   DJANGO_SETTINGS_MODULE: "dev.settings",
   EXPO_NO_TELEMETRY: "1",
 };
+
+/** Returns an environment that shares no database, media or mail with `npm run dev`. */
+export function createIsolatedEnvironment({ databaseSuffix, redisDatabaseIndex, directory }) {
+  const databaseUrl = new URL(DEV_ENVIRONMENT.DATABASE_URL);
+  databaseUrl.pathname += databaseSuffix;
+  const redisUrl = new URL(DEV_ENVIRONMENT.REDIS_URL);
+  redisUrl.pathname = `/${redisDatabaseIndex}`;
+  return {
+    ...DEV_ENVIRONMENT,
+    DATABASE_URL: databaseUrl.href,
+    REDIS_URL: redisUrl.href,
+    MEDIA_ROOT: path.join(directory, "media"),
+    EMAIL_FILE_PATH: path.join(directory, "mail"),
+  };
+}

@@ -2,7 +2,7 @@
 
 import path from "node:path";
 
-import { DEV_ENVIRONMENT, ROOT_DIRECTORY } from "../../scripts/environment.mjs";
+import { createIsolatedEnvironment, ROOT_DIRECTORY } from "../../scripts/environment.mjs";
 
 const REDIS_DATABASE_INDEX = 9;
 
@@ -12,15 +12,8 @@ export const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 export const RUN_DIRECTORY = path.join(ROOT_DIRECTORY, "var", "e2e");
 
-const databaseUrl = new URL(DEV_ENVIRONMENT.DATABASE_URL);
-databaseUrl.pathname += "_e2e";
-const redisUrl = new URL(DEV_ENVIRONMENT.REDIS_URL);
-redisUrl.pathname = `/${REDIS_DATABASE_INDEX}`;
-
-export const E2E_ENVIRONMENT = {
-  ...DEV_ENVIRONMENT,
-  DATABASE_URL: databaseUrl.href,
-  REDIS_URL: redisUrl.href,
-  MEDIA_ROOT: path.join(RUN_DIRECTORY, "media"),
-  EMAIL_FILE_PATH: path.join(RUN_DIRECTORY, "mail"),
-};
+export const E2E_ENVIRONMENT = createIsolatedEnvironment({
+  databaseSuffix: "_e2e",
+  redisDatabaseIndex: REDIS_DATABASE_INDEX,
+  directory: RUN_DIRECTORY,
+});

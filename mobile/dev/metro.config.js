@@ -15,5 +15,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, "../..")];
 // A development bundle holds both branches of index.js, and expo-sqlite imports a .wasm file.
 config.resolver.assetExts.push("wasm");
+// The files of the demo, as in ../metro.config.js.
+config.resolver.assetExts.push("bin");
 
 module.exports = config;

@@ -1,49 +1,21 @@
 // Frees a document's storage, after a question: it cannot be downloaded again in flight.
-import { useState } from "react";
-
 import { reportFailure } from "@/components/notices/reportFailure";
-import { Button, Dialog, IconButton } from "@/components/ui";
+import { ConfirmButton } from "@/components/ui";
 import { t } from "@/i18n";
 import { useRemoveDocumentMutation } from "@/store/library.store";
 
-export function RemoveDocumentButton({ document, isIconOnly = false }) {
+/** Other props go to the Button. */
+export function RemoveDocumentButton({ document, ...props }) {
   const [removeDocument] = useRemoveDocumentMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const openDialog = () => setIsConfirming(true);
-  const closeDialog = () => setIsConfirming(false);
-
-  function confirmRemoval() {
-    closeDialog();
-    reportFailure(removeDocument(document.id));
-  }
-
   return (
-    <>
-      {isIconOnly ? (
-        <IconButton
-          icon="trash-outline"
-          size={20}
-          label={t("library.removeDocument", { title: document.title })}
-          onPress={openDialog}
-        />
-      ) : (
-        <Button
-          variant="link"
-          icon="trash-outline"
-          label={t("library.remove")}
-          onPress={openDialog}
-        />
-      )}
-      <Dialog
-        isVisible={isConfirming}
-        onClose={closeDialog}
-        title={t("library.removeQuestion", { title: document.title })}
-        message={t("library.removeHint")}
-        actions={[
-          { variant: "danger", label: t("library.removeConfirm"), onPress: confirmRemoval },
-          { variant: "secondary", label: t("common.cancel"), onPress: closeDialog },
-        ]}
-      />
-    </>
+    <ConfirmButton
+      icon="trash-outline"
+      label={t("library.remove")}
+      question={t("library.removeQuestion", { title: document.title })}
+      hint={t("library.removeHint")}
+      confirmLabel={t("library.removeConfirm")}
+      onConfirm={() => reportFailure(removeDocument(document.id))}
+      {...props}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { DocumentCover } from "@/components/library/DocumentCover";
 import { DownloadStatus } from "@/components/library/DownloadStatus";
 import { RemoveDocumentButton } from "@/components/library/RemoveDocumentButton";
 import { reportFailure } from "@/components/notices/reportFailure";
-import { BadgeGroup, CardList, IconButton, QueryView, Row, SectionHeader } from "@/components/ui";
+import { BadgeGroup, Button, CardList, QueryView, Row, SectionHeader } from "@/components/ui";
 import { t } from "@/i18n";
 import { useDownloadDocumentMutation, useGetLibraryQuery } from "@/store/library.store";
 import { useGetStorageUsageQuery } from "@/store/storage.store";
@@ -12,13 +12,19 @@ import { formatByteCount } from "@/utils/format";
 function DocumentStorageRow({ document, byteCount = 0 }) {
   const [downloadDocument] = useDownloadDocumentMutation();
   const action = document.isRemoved ? (
-    <IconButton
-      icon="cloud-download-outline"
-      label={t("settings.downloadDocument", { title: document.title })}
+    <Button
+      variant="link"
+      label={t("library.download")}
+      aria-label={t("settings.downloadDocument", { title: document.title })}
       onPress={() => reportFailure(downloadDocument(document.id))}
     />
   ) : (
-    <RemoveDocumentButton document={document} isIconOnly />
+    <RemoveDocumentButton
+      document={document}
+      icon={null}
+      label={t("library.removeConfirm")}
+      aria-label={t("library.removeDocument", { title: document.title })}
+    />
   );
   return (
     <Row

@@ -5,6 +5,7 @@ export { Button } from "@/components/ui/Button";
 export { Card, CardList } from "@/components/ui/Card";
 export { Chips } from "@/components/ui/Chips";
 export { Columns } from "@/components/ui/Columns";
+export { ConfirmButton } from "@/components/ui/ConfirmButton";
 export { Dialog } from "@/components/ui/Dialog";
 export { EmptyState, ErrorState } from "@/components/ui/EmptyState";
 export { Field } from "@/components/ui/Field";

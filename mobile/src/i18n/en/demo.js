@@ -9,5 +9,4 @@ export default {
   exitHint: "The notes, reports and progress that you added here will be erased.",
   exitConfirm: "Exit and erase",
   exitFailed: "The demo could not be closed. Try again.",
-  stay: "Keep exploring",
 };

@@ -12,6 +12,10 @@ test("a date keeps its offset in UTC days", () => {
   expect(shiftDates({ dueDate: "2027-01-06" }, TIMES)).toEqual({ dueDate: "2028-03-06" });
 });
 
+test("a chart point keeps its offset in months", () => {
+  expect(shiftDates({ date: "2026-12-01" }, TIMES)).toEqual({ date: "2028-02-01" });
+});
+
 test("other values are unchanged", () => {
   const body = { summary: "Since 2027-01-06", version: "22", pageCount: 19, closedAt: null };
 
