@@ -2,6 +2,7 @@
 import { useRouter } from "expo-router";
 
 import { useDeleteWithUndo } from "@/components/annotations/useDeleteWithUndo";
+import { useNoteEditing } from "@/components/annotations/useNoteEditing";
 import { NotebookContent } from "@/components/notebook/NotebookContent";
 import { EmptyState, Header, QueryView, Screen, ScreenContent } from "@/components/ui";
 import { useGoBack } from "@/hooks/useGoBack";
@@ -13,6 +14,7 @@ export default function NotebookScreen() {
   const goBack = useGoBack();
   const notebook = useListNotebookQuery();
   const { deleteItem, undoBar } = useDeleteWithUndo();
+  const { editNote, noteEditor } = useNoteEditing();
 
   const renderEmptyState = () => (
     <EmptyState
@@ -29,12 +31,13 @@ export default function NotebookScreen() {
       <Header title={t("annotations.notebook")} onBack={goBack} />
       {undoBar}
       {notebook.data?.length > 0 ? (
-        <NotebookContent groups={notebook.data} onDelete={deleteItem} />
+        <NotebookContent groups={notebook.data} onEdit={editNote} onDelete={deleteItem} />
       ) : (
         <ScreenContent>
           <QueryView query={notebook}>{renderEmptyState}</QueryView>
         </ScreenContent>
       )}
+      {noteEditor}
     </Screen>
   );
 }

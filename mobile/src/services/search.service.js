@@ -10,7 +10,7 @@ import { createSnippet } from "@/utils/search/createSnippet";
 import { findPageMatches } from "@/utils/search/findPageMatches";
 import { scoreHeadings } from "@/utils/search/headings";
 import { buildMatchExpression, MATCH_MODE, parseQuery } from "@/utils/search/parseQuery";
-import { findHeadingLine, findOutlineTitle } from "@/utils/text/sections";
+import { findSectionTitle } from "@/utils/text/sections";
 
 import { listLibrary } from "./library.service";
 
@@ -51,9 +51,10 @@ function createResult(pageText, outline, search) {
   return {
     page,
     label,
-    section:
-      findOutlineTitle(outline, { page, top: mainMatch.boxes[0][1] }) ??
-      findHeadingLine(pageText, mainMatch.start),
+    section: findSectionTitle(outline, pageText, {
+      offset: mainMatch.start,
+      top: mainMatch.boxes[0][1],
+    }),
     snippet: createSnippet(text, matches, mainMatch),
   };
 }

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createAnnotatedManual } from "@test/factories/annotations";
-import { getRouteParams, renderApp, TABLET_WINDOW } from "@test/renderApp";
+import { getRouteParams, renderApp, setWindowSize, TABLET_WINDOW } from "@test/renderApp";
 import { createSignedInDevice } from "@test/testDevice";
 
 const COVER = "Quick reference handbook for the flight crew.";
@@ -118,6 +118,15 @@ describe("note editor", () => {
     pressButton("Save");
 
     expect(await screen.findByText("Set 230")).toBeOnTheScreen();
+  });
+
+  test("keeps the typed text when a rotation changes the layout", async () => {
+    await editNote("Unsaved");
+
+    act(() => setWindowSize(TABLET_WINDOW));
+
+    await screen.findByText("All manuals");
+    expect(screen.getByDisplayValue("Unsaved")).toBeOnTheScreen();
   });
 
   test("says by how much a note is too long", async () => {

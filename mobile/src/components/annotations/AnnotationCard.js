@@ -1,21 +1,22 @@
 // A highlight, a note or a flagged tab, in the Notebook and in the reader's notes panel.
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { NoteEditor } from "@/components/annotations/NoteEditor";
 import { Quote } from "@/components/annotations/Quote";
 import { ReviewDetails } from "@/components/annotations/ReviewDetails";
+import { useNoteEditing } from "@/components/annotations/useNoteEditing";
 import { Badge, Button, Card, Columns, IconButton, Text, Touchable } from "@/components/ui";
 import { t } from "@/i18n";
-import { useConfirmItemMutation, useUpdateNoteMutation } from "@/store/annotations.store";
+import { useConfirmItemMutation } from "@/store/annotations.store";
 import { spacing, useTheme } from "@/theme";
 import { joinDetails } from "@/utils/format";
 
-/** `source` names the manual where cards of several are mixed. Each callback receives `item`. */
-export function AnnotationCard({ item, source, onOpen, onMove, onDelete }) {
+/**
+ * `source` names the manual where cards of several are mixed. Each callback receives `item`. The
+ * card opens its own editor, unless a list that may unmount it meanwhile passes `onEdit`.
+ */
+export function AnnotationCard({ item, source, onOpen, onEdit, onMove, onDelete }) {
   const { accents } = useTheme();
-  const [isEditing, setIsEditing] = useState(false);
-  const [updateNote] = useUpdateNoteMutation();
+  const { editNote, noteEditor } = useNoteEditing();
   const [confirmItem, confirmation] = useConfirmItemMutation();
   const { id, kind, review, anchorText } = item;
   const userText = kind === "tab" ? t("annotations.tabLabel", { label: item.label }) : item.body;
@@ -38,7 +39,7 @@ export function AnnotationCard({ item, source, onOpen, onMove, onDelete }) {
             icon="create-outline"
             size={20}
             label={t(item.body ? "annotations.editNote" : "annotations.addNote")}
-            onPress={() => setIsEditing(true)}
+            onPress={() => (onEdit ?? editNote)(item)}
           />
         )}
         <IconButton
@@ -80,14 +81,7 @@ export function AnnotationCard({ item, source, onOpen, onMove, onDelete }) {
           </Columns>
         </View>
       )}
-      {isEditing && (
-        <NoteEditor
-          quote={anchorText}
-          initialBody={item.body}
-          onSave={(body, baseBody) => updateNote({ id, body, baseBody }).unwrap()}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
+      {noteEditor}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { t } from "@/i18n";
 import { spacing, useTheme } from "@/theme";
 import { filterGroups } from "@/utils/notebook";
 
-export function NotebookContent({ groups, onDelete }) {
+export function NotebookContent({ groups, onEdit, onDelete }) {
   const { colors } = useTheme();
   const isTablet = useIsTablet();
   const [query, setQuery] = useState("");
@@ -52,6 +52,7 @@ export function NotebookContent({ groups, onDelete }) {
           onAction={clearFilters}
         />
       }
+      onEdit={onEdit}
       onDelete={onDelete}
     />
   );

@@ -11,7 +11,7 @@ import { t } from "@/i18n";
 import { spacing } from "@/theme";
 import { createNotebookRows } from "@/utils/notebook";
 
-export function NotebookList({ groups, header, emptyState, onDelete }) {
+export function NotebookList({ groups, header, emptyState, onEdit, onDelete }) {
   const router = useRouter();
   const insets = useSafeAreaInsets();
 
@@ -42,6 +42,7 @@ export function NotebookList({ groups, header, emptyState, onDelete }) {
         item={entry}
         source={entry.needsReview ? group.code || group.title : storageNotice}
         onOpen={isStored ? openEntry : undefined}
+        onEdit={onEdit}
         onMove={moveEntry}
         onDelete={onDelete}
       />

@@ -25,7 +25,9 @@ export class Vocabulary {
     return ids;
   }
 
-  getWordId(word) {
-    return this.idByWord.get(word) ?? this.idByKey.get(getWordKey(word)) ?? UNKNOWN_WORD_ID;
+  getWordIds(words) {
+    return words.map(
+      (word) => this.idByWord.get(word) ?? this.idByKey.get(getWordKey(word)) ?? UNKNOWN_WORD_ID,
+    );
   }
 }

@@ -201,6 +201,18 @@ describe("deleted text", () => {
     expect(result).toMatchObject({ page: 2, ranges: [], reason: "notFound" });
   });
 
+  test("is not matched with a longer replacement that shares a few words", async () => {
+    const createPages = (text) => [`${INTRODUCTION} ${text}`, ENGINE];
+    const oldPages = createPages("Night landings are permitted when the captain is current.");
+    const newPages = createPages(
+      "Both pilots agree on the track before the clearance is accepted, and the criteria for a stable approach apply when the runway is wet.",
+    );
+
+    const result = await reanchor(oldPages, 1, "Night landings are permitted", newPages);
+
+    expect(result.reason).toBe("notFound");
+  });
+
   test("does not move to the same words in an unrelated passage", async () => {
     const newPages = ["Bulletins announce the limits of a trial before it begins."];
 

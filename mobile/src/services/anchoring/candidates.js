@@ -13,6 +13,7 @@ const HALF_CREDIT_SHIFT = 4;
 const HEADING_WEIGHT = 4;
 const SEED_WORD_COUNT = 3;
 const MAX_SEED_DISTANCE = 18;
+const MAX_SEED_RUN_COUNT = 2;
 const MAX_OCCURRENCE_COUNT = 400;
 
 const WEIGHTS = Array.from(
@@ -20,19 +21,21 @@ const WEIGHTS = Array.from(
   (_, distance) => 1 / (1 + distance / HALF_WEIGHT_DISTANCE),
 );
 
+/** The weight of the nearest 0, 1, 2 and more words together. */
+const TOTAL_WEIGHTS = WEIGHTS.reduce((totals, weight) => [...totals, totals.at(-1) + weight], [0]);
+
 /** Converts an anchor's words to the ids of `index`. Both contexts run outwards from the text. */
 export function createPattern(index, { text, before, after, heading }) {
-  const convertToIds = (passage) =>
-    splitWords(passage).map((word) => index.vocabulary.getWordId(word));
+  const convertToIds = (passage) => index.vocabulary.getWordIds(splitWords(passage));
   const pattern = {
     text: convertToIds(text),
     before: convertToIds(before).reverse().slice(0, CONTEXT_WORD_COUNT),
     after: convertToIds(after).slice(0, CONTEXT_WORD_COUNT),
     heading,
   };
-  const sumWeights = (ids) => ids.reduce((sum, _, distance) => sum + WEIGHTS[distance], 0);
   const headingWeight = heading ? HEADING_WEIGHT : 0;
-  pattern.totalWeight = sumWeights(pattern.before) + sumWeights(pattern.after) + headingWeight;
+  pattern.totalWeight =
+    TOTAL_WEIGHTS[pattern.before.length] + TOTAL_WEIGHTS[pattern.after.length] + headingWeight;
   return pattern;
 }
 
@@ -47,14 +50,17 @@ function countEqualWords(ids, first, step, context) {
  * Words count in pairs, so that a stray "the" earns nothing, and may be shifted by an edit.
  */
 function measureSide(ids, first, step, context) {
+  const equalCount = countEqualWords(ids, first, step, context);
+  if (equalCount === context.length) return TOTAL_WEIGHTS[equalCount];
+
   const length = context.length + MAX_SHIFT;
   const window =
     step > 0
       ? ids.subarray(Math.max(0, first), Math.max(0, first + length))
       : ids.slice(Math.max(0, first + 1 - length), Math.max(0, first + 1)).reverse();
-  let weight = window[0] === context[0] && context.length > 0 ? WEIGHTS[0] : 0;
+  let weight = TOTAL_WEIGHTS[equalCount];
   let shift = 0;
-  for (let distance = 1; distance < context.length; distance += 1) {
+  for (let distance = Math.max(1, equalCount); distance < context.length; distance += 1) {
     const id = context[distance];
     const previousId = context[distance - 1];
     if (window[distance + shift] === id && window[distance + shift - 1] === previousId) {
@@ -119,20 +125,39 @@ export function findTextCandidates(index, pattern) {
   return rankCandidates(index, pattern, starts ?? findCommonText(index, pattern));
 }
 
+/**
+ * Returns `{ position, distance }` for the occurrences of the nearest runs of `context` that the
+ * revision still has. `distance` is the number of context words between the text and the run.
+ */
+function findSeeds(index, context, isReversed) {
+  const seeds = [];
+  let runCount = 0;
+  const maxDistance = Math.min(MAX_SEED_DISTANCE, context.length - SEED_WORD_COUNT);
+  for (
+    let distance = 0;
+    distance <= maxDistance && runCount < MAX_SEED_RUN_COUNT;
+    distance += SEED_WORD_COUNT
+  ) {
+    const run = context.slice(distance, distance + SEED_WORD_COUNT);
+    const positions =
+      index.findOccurrences(isReversed ? run.reverse() : run, MAX_OCCURRENCE_COUNT) ?? [];
+    seeds.push(...positions.map((position) => ({ position, distance })));
+    // Only a unique run points to one position, so only such runs end the search.
+    if (positions.length === 1) runCount += 1;
+  }
+  return seeds;
+}
+
 /** Returns where the pattern's context suggests that its text was, whatever is there now. */
 export function findContextCandidates(index, pattern) {
-  const starts = new Set();
-  const findSeed = (ids) =>
-    ids.length === SEED_WORD_COUNT ? (index.findOccurrences(ids, MAX_OCCURRENCE_COUNT) ?? []) : [];
-  for (let distance = 0; distance <= MAX_SEED_DISTANCE; distance += SEED_WORD_COUNT) {
-    const seedEnd = distance + SEED_WORD_COUNT;
-    for (const position of findSeed(pattern.before.slice(distance, seedEnd).reverse())) {
-      starts.add(position + seedEnd);
-    }
-    for (const position of findSeed(pattern.after.slice(distance, seedEnd))) {
-      starts.add(position - distance - pattern.text.length);
-    }
-  }
+  const starts = new Set([
+    ...findSeeds(index, pattern.before, true).map(
+      ({ position, distance }) => position + SEED_WORD_COUNT + distance,
+    ),
+    ...findSeeds(index, pattern.after, false).map(
+      ({ position, distance }) => position - distance - pattern.text.length,
+    ),
+  ]);
   return rankCandidates(index, pattern, [...starts]);
 }
 

@@ -41,5 +41,7 @@ export function findEditedSpan(index, pattern, candidate) {
   const previousIndex = newIndexes[before.length - 1];
   const start = previousIndex === undefined ? keptIndexes[0] : previousIndex + 1;
   const end = newIndexes[textEnd] ?? keptIndexes[keptIndexes.length - 1] + 1;
-  return start < end ? { start: windowStart + start, end: windowStart + end } : null;
+  // A far longer span is new material that shares a word or two with the text by chance.
+  const isPlausible = start < end && end - start <= pattern.text.length + SLACK_WORD_COUNT;
+  return isPlausible ? { start: windowStart + start, end: windowStart + end } : null;
 }

@@ -24,16 +24,16 @@ function continuesReference(words, index) {
 /** Returns the words that state a value, each with its normalized `key`. */
 function listQuantities(words) {
   const keys = words.map(({ word }) => getWordKey(word));
-  const isNumberAt = (index) => NUMBER.test(keys[index] ?? "") || NUMBER_WORD.test(keys[index]);
+  const isNumber = keys.map((key) => NUMBER.test(key) || NUMBER_WORD.test(key));
   const quantities = [];
   let isInReference = false;
   keys.forEach((key, index) => {
     const isQuantity =
-      isNumberAt(index) ||
-      (SIGN.test(key) && isNumberAt(index + 1)) ||
-      (UNIT.test(key) && isNumberAt(index - 1));
-    const isReference = isInReference || words[index].isLabel || PARAGRAPH_NUMBER.test(key);
-    if (isQuantity && !isReference) quantities.push({ ...words[index], key });
+      isNumber[index] ||
+      (isNumber[index + 1] && SIGN.test(key)) ||
+      (isNumber[index - 1] && UNIT.test(key));
+    if (isQuantity && !isInReference && !words[index].isLabel && !PARAGRAPH_NUMBER.test(key))
+      quantities.push({ ...words[index], key });
     isInReference = REFERENCE_WORD.test(key) || (isInReference && continuesReference(words, index));
   });
   return quantities;

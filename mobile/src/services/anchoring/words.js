@@ -14,12 +14,12 @@ const SEPARATOR = /[ \n]/;
 const DIVISION = new RegExp(`${HYPHEN}[ \\n]`);
 const WORD = /[^ \n]+/g;
 const POSSIBLY_DIVIDED_WORD = new RegExp(`(?:${LETTER}${HYPHEN}[ \\n](?=${LETTER})|[^ \\n])+`, "g");
-const PLAIN_WORD = /^[a-z0-9]+$/;
+const PLAIN_WORD = /^[A-Za-z0-9]+$/;
 const OUTER_PUNCTUATION = /^[([{"']+|[)\]}"'.,;:!?]+$/g;
 
 /** Returns `word` without letter case, outer punctuation, hyphenation and glyph variants. */
 export function getWordKey(word) {
-  if (PLAIN_WORD.test(word)) return word;
+  if (PLAIN_WORD.test(word)) return word.toLowerCase();
   const normalizedWord = word
     .replace(DASHES, "-")
     .replace(BULLETS, "•")
