@@ -4,7 +4,7 @@ import { markRevisionOpened } from "@/db/document.repository";
 import { getOutline, listPages } from "@/db/manifest.repository";
 import { saveReadingPosition } from "@/db/readingPosition.repository";
 import { findLastPage } from "@/services/annotations/reanchoring.service";
-import { getLibraryDocument, getPagePath } from "@/services/library.service";
+import { getLibraryDocument } from "@/services/library.service";
 
 /** Opens `revisionId`, or else the document's readable revision. Null if that is not stored. */
 export async function openDocument(context, { documentId, revisionId }) {
@@ -26,7 +26,7 @@ export async function openDocument(context, { documentId, revisionId }) {
     document,
     revision,
     outline,
-    pages: pages.map((page) => ({ ...page, path: getPagePath(page.sha256) })),
+    pages,
     lastPage,
   };
 }
