@@ -7,11 +7,10 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from unfold.decorators import display
-from unfold.paginator import InfinitePaginator
 
 from compliance.models import AssignmentEvent, TargetType
 from compliance.selectors import annotate_compliance
-from core.admin import ScopedModelAdmin
+from core.admin.records import RecordAdmin
 
 STATUS_VARIANTS = {"Acknowledged": "success", "Completed": "success", "Outstanding": "warning"}
 
@@ -30,7 +29,7 @@ class StatusFilter(admin.SimpleListFilter):
 
 
 @admin.register(AssignmentEvent)
-class AssignmentAdmin(ScopedModelAdmin):
+class AssignmentAdmin(RecordAdmin):
     navigation_section = "Compliance"
     navigation_icon = "fact_check"
 
@@ -42,27 +41,14 @@ class AssignmentAdmin(ScopedModelAdmin):
         "get_acked_at",
         "get_synced_at",
     ]
-    list_display_links = None
     list_filter = [StatusFilter, "target_type", "user__crew_role"]
     list_select_related = ["user"]
     allowed_lookups = ("target_id",)
     search_fields = ["user__name", "user__username", "target_title"]
     ordering = ["-id"]
-    # Counting the whole record takes seconds at 500,000 rows.
-    paginator = InfinitePaginator
-    show_full_result_count = False
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return annotate_compliance(super().get_queryset(request))
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return False
 
     @display(description="Crew member", ordering="user__name")
     def get_user_name(self, row: Any) -> str:

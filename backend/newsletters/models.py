@@ -1,4 +1,4 @@
-"""Safety newsletters. They are outside the compliance record, so a published one can be corrected."""
+"""Safety newsletters. No compliance record refers to one, so a published one can be edited."""
 
 from typing import ClassVar
 
@@ -6,10 +6,11 @@ from django.db import models
 
 from core.models import OrderedPart, PublicationModel
 from core.rich_text import RichTextField
+from newsletters.points import format_number
 
 
 class Newsletter(PublicationModel):
-    subtitle = models.CharField(max_length=120, blank=True, help_text="For example: January 2027.")
+    subtitle = models.CharField(max_length=120, blank=True, help_text="The month or issue number.")
     featured_bulletins = models.ManyToManyField(
         "bulletins.Bulletin",
         blank=True,
@@ -46,6 +47,9 @@ class Metric(NewsletterPart):
 
     def __str__(self) -> str:
         return self.label
+
+    def get_value_text(self) -> str:
+        return format_number(self.value)
 
 
 class Series(NewsletterPart):

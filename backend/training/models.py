@@ -134,6 +134,10 @@ class GalleryImage(OrderedPart):
     def __str__(self) -> str:
         return self.caption
 
+    @property
+    def course(self) -> Course:
+        return self.slide.course
+
 
 class Question(OrderedPart, MultipleChoice):
     organization_lookup: ClassVar[str] = "course__organization"

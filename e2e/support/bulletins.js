@@ -1,6 +1,6 @@
 // Composes and publishes a bulletin through the console's own forms.
 
-import { expect } from "@playwright/test";
+import { publishFromPreview, saveForm } from "./publications";
 
 /** Publishes to captains. `checklist` holds the texts of required items. */
 export async function publishBulletin(page, { title, level = "Critical", text, checklist = [] }) {
@@ -13,8 +13,6 @@ export async function publishBulletin(page, { title, level = "Critical", text, c
     await page.getByText("Add another Checklist item").click();
     await page.locator(`#id_checklist-${index}-text`).fill(itemText);
   }
-  await page.getByRole("button", { name: "Save", exact: true }).click();
-  await page.getByRole("button", { name: "Publish", exact: true }).click();
-  await page.getByRole("button", { name: "Publish now" }).click();
-  await expect(page.getByText(`“${title}” is published.`)).toBeVisible();
+  await saveForm(page);
+  await publishFromPreview(page, title);
 }

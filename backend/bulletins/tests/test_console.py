@@ -4,7 +4,7 @@ from django.urls import reverse
 from accounts.tests.factories import CrewGroupFactory
 from bulletins.models import Bulletin
 from bulletins.tests.factories import BulletinFactory, create_published_bulletin
-from core.tests.clients import confirm_dialog, create_staff_client
+from core.tests.clients import build_formset_data, confirm_dialog, create_staff_client
 
 ADD_URL = "/console/bulletins/bulletin/add/"
 
@@ -16,18 +16,6 @@ def draft(organization):
 
 def get_url(view_name, bulletin):
     return reverse(f"admin:bulletins_bulletin_{view_name}", args=[bulletin.id])
-
-
-def build_formset_data(prefix, rows):
-    data = {
-        f"{prefix}-TOTAL_FORMS": len(rows),
-        f"{prefix}-INITIAL_FORMS": sum("id" in row for row in rows),
-    }
-    for index, row in enumerate(rows):
-        data |= {
-            f"{prefix}-{index}-{name}": value for name, value in ({"position": ""} | row).items()
-        }
-    return data
 
 
 def build_form_data(blocks, checklist=()):

@@ -31,6 +31,11 @@ class OrderedPartInlineMixin(InlineModelAdmin[Any, Any]):
     hide_ordering_field = True
     extra = 0
 
+    def get_formset(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
+        # The admin's own `min_num` and `max_num` only decide how many rows the page offers.
+        kwargs |= {"validate_min": True, "validate_max": bool(self.max_num)}
+        return super().get_formset(request, obj, **kwargs)
+
     def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
         if db_field.name == "position":
             kwargs |= {"required": False, "initial": None}

@@ -5,6 +5,7 @@ from typing import Any
 from django import forms
 from django.contrib.admin.templatetags.admin_urls import admin_urlname
 from django.core.exceptions import PermissionDenied
+from django.db import connection
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
@@ -50,7 +51,7 @@ class PublicationAdmin(AudienceModelAdmin):
     def get_object(self, request: HttpRequest, object_id: str, from_field: Any = None) -> Any:
         content = super().get_object(request, object_id, from_field)
         # Saving writes every column, which would undo a concurrent publication or withdrawal.
-        return lock_publication(content) if content and request.method == "POST" else content
+        return lock_publication(content) if content and connection.in_atomic_block else content
 
     @display(description="Status", label=STATUS_VARIANTS)
     def get_status(self, content: PublicationModel) -> str:

@@ -33,6 +33,19 @@ def confirm_dialog(client, url, **data):
     return client.post(url, {"_form_submitted": True, **data})
 
 
+def build_formset_data(prefix, rows):
+    """Return the POST data of an ordered inline. A row with an "id" is a saved one."""
+    data = {
+        f"{prefix}-TOTAL_FORMS": len(rows),
+        f"{prefix}-INITIAL_FORMS": sum("id" in row for row in rows),
+    }
+    for index, row in enumerate(rows):
+        data |= {
+            f"{prefix}-{index}-{name}": value for name, value in ({"position": ""} | row).items()
+        }
+    return data
+
+
 @async_to_sync
 async def read_streaming_content(response):
     return b"".join([chunk async for chunk in response.streaming_content])

@@ -23,7 +23,7 @@ def seed_newsletter(users: dict[str, User]) -> None:
     newsletter = Newsletter.objects.create(
         organization=publisher.organization,
         title=sample["title"],
-        subtitle=f"{published_at:%B %Y}",
+        subtitle=sample["subtitle"],
         crew_roles=CrewRole.values,
     )
     bulletins = list_released_bulletins(organization_id=publisher.organization_id)

@@ -1,0 +1,3 @@
+from training.admin import attempts, courses, parts
+
+__all__ = ["attempts", "courses", "parts"]

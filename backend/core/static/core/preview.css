@@ -10,6 +10,16 @@
   .preview-layout {
     grid-template-columns: 400px minmax(0, 640px);
   }
+
+  .phone-preview {
+    position: sticky;
+    top: 16px;
+  }
+
+  .phone-preview > .stack {
+    max-height: calc(100vh - 170px);
+    overflow-y: auto;
+  }
 }
 
 .phone-preview {

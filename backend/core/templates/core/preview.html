@@ -9,7 +9,7 @@
 {% block content %}
     <div class="preview-layout">
         <article class="phone-preview" aria-label="Preview">
-            <header>As crew see it</header>
+            <header>{% block phone_title %}As crew see it{% endblock %}</header>
             <div class="stack">{% block phone_view %}{% endblock %}</div>
         </article>
 
