@@ -10,6 +10,7 @@ import { createBrowserDatabases } from "./browserDatabases";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createBrowserFiles } from "./browserFiles";
 import { browserPhotoPicker } from "./browserPhotoPicker";
+import { BrowserWebPlayer } from "./BrowserWebPlayer";
 
 const browserSecureStorage = {
   get: async (key) => localStorage.getItem(key),
@@ -38,7 +39,7 @@ export function createBrowserAdapters({ serverUrl }) {
     backgroundTask,
     photoPicker: browserPhotoPicker,
     crashReporter: new FakeCrashReporter(),
-    views: { DateTimePicker: BrowserDateTimePicker },
+    views: { DateTimePicker: BrowserDateTimePicker, WebPlayer: BrowserWebPlayer },
     ids: { create: () => crypto.randomUUID() },
   };
 }

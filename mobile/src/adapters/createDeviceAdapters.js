@@ -13,6 +13,7 @@ import { deviceNetwork } from "./deviceNetwork";
 import { devicePhotoPicker } from "./devicePhotoPicker";
 import { createDevicePushService } from "./devicePushService";
 import { deviceSecureStorage } from "./deviceSecureStorage";
+import { DeviceWebPlayer } from "./DeviceWebPlayer";
 
 export function createDeviceAdapters({ serverUrl, sentryDsn }) {
   const adapters = {
@@ -27,7 +28,7 @@ export function createDeviceAdapters({ serverUrl, sentryDsn }) {
     backgroundTask: deviceBackgroundTask,
     photoPicker: devicePhotoPicker,
     crashReporter: createDeviceCrashReporter({ dsn: sentryDsn }),
-    views: { DateTimePicker: DeviceDateTimePicker },
+    views: { DateTimePicker: DeviceDateTimePicker, WebPlayer: DeviceWebPlayer },
   };
   return { ...adapters, push: createDevicePushService(adapters) };
 }

@@ -81,6 +81,13 @@ function createFileStore(driver, baseLocation) {
       const chunks = [bytes];
       return writeAtomically(path, () => chunks.shift());
     },
+    concatenate(sourcePaths, path) {
+      const locations = sourcePaths.map(locate);
+      return writeAtomically(
+        path,
+        () => locations.length > 0 && driver.readBytes(locations.shift()),
+      );
+    },
     readBytes: async (path) => driver.readBytes(locate(path)),
     readText: async (path) => driver.readText(locate(path)),
     getSha256: async (path) => driver.getSha256(locate(path)),

@@ -9,6 +9,7 @@ import common from "@/i18n/en/common";
 import demo from "@/i18n/en/demo";
 import home from "@/i18n/en/home";
 import library from "@/i18n/en/library";
+import newsletters from "@/i18n/en/newsletters";
 import notifications from "@/i18n/en/notifications";
 import reader from "@/i18n/en/reader";
 import readiness from "@/i18n/en/readiness";
@@ -17,6 +18,7 @@ import revisions from "@/i18n/en/revisions";
 import search from "@/i18n/en/search";
 import settings from "@/i18n/en/settings";
 import sync from "@/i18n/en/sync";
+import training from "@/i18n/en/training";
 
 const en = {
   account,
@@ -27,6 +29,7 @@ const en = {
   demo,
   home,
   library,
+  newsletters,
   notifications,
   reader,
   readiness,
@@ -35,6 +38,7 @@ const en = {
   search,
   settings,
   sync,
+  training,
 };
 
 const i18n = new I18n({ en }, { defaultLocale: "en", enableFallback: true });

@@ -8,7 +8,17 @@ import { logError } from "@/utils/logError";
 export const serviceApi = createApi({
   reducerPath: "services",
   baseQuery: fakeBaseQuery(),
-  tagTypes: ["Library", "ReadingPosition", "Outbox", "Bulletins", "Annotations", "Reports"],
+  tagTypes: [
+    "Library",
+    "ReadingPosition",
+    "Outbox",
+    "Bulletins",
+    "Annotations",
+    "Reports",
+    "Training",
+    "CourseMedia",
+    "Newsletters",
+  ],
   endpoints: () => ({}),
 });
 

@@ -15,7 +15,12 @@ test("POST /auth/login returns a token and the profile", async () => {
     token: STRING,
     user: { id: STRING, orgId: STRING, name: STRING, crewRole: "captain", status: "active" },
     organization: { id: STRING, name: STRING, code: STRING, dutyPhone: STRING },
-    assignments: { documentIds: expect.any(Array), bulletinIds: expect.any(Array) },
+    assignments: {
+      documentIds: expect.any(Array),
+      bulletinIds: expect.any(Array),
+      courseIds: expect.any(Array),
+      newsletterIds: expect.any(Array),
+    },
   });
 });
 

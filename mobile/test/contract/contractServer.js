@@ -2,6 +2,7 @@
 // fake one with equivalent content.
 import { postLogin } from "@/api/account.api";
 import { createApiClient } from "@/api/client";
+import { createLesson, createSlide } from "@test/factories/courses";
 import { createFakeServer } from "@test/fakeServer";
 
 import logins from "../../../backend/dev/logins.json";
@@ -28,6 +29,12 @@ async function startSeededFakeServer() {
   });
   server.publishBulletin({ requiresAck: false });
   server.publishBulletin({ checklist: [{ text: "Locate" }, { text: "Brief" }] });
+  const slides = ["text", "image", "gallery", "video", "check"].map((kind) => createSlide(kind));
+  server.publishCourse({ lessons: [createLesson("Contamination", slides)] });
+  server.publishNewsletter({
+    metrics: [{ label: "Reports received", value: 214 }],
+    series: [{ name: "Reports", points: [{ date: "2026-12-01", value: 26.4 }] }],
+  });
   return {
     url: server.url,
     getCredentials: (account) => server.getCredentials(userByAccount[account]),

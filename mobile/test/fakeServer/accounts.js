@@ -27,7 +27,10 @@ export function installAccounts(server) {
   function describeProfile(user) {
     const documentIds = server.listDocuments(user).map((document) => document.id);
     const bulletinIds = server.listBulletins().map((bulletin) => bulletin.id);
-    return { user, organization, assignments: { documentIds, bulletinIds } };
+    const courseIds = server.listCourses().map((course) => course.id);
+    const newsletterIds = server.listNewsletters().map((newsletter) => newsletter.id);
+    const assignments = { documentIds, bulletinIds, courseIds, newsletterIds };
+    return { user, organization, assignments };
   }
 
   function handleLogin({ body }) {

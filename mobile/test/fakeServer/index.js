@@ -11,9 +11,11 @@ import { installAnnotations } from "./annotations";
 import { installBulletins } from "./bulletins";
 import { installDocuments } from "./documents";
 import { createFaults, matchesRequest } from "./faults";
+import { installNewsletters } from "./newsletters";
 import { installPush } from "./push";
 import { installReports } from "./reports";
 import { respondWithError } from "./responses";
+import { installTraining } from "./training";
 
 const FEATURES = [
   installAccounts,
@@ -23,6 +25,8 @@ const FEATURES = [
   installPush,
   installAnnotations,
   installReports,
+  installTraining,
+  installNewsletters,
 ];
 
 async function parseRequest(incomingMessage) {

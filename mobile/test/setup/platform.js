@@ -13,3 +13,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+// expo-video publishes no mock. Its own JavaScript runs over this native module.
+jest.mock("expo-video/build/NativeVideoModule", () => ({
+  VideoPlayer: require("../standIns/FakeVideoPlayer").FakeVideoPlayer,
+}));

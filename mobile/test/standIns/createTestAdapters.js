@@ -64,7 +64,7 @@ export function createTestAdapters({ serverUrl, fetch } = {}) {
     photoPicker: new FakePhotoPicker(),
     crashReporter: new FakeCrashReporter(),
     // A string renders as a host element, whose props a screen test reads and calls.
-    views: { DateTimePicker: "DateTimePicker" },
+    views: { DateTimePicker: "DateTimePicker", WebPlayer: "WebPlayer" },
     push: new FakePushService(),
     backgroundTask: new FakeBackgroundTask(),
   };

@@ -1,45 +1,87 @@
-import { useRouter } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 
 import { BulletinList } from "@/components/bulletins/BulletinList";
 import { BulletinPane } from "@/components/bulletins/BulletinPane";
+import { NewsletterList } from "@/components/newsletters/NewsletterList";
+import { NewsletterPane } from "@/components/newsletters/NewsletterPane";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SyncBanner } from "@/components/sync/SyncBanner";
-import { Header, ListDetail, Screen, ScreenContent } from "@/components/ui";
+import { Header, ListDetail, Screen, ScreenContent, SegmentedControl } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { useRefresh } from "@/hooks/useRefresh";
 import { t } from "@/i18n";
 import { useListBulletinsQuery } from "@/store/bulletins.store";
+import { useListNewslettersQuery } from "@/store/newsletters.store";
 import { joinDetails } from "@/utils/format";
 
-function describeBulletins(bulletins) {
-  const unreadCount = bulletins.filter((bulletin) => !bulletin.readAt).length;
+const countUnread = (items) => items.filter((item) => !item.readAt).length;
+
+function describeSection(section, items) {
+  const unreadCount = countUnread(items);
   return joinDetails(
-    bulletins.length > 0 && t("bulletins.count", { count: bulletins.length }),
+    items.length > 0 && t(`${section}.count`, { count: items.length }),
     unreadCount > 0 && t("bulletins.unreadCount", { count: unreadCount }),
   );
+}
+
+function createSectionOption([section, items]) {
+  const label = t(`newsletters.tabs.${section}`);
+  const count = countUnread(items);
+  return {
+    value: section,
+    label: count > 0 ? t("newsletters.tabWithUnread", { label, count }) : label,
+  };
 }
 
 export default function SafetyScreen() {
   const router = useRouter();
   const isTablet = useIsTablet();
   const refreshProps = useRefresh();
-  const { data: bulletins = [] } = useListBulletinsQuery();
-  const [selectedId, setSelectedId] = useState(null);
-  const openBulletin = isTablet ? setSelectedId : (id) => router.push(`/bulletins/${id}`);
+  // A route parameter, so that Home's bulletin tile opens the bulletins whatever was shown last.
+  const section = useLocalSearchParams().section === "newsletters" ? "newsletters" : "bulletins";
+  const itemsBySection = {
+    bulletins: useListBulletinsQuery().data ?? [],
+    newsletters: useListNewslettersQuery().data ?? [],
+  };
+  const [selectedIdBySection, setSelectedIdBySection] = useState({});
+  const selectedId = selectedIdBySection[section];
+  const isBulletins = section === "bulletins";
+  const List = isBulletins ? BulletinList : NewsletterList;
+
+  function openItem(id) {
+    if (isTablet) setSelectedIdBySection({ ...selectedIdBySection, [section]: id });
+    else router.push(`/${section}/${id}`);
+  }
+
   return (
     <Screen>
-      <Header title={t("bulletins.safety")} subtitle={describeBulletins(bulletins)}>
+      <Header
+        title={t("bulletins.safety")}
+        subtitle={describeSection(section, itemsBySection[section])}
+      >
         <SyncBadge />
       </Header>
       <SyncBanner />
       <ListDetail
         list={
           <ScreenContent {...refreshProps}>
-            <BulletinList selectedId={isTablet ? selectedId : null} onSelect={openBulletin} />
+            <SegmentedControl
+              label={t("newsletters.tabsLabel")}
+              options={Object.entries(itemsBySection).map(createSectionOption)}
+              value={section}
+              onChange={(value) => router.setParams({ section: value })}
+            />
+            <List selectedId={isTablet ? selectedId : null} onSelect={openItem} />
           </ScreenContent>
         }
-        detail={bulletins.length > 0 && <BulletinPane bulletinId={selectedId} />}
+        detail={
+          isBulletins ? (
+            <BulletinPane bulletinId={selectedId} />
+          ) : (
+            <NewsletterPane newsletterId={selectedId} />
+          )
+        }
       />
     </Screen>
   );

@@ -1,20 +1,9 @@
-// When the user acknowledged, and whether the company's record holds it yet.
-import { useRouter } from "expo-router";
-
-import { SYNC_STATE_STYLES } from "@/components/acknowledgements/AcknowledgementBadge";
-import { StatusCard } from "@/components/ui";
+// When the user acknowledged.
+import { RecordReceipt } from "@/components/sync/RecordReceipt";
 import { t } from "@/i18n";
 import { formatDateTime } from "@/utils/format";
 
 export function AcknowledgementReceipt({ acknowledgement: { ackedAt, syncState } }) {
-  const router = useRouter();
-  return (
-    <StatusCard
-      aria-live="polite"
-      title={t("acknowledgements.acknowledgedAt", { time: formatDateTime(ackedAt) })}
-      subtitle={t(`acknowledgements.receipts.${syncState}`)}
-      onPress={syncState === "failed" ? () => router.push("/sync") : undefined}
-      {...SYNC_STATE_STYLES[syncState]}
-    />
-  );
+  const title = t("acknowledgements.acknowledgedAt", { time: formatDateTime(ackedAt) });
+  return <RecordReceipt title={title} syncState={syncState} />;
 }

@@ -4,9 +4,15 @@
 import { useBulletinSummary } from "@/components/bulletins/useBulletinSummary";
 import { useReportSummary } from "@/components/reports/useReportSummary";
 import { useRevisionSummary } from "@/components/revisions/useRevisionSummary";
+import { useTrainingSummary } from "@/components/training/useTrainingSummary";
 
 export function useHomeSummary() {
-  const summaries = [useBulletinSummary(), useRevisionSummary(), useReportSummary()];
+  const summaries = [
+    useTrainingSummary(),
+    useBulletinSummary(),
+    useRevisionSummary(),
+    useReportSummary(),
+  ];
   const queries = summaries.map((summary) => summary.query);
   return {
     isLoading: queries.some((query) => query.isLoading),

@@ -1,49 +1,8 @@
-// Whether a revision is on the device: a badge, or the progress of its download.
-import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
-
-import { Badge, ProgressBar, Text } from "@/components/ui";
-import { t } from "@/i18n";
-import { selectDownloadProgress } from "@/store/downloads.store";
-import { selectIsWifiRequired, selectSyncStatus } from "@/store/sync.store";
-import { spacing } from "@/theme";
-import { formatByteCount } from "@/utils/format";
+// Whether a revision is on the device.
+import { TransferStatus } from "@/components/sync/TransferStatus";
 
 export function DownloadStatus({ document, revision = document.currentRevision }) {
-  const fraction = useSelector((state) => selectDownloadProgress(state, revision.id));
-  const { isOnline } = useSelector(selectSyncStatus);
-  const isWifiRequired = useSelector(selectIsWifiRequired);
-
-  if (revision.downloadState === "ready") {
-    return <Badge accent="green" icon="checkmark" label={t("library.onDevice")} />;
-  }
-  if (fraction !== undefined) {
-    return (
-      <View style={styles.progress}>
-        <ProgressBar
-          fraction={fraction}
-          label={t("library.downloadProgress", { title: document.title })}
-        />
-        <Text variant="secondary">
-          {t("library.downloading", {
-            received: formatByteCount(fraction * revision.byteCount),
-            total: formatByteCount(revision.byteCount),
-          })}
-        </Text>
-      </View>
-    );
-  }
-  if (revision.downloadState === "failed") {
-    const size = formatByteCount(revision.requiredByteCount ?? 0);
-    const label = t(`library.downloadErrors.${revision.downloadError}`, { size });
-    return <Badge accent="red" icon="alert-circle-outline" label={label} />;
-  }
-  if (document.isRemoved) return <Badge icon="cloud-outline" label={t("library.removed")} />;
-  if (isWifiRequired) return <Badge icon="wifi-outline" label={t("library.waitingForWifi")} />;
-  if (isOnline) return <Badge icon="time-outline" label={t("library.waiting")} />;
-  return <Badge icon="cloud-offline-outline" label={t("library.waitingForConnection")} />;
+  return (
+    <TransferStatus content={revision} title={document.title} isRemoved={document.isRemoved} />
+  );
 }
-
-const styles = StyleSheet.create({
-  progress: { width: "100%", gap: spacing.xs, paddingTop: 2 },
-});

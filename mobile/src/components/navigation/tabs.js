@@ -14,7 +14,7 @@ export const TABS = [
     href: "/safety",
     labelKey: "bulletins.safety",
     icon: "shield-checkmark",
-    stackRoutes: ["bulletins"],
+    stackRoutes: ["bulletins", "newsletters"],
   },
   {
     name: "reports",
@@ -22,6 +22,13 @@ export const TABS = [
     labelKey: "reports.title",
     icon: "create",
     stackRoutes: ["reports", "drafts"],
+  },
+  {
+    name: "training",
+    href: "/training",
+    labelKey: "training.title",
+    icon: "school",
+    stackRoutes: ["courses", "attempts"],
   },
 ];
 

@@ -3,8 +3,8 @@ import { createContext, useCallback, useContext, useEffect, useRef, useState } f
 
 import { useDeleteWithUndo } from "@/components/annotations/useDeleteWithUndo";
 import { useReader } from "@/components/reader/ReaderContext";
-import { useBackHandler } from "@/components/reader/useBackHandler";
 import { useShowAnnotation } from "@/components/reader/useShowAnnotation";
+import { useBackHandler } from "@/hooks/useBackHandler";
 import { useListAnnotationsQuery, useListTabsQuery } from "@/store/annotations.store";
 
 const AnnotationContext = createContext(null);

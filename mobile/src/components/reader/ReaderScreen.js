@@ -8,8 +8,8 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useHideRail } from "@/components/navigation/RailVisibility";
 import { ReaderPane } from "@/components/reader/ReaderPane";
 import { SplitViewSheet } from "@/components/reader/SplitViewSheet";
-import { useBackHandler } from "@/components/reader/useBackHandler";
 import { Screen } from "@/components/ui";
+import { useBackHandler } from "@/hooks/useBackHandler";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useTheme } from "@/theme";
 

@@ -1,7 +1,7 @@
 // Remembers where each followed link was, so that the user can return to the exact view.
 import { useCallback, useState } from "react";
 
-import { useBackHandler } from "@/components/reader/useBackHandler";
+import { useBackHandler } from "@/hooks/useBackHandler";
 
 export function useLinkHistory(pageListRef) {
   const [origins, setOrigins] = useState([]);

@@ -8,6 +8,7 @@ import compliance from "@/db/migrations/004-compliance";
 import notifications from "@/db/migrations/005-notifications";
 import annotations from "@/db/migrations/006-annotations";
 import reports from "@/db/migrations/007-reports";
+import training from "@/db/migrations/008-training";
 
 export const ACCOUNT_MIGRATIONS = [
   library,
@@ -17,4 +18,5 @@ export const ACCOUNT_MIGRATIONS = [
   notifications,
   annotations,
   reports,
+  training,
 ];

@@ -1,7 +1,6 @@
 // Downloads the revisions that the device must hold: manifest, page images, then the text index.
 // Each step records what it finished, so an interrupted download resumes.
 
-import { ApiError, ERROR_CATEGORY } from "@/api/apiError";
 import { getManifest, getTextRangeUrl } from "@/api/documents.api";
 import { setDownloadState } from "@/db/document.repository";
 import {
@@ -13,12 +12,11 @@ import {
 import { reanchorItems } from "@/services/annotations/reanchoring.service";
 import { listLibrary } from "@/services/library.service";
 import { indexTextRange } from "@/services/searchIndex.service";
-import { logError } from "@/utils/logError";
 import { listRequiredRevisions } from "@/utils/revisions";
 
 import { listPageFiles, removeUnusedRevisions } from "./revisionStorage.service";
+import { isConnectionLost, runTrackedDownload } from "./trackedDownload.service";
 import {
-  describeDownloadFailure,
   DownloadError,
   downloadFile,
   downloadFiles,
@@ -74,35 +72,6 @@ async function downloadContent(context, revisionId, { signal, onProgress }) {
   }
 }
 
-/** Returns null when the revision is ready, or else the error that stopped it. */
-async function downloadRevision(context, revision, signal) {
-  let storedFraction = 0;
-  const onProgress = (fraction) => {
-    storedFraction = fraction;
-    context.reportDownloadProgress(revision.id, fraction);
-  };
-  try {
-    await updateDownloadState(context, revision.id, { state: "downloading" });
-    await downloadContent(context, revision.id, { signal, onProgress });
-    await updateDownloadState(context, revision.id, { state: "ready" });
-    return null;
-  } catch (error) {
-    if (signal.aborted) {
-      await updateDownloadState(context, revision.id, { state: "none" });
-      return error;
-    }
-    const remainingByteCount = Math.ceil(revision.byteCount * (1 - storedFraction));
-    const failure = await describeDownloadFailure(context, error, remainingByteCount);
-    if (failure.error === "unavailable" && !(error instanceof ApiError)) {
-      logError("downloadRevision", error);
-    }
-    await updateDownloadState(context, revision.id, { state: "failed", ...failure });
-    return error;
-  } finally {
-    context.reportDownloadProgress(revision.id, null);
-  }
-}
-
 /** @type {import("./downloadWorker").DownloadJob["download"]} */
 export async function downloadRequiredRevisions(context, signal) {
   const revisions = listRequiredRevisions(await listLibrary(context));
@@ -110,9 +79,14 @@ export async function downloadRequiredRevisions(context, signal) {
   for (const revision of revisions.filter(({ downloadState }) => downloadState !== "ready")) {
     if (signal.aborted) return false;
     if (!(await context.downloadPolicy.isPermitted(revision.id))) continue;
-    const error = await downloadRevision(context, revision, signal);
-    // The revisions after this one would fail the same way, each after its own timeout.
-    if ([ERROR_CATEGORY.CONNECTION, ERROR_CATEGORY.ACCESS].includes(error?.category)) return false;
+    const error = await runTrackedDownload(context, {
+      id: revision.id,
+      byteCount: revision.byteCount,
+      signal,
+      updateState: (download) => updateDownloadState(context, revision.id, download),
+      download: (onProgress) => downloadContent(context, revision.id, { signal, onProgress }),
+    });
+    if (isConnectionLost(error)) return false;
     if (error) {
       isComplete = false;
     } else {

@@ -21,9 +21,21 @@ import {
   removeUnusedRevisions,
 } from "@/services/download/revisionStorage.service";
 import { documentsCollection } from "@/services/library.service";
+import {
+  newsletterReadKind,
+  newsletterReadsCollection,
+  newslettersCollection,
+} from "@/services/newsletters.service";
 import { photoDownloadJob } from "@/services/reports/photos.service";
 import { REPORT_KINDS } from "@/services/reports/reportMutations";
 import { reportsCollection } from "@/services/reports/reportsCollection";
+import { coursesCollection } from "@/services/training/courses.service";
+import {
+  downloadCourseMedia,
+  removeUnusedMedia,
+  verifyStoredMedia,
+} from "@/services/training/media.service";
+import { progressCollection, progressKind } from "@/services/training/progressSync.service";
 
 /** @type {import("./outbox.service").OutboxKind[]} */
 export const OUTBOX_KINDS = [
@@ -32,6 +44,8 @@ export const OUTBOX_KINDS = [
   annotationKind,
   tabKind,
   ...REPORT_KINDS,
+  progressKind,
+  newsletterReadKind,
 ];
 
 /**
@@ -46,6 +60,10 @@ export const COLLECTIONS = [
   annotationsCollection,
   tabsCollection,
   reportsCollection,
+  coursesCollection,
+  progressCollection,
+  newslettersCollection,
+  newsletterReadsCollection,
 ];
 
 /**
@@ -59,6 +77,7 @@ export const DOWNLOAD_JOBS = [
     download: downloadRequiredRevisions,
   },
   photoDownloadJob,
+  { recover: verifyStoredMedia, removeUnused: removeUnusedMedia, download: downloadCourseMedia },
 ];
 
 export function getOutboxKind(name) {

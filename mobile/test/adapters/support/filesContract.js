@@ -34,6 +34,15 @@ export function testFilesContract(getFiles) {
     );
   });
 
+  test("concatenate joins files in the given order", async () => {
+    await store.writeBytes("second", Uint8Array.of(3));
+    await store.writeBytes("first", Uint8Array.of(1, 2));
+
+    await store.concatenate(["first", "second"], "joined");
+
+    expect([...(await store.readBytes("joined"))]).toEqual([1, 2, 3]);
+  });
+
   test("getSize returns null for a missing file", async () => {
     expect(await store.getSize("missing.png")).toBeNull();
   });

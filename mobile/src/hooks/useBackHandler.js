@@ -1,4 +1,4 @@
-// Lets Android's back button undo one reader state before it leaves the screen.
+// Lets a focused screen handle Android's back button before it is left.
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { BackHandler } from "react-native";

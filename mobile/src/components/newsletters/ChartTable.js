@@ -1,0 +1,66 @@
+// A chart's values as rows, newest first. Wide tables scroll sideways.
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Text } from "@/components/ui";
+import { t } from "@/i18n";
+import { spacing, useTheme } from "@/theme";
+import { formatDate } from "@/utils/format";
+import { formatValue, listTableRows } from "@/utils/newsletters/charts";
+
+const MIN_COLUMN_WIDTH = 100;
+
+function TableRow({ cells, label, isHeader = false }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      role="row"
+      aria-label={label}
+      style={[styles.row, !isHeader && { borderTopWidth: 1, borderColor: colors.border }]}
+    >
+      {cells.map((text, index) => (
+        <Text
+          key={index}
+          role={isHeader ? "columnheader" : "cell"}
+          variant={isHeader ? "label" : "compact"}
+          color={isHeader || index === 0 ? "textSecondary" : "text"}
+          align={index === 0 ? "left" : "right"}
+          style={styles.cell}
+        >
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const formatCell = (value, emptyKey) =>
+  value === undefined ? t(`newsletters.chart.${emptyKey}`) : formatValue(value);
+
+export function ChartTable({ title, series, width }) {
+  const { fontScale } = useWindowDimensions();
+  const names = series.map(({ name }) => name);
+  const tableWidth = Math.max(width, (series.length + 1) * MIN_COLUMN_WIDTH * fontScale);
+  // A phone's screen reader has no table navigation, so each row names its columns.
+  const describeValues = (values) =>
+    values.map((value, index) => `${names[index]} ${formatCell(value, "noValueLabel")}`).join(", ");
+  return (
+    <ScrollView horizontal>
+      <View role="table" aria-label={title} style={{ width: tableWidth }}>
+        <TableRow isHeader cells={[t("newsletters.chart.date"), ...names]} />
+        {listTableRows(series).map(({ date, values }) => (
+          <TableRow
+            key={date}
+            label={`${formatDate(date)}: ${describeValues(values)}`}
+            cells={[formatDate(date), ...values.map((value) => formatCell(value, "noValue"))]}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs, paddingVertical: 7 },
+  cell: { flex: 1, fontVariant: ["tabular-nums"] },
+});

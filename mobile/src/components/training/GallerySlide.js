@@ -1,0 +1,91 @@
+// One picture or several, with thumbnails. A tap opens the picture in the zoomable viewer.
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ImageViewer } from "@/components/training/ImageViewer";
+import { LessonImage } from "@/components/training/LessonImage";
+import { StoredMedia } from "@/components/training/StoredMedia";
+import { IconSquare, Text, Touchable } from "@/components/ui";
+import { t } from "@/i18n";
+import { useGetMediaUrisQuery } from "@/store/training.store";
+import { radii, spacing, useTheme } from "@/theme";
+
+function Thumbnails({ pictures, selectedIndex, onSelect }) {
+  const { colors, accents } = useTheme();
+  return (
+    <View role="tablist" style={styles.thumbnails}>
+      {pictures.map(({ uri }, index) => (
+        <Touchable
+          key={index}
+          role="tab"
+          aria-label={t("training.media.position", { number: index + 1, count: pictures.length })}
+          aria-selected={index === selectedIndex}
+          onPress={() => onSelect(index)}
+          style={[
+            styles.thumbnail,
+            {
+              backgroundColor: colors.readerCanvas,
+              borderColor: index === selectedIndex ? accents.violet.edge : colors.border,
+            },
+          ]}
+        >
+          {uri && <LessonImage uri={uri} contentFit="cover" style={styles.fill} />}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** `images` is [{ media, caption }]. */
+export function GallerySlide({ course, images }) {
+  const { currentData: uriBySha256 = {} } = useGetMediaUrisQuery(course.id);
+  const [index, setIndex] = useState(0);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const pictures = images.map((image) => ({ ...image, uri: uriBySha256[image.media.sha256] }));
+  const { media, caption } = pictures[index];
+  return (
+    <>
+      <StoredMedia key={index} course={course} media={media}>
+        {({ uri, onError }) => (
+          <Touchable
+            aria-label={t("training.media.enlarge", { caption })}
+            onPress={() => setIsViewerOpen(true)}
+            style={styles.fill}
+          >
+            <LessonImage testID="slide-image" uri={uri} onError={onError} style={styles.fill} />
+            <View style={styles.enlargeIcon}>
+              <IconSquare icon="expand" accent="slate" size={28} />
+            </View>
+          </Touchable>
+        )}
+      </StoredMedia>
+      {pictures.length > 1 && (
+        <Thumbnails pictures={pictures} selectedIndex={index} onSelect={setIndex} />
+      )}
+      <Text color="textSecondary" aria-live="polite">
+        {caption}
+      </Text>
+      {isViewerOpen && (
+        <ImageViewer
+          pictures={pictures}
+          index={index}
+          onChange={setIndex}
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  enlargeIcon: { position: "absolute", right: spacing.sm, bottom: spacing.sm, opacity: 0.85 },
+  thumbnails: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
+  thumbnail: {
+    width: 76,
+    height: 54,
+    overflow: "hidden",
+    borderWidth: 2,
+    borderRadius: radii.input,
+  },
+});

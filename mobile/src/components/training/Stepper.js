@@ -1,0 +1,69 @@
+// The frame of a slide or a question: a thin progress bar, the step, and Previous and Next.
+import { StyleSheet } from "react-native";
+
+import {
+  Button,
+  Columns,
+  Footer,
+  ProgressBar,
+  ScreenContent,
+  WithoutInsets,
+} from "@/components/ui";
+import { t } from "@/i18n";
+import { spacing } from "@/theme";
+
+/** On the last step, Next is `finishLabel`. `disabledReason` disables it and says why. */
+export function Stepper({
+  index,
+  count,
+  label,
+  finishLabel,
+  disabledReason,
+  isFinishing,
+  onChange,
+  onFinish,
+  children,
+}) {
+  const isLast = index === count - 1;
+  return (
+    <>
+      <ProgressBar
+        accent="violet"
+        fraction={(index + 1) / count}
+        label={label}
+        style={styles.bar}
+      />
+      <WithoutInsets bottom>
+        {/* The key starts each step at its top. */}
+        <ScreenContent key={index} contentStyle={styles.content}>
+          {children}
+        </ScreenContent>
+      </WithoutInsets>
+      <Footer hint={disabledReason}>
+        <Columns>
+          <Button
+            variant="secondary"
+            label={t("training.previous")}
+            disabled={index === 0}
+            onPress={() => onChange(index - 1)}
+            style={styles.button}
+          />
+          <Button
+            label={isLast ? finishLabel : t("training.next")}
+            accessibilityHint={disabledReason}
+            disabled={Boolean(disabledReason)}
+            isLoading={isFinishing}
+            onPress={isLast ? onFinish : () => onChange(index + 1)}
+            style={styles.button}
+          />
+        </Columns>
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: 0 },
+  content: { paddingTop: spacing.xl },
+  button: { flexGrow: 1 },
+});

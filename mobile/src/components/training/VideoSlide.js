@@ -1,0 +1,93 @@
+// An uploaded video plays from the device. A linked one plays in the company's own web player.
+import { useEventListener } from "expo";
+import { useIsFocused } from "expo-router";
+import { useVideoPlayer, VideoView } from "expo-video";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+
+import { MediaFrame, MediaNotice } from "@/components/training/MediaFrame";
+import { StoredMedia } from "@/components/training/StoredMedia";
+import { Badge, BadgeGroup, Button, Text } from "@/components/ui";
+import { useDeviceViews } from "@/hooks/useDeviceViews";
+import { t } from "@/i18n";
+import { selectSyncStatus } from "@/store/sync.store";
+
+const FULLSCREEN_OPTIONS = { enable: true };
+
+function StoredVideo({ uri, label, onError }) {
+  const player = useVideoPlayer(uri, (createdPlayer) => {
+    createdPlayer.keepScreenOnWhilePlaying = true;
+  });
+  useEventListener(player, "statusChange", ({ status }) => {
+    if (status === "error") onError();
+  });
+  return (
+    <VideoView
+      testID="slide-video"
+      accessibilityLabel={label}
+      player={player}
+      contentFit="contain"
+      nativeControls
+      playsInline
+      fullscreenOptions={FULLSCREEN_OPTIONS}
+      // Android's default surface ignores the frame's rounded corners.
+      surfaceType="textureView"
+      style={styles.video}
+    />
+  );
+}
+
+function LinkedVideo({ url, label }) {
+  const { WebPlayer } = useDeviceViews();
+  const { isOnline } = useSelector(selectSyncStatus);
+  const [hasFailed, setHasFailed] = useState(false);
+  if (!isOnline) {
+    return (
+      <MediaNotice icon="cloud-offline-outline" title={t("training.media.offline")}>
+        <Text variant="secondary" align="center">
+          {t("training.media.offlineHint")}
+        </Text>
+      </MediaNotice>
+    );
+  }
+  if (hasFailed) {
+    return (
+      <MediaNotice icon="alert-circle-outline" title={t("training.media.unreachable")}>
+        <Button variant="link" label={t("common.retry")} onPress={() => setHasFailed(false)} />
+      </MediaNotice>
+    );
+  }
+  return (
+    <>
+      <MediaFrame>
+        <WebPlayer url={url} label={label} onError={() => setHasFailed(true)} />
+      </MediaFrame>
+      <BadgeGroup>
+        <Badge icon="globe-outline" label={t("training.media.streamed")} />
+      </BadgeGroup>
+    </>
+  );
+}
+
+export function VideoSlide({ course, content: { media, url, caption } }) {
+  const label = caption || t("training.media.video");
+  // A screen that another one covers stays mounted, and its sound would go on.
+  if (!useIsFocused()) return <MediaFrame size={media ?? undefined} />;
+  return (
+    <>
+      {media ? (
+        <StoredMedia course={course} media={media}>
+          {(source) => <StoredVideo label={label} {...source} />}
+        </StoredMedia>
+      ) : (
+        <LinkedVideo url={url} label={label} />
+      )}
+      {caption ? <Text color="textSecondary">{caption}</Text> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { width: "100%", height: "100%" },
+});

@@ -1,0 +1,12 @@
+// The native player of expo-video. A test emits its events.
+export class FakeVideoPlayer extends globalThis.expo.SharedObject {
+  static lastInstance = null;
+
+  constructor(source) {
+    super();
+    this.source = source;
+    FakeVideoPlayer.lastInstance = this;
+  }
+
+  release = jest.fn();
+}
