@@ -18,7 +18,7 @@ export function getReports(api, etag) {
 /**
  * Saves a draft, and submits it if `submittedAt` is set.
  * @param {ApiClient} api
- * @param {components["schemas"]["ReportUpdateRequest"]} report
+ * @param {components["schemas"]["ReportSaveRequest"]} report
  * @returns {Promise<components["schemas"]["SavedReport"]>}
  */
 export function putReport(api, id, report) {
@@ -51,8 +51,8 @@ export function deleteAttachment(api, reportId, key) {
 
 /**
  * @param {ApiClient} api
- * @param {{id: string, body: string, sentAt: string}} message
- * @returns {Promise<components["schemas"]["Message"]>}
+ * @param {components["schemas"]["ReportMessageRequest"]} message
+ * @returns {Promise<components["schemas"]["ReportMessage"]>}
  */
 export function postMessage(api, reportId, message) {
   const url = `/reports/${reportId}/messages`;

@@ -25,11 +25,16 @@ jest.mock("@sentry/react-native", () => {
       contexts: { device: { name: "Maya Lindqvist's iPad", model: "iPad14,1" } },
       breadcrumbs: [{ message: "I missed a level-off call" }],
     }),
+    disableNativeFramesTracking() {},
     addBreadcrumb() {},
     setUser() {},
     setExtra() {},
   };
-  return jest.requireActual("@sentry/react-native");
+  // The import starts an interval, which would outlive the test.
+  jest.useFakeTimers();
+  const sentry = jest.requireActual("@sentry/react-native");
+  jest.useRealTimers();
+  return sentry;
 });
 
 const nativeModule = NativeModules.RNSentry;
@@ -109,7 +114,7 @@ test("nothing is sent after the stop", async () => {
 
 test("the native module reads enableNativeCrashHandling", () => {
   const source = readNativeSource("@sentry/react-native", {
-    ios: "ios/RNSentry.mm",
+    ios: "ios/SentrySDKWrapper.m",
     android: "android/src/main/java/io/sentry/react/RNSentryModuleImpl.java",
   });
 

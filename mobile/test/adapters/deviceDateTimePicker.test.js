@@ -17,6 +17,14 @@ jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({
   open: (options) => mockOpenTime(options),
 }));
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
+  () => ({}),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
+  () => ({}),
+);
 
 const value = new Date("2027-01-10T18:05:00Z");
 const pickedDate = new Date("2027-01-08T18:05:00Z");

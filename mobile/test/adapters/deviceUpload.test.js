@@ -1,5 +1,5 @@
 // Runs expo-file-system's own upload JavaScript over a recording native task.
-import ExpoFileSystem from "expo-file-system/src/ExpoFileSystem";
+import { dirname } from "node:path";
 
 import { deviceFiles } from "@/adapters/deviceFiles";
 import { FILE_ERROR } from "@/utils/fileErrors";
@@ -14,7 +14,10 @@ const request = {
   mimeType: "image/jpeg",
   parameters: { key: "photo-key" },
 };
-const start = jest.spyOn(ExpoFileSystem.FileSystemUploadTask.prototype, "start");
+// jest-expo takes the native module from this file, which the package does not export.
+const packageDirectory = dirname(require.resolve("expo-file-system/package.json"));
+const { FileSystemUploadTask } = jest.requireActual(`${packageDirectory}/mocks/FileSystem`);
+const start = jest.spyOn(FileSystemUploadTask.prototype, "start");
 
 beforeEach(() => store.writeBytes(request.path, Uint8Array.of(1)));
 

@@ -156,7 +156,7 @@ describe("the form", () => {
   test("adds and removes a photo", async () => {
     await openNewReport();
 
-    await pressControl("Choose photos");
+    await pressControl("Pick photos");
     await screen.findByText("Photos · 1 of 5");
     await pressControl("Remove photo 1");
 
@@ -199,7 +199,7 @@ describe("the form", () => {
     server.fail(/^POST .*attachments/);
     await openNewReport();
     await typeText("What happened", NARRATIVE);
-    await pressControl("Choose photos");
+    await pressControl("Pick photos");
     await screen.findByText("Not uploaded");
 
     await pressControl("Submit");
@@ -255,6 +255,7 @@ describe("the detail", () => {
     await device.setOnline(true);
 
     expect(await screen.findByText("Not sent. This report is closed")).toBeOnTheScreen();
+    expect(await screen.findByText(/^Your reply was not sent/)).toBeOnTheScreen();
     expect(screen.getAllByText("Five hours")).toHaveLength(1);
     expect(screen.queryByLabelText("Write a reply")).not.toBeOnTheScreen();
   });

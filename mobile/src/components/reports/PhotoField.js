@@ -1,4 +1,5 @@
 // A draft's photos, and the two ways to add one.
+import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { reportFailure } from "@/components/notices/reportFailure";
@@ -34,38 +35,45 @@ export function PhotoField({ reportId, photos, saveDraft }) {
   }
 
   return (
-    <Field
-      label={joinDetails(t("reports.photos.title"), count)}
-      error={error && describeError(error)}
-    >
-      <PhotoGrid
-        photos={photos}
-        onRemove={(key) => reportFailure(removePhoto({ reportId, key }))}
-      />
-      {photos.length < MAX_PHOTO_COUNT && (
-        <Columns minWidth={160}>
-          {SOURCES.map(({ source, icon, labelKey }) => (
-            <Button
-              key={source}
-              variant="secondary"
-              isCompact
-              icon={icon}
-              label={t(labelKey)}
-              disabled={isLoading && originalArgs.source !== source}
-              isLoading={isLoading && originalArgs.source === source}
-              onPress={() => addPhotos(source)}
-            />
-          ))}
-        </Columns>
-      )}
+    <View>
+      <Field
+        label={joinDetails(t("reports.photos.title"), count)}
+        error={error && describeError(error)}
+      >
+        <PhotoGrid
+          photos={photos}
+          onRemove={(key) => reportFailure(removePhoto({ reportId, key }))}
+        />
+        {photos.length < MAX_PHOTO_COUNT && (
+          <Columns minWidth={160}>
+            {SOURCES.map(({ source, icon, labelKey }) => (
+              <Button
+                key={source}
+                variant="secondary"
+                isCompact
+                icon={icon}
+                label={t(labelKey)}
+                disabled={isLoading && originalArgs.source !== source}
+                isLoading={isLoading && originalArgs.source === source}
+                onPress={() => addPhotos(source)}
+              />
+            ))}
+          </Columns>
+        )}
+      </Field>
       {error?.code === "permission_denied" && (
         <Button
           variant="link"
+          style={styles.settingsButton}
           icon="settings-outline"
           label={t("reports.photos.openSettings")}
           onPress={() => reportFailure(dispatch(openCameraSettings()), t("common.linkFailed"))}
         />
       )}
-    </Field>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  settingsButton: { alignSelf: "flex-start" },
+});

@@ -26,11 +26,13 @@ function FieldList({ content }) {
   );
 }
 
-export function ReportCard({ report: { content, photos }, isExpandedAtFirst }) {
-  const [isExpanded, setIsExpanded] = useState(isExpandedAtFirst);
+export function ReportCard({ report: { status, content, photos } }) {
+  const [isToggledOpen, setIsToggledOpen] = useState(false);
+  const isDraft = status === "draft";
+  const isExpanded = isDraft || isToggledOpen;
   const { hours } = parseDutyHours(content.dutyHoursText);
   return (
-    <Card style={styles.card}>
+    <Card>
       {content.emergency && (
         <BadgeGroup>
           <Badge label={t("reports.emergency")} accent="red" icon="alert-circle" />
@@ -52,19 +54,20 @@ export function ReportCard({ report: { content, photos }, isExpandedAtFirst }) {
       </Text>
       {isExpanded && <FieldList content={content} />}
       <PhotoGrid photos={photos} />
-      <Button
-        variant="link"
-        aria-expanded={isExpanded}
-        label={t(isExpanded ? "reports.detail.showLess" : "reports.detail.showAll")}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.toggle}
-      />
+      {!isDraft && (
+        <Button
+          variant="link"
+          aria-expanded={isExpanded}
+          label={t(isExpanded ? "reports.detail.showLess" : "reports.detail.showAll")}
+          onPress={() => setIsToggledOpen(!isExpanded)}
+          style={styles.toggle}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xs },
   fields: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -72,5 +75,5 @@ const styles = StyleSheet.create({
     marginVertical: spacing.xs,
   },
   field: { minWidth: 150, maxWidth: "100%", paddingRight: spacing.md },
-  toggle: { alignSelf: "flex-start", marginTop: -spacing.sm },
+  toggle: { alignSelf: "flex-start", marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -1,6 +1,6 @@
 // A report that is not being edited: its progress, its content and the feedback thread.
 import { useIsFocused, useRouter } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
 
 import { reportFailure } from "@/components/notices/reportFailure";
@@ -12,14 +12,14 @@ import { ReplyComposer } from "@/components/reports/ReplyComposer";
 import { ReportCard } from "@/components/reports/ReportCard";
 import { StatusTimeline } from "@/components/reports/StatusTimeline";
 import { Thread } from "@/components/reports/Thread";
+import { useThreadScroll } from "@/components/reports/useThreadScroll";
 import { Button, Footer, ScreenContent, StatusCard, Text, TintedCard } from "@/components/ui";
 import { useRefresh } from "@/hooks/useRefresh";
 import { t } from "@/i18n";
 import { useMarkUpdatesSeenMutation } from "@/store/reports.store";
 import { acceptsReplies } from "@/utils/reports/updates";
 
-function useSeenMarker({ id, unseenUpdate }) {
-  const isFocused = useIsFocused();
+function useSeenMarker({ id, unseenUpdate }, isFocused) {
   const [markUpdatesSeen] = useMarkUpdatesSeenMutation();
   const updateId = unseenUpdate?.id;
   useEffect(() => {
@@ -42,26 +42,17 @@ function Outcome({ text }) {
 export function ReportDetail({ report, onResolve, isTitleShown = false }) {
   const router = useRouter();
   const refreshProps = useRefresh();
-  const scrollView = useRef(null);
-  const scrollsToReply = useRef(false);
-  useSeenMarker(report);
+  const isFocused = useIsFocused();
+  const { scrollProps, setIsReplying } = useThreadScroll(report);
+  useSeenMarker(report, isFocused);
   if (report.conflict) return <ConflictChoice report={report} onResolve={onResolve} />;
 
   const { status, content, timeline, refusal } = report;
   const isDraft = status === "draft";
 
-  function scrollToReply() {
-    if (scrollsToReply.current) scrollView.current.scrollToEnd();
-  }
-
   return (
     <>
-      <ScreenContent
-        ref={scrollView}
-        onLayout={scrollToReply}
-        onContentSizeChange={scrollToReply}
-        {...refreshProps}
-      >
+      <ScreenContent {...scrollProps} {...refreshProps}>
         {isTitleShown && (
           <View>
             <Text role="heading" variant="title">
@@ -84,7 +75,7 @@ export function ReportDetail({ report, onResolve, isTitleShown = false }) {
         {content.type === "confidential" && (
           <ConfidentialNotice reveals={timeline.identityReveals} />
         )}
-        <ReportCard report={report} isExpandedAtFirst={isDraft} />
+        <ReportCard report={report} />
         {!isDraft && status !== "queued" && <Thread report={report} />}
       </ScreenContent>
       {isDraft && (
@@ -96,11 +87,9 @@ export function ReportDetail({ report, onResolve, isTitleShown = false }) {
           />
         </Footer>
       )}
-      {acceptsReplies(report) && (
-        <ReplyComposer
-          reportId={report.id}
-          onFocusChange={(isFocused) => (scrollsToReply.current = isFocused)}
-        />
+      {/* A covered screen has no composer, so a report's unsent reply has one editor. */}
+      {isFocused && acceptsReplies(report) && (
+        <ReplyComposer reportId={report.id} onFocusChange={setIsReplying} />
       )}
     </>
   );

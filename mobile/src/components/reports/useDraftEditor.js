@@ -25,7 +25,7 @@ export function useDraftEditor(draft) {
   const { reportId } = draft;
   const router = useRouter();
   const goBack = useGoBack();
-  const { data: report } = useGetReportQuery(reportId);
+  const { data: report, isFetching } = useGetReportQuery(reportId);
   const [saveDraft] = useSaveDraftMutation();
   const [submitDraft, { isLoading: isSubmitting }] = useSubmitDraftMutation();
   const [deleteDraft] = useDeleteDraftMutation();
@@ -39,7 +39,7 @@ export function useDraftEditor(draft) {
   // so that a tap meant for the keyboard cannot choose a version.
   const isAtRest =
     manuallySavedContent && listChangedFields(manuallySavedContent, content).length === 0;
-  const opensDetail = isSubmitted || Boolean(report?.conflict && isAtRest);
+  const opensDetail = (isSubmitted && !isFetching) || Boolean(report?.conflict && isAtRest);
   useEffect(() => {
     if (opensDetail) router.replace(`/reports/${reportId}`);
   }, [opensDetail, router, reportId]);
