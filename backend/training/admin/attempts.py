@@ -25,7 +25,7 @@ class QuizAttemptAdmin(RecordAdmin):
     ]
     list_filter = ["passed", "user__crew_role"]
     allowed_lookups = ("course",)
-    fields = list_display
+    fields = [*list_display]
     search_fields = ["user__name", "user__username", "edition__title"]
     ordering = ["-received_at"]
 

@@ -23,6 +23,7 @@ class CoursePartAdmin(ScopedModelAdmin):
 
     parent_field_name = "course"
     change_form_before_template = "training/course_link.html"
+    show_add_link = False  # That link would name no parent.
     formfield_overrides = SHORT_TEXT_WIDGETS
 
     class Media:
@@ -63,10 +64,8 @@ class CoursePartAdmin(ScopedModelAdmin):
         owner = part or self.get_parent(request)
         context["course"] = owner if isinstance(owner, Course) else owner.course
         context["show_save_and_continue"] = False
-        response: Any = super().render_change_form(request, context, *args, **kwargs)
-        # An edit page offers no "add" button, because that URL would name no parent.
-        response.context_data["has_add_permission"] = part is None
-        return response
+        context["show_save_and_add_another"] = part is None
+        return super().render_change_form(request, context, *args, **kwargs)
 
     def response_post_save_add(self, request: HttpRequest, obj: Any) -> HttpResponse:
         return redirect(get_preview_url(obj.course))
@@ -153,4 +152,4 @@ class SlideAdmin(CoursePartAdmin):
 @admin.register(Question)
 class QuestionAdmin(CoursePartAdmin):
     form = QuestionForm
-    fields = QuestionForm.Meta.fields
+    fields = [*QuestionForm.Meta.fields]

@@ -13,7 +13,15 @@ from compliance.services import record_course_assignments
 from core.errors import ApplicationError
 from core.publishing import lock_publishable, mark_published, mark_withdrawn
 from notifications.services import notify_organization
-from training.models import Course, Edition, GalleryImage, MediaFile, Slide, SlideKind
+from training.models import (
+    Course,
+    Edition,
+    GalleryImage,
+    MediaFile,
+    MultipleChoice,
+    Slide,
+    SlideKind,
+)
 from training.selectors import load_working_copy
 from training.serializers import CourseContentSerializer
 from training.services.progress import complete_waiting_users
@@ -29,7 +37,7 @@ def list_publication_problems(course: Course) -> list[str]:
     """Return what staff must correct before `course` can be published."""
     lessons, questions = course.lessons.all(), course.questions.all()
     slides = [slide for lesson in lessons for slide in lesson.slides.all()]
-    checks = [slide for slide in slides if slide.kind == SlideKind.CHECK]
+    checks: list[MultipleChoice] = [slide for slide in slides if slide.kind == SlideKind.CHECK]
     problems = [] if lessons else ["Add at least one lesson."]
     problems += [f"Add a slide to “{lesson}”." for lesson in lessons if not lesson.slides.all()]
     problems += [
@@ -39,7 +47,7 @@ def list_publication_problems(course: Course) -> list[str]:
     ]
     problems += [
         f"Mark the right answer of “{question}”."
-        for question in (*checks, *questions)
+        for question in checks + list(questions)
         if question.correct_index >= len(question.options)
     ]
     if course.draw_count > len(questions):
