@@ -2,6 +2,7 @@ import { useSelector } from "react-redux";
 
 import { SignInForm } from "@/components/account/SignInForm";
 import { SignInLayout } from "@/components/account/SignInLayout";
+import { TryDemoButton } from "@/components/demo/TryDemoButton";
 import { Button } from "@/components/ui";
 import { useGoBack } from "@/hooks/useGoBack";
 import { t } from "@/i18n";
@@ -13,7 +14,7 @@ export default function SignInScreen() {
   return (
     <SignInLayout>
       <SignInForm />
-      {needsSignIn && <Button variant="secondary" label={t("account.notNow")} onPress={goBack} />}
+      {needsSignIn ? <Button variant="secondary" label={t("account.notNow")} onPress={goBack} /> : <TryDemoButton />}
     </SignInLayout>
   );
 }

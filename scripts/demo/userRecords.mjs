@@ -10,6 +10,7 @@ import { createTab } from "@/services/annotations/tabs.service";
 import { listBulletins, setChecklistItem } from "@/services/bulletins.service";
 import { listLibrary } from "@/services/library.service";
 import { flushOutbox } from "@/services/sync/flush.service";
+import { completeLesson, listCourses } from "@/services/training/courses.service";
 import { getWordsInRange, listPageWords } from "@/utils/text/pageWords";
 
 import { openDevice, pullAndDownload } from "./device.mjs";
@@ -109,6 +110,8 @@ export async function addUserRecords(deviceOptions) {
   await pullAndDownload(context);
   for (const document of await listLibrary(context)) await addMarks(context, document);
   await acknowledgeBulletin(context);
+  const [course] = await listCourses(context);
+  await completeLesson(context, { courseId: course.id, lessonId: course.lessons[0].id });
 
   await flushOutbox(context, async () => true);
   const unsentCount = await countItems(context.database);

@@ -8,6 +8,7 @@ import { FakeCrashReporter } from "../FakeCrashReporter";
 import { FakePushService } from "../FakePushService";
 import { createBrowserDatabases } from "./browserDatabases";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { browserDemoContent } from "./browserDemoContent";
 import { createBrowserFiles } from "./browserFiles";
 import { browserPhotoPicker } from "./browserPhotoPicker";
 import { BrowserWebPlayer } from "./BrowserWebPlayer";
@@ -34,6 +35,7 @@ export function createBrowserAdapters({ serverUrl }) {
     deviceName: "Browser preview",
     databases: createBrowserDatabases(),
     files: createBrowserFiles(),
+    demoContent: browserDemoContent,
     secureStorage: browserSecureStorage,
     push,
     backgroundTask,

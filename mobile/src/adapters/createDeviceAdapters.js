@@ -8,6 +8,7 @@ import { deviceBackgroundTask } from "./deviceBackgroundTask";
 import { createDeviceCrashReporter } from "./deviceCrashReporter";
 import { deviceDatabases } from "./deviceDatabases";
 import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
+import { deviceDemoContent } from "./deviceDemoContent";
 import { deviceFiles } from "./deviceFiles";
 import { deviceNetwork } from "./deviceNetwork";
 import { devicePhotoPicker } from "./devicePhotoPicker";
@@ -21,6 +22,7 @@ export function createDeviceAdapters({ serverUrl, sentryDsn }) {
     deviceName: modelName ?? Platform.OS,
     databases: deviceDatabases,
     files: deviceFiles,
+    demoContent: deviceDemoContent,
     secureStorage: deviceSecureStorage,
     network: deviceNetwork,
     appState: deviceAppState,

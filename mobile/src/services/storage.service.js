@@ -7,6 +7,8 @@ import { verifyStoredRevisions } from "@/services/download/revisionStorage.servi
 import { sumByteCounts } from "@/services/download/transfer.service";
 import { getPagePath, listLibrary } from "@/services/library.service";
 import { LAST_SYNCED_AT_KEY } from "@/services/sync/syncWorker";
+import { listCourses } from "@/services/training/courses.service";
+import { verifyStoredMedia } from "@/services/training/media.service";
 import { isRevisionStored } from "@/utils/readiness";
 
 /**
@@ -46,7 +48,12 @@ async function listRevisionDownloads(context) {
 
 /** Returns `{ id, byteCount, isStored }` for everything that "Download all" covers. */
 export async function listAssignedDownloads(context) {
-  return listRevisionDownloads(context);
+  const courseDownloads = (await listCourses(context)).map(({ id, byteCount, downloadState }) => ({
+    id,
+    byteCount,
+    isStored: byteCount === 0 || downloadState === "ready",
+  }));
+  return [...(await listRevisionDownloads(context)), ...courseDownloads];
 }
 
 async function downloadOnRequest(context, downloads) {
@@ -70,13 +77,14 @@ export async function verifyFileSizes(context) {
 }
 
 /**
- * Syncs, hashes every stored page and downloads what is missing. Offline, only the hashing runs.
+ * Syncs, hashes the stored files and downloads what is missing. Offline, only the hashing runs.
  * @returns {Promise<{hasSynced: boolean, isComplete: boolean}>}
  */
 export async function runReadinessCheck(context) {
   const startedAt = context.clock.now().toISOString();
   await context.requestSync({ clearDelays: true });
   await verifyStoredRevisions(context, { checkHashes: true });
+  await verifyStoredMedia(context, { checkHashes: true });
   await downloadOnRequest(context, await listRevisionDownloads(context));
   return {
     hasSynced: (await getProperty(context.database, LAST_SYNCED_AT_KEY)) >= startedAt,

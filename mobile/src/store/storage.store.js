@@ -15,17 +15,17 @@ export const {
   useDownloadAllMutation,
   useVerifyFileSizesMutation,
   useRunReadinessCheckMutation,
-} = serviceApi.enhanceEndpoints({ addTagTypes: ["StorageUsage"] }).injectEndpoints({
+} = serviceApi.enhanceEndpoints({ addTagTypes: ["StorageUsage", "Training"] }).injectEndpoints({
   endpoints: (build) => ({
     getStorageUsage: build.query({
       queryFn: createQueryFn(getStorageUsage),
-      providesTags: ["Library", "StorageUsage"],
+      providesTags: ["Library", "Training", "StorageUsage"],
       // Listing thousands of files is too slow to repeat for a screen that has closed.
       keepUnusedDataFor: 0,
     }),
     listAssignedDownloads: build.query({
       queryFn: createQueryFn(listAssignedDownloads),
-      providesTags: ["Library"],
+      providesTags: ["Library", "Training"],
     }),
     downloadAll: build.mutation({ queryFn: createQueryFn(downloadAllContent) }),
     verifyFileSizes: build.mutation({ queryFn: createQueryFn(verifyFileSizes) }),

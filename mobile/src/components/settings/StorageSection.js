@@ -11,7 +11,8 @@ import { formatByteCount } from "@/utils/format";
 
 function DocumentStorageRow({ document, byteCount = 0 }) {
   const [downloadDocument] = useDownloadDocumentMutation();
-  const action = document.isRemoved ? (
+  const isAbsent = document.isRemoved || (document.downloadState === "none" && byteCount === 0);
+  const action = isAbsent ? (
     <Button
       variant="link"
       label={t("library.download")}
