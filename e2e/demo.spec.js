@@ -39,7 +39,9 @@ async function expectOnlySampleReports(page) {
   await expect(page.getByText(/A2 was unlit/)).toBeHidden();
 }
 
-test("a report filed in the demo sends no request, and is gone after the exit", async ({ device }) => {
+test("a report filed in the demo sends no request, and is gone after the exit", async ({
+  device,
+}) => {
   const { page } = device;
   const outgoingUrls = recordOutgoingUrls(device);
   await startDemo(page);

@@ -12,7 +12,9 @@ const findVisibleText = (page, text) => page.getByText(text).filter({ visible: t
 
 async function signInAndDownload(page) {
   await signInToApp(page);
-  await expect(page.getByText("Manuals ready offline")).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await expect(page.getByText("Manuals ready offline")).toBeVisible({
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
 }
 
 async function getUsedMegabytes(page) {

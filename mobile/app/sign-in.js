@@ -14,7 +14,11 @@ export default function SignInScreen() {
   return (
     <SignInLayout>
       <SignInForm />
-      {needsSignIn ? <Button variant="secondary" label={t("account.notNow")} onPress={goBack} /> : <TryDemoButton />}
+      {needsSignIn ? (
+        <Button variant="secondary" label={t("account.notNow")} onPress={goBack} />
+      ) : (
+        <TryDemoButton />
+      )}
     </SignInLayout>
   );
 }

@@ -15,7 +15,7 @@ export const {
   useDownloadAllMutation,
   useVerifyFileSizesMutation,
   useRunReadinessCheckMutation,
-} = serviceApi.enhanceEndpoints({ addTagTypes: ["StorageUsage", "Training"] }).injectEndpoints({
+} = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     getStorageUsage: build.query({
       queryFn: createQueryFn(getStorageUsage),

@@ -13,7 +13,9 @@ jest.mock("../../assets/demo/assetBySha256", () => ({ abc123: 7 }));
 test("readFile returns the bytes at the asset's local URI", async () => {
   const file = new File(Paths.cache, "ExponentAsset-1.bin");
   file.write(Uint8Array.of(1, 2, 3));
-  jest.spyOn(Asset, "fromModule").mockReturnValue({ downloadAsync: async () => ({ localUri: file.uri }) });
+  jest
+    .spyOn(Asset, "fromModule")
+    .mockReturnValue({ downloadAsync: async () => ({ localUri: file.uri }) });
 
   expect([...(await deviceDemoContent.readFile("abc123"))]).toEqual([1, 2, 3]);
   expect(Asset.fromModule).toHaveBeenCalledWith(7);

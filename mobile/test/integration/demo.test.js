@@ -73,7 +73,9 @@ test("the demo holds a sample of every feature, offline on a first launch", asyn
   ]);
   expect(await device.call(listNewsletters)).toHaveLength(1);
   expect(await device.call(listCourses)).toHaveLength(2);
-  expect(JSON.stringify(await device.call(searchLibrary, { query: "engine fire" }))).toContain("QRH");
+  expect(JSON.stringify(await device.call(searchLibrary, { query: "engine fire" }))).toContain(
+    "QRH",
+  );
 });
 
 test("dates follow the device's clock", async () => {
@@ -112,7 +114,10 @@ test("exitDemo deletes the demo's database and files", async () => {
   await leaveDemo(device);
 
   await expectNoDemoStorage(device);
-  expect(selectAccount(device.store.getState())).toMatchObject({ status: "signedOut", isDemo: false });
+  expect(selectAccount(device.store.getState())).toMatchObject({
+    status: "signedOut",
+    isDemo: false,
+  });
 });
 
 test("the launch after a termination deletes the demo's database and files", async () => {
@@ -129,7 +134,9 @@ test("a start that fails leaves the device signed out, with no demo storage", as
   const recording = await device.adapters.demoContent.readRecording();
   device.adapters.demoContent = { readRecording: async () => ({ ...recording, bodyByUrl: {} }) };
 
-  await expect(enterDemo(device)).rejects.toMatchObject({ message: expect.stringContaining("build:demo") });
+  await expect(enterDemo(device)).rejects.toMatchObject({
+    message: expect.stringContaining("build:demo"),
+  });
 
   await expectNoDemoStorage(device);
   expect(selectAccount(device.store.getState()).status).toBe("signedOut");
