@@ -1,6 +1,12 @@
 import { RESERVED_BYTE_COUNT } from "@/services/download/transfer.service";
 import { listCourses } from "@/services/training/courses.service";
-import { getMediaPath, getMediaUris, repairCourseMedia } from "@/services/training/media.service";
+import {
+  getMediaPath,
+  getMediaUris,
+  repairCourseMedia,
+  requestCourseDownload,
+} from "@/services/training/media.service";
+import { updateSettings } from "@/store/settings.store";
 import { createLesson, createSlide } from "@test/factories/courses";
 import { createTestDevice } from "@test/testDevice";
 
@@ -100,6 +106,31 @@ test("a new edition downloads its new file, keeps the shared one and deletes the
 
   expect(await listStoredPaths(device)).toEqual(edition.media.map(getMediaPath).sort());
   expect(server.listRequests(new RegExp(image.sha256))).toHaveLength(1);
+});
+
+describe("on mobile data with Wi-Fi only set", () => {
+  async function signInOnMobileData() {
+    const { device, course } = await publishMediaCourse();
+    await device.store.dispatch(updateSettings({ isWifiOnly: true }));
+    device.adapters.network.setCellular(true);
+    await device.signIn();
+    return { device, course };
+  }
+
+  test("media is not downloaded automatically", async () => {
+    const { device } = await signInOnMobileData();
+
+    expect(await listStoredPaths(device)).toEqual([]);
+  });
+
+  test("requestCourseDownload downloads it", async () => {
+    const { device, course } = await signInOnMobileData();
+
+    await device.call(requestCourseDownload, course.id);
+    await device.waitForSync();
+
+    expect((await getCourse(device)).downloadState).toBe("ready");
+  });
 });
 
 test("a withdrawn course's files are deleted", async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Circle } from "react-native-svg";
+import Svg, { Circle } from "react-native-svg";
 
 import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
 import { createSignedInDevice } from "@test/testDevice";
@@ -131,6 +131,15 @@ describe("a chart", () => {
     const [, , lastOsloPoint, rigaPoint] = await findPoints(4);
 
     expect(rigaPoint.x).toBe(lastOsloPoint.x);
+  });
+
+  test("the canvas reaches the last point of series with different dates", async () => {
+    await renderChart([createSeries("Oslo", [1, 2]), createSeries("Riga", [3, 4], 2)]);
+
+    const lastPoint = (await findPoints(4)).at(-1);
+
+    const [canvas] = screen.UNSAFE_getAllByType(Svg);
+    expect(canvas.props.width).toBeGreaterThan(lastPoint.x);
   });
 
   test("the table names each value, and each gap", async () => {

@@ -22,19 +22,24 @@ export function CountTiles({ summary: { tiles, attentionItems } }) {
     else setIsSheetOpen(true);
   }
 
+  const pendingTile = (
+    <Tile
+      key="acknowledgements"
+      label={t("acknowledgements.pending")}
+      value={pendingItems.length}
+      icon="checkmark-circle"
+      onPress={pendingItems.length > 0 ? openPendingItems : undefined}
+    />
+  );
+  const [firstTile, ...otherTiles] = tiles.map(({ href, ...tile }) => (
+    <Tile key={href} {...tile} onPress={() => router.navigate(href)} />
+  ));
+
+  // Two rows, because one would wrap to three tiles and one on a tablet.
   return (
     <>
-      <Columns>
-        <Tile
-          label={t("acknowledgements.pending")}
-          value={pendingItems.length}
-          icon="checkmark-circle"
-          onPress={pendingItems.length > 0 ? openPendingItems : undefined}
-        />
-        {tiles.map(({ href, ...tile }) => (
-          <Tile key={href} {...tile} onPress={() => router.navigate(href)} />
-        ))}
-      </Columns>
+      <Columns>{[pendingTile, firstTile]}</Columns>
+      <Columns>{otherTiles}</Columns>
       <BottomSheet
         isVisible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

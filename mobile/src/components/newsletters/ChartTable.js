@@ -7,7 +7,7 @@ import { spacing, useTheme } from "@/theme";
 import { formatDate } from "@/utils/format";
 import { formatValue, listTableRows } from "@/utils/newsletters/charts";
 
-const MIN_COLUMN_WIDTH = 100;
+const MIN_COLUMN_WIDTH = 92;
 
 function TableRow({ cells, label, isHeader = false }) {
   const { colors } = useTheme();
@@ -45,7 +45,7 @@ export function ChartTable({ title, series, width }) {
   const describeValues = (values) =>
     values.map((value, index) => `${names[index]} ${formatCell(value, "noValueLabel")}`).join(", ");
   return (
-    <ScrollView horizontal>
+    <ScrollView horizontal persistentScrollbar>
       <View role="table" aria-label={title} style={{ width: tableWidth }}>
         <TableRow isHeader cells={[t("newsletters.chart.date"), ...names]} />
         {listTableRows(series).map(({ date, values }) => (

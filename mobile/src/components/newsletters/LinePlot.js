@@ -50,7 +50,7 @@ export function LinePlot({ series, width }) {
   const tickLabels = ticks.map(formatValue);
   const labelWidth = Math.max(...tickLabels.map(estimateWidth));
   const lineWidth = width - labelWidth - 2 * SIDE_INSET;
-  const sectionCount = ticks.length - 1;
+  const maxPointCount = Math.max(...series.map(({ points }) => points.length));
   const hasNegativeValues = ticks[0] < 0;
 
   // Points are given in pixels above the lowest tick, so the library sees no negative value.
@@ -79,13 +79,16 @@ export function LinePlot({ series, width }) {
         width={width - labelWidth}
         height={PLOT_HEIGHT}
         maxValue={PLOT_HEIGHT}
-        noOfSections={sectionCount}
+        noOfSections={ticks.length - 1}
         xOffset={0}
         xScale={1}
-        spacing={lineWidth / Math.max(dates.length - 1, 1)}
+        // The library sizes its canvas by this spacing and the longest series, and clips the rest.
+        spacing={lineWidth / Math.max(maxPointCount - 1, 1)}
         initialSpacing={SIDE_INSET}
         endSpacing={0}
         disableScroll
+        // The library runs its animation timers even when nothing is animated.
+        animationDuration={0}
         thickness={2}
         dataPointsRadius={3.5}
         areaChart={series.length === 1 && dates.length > 1 && !hasNegativeValues}

@@ -1,12 +1,10 @@
-// A stored picture. Its colours can carry meaning, so high contrast dims it and inverts nothing.
+// A stored picture.
 import { Image } from "expo-image";
 
-import { useTheme } from "@/theme";
-
-const HIGH_CONTRAST_OPACITY = 0.6;
+import { useDimmedStyle } from "@/components/training/useDimmedStyle";
 
 export function LessonImage({ uri, style, ...props }) {
-  const { isHighContrast } = useTheme();
+  const dimmedStyle = useDimmedStyle();
   return (
     <Image
       source={{ uri }}
@@ -14,7 +12,7 @@ export function LessonImage({ uri, style, ...props }) {
       cachePolicy="none"
       loading="eager"
       draggable={false}
-      style={[style, isHighContrast && { opacity: HIGH_CONTRAST_OPACITY }]}
+      style={[style, dimmedStyle]}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import * as Haptics from "expo-haptics";
 import { Stack, useRouter } from "expo-router";
 import { useCallback, useState } from "react";
 
+import { useHideRail } from "@/components/navigation/RailVisibility";
 import { reportFailure } from "@/components/notices/reportFailure";
 import { getAttemptHref } from "@/components/training/describeCourse";
 import { Question } from "@/components/training/Question";
@@ -14,7 +15,7 @@ import { t } from "@/i18n";
 import { useSaveQuizAnswersMutation, useSubmitQuizMutation } from "@/store/training.store";
 import { joinDetails } from "@/utils/format";
 
-// Leaving is confirmed, and the swipe of iOS would skip the question.
+// The swipe of iOS, like the rail, would leave the quiz without the confirmation.
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
 export function QuizPlayer({ session }) {
@@ -28,6 +29,7 @@ export function QuizPlayer({ session }) {
   const confirmLeaving = useCallback(() => setIsLeaving(true), []);
   const cancelLeaving = () => setIsLeaving(false);
   useBackHandler(true, confirmLeaving);
+  useHideRail(true);
 
   function saveProgress(changes) {
     const progress = { answers, questionIndex, ...changes };

@@ -3,11 +3,12 @@ import { useEventListener } from "expo";
 import { useIsFocused } from "expo-router";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { MediaFrame, MediaNotice } from "@/components/training/MediaFrame";
 import { StoredMedia } from "@/components/training/StoredMedia";
+import { useDimmedStyle } from "@/components/training/useDimmedStyle";
 import { Badge, BadgeGroup, Button, Text } from "@/components/ui";
 import { useDeviceViews } from "@/hooks/useDeviceViews";
 import { t } from "@/i18n";
@@ -16,6 +17,7 @@ import { selectSyncStatus } from "@/store/sync.store";
 const FULLSCREEN_OPTIONS = { enable: true };
 
 function StoredVideo({ uri, label, onError }) {
+  const dimmedStyle = useDimmedStyle();
   const player = useVideoPlayer(uri, (createdPlayer) => {
     createdPlayer.keepScreenOnWhilePlaying = true;
   });
@@ -31,15 +33,16 @@ function StoredVideo({ uri, label, onError }) {
       nativeControls
       playsInline
       fullscreenOptions={FULLSCREEN_OPTIONS}
-      // Android's default surface ignores the frame's rounded corners.
+      // Android's default surface ignores opacity and the frame's rounded corners.
       surfaceType="textureView"
-      style={styles.video}
+      style={[styles.video, dimmedStyle]}
     />
   );
 }
 
 function LinkedVideo({ url, label }) {
   const { WebPlayer } = useDeviceViews();
+  const dimmedStyle = useDimmedStyle();
   const { isOnline } = useSelector(selectSyncStatus);
   const [hasFailed, setHasFailed] = useState(false);
   if (!isOnline) {
@@ -61,7 +64,9 @@ function LinkedVideo({ url, label }) {
   return (
     <>
       <MediaFrame>
-        <WebPlayer url={url} label={label} onError={() => setHasFailed(true)} />
+        <View style={[styles.video, dimmedStyle]}>
+          <WebPlayer url={url} label={label} onError={() => setHasFailed(true)} />
+        </View>
       </MediaFrame>
       <BadgeGroup>
         <Badge icon="globe-outline" label={t("training.media.streamed")} />

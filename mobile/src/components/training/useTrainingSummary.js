@@ -22,7 +22,7 @@ function createAttentionItem(course, now) {
     subtitle: joinDetails(describeDueDate(course, now).label, describeProgress(course)),
     icon: "school",
     accent: isOverdue ? "red" : "violet",
-    rank: isOverdue ? ATTENTION_RANKS.high : ATTENTION_RANKS.low,
+    rank: isOverdue ? ATTENTION_RANKS.normal : ATTENTION_RANKS.low,
   };
 }
 

@@ -55,7 +55,7 @@ export default {
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
     video: "Video",
-    streamed: "Plays from your company's site, and needs a connection",
+    streamed: "Streamed: needs a connection",
     offline: "This video needs a connection",
     offlineHint: "It plays here when you are online.",
     unreachable: "This video could not be loaded",
