@@ -2,6 +2,7 @@
 
 import pytest
 
+from accounts.roles import Role
 from accounts.tests.factories import OrganizationFactory, UserFactory
 from core.models import CrewRole
 from core.tests.clients import create_api_client, create_console_client
@@ -29,9 +30,9 @@ def api_client(user):
 
 @pytest.fixture
 def administrator(organization):
-    return UserFactory(
-        organization=organization, crew_role=CrewRole.OTHER, is_staff=True, is_superuser=True
-    )
+    """An account with every role but identity custodian."""
+    roles = [role for role in Role.values if role != Role.IDENTITY_CUSTODIAN]
+    return UserFactory(organization=organization, crew_role=CrewRole.OTHER, roles=roles)
 
 
 @pytest.fixture

@@ -12,8 +12,14 @@ from django.utils import timezone
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 
-from accounts.errors import AccountDisabledError, InvalidCredentialsError, LockedOutError
+from accounts.errors import (
+    AccountDisabledError,
+    DeviceRevokedError,
+    InvalidCredentialsError,
+    LockedOutError,
+)
 from accounts.models import DeviceToken, User
+from accounts.roles import ROLE_PERMISSIONS
 
 MAX_LOGIN_NAME_LENGTH = 255  # The width of AccessAttempt.username.
 
@@ -43,6 +49,12 @@ class OrganizationBackend(ModelBackend):
             User().set_password(password)
             return None
         return user if password and user.check_password(password) else None
+
+    def get_group_permissions(self, user_obj: Any, obj: Any = None) -> set[str]:
+        """Take the permissions from the user's roles, where Django takes them from groups."""
+        if not user_obj.is_active or obj is not None:
+            return set()
+        return {permission for role in user_obj.roles for permission in ROLE_PERMISSIONS[role]}
 
 
 def authenticate_user(
@@ -75,11 +87,13 @@ class DeviceTokenAuthentication(TokenAuthentication):
     model = DeviceToken
 
     def authenticate_credentials(self, key: str) -> tuple[User, DeviceToken]:
-        """Answer 403 `disabled` for a disabled account, where DRF would answer 401."""
+        """Answer 403 for a revoked device or a disabled account, where DRF would answer 401."""
         devices = DeviceToken.objects.select_related("user__organization")
         device = devices.filter(key=key).first() if key.isascii() and key.isalnum() else None
         if device is None:
             raise AuthenticationFailed("Sign in again.")
+        if device.revoked_at:
+            raise DeviceRevokedError
         if not device.user.is_active:
             raise AccountDisabledError
         return device.user, device

@@ -22,3 +22,9 @@ class LockedOutError(ApplicationError):
         message = f"Too many failed attempts. Try again in {math.ceil(remaining_seconds / 60)} min."
         super().__init__("locked_out", message, status_code=429)
         self.headers = {"Retry-After": str(remaining_seconds)}
+
+
+class DeviceRevokedError(ApplicationError):
+    def __init__(self) -> None:
+        message = "Your company removed this device's access."
+        super().__init__("device_revoked", message, status_code=403)

@@ -1,4 +1,4 @@
-"""The browser's sign-in and password forms."""
+"""The browser's sign-in, password and second factor forms."""
 
 from typing import Any, cast
 
@@ -9,7 +9,8 @@ from unfold.widgets import UnfoldAdminPasswordWidget, UnfoldAdminTextInputWidget
 
 from accounts.authentication import authenticate_user
 from accounts.models import User
-from accounts.services import set_password
+from accounts.services.passwords import set_password
+from accounts.services.second_factor import discard_unconfirmed_authenticator
 from core.errors import ApplicationError
 
 
@@ -45,6 +46,8 @@ class ConsoleSignInForm(SignInForm):
                 "This account has no console access. Sign in with the Crewbinder app.",
                 code="no_console_access",
             )
+        # An earlier session may have seen the key of an unfinished setup.
+        discard_unconfirmed_authenticator(user=user)
 
 
 class ChoosePasswordForm(SetPasswordForm):
@@ -59,3 +62,29 @@ class ChoosePasswordForm(SetPasswordForm):
     def save(self, commit: bool = True) -> User:
         set_password(user=self.user, password=self.cleaned_data["new_password1"])
         return self.user
+
+
+class ForgotPasswordForm(forms.Form):
+    organization_code = forms.CharField(
+        max_length=50, widget=UnfoldAdminTextInputWidget({"autocapitalize": "characters"})
+    )
+    username_or_email = forms.CharField(
+        label="Username or e-mail address",
+        max_length=254,
+        widget=UnfoldAdminTextInputWidget({"autocomplete": "username", "autocapitalize": "none"}),
+    )
+
+
+class CurrentPasswordForm(forms.Form):
+    password = forms.CharField(
+        strip=False, widget=UnfoldAdminPasswordWidget({"autocomplete": "current-password"})
+    )
+
+
+class CodeForm(forms.Form):
+    code = forms.CharField(
+        max_length=20,
+        widget=UnfoldAdminTextInputWidget(
+            {"autofocus": True, "autocomplete": "one-time-code", "inputmode": "numeric"}
+        ),
+    )

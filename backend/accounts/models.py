@@ -5,11 +5,14 @@ from typing import ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
+from django.contrib.postgres.fields import ArrayField
 from django.core.validators import RegexValidator
 from django.db import models
 from django.db.models.functions import Upper
+from django.utils import timezone
 from rest_framework.authtoken.models import Token
 
+from accounts.roles import Role
 from core.models import CrewRole, OrganizationModel, UuidModel
 
 
@@ -43,7 +46,7 @@ class Organization(UuidModel):
 
 
 class CrewGroup(OrganizationModel):
-    """A fleet or base that narrows an audience. Console roles are Django's own groups."""
+    """A fleet or base that narrows an audience."""
 
     class Kind(models.TextChoices):
         FLEET = "fleet"
@@ -80,6 +83,7 @@ class User(OrganizationModel, AbstractBaseUser, PermissionsMixin):
     email = models.EmailField(
         "e-mail address", help_text="Receives password links and critical bulletins."
     )
+    pending_email = models.EmailField(blank=True, editable=False)
     crew_role = models.CharField(max_length=20, choices=CrewRole.choices)
     crew_groups = models.ManyToManyField(
         CrewGroup, verbose_name="groups", related_name="members", blank=True
@@ -89,8 +93,17 @@ class User(OrganizationModel, AbstractBaseUser, PermissionsMixin):
         default=True,
         help_text="A disabled account is signed out of each device at its next sync.",
     )
+    # accounts.services.roles writes both. An account has console access while it has a role.
+    roles = ArrayField(
+        models.CharField(max_length=20, choices=Role.choices), default=list, blank=True
+    )
     is_staff = models.BooleanField("console access", default=False)
+    reset_requested_at = models.DateTimeField(null=True, editable=False)
     created_at = models.DateTimeField(auto_now_add=True)
+
+    # Roles replace these two fields of PermissionsMixin.
+    is_superuser = False  # type: ignore[assignment]
+    groups = None  # type: ignore[assignment]
 
     objects = BaseUserManager()
 
@@ -99,6 +112,7 @@ class User(OrganizationModel, AbstractBaseUser, PermissionsMixin):
     class Meta:
         verbose_name = "account"
         ordering = ["name", "username"]
+        permissions = [("manage_roles", "Can grant and remove roles")]
         constraints = [
             models.UniqueConstraint(
                 "organization",
@@ -118,6 +132,31 @@ class User(OrganizationModel, AbstractBaseUser, PermissionsMixin):
     def get_full_name(self) -> str:
         return self.name
 
+    @property
+    def qualified_name(self) -> str:
+        return f"{self.name} ({self.username})"
+
+    @property
+    def has_custodian_request(self) -> bool:
+        return hasattr(self, "custodian_request")
+
+
+class CustodianRequest(UuidModel):
+    """A grant of the identity custodian role that waits for a second administrator."""
+
+    organization_lookup: ClassVar[str] = "user__organization"
+
+    user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="custodian_request")
+    requested_by = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    requested_at = models.DateTimeField(auto_now_add=True)
+
+    class Meta:
+        verbose_name = "approval"
+        default_permissions = ["view"]
+
+    def __str__(self) -> str:
+        return f"{self.user} as identity custodian"
+
 
 class DeviceToken(Token):
     """The bearer token of one device, so that signing out of one leaves the others signed in."""
@@ -130,9 +169,15 @@ class DeviceToken(Token):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="devices")
     device_name = models.CharField(max_length=100, blank=True)
     push_token = models.CharField(max_length=200, blank=True)
+    # No time of day is stored: it could be matched with the arrival of a confidential report.
+    last_synced_on = models.DateField("last sync", default=timezone.localdate)
+    revision_ids = ArrayField(models.UUIDField(), default=list)
+    revoked_at = models.DateTimeField(null=True)
 
     class Meta:
         verbose_name = "device"
+        default_permissions = ["view"]
+        permissions = [("revoke_device", "Can revoke device")]
 
     def __str__(self) -> str:
         return self.device_name or "Unnamed device"

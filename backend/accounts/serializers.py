@@ -42,3 +42,7 @@ class AccountSerializer(CamelCaseSerializer):
 
 class SessionSerializer(AccountSerializer):
     token = serializers.CharField()
+
+
+class DeviceStatusSerializer(CamelCaseSerializer):
+    revision_ids = serializers.ListField(child=serializers.UUIDField(), max_length=10_000)

@@ -10,8 +10,13 @@ from rest_framework.views import APIView
 from accounts.assignments import list_assignments
 from accounts.authentication import authenticate_user
 from accounts.models import User
-from accounts.serializers import AccountSerializer, CredentialsSerializer, SessionSerializer
-from accounts.services import register_device, sign_out_device
+from accounts.serializers import (
+    AccountSerializer,
+    CredentialsSerializer,
+    DeviceStatusSerializer,
+    SessionSerializer,
+)
+from accounts.services.devices import record_device_status, register_device, sign_out_device
 from core.api.views import DeviceView
 
 
@@ -53,3 +58,11 @@ class AssignmentsView(DeviceView):
     def get(self, request: Request) -> Response:
         """Return the user, their organization and the ids of the content assigned to them."""
         return Response(AccountSerializer(build_account(self.user)).data)
+
+
+class DeviceStatusView(DeviceView):
+    @extend_schema(request=DeviceStatusSerializer, responses={204: None})
+    def put(self, request: Request) -> Response:
+        """Report that this device synced today, and which revisions it holds."""
+        record_device_status(device=self.device, **self.validate_body(DeviceStatusSerializer))
+        return Response(status=204)

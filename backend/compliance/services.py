@@ -5,7 +5,7 @@ function afterwards, in the same transaction. Each appends only the difference, 
 again adds nothing.
 """
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -34,12 +34,24 @@ from training.models import Course, Edition
 
 
 @transaction.atomic
-def record_user_assignments(*, user: User) -> None:
-    _lock_organization(user.organization_id)
-    targets = list_user_targets(user=user) if user.is_active else []
+def record_user_assignments(*, users: Sequence[User]) -> None:
+    """Update the assignments of `users`, who belong to one organization."""
+    if not users:
+        return
+    _lock_organization(users[0].organization_id)
+    accounts = User.objects.filter(id__in=[user.id for user in users])
+    # Users with the same crew role and groups receive the same content.
+    targets_by_profile: dict[object, list[Target]] = {}
+    expected: list[tuple[UUID, Target]] = []
+    for user in accounts.filter(is_active=True).prefetch_related("crew_groups"):
+        profile = (user.crew_role, frozenset(user.crew_groups.all()))
+        if profile not in targets_by_profile:
+            targets_by_profile[profile] = list_user_targets(user=user)
+        expected += [
+            (user.id, target) for target in targets_by_profile[profile] if target.requires_ack
+        ]
     _append_difference(
-        current=list_current_assignments().filter(user=user),
-        expected=[(user.id, target) for target in targets if target.requires_ack],
+        current=list_current_assignments().filter(user__in=accounts), expected=expected
     )
 
 

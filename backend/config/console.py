@@ -13,7 +13,10 @@ UNFOLD = {
     ],
     "SHOW_VIEW_ON_SITE": False,
     "BORDER_RADIUS": "10px",
-    "STYLES": [lambda request: static("core/console.css")],
+    "STYLES": [
+        lambda request: static("core/console.css"),
+        lambda request: static("accounts/people.css"),
+    ],
     "LOGIN": {"form": "accounts.forms.ConsoleSignInForm"},
     "SIDEBAR": {"navigation": "core.admin.navigation.build_navigation"},
     "COLORS": {

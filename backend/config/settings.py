@@ -39,10 +39,13 @@ INSTALLED_APPS = [
     "django.contrib.sessions",
     "django.contrib.staticfiles",
     "axes",
+    "django_otp",
+    "django_otp.plugins.otp_totp",
     "drf_spectacular",
     "pgtrigger",
     "rest_framework",
     "accounts",
+    "audit",
     "documents",
     "annotations",
     "bulletins",
@@ -60,6 +63,8 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django_otp.middleware.OTPMiddleware",
+    "accounts.middleware.SecondFactorMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
@@ -140,6 +145,9 @@ LOGIN_URL = "admin:login"
 LOGIN_REDIRECT_URL = "admin:index"
 LOGOUT_REDIRECT_URL = "admin:index"
 
+CONSOLE_REQUIRES_SECOND_FACTOR = True
+OTP_TOTP_ISSUER = "Crewbinder"
+
 AXES_FAILURE_LIMIT = 5
 AXES_COOLOFF_TIME = timedelta(minutes=15)
 AXES_LOCKOUT_PARAMETERS = ["username"]
@@ -149,7 +157,7 @@ AXES_ENABLE_ADMIN = False
 
 SILENCED_SYSTEM_CHECKS = [
     "auth.W004",  # A username is unique in its organization, which OrganizationBackend handles.
-    "axes.W002",  # accounts.services reports a lockout itself, in the API's error shape.
+    "axes.W002",  # accounts.authentication reports a lockout itself, in the API's error shape.
     "axes.W006",  # The lockout ignores the address, because crews share hotel Wi-Fi.
 ]
 

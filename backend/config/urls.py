@@ -20,7 +20,7 @@ api_patterns = [
 
 urlpatterns = [
     path("", RedirectView.as_view(pattern_name="admin:index")),
-    path("account/", include("accounts.pages")),
+    path("account/", include("accounts.pages.urls")),
     path("drafts/", include("reports.desktop.urls")),
     path("console/", admin.site.urls),
     path("api/v1/", include(api_patterns)),

@@ -10,17 +10,25 @@ from core.queue import enqueue_on_commit
 from core.tasks import send_pending_emails
 
 
+def build_email(
+    *, recipient: str, subject: str, template_name: str, context: Mapping[str, Any]
+) -> OutgoingEmail:
+    body = render_to_string(template_name, context)
+    return OutgoingEmail(recipient=recipient, subject=" ".join(subject.split()), body=body)
+
+
+def queue_emails(emails: Iterable[OutgoingEmail]) -> None:
+    """Queue plain-text messages in the caller's transaction."""
+    OutgoingEmail.objects.bulk_create(emails, batch_size=1000)
+    enqueue_on_commit(send_pending_emails)
+
+
 def queue_email(
     *, recipients: Iterable[str], subject: str, template_name: str, context: Mapping[str, Any]
 ) -> None:
-    """Queue one plain-text message for each recipient, in the caller's transaction."""
-    body = render_to_string(template_name, context)
-    single_line_subject = " ".join(subject.split())
-    OutgoingEmail.objects.bulk_create(
-        (
-            OutgoingEmail(recipient=recipient, subject=single_line_subject, body=body)
-            for recipient in recipients
-        ),
-        batch_size=1000,
+    """Queue a copy of one message for each recipient."""
+    email = build_email(recipient="", subject=subject, template_name=template_name, context=context)
+    queue_emails(
+        OutgoingEmail(recipient=recipient, subject=email.subject, body=email.body)
+        for recipient in recipients
     )
-    enqueue_on_commit(send_pending_emails)

@@ -7,6 +7,8 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import User
+from audit.models import AuditAction
+from audit.services import record_audit_entry
 from core.audience import filter_by_audience
 from core.errors import ApplicationError
 from core.models import PublicationModel, PublicationStatus
@@ -43,6 +45,14 @@ def mark_published(content: PublicationModel, *, published_by: User) -> None:
     content.published_at = timezone.now()
     content.published_by = published_by
     content.save()
+    record_publication_entry(content, action=AuditAction.PUBLISHED, actor=published_by)
+
+
+def record_publication_entry(
+    content: PublicationModel, *, action: AuditAction, actor: User
+) -> None:
+    detail = str(content._meta.verbose_name).capitalize()
+    record_audit_entry(actor=actor, action=action, subject=str(content), detail=detail)
 
 
 def mark_withdrawn(content: PublicationT) -> PublicationT:

@@ -8,15 +8,10 @@ from django.db.models import Model, QuerySet
 
 ModelT = TypeVar("ModelT", bound=Model)
 
-# Roles and permissions are defined by the product, and are the same for every organization.
-SHARED_MODEL_LABELS = frozenset({"auth.Group", "auth.Permission"})
-
 
 def scope_to_organization(queryset: QuerySet[ModelT], organization_id: UUID) -> QuerySet[ModelT]:
     """Filter `queryset` by its model's `organization_lookup`. A model without one is an error."""
     label = queryset.model._meta.label
-    if label in SHARED_MODEL_LABELS:
-        return queryset
     lookup = getattr(queryset.model, "organization_lookup", None)
     if lookup is None:
         raise ImproperlyConfigured(f"{label} must define organization_lookup.")

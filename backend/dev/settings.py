@@ -28,6 +28,9 @@ SECURE_SSL_REDIRECT = False
 SESSION_COOKIE_SECURE = False
 CSRF_COOKIE_SECURE = False
 
+# The sample accounts have no authenticator.
+CONSOLE_REQUIRES_SECOND_FACTOR = False
+
 # The browser preview runs on another origin.
 CORS_ALLOW_ALL_ORIGINS = True
 CORS_URLS_REGEX = r"^/api/"

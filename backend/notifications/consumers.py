@@ -10,7 +10,7 @@ from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from rest_framework.exceptions import AuthenticationFailed
 
 from accounts.authentication import DeviceTokenAuthentication
-from accounts.errors import AccountDisabledError
+from accounts.errors import AccountDisabledError, DeviceRevokedError
 from notifications.services import get_organization_group, get_user_group
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10.0
@@ -53,7 +53,7 @@ class EventsConsumer(AsyncJsonWebsocketConsumer):
         except AuthenticationFailed:
             await self.close(CloseCode.NOT_AUTHENTICATED)
             return
-        except AccountDisabledError:
+        except (AccountDisabledError, DeviceRevokedError):
             await self.close(CloseCode.DISABLED)
             return
         # The base class leaves each of `groups` on disconnect.

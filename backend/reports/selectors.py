@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from django.contrib.auth.backends import ModelBackend
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
+from accounts.roles import Role
+from accounts.selectors import list_role_holders
 from core.scoping import scope_to_organization
 from reports.models import Attachment, Report, ReportStatus
 
@@ -32,11 +33,8 @@ def get_photo_or_404(*, reports: QuerySet[Report], report_id: UUID, key: UUID) -
 
 
 def list_safety_officers(*, organization_id: UUID) -> QuerySet[User]:
-    users = ModelBackend().with_perm("reports.review_report")
-    return scope_to_organization(users, organization_id).filter(is_staff=True)
+    return list_role_holders(organization_id=organization_id, roles=[Role.SAFETY_OFFICER])
 
 
 def is_identity_custodian(*, user: User) -> bool:
-    """Check for an explicit grant. `has_perm` would also accept any superuser."""
-    custodians = ModelBackend().with_perm("reports.reveal_reporter", include_superusers=False)
-    return custodians.filter(pk=user.pk).exists()
+    return user.has_perm("reports.reveal_reporter")

@@ -57,6 +57,8 @@ class UserFactory(CrewGroupsFactory):
     email = factory.LazyAttribute(lambda user: f"{user.username}@example.com")
     password = Password(PASSWORD)
     crew_role = CrewRole.CAPTAIN
+    roles = factory.LazyFunction(list)
+    is_staff = factory.LazyAttribute(lambda user: bool(user.roles))
 
 
 class DeviceTokenFactory(DjangoModelFactory):

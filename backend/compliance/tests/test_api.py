@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 from django.db import DatabaseError, connection
 
-from accounts.services import update_account
+from accounts.services.accounts import update_account
 from accounts.tests.factories import OrganizationFactory, UserFactory
 from bulletins.services import withdraw_bulletin
 from bulletins.tests.factories import create_published_bulletin

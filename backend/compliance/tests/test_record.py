@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import pytest
 
-from accounts.services import create_account, update_account
+from accounts.services.accounts import create_account, update_account
 from accounts.tests.factories import CrewGroupFactory, UserFactory
 from bulletins.services import withdraw_bulletin
 from bulletins.tests.factories import create_published_bulletin

@@ -5,7 +5,7 @@ from typing import Any
 from django import forms
 from django.contrib.admin.templatetags.admin_urls import admin_urlname
 from django.core.exceptions import PermissionDenied
-from django.db import connection
+from django.db import connection, transaction
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
@@ -14,11 +14,12 @@ from django.urls import reverse
 from unfold.decorators import action, display
 
 from accounts.models import User
+from audit.models import AuditAction
 from core.admin.base import AudienceModelAdmin, get_staff_user
 from core.admin.dialogs import run_dialog_action
 from core.audience import list_audience_users
 from core.models import PublicationModel, PublicationStatus
-from core.publishing import lock_publication
+from core.publishing import lock_publication, record_publication_entry
 
 STATUS_VARIANTS = {"Draft": "info", "Published": "success"}
 
@@ -41,6 +42,11 @@ class PublicationAdmin(AudienceModelAdmin):
 
     def withdraw_content(self, content: Any) -> None:
         raise NotImplementedError
+
+    @transaction.atomic
+    def withdraw_and_record(self, content: Any, actor: User) -> None:
+        self.withdraw_content(content)
+        record_publication_entry(content, action=AuditAction.WITHDRAWN, actor=actor)
 
     def get_preview_context(self, content: Any) -> dict[str, Any]:
         return {"is_publishable": content.status == PublicationStatus.DRAFT}
@@ -149,7 +155,7 @@ def create_withdraw_action(noun: str, description: str) -> Any:
         return run_dialog_action(
             request,
             content,
-            lambda: self.withdraw_content(content),
+            lambda: self.withdraw_and_record(content, get_staff_user(request)),
             success_message=f"“{content}” is withdrawn.",
             next_url=get_preview_url(content),
         )

@@ -6,6 +6,7 @@ from pathlib import Path
 from django.contrib.auth.hashers import make_password
 
 from accounts.models import CrewGroup, Organization, User
+from accounts.roles import Role
 from core.models import CrewRole
 
 LOGINS = json.loads((Path(__file__).parent.parent / "logins.json").read_text())
@@ -27,7 +28,11 @@ ACCOUNTS = (
     ("dispatcher", "Ren Tanaka", CrewRole.DISPATCH, ["Dublin"]),
     ("disabled", "Daniel Keller", CrewRole.FIRST_OFFICER, ["M200", "Lisbon"]),
 )
-STAFF_KEYS = ("administrator", "safetyOfficer", "identityCustodian")
+ROLES = {
+    "administrator": [Role.ADMINISTRATOR, Role.PUBLISHER, Role.SAFETY_OFFICER, Role.LINE_MANAGER],
+    "safetyOfficer": [Role.SAFETY_OFFICER],
+    "identityCustodian": [Role.IDENTITY_CUSTODIAN],
+}
 
 
 def seed_accounts() -> dict[str, User]:
@@ -51,8 +56,8 @@ def seed_accounts() -> dict[str, User]:
             password=password_hash,
             crew_role=crew_role,
             is_active=key != "disabled",
-            is_staff=key in STAFF_KEYS,
-            is_superuser=key == "administrator",
+            is_staff=key in ROLES,
+            roles=ROLES.get(key, []),
         )
         users[key].crew_groups.set(groups[group_name] for group_name in group_names)
     return users

@@ -1,23 +1,15 @@
-"""The first officer's reports, one in each state, and the permissions of the safety staff."""
+"""The first officer's reports, one in each state."""
 
 from datetime import timedelta
 from typing import Any
 
-from django.contrib.auth.models import Permission
 from django.utils import timezone
 
 from accounts.models import User
 from reports.models import Category, FlightRole, Report, ReportStatus, ReportType, UpdateSource
 
-PERMISSION_CODENAMES = {
-    "safetyOfficer": ["view_report", "review_report"],
-    "identityCustodian": ["view_report", "reveal_reporter"],
-}
-
 
 def seed_reports(users: dict[str, User]) -> None:
-    for key, codenames in PERMISSION_CODENAMES.items():
-        users[key].user_permissions.set(Permission.objects.filter(codename__in=codenames))
     reporter, officer = users["firstOfficer"], users["safetyOfficer"]
     now = timezone.now()
 

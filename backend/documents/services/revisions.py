@@ -11,6 +11,8 @@ from django.utils import timezone
 from django.utils.formats import date_format
 
 from accounts.models import User
+from audit.models import AuditAction
+from audit.services import record_audit_entry
 from core.errors import ApplicationError
 from core.queue import enqueue_on_commit
 from documents import files
@@ -80,6 +82,9 @@ def publish_revision(*, revision: Revision, published_by: User) -> Revision:
     revision.published_at = timezone.now()
     revision.published_by = published_by
     revision.save()
+    record_audit_entry(
+        actor=published_by, action=AuditAction.PUBLISHED, subject=str(revision), detail="Revision"
+    )
     propagate_document_change(document=revision.document)
     return revision
 

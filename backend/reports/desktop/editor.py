@@ -11,7 +11,7 @@ from django.shortcuts import redirect, render
 from django.utils import timezone
 from django.views.generic import TemplateView
 
-from accounts.pages import ConsoleThemeMixin
+from accounts.pages.base import ConsoleThemeMixin
 from core.errors import ApplicationError
 from reports.desktop.forms import DraftForm
 from reports.desktop.views import CrewView

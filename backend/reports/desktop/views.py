@@ -16,7 +16,7 @@ from django.views.generic import TemplateView
 
 from accounts.forms import SignInForm
 from accounts.models import User
-from accounts.pages import ConsoleThemeMixin
+from accounts.pages.base import ConsoleThemeMixin
 from core.files import stream_stored_file
 from reports.desktop.forms import BaseVersionForm
 from reports.desktop.session import end_session, get_session_user, start_session

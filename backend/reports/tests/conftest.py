@@ -1,5 +1,6 @@
 import pytest
 
+from accounts.roles import Role
 from core.tests.clients import create_console_client
 from reports.tests.factories import DraftFactory, ReportFactory, create_staff_user
 
@@ -16,7 +17,7 @@ def report(user):
 
 @pytest.fixture
 def officer(organization):
-    return create_staff_user(organization, "view_report", "review_report")
+    return create_staff_user(organization, Role.SAFETY_OFFICER)
 
 
 @pytest.fixture

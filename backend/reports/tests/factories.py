@@ -3,7 +3,6 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 import factory
-from django.contrib.auth.models import Permission
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
 from factory.django import DjangoModelFactory
@@ -36,10 +35,8 @@ class ReportFactory(DraftFactory):
     received_at = factory.LazyFunction(timezone.now)
 
 
-def create_staff_user(organization, *permission_codenames):
-    user = UserFactory(organization=organization, is_staff=True)
-    user.user_permissions.set(Permission.objects.filter(codename__in=permission_codenames))
-    return user
+def create_staff_user(organization, role):
+    return UserFactory(organization=organization, roles=[role])
 
 
 def build_upload(image=None, image_format="JPEG", name="photo.jpg", **save_options):

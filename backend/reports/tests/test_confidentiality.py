@@ -5,11 +5,11 @@ from datetime import UTC, datetime
 import pytest
 from django.contrib import admin
 from django.contrib.admin.models import LogEntry
-from django.contrib.auth.models import Group, Permission
 from django.db import DatabaseError, transaction
 from django.urls import reverse
 
 from accounts.models import User
+from accounts.roles import Role
 from accounts.tests.factories import UserFactory
 from core.admin.dialogs import get_change_url
 from core.models import CrewRole
@@ -43,7 +43,7 @@ def report(reporter):
 
 @pytest.fixture
 def custodian(organization):
-    return create_staff_user(organization, "view_report", "reveal_reporter")
+    return create_staff_user(organization, Role.IDENTITY_CUSTODIAN)
 
 
 @pytest.fixture
@@ -134,19 +134,20 @@ def test_working_a_report_writes_no_admin_log(officer_client, custodian_client, 
 
 
 @pytest.mark.parametrize("client_name", ["console_client", "officer_client"])
-def test_reveal_is_refused_for_a_superuser_and_an_officer(request, client_name, report):
+def test_reveal_is_refused_for_an_administrator_and_an_officer(request, client_name, report):
     client = request.getfixturevalue(client_name)
 
     assert post_action(client, report, "reveal", reason=REVEAL_REASON).status_code == 403
     assert not IdentityReveal.objects.exists()
 
 
-def test_reveal_permission_may_come_from_a_group(officer, officer_client, reporter, report):
-    group = Group.objects.create(name="Custodians")
-    group.permissions.add(Permission.objects.get(codename="reveal_reporter"))
-    officer.groups.add(group)
+def test_officer_with_the_custodian_role_may_reveal(officer, officer_client, reporter, report):
+    officer.roles.append(Role.IDENTITY_CUSTODIAN)
+    officer.save()
 
-    assert reporter.name in post_action(officer_client, report, "reveal", reason=REVEAL_REASON).text
+    response = post_action(officer_client, report, "reveal", reason=REVEAL_REASON)
+
+    assert reporter.name in response.text
 
 
 def test_reveal_needs_a_reason(custodian_client, reporter, report):

@@ -5,7 +5,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from django.test import Client
 
 from accounts.models import User
-from accounts.services import set_password
+from accounts.services.passwords import set_password
 from accounts.tests.factories import PASSWORD, UserFactory
 from reports.models import Report, ReportStatus
 from reports.tests.factories import NARRATIVE, DraftFactory, add_photo, build_upload

@@ -6,6 +6,7 @@ import pytest
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 
+from accounts.roles import Role
 from accounts.tests.factories import OrganizationFactory
 from core.admin.dialogs import get_change_url
 from core.models import OutgoingEmail
@@ -74,8 +75,8 @@ def test_message_length_counts_code_points(api_client, report, body, expected_st
 
 
 def test_submission_emails_only_the_officers_of_its_organization(api_client, organization, officer):
-    create_staff_user(organization, "view_report", "reveal_reporter")
-    create_staff_user(OrganizationFactory(), "view_report", "review_report")
+    create_staff_user(organization, Role.IDENTITY_CUSTODIAN)
+    create_staff_user(OrganizationFactory(), Role.SAFETY_OFFICER)
 
     put_report(api_client, uuid4(), submittedAt=SUBMITTED_AT)
 

@@ -4,7 +4,8 @@ from typing import Any
 from django.core.exceptions import ValidationError
 from django.core.management import BaseCommand, CommandError
 
-from accounts.services import build_password_url, create_organization
+from accounts.services.organizations import create_organization
+from accounts.services.passwords import build_password_url
 
 
 class Command(BaseCommand):

@@ -6,8 +6,10 @@
     {% if validlink %}
         You sign in with the organization code <strong>{{ form.user.organization.code }}</strong>
         and the username <strong>{{ form.user.username }}</strong>.
+        Password links go to <strong class="copyable">{{ form.user.email }}</strong>. If that is not
+        your own address, have it corrected first.
     {% else %}
-        It was used already or has expired. Ask your administrator to send a new one.
+        It was used already or has expired. <a class="text-link" href="{% url 'forgot-password' %}">Get a new one</a>.
     {% endif %}
 {% endblock %}
 

@@ -1,0 +1,41 @@
+"""The forms in the dialogs of an account's page."""
+
+from typing import Any
+
+from django import forms
+from django.shortcuts import get_object_or_404
+from django.utils.html import format_html
+from unfold.forms import BaseDialogForm
+from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget, UnfoldAdminEmailInputWidget
+
+from accounts.models import User
+from accounts.roles import ROLE_SUMMARIES, Role
+
+ROLE_CHOICES = [
+    (
+        role.value,
+        format_html(
+            '<span class="role-choice"><b>{}</b>{}</span>', role.label, ROLE_SUMMARIES[role]
+        ),
+    )
+    for role in Role
+]
+
+
+class RolesForm(BaseDialogForm):
+    roles = forms.MultipleChoiceField(
+        choices=ROLE_CHOICES, required=False, widget=UnfoldAdminCheckboxSelectMultipleWidget
+    )
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        organization_id = self.request.user.organization_id
+        user = get_object_or_404(User, pk=self.object_id, organization=organization_id)
+        requested_roles = [Role.IDENTITY_CUSTODIAN] if user.has_custodian_request else []
+        self.initial["roles"] = [*user.roles, *requested_roles]
+
+
+class EmailChangeForm(BaseDialogForm):
+    email = forms.EmailField(
+        label="New e-mail address", max_length=254, widget=UnfoldAdminEmailInputWidget
+    )
