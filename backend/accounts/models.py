@@ -158,6 +158,22 @@ class CustodianRequest(UuidModel):
         return f"{self.user} as identity custodian"
 
 
+class CrewImport(UuidModel):
+    """A previewed crew list that waits for its uploader's confirmation."""
+
+    organization_lookup: ClassVar[str] = "uploaded_by__organization"
+
+    uploaded_by = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    file_name = models.CharField(max_length=255)
+    content = models.BinaryField()
+
+    class Meta:
+        default_permissions = ()
+
+    def __str__(self) -> str:
+        return self.file_name
+
+
 class DeviceToken(Token):
     """The bearer token of one device, so that signing out of one leaves the others signed in."""
 

@@ -1,4 +1,4 @@
-"""The forms in the dialogs of an account's page."""
+"""The forms of an account's dialogs and of the import page."""
 
 from typing import Any
 
@@ -6,7 +6,11 @@ from django import forms
 from django.shortcuts import get_object_or_404
 from django.utils.html import format_html
 from unfold.forms import BaseDialogForm
-from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget, UnfoldAdminEmailInputWidget
+from unfold.widgets import (
+    UnfoldAdminCheckboxSelectMultipleWidget,
+    UnfoldAdminEmailInputWidget,
+    UnfoldAdminFileFieldWidget,
+)
 
 from accounts.models import User
 from accounts.roles import ROLE_SUMMARIES, Role
@@ -39,3 +43,15 @@ class EmailChangeForm(BaseDialogForm):
     email = forms.EmailField(
         label="New e-mail address", max_length=254, widget=UnfoldAdminEmailInputWidget
     )
+
+
+class ImportUploadForm(forms.Form):
+    file = forms.FileField(
+        label="Crew list",
+        help_text="A CSV file with a header row and at most 20,000 people.",
+        widget=UnfoldAdminFileFieldWidget({"accept": ".csv,.tsv,.txt"}),
+    )
+
+
+class ImportConfirmationForm(forms.Form):
+    import_id = forms.UUIDField()

@@ -12,6 +12,7 @@ from django.utils.html import format_html
 from unfold.decorators import display
 
 from accounts.admin.user_actions import UserActionsAdmin
+from accounts.admin.user_import import UserImportAdmin
 from accounts.models import User
 from accounts.roles import Role
 from accounts.services.accounts import create_account, update_account
@@ -30,7 +31,7 @@ class RoleFilter(admin.SimpleListFilter):
 
 
 @admin.register(User)
-class UserAdmin(UserActionsAdmin):
+class UserAdmin(UserActionsAdmin, UserImportAdmin):
     navigation_section = "People"
     navigation_icon = "person"
 

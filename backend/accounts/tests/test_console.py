@@ -1,5 +1,3 @@
-import re
-
 import pytest
 from django.test import Client
 from django.urls import reverse
@@ -7,6 +5,7 @@ from django.urls import reverse
 from accounts.models import User
 from accounts.services.passwords import build_password_url
 from accounts.tests.factories import PASSWORD, CrewGroupFactory, DeviceTokenFactory, UserFactory
+from accounts.tests.support import get_emailed_url
 from core.admin.dialogs import get_change_url
 from core.models import OutgoingEmail
 from core.tests.clients import confirm_dialog, create_staff_client
@@ -43,10 +42,6 @@ def choose_password(url):
     client.post(form_url, {"new_password1": NEW_PASSWORD, "new_password2": NEW_PASSWORD})
 
 
-def get_emailed_url():
-    return re.search(r"http\S+", OutgoingEmail.objects.get().body)[0]
-
-
 def test_staff_sign_in_with_the_organization_code(administrator):
     assert sign_in(administrator).url == reverse("admin:index")
 
@@ -78,7 +73,7 @@ def test_new_account_belongs_to_the_staff_organization(console_client, organizat
 def test_invitation_link_sets_the_password(console_client):
     add_account(console_client)
 
-    choose_password(get_emailed_url())
+    choose_password(get_emailed_url("ana@example.com"))
 
     assert User.objects.get(username="a.ruiz").check_password(NEW_PASSWORD)
 

@@ -26,6 +26,12 @@ def test_creates_an_administrator_without_a_password():
     assert not administrator.has_usable_password()
 
 
+def test_first_administrator_can_publish_but_not_read_reports():
+    run_command()
+
+    assert User.objects.get().roles == ["administrator", "publisher", "line_manager"]
+
+
 def test_prints_a_working_password_link(capsys):
     run_command()
 

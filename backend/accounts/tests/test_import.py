@@ -1,0 +1,156 @@
+from django.core.files.uploadedfile import SimpleUploadedFile
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
+from accounts.models import CrewGroup, User
+from accounts.roles import Role
+from accounts.tests.factories import CrewGroupFactory, UserFactory
+from accounts.tests.support import list_audit_entries, list_recipients
+from bulletins.tests.factories import create_published_bulletin
+from compliance.selectors import list_current_assignments
+from core.tests.clients import create_console_client
+
+IMPORT_URL = "/console/accounts/user/import/"
+HEADER = "Name,Username,E-mail,Crew role,Fleet,Status"
+ANA = "Ana Ruiz,a.ruiz,ana@example.com,First Officer,M200,"
+
+
+def preview(client, *rows):
+    file = SimpleUploadedFile("crew.csv", "\r\n".join([HEADER, *rows]).encode("utf-8-sig"))
+    return client.post(IMPORT_URL, {"file": file})
+
+
+def confirm(client, response):
+    return client.post(IMPORT_URL, {"import_id": response.context["crew_import"].pk}, follow=True)
+
+
+def import_rows(client, *rows):
+    return confirm(client, preview(client, *rows))
+
+
+def build_row(user, *, email=None, fleet="", status=""):
+    return f"{user.name},{user.username.upper()},{email or user.email},Captain,{fleet},{status}"
+
+
+def test_preview_creates_nothing(console_client):
+    preview(console_client, ANA)
+
+    assert (User.objects.count(), CrewGroup.objects.count(), list_recipients()) == (1, 0, [])
+
+
+def test_import_creates_the_account_and_its_group(console_client, organization):
+    import_rows(console_client, ANA)
+
+    user = User.objects.get(organization=organization, username="a.ruiz")
+    assert (user.name, user.crew_role, user.is_staff) == ("Ana Ruiz", "first_officer", False)
+    assert list(user.crew_groups.values_list("name", "kind")) == [("M200", "fleet")]
+
+
+def test_import_invites_only_active_accounts(console_client):
+    import_rows(console_client, ANA, "Ben,ben,ben@example.com,Cabin,,Disabled")
+
+    assert list_recipients() == ["ana@example.com"]
+
+
+def test_import_assigns_published_content(console_client, organization):
+    bulletin = create_published_bulletin(organization)
+
+    import_rows(console_client, ANA)
+
+    assert list_current_assignments().get(user__username="a.ruiz").target_id == bulletin.id
+
+
+def test_import_is_logged(console_client):
+    import_rows(console_client, ANA)
+
+    assert list_audit_entries() == [("accounts_imported", "1 added, 0 updated, 0 unchanged")]
+
+
+def test_same_file_again_has_nothing_to_import(console_client, user):
+    rows = [ANA, build_row(user, email="new@example.com", status="no")]
+    import_rows(console_client, *rows)
+
+    assert "nothing to import" in preview(console_client, *rows).text
+
+
+def test_confirming_twice_invites_once(console_client):
+    response = preview(console_client, ANA)
+
+    confirm(console_client, response)
+    confirm(console_client, response)
+
+    assert list_recipients() == ["ana@example.com"]
+
+
+def test_one_bad_row_blocks_the_whole_file(console_client):
+    response = preview(console_client, ANA, "Ben,ben,ben@example.com,Pilot,,")
+
+    assert "Line 3" in response.text
+    assert "crew_import" not in response.context
+
+
+def test_conflict_after_the_preview_imports_nothing(console_client, organization):
+    response = preview(console_client, "Ben,ben,ben@example.com,Cabin,,", ANA)
+    UserFactory(organization=organization, email="ana@example.com")
+
+    assert "Nothing was imported. Line 3" in confirm(console_client, response).text
+    assert not User.objects.filter(username="ben").exists()
+
+
+def test_import_only_proposes_the_address_of_an_account_in_use(console_client, user):
+    old_email = user.email
+
+    import_rows(console_client, build_row(user, email="new@example.com"))
+
+    user.refresh_from_db()
+    assert (user.email, user.pending_email) == (old_email, "new@example.com")
+
+
+def test_update_keeps_the_password_and_roles(console_client, second_administrator):
+    import_rows(console_client, build_row(second_administrator, fleet="M200"))
+
+    stored_user = User.objects.get(pk=second_administrator.pk)
+    assert stored_user.password == second_administrator.password
+    assert stored_user.roles == [Role.ADMINISTRATOR]
+
+
+def test_fleet_column_replaces_fleets_and_keeps_bases(console_client, organization, user):
+    base = CrewGroupFactory(organization=organization, name="Dublin", kind="base")
+    user.crew_groups.set([base, CrewGroupFactory(organization=organization)])
+
+    import_rows(console_client, build_row(user, fleet="M200; m300"))
+
+    assert {group.name for group in user.crew_groups.all()} == {"Dublin", "M200", "m300"}
+
+
+def test_import_cannot_disable_the_actor(console_client, administrator):
+    response = preview(console_client, build_row(administrator, status="Disabled"))
+
+    assert "You cannot disable your own account" in response.text
+
+
+def test_import_leaves_a_namesake_in_another_organization(console_client):
+    foreign_user = UserFactory(username="a.ruiz", name="Foreign pilot")
+
+    import_rows(console_client, ANA)
+
+    foreign_user.refresh_from_db()
+    assert foreign_user.name == "Foreign pilot"
+
+
+def test_another_administrator_cannot_confirm_the_preview(console_client, second_administrator):
+    confirm(create_console_client(second_administrator), preview(console_client, ANA))
+
+    assert not User.objects.filter(username="a.ruiz").exists()
+
+
+def test_query_count_does_not_grow_with_the_rows(console_client):
+    def count_queries(prefix, row_count):
+        names = [f"{prefix}{index}" for index in range(row_count)]
+        with CaptureQueriesContext(connection) as queries:
+            import_rows(
+                console_client, *(f"A,{name},{name}@example.com,FO,{prefix}," for name in names)
+            )
+        return len(queries)
+
+    assert count_queries("a", 2) == count_queries("b", 40)
