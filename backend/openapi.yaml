@@ -416,6 +416,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /device-status:
+    put:
+      operationId: device_status_update
+      description: Report that this device synced today, and which revisions it holds.
+      tags:
+      - device-status
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceStatusRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /documents:
     get:
       operationId: documents_retrieve
@@ -2061,6 +2084,21 @@ components:
         * `cabin` - Cabin crew
         * `dispatch` - Dispatcher
         * `other` - Other
+    DeviceStatusRequest:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        revisionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+      required:
+      - revisionIds
     Document:
       type: object
       description: |-

@@ -57,7 +57,7 @@ class ConfirmEmailView(ConsoleThemeMixin, FormView[CurrentPasswordForm]):
     def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
         user = find_user_by_email_token(kwargs["token"])
         if user is None:
-            return self.render_to_response(self.get_context_data(title="This link no longer works"))
+            return self.render_to_response(self.get_context_data())
         self.account = user
         return super().dispatch(request, *args, **kwargs)
 

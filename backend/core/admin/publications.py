@@ -3,7 +3,6 @@
 from typing import Any
 
 from django import forms
-from django.contrib.admin.templatetags.admin_urls import admin_urlname
 from django.core.exceptions import PermissionDenied
 from django.db import connection, transaction
 from django.db.models import QuerySet
@@ -25,7 +24,8 @@ STATUS_VARIANTS = {"Draft": "info", "Published": "success"}
 
 
 def get_preview_url(content: PublicationModel) -> str:
-    return reverse(admin_urlname(content._meta, "preview"), args=[content.id])
+    options = content._meta
+    return reverse(f"admin:{options.app_label}_{options.model_name}_preview", args=[content.id])
 
 
 class PublicationAdmin(AudienceModelAdmin):

@@ -1,5 +1,7 @@
 {% extends "core/public_page.html" %}
 
+{% block heading %}{% if view.account %}{{ title }}{% else %}This link no longer works{% endif %}{% endblock %}
+
 {% block introduction %}
     {% if view.account %}
         Enter the password of <strong>{{ view.account.username }}</strong> to send its password links to
