@@ -252,7 +252,8 @@ describe("revisions", () => {
     const { id } = device.server.publishRevision(document, { effectiveDate: "2099-01-15" });
     await device.sync();
     await renderReader(library, { params: { revisionId: id } });
-    expect(await screen.findByText("Not yet in force. Effective on 15 Jan 2099")).toBeOnTheScreen();
+    expect(await screen.findByText("Not yet in force")).toBeOnTheScreen();
+    expect(screen.getByText("Rev 2 · Effective on 15 Jan 2099")).toBeOnTheScreen();
   });
 
   test("a revision that requires acknowledgement shows its banner and is recorded as opened", async () => {

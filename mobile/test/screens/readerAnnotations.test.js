@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
+import { createAnnotation } from "@/services/annotations/annotations.service";
 import { getWordBox } from "@test/factories/pageText";
 import { TABLET_WINDOW } from "@test/renderApp";
 import {
@@ -98,6 +99,20 @@ describe("selection", () => {
 });
 
 describe("notes", () => {
+  test("the annotationId parameter opens the annotation's page", async () => {
+    const library = await createDeviceWithDocument({ pages: createPages(TEXTS) });
+    const { id: documentId, currentRevisionId: revisionId } = library.document;
+    const range = { firstWord: 0, lastWord: 1 };
+    const { id } = await library.device.call(createAnnotation, {
+      documentId,
+      revisionId,
+      page: 3,
+      range,
+    });
+    await renderReader(library, { params: { annotationId: id } });
+    expect(await findCurrentPage(3)).toBeOnTheScreen();
+  });
+
   test("a note on a selection gets a marker that opens it", async () => {
     await renderQrh();
     await selectWords(1, getWordPoint(1, 2));

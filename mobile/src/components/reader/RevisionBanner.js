@@ -4,7 +4,6 @@ import { useReader } from "@/components/reader/ReaderContext";
 import { Banner } from "@/components/ui";
 import { t } from "@/i18n";
 import { useGetDocumentQuery } from "@/store/library.store";
-import { formatDate } from "@/utils/format";
 
 export function RevisionBanner({ onOpenRevision }) {
   const { document: openedDocument, revision: openedRevision } = useReader();
@@ -19,7 +18,7 @@ export function RevisionBanner({ onOpenRevision }) {
   const { currentRevision } = document;
   const canSwitch = currentRevision.isInForce && currentRevision.isReadable;
   const message = revision?.isFuture
-    ? t("reader.revision.future", { date: formatDate(revision.effectiveDate) })
+    ? t("reader.revision.future")
     : t("reader.revision.superseded", { version: currentRevision.version });
   return (
     <Banner

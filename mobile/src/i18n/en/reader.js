@@ -11,7 +11,7 @@ export default {
     damagedHint: "It will be downloaded again when you are online.",
   },
   revision: {
-    future: "Not yet in force. Effective on %{date}",
+    future: "Not yet in force",
     superseded: "Superseded by Rev %{version}",
     unassigned: "This document is no longer assigned to you",
     open: "Open Rev %{version}",
