@@ -26,7 +26,7 @@ async function startDemo(page) {
 async function fileReport(page) {
   await page.getByRole("tab", { name: "Reports" }).tap();
   await tapButton(page, "New report");
-  await tapButton(page, "Hazard report");
+  await page.getByRole("dialog").getByRole("button", { name: "Hazard report" }).tap();
   await page.getByLabel("What happened").fill(NARRATIVE);
   await tapButton(page, "Submit");
   await expect(page.getByText(/^Reference \w{4}-\w{2}$/)).toBeVisible();

@@ -2,6 +2,7 @@
 import { Stack } from "expo-router";
 import { useSelector } from "react-redux";
 
+import { DemoLayout } from "@/components/demo/DemoLayout";
 import { NoticeHost } from "@/components/notices/NoticeHost";
 import { NavigationTheme } from "@/components/root/NavigationTheme";
 import { RecoveryScreen } from "@/components/root/RecoveryScreen";
@@ -14,16 +15,18 @@ export default function RootLayout() {
   const isSignedIn = status === "signedIn";
   return (
     <NavigationTheme>
-      <NoticeHost>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="(app)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn || needsSignIn}>
-            <Stack.Screen name="sign-in" />
-          </Stack.Protected>
-        </Stack>
-      </NoticeHost>
+      <DemoLayout>
+        <NoticeHost>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn || needsSignIn}>
+              <Stack.Screen name="sign-in" />
+            </Stack.Protected>
+          </Stack>
+        </NoticeHost>
+      </DemoLayout>
     </NavigationTheme>
   );
 }

@@ -7,7 +7,7 @@ import { findPageText } from "@/db/pageText.repository";
 import { acknowledgeTarget } from "@/services/acknowledgements.service";
 import { createAnnotation } from "@/services/annotations/annotations.service";
 import { createTab } from "@/services/annotations/tabs.service";
-import { listBulletins, setChecklistItem } from "@/services/bulletins.service";
+import { listBulletins, markBulletinRead } from "@/services/bulletins.service";
 import { listLibrary } from "@/services/library.service";
 import { flushOutbox } from "@/services/sync/flush.service";
 import { completeLesson, listCourses } from "@/services/training/courses.service";
@@ -98,10 +98,8 @@ async function addMarks(context, { id: documentId, code, currentRevision: revisi
 
 async function acknowledgeBulletin(context) {
   const bulletins = await listBulletins(context);
-  const { id, checklist } = bulletins.find(({ level }) => level === ACKNOWLEDGED_BULLETIN_LEVEL);
-  for (const item of checklist) {
-    await setChecklistItem(context, { bulletinId: id, itemId: item.id, isChecked: true });
-  }
+  const { id } = bulletins.find(({ level }) => level === ACKNOWLEDGED_BULLETIN_LEVEL);
+  await markBulletinRead(context, id);
   await acknowledgeTarget(context, { targetType: "bulletin", targetId: id });
 }
 

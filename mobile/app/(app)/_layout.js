@@ -1,7 +1,6 @@
 // The screens of a signed-in account. On a tablet the rail stays beside all of them.
 import { Stack } from "expo-router";
 
-import { DemoLayout } from "@/components/demo/DemoLayout";
 import { RailLayout } from "@/components/navigation/RailLayout";
 import { useNotificationTaps } from "@/hooks/useNotificationTaps";
 import { SyncNotices } from "@/components/sync/SyncNotices";
@@ -11,11 +10,9 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function AccountLayout() {
   useNotificationTaps();
   return (
-    <DemoLayout>
-      <RailLayout>
-        <Stack screenOptions={{ headerShown: false }} />
-        <SyncNotices />
-      </RailLayout>
-    </DemoLayout>
+    <RailLayout>
+      <Stack screenOptions={{ headerShown: false }} />
+      <SyncNotices />
+    </RailLayout>
   );
 }

@@ -6,6 +6,11 @@ import time_machine
 import uvicorn
 from django.core.management import BaseCommand, call_command
 
+from accounts.models import User
+from dev.seeding.accounts import LOGINS
+from dev.seeding.reports import create_message
+from reports.models import Report, ReportStatus
+
 
 class Command(BaseCommand):
     help = "Seed the database and serve it with the clock stopped, for `npm run build:demo`."
@@ -17,4 +22,16 @@ class Command(BaseCommand):
     def handle(self, *args: Any, port: int, now: datetime, **options: Any) -> None:
         with time_machine.travel(now, tick=False):
             call_command("seed")
+            add_unread_message()
             uvicorn.run("config.asgi:application", port=port, log_level="warning")
+
+
+def add_unread_message() -> None:
+    """The seeded thread waits for the officer. In the demo it waits for the visitor."""
+    create_message(
+        Report.objects.get(status=ReportStatus.UNDER_REVIEW),
+        age_days=1,
+        officer=User.objects.get(username=LOGINS["accounts"]["safetyOfficer"]),
+        body="That is too little. We are reviewing this pairing with Crew Planning. "
+        "Was the transfer as long on the other nights?",
+    )

@@ -12,7 +12,7 @@ export default {
   missingSize: "%{size} to download",
   missingSizeOffline: "%{size} to download when you are online",
   wifiOnly: "Wi-Fi only",
-  wifiOnlyHint: "Automatic downloads wait for Wi-Fi. Those that you ask for do not.",
+  wifiOnlyHint: "Automatic downloads wait for Wi-Fi",
   readinessHint: "Verify your manuals before a trip",
   storage: "Storage",
   storageUsed: "%{size} used",

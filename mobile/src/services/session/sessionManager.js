@@ -179,7 +179,7 @@ function createSessionManager(adapters) {
   async function exitDemo() {
     if (!session?.isDemo) return;
     // The screens unmount while their store is still open.
-    events.accountChanged.emit({ status: "signedOut" });
+    events.accountChanged.emit({ status: "signedOut", isDemo: false });
     await closeSession();
     await emitAccount();
     await deleteDemoStorage(adapters);
