@@ -46,7 +46,14 @@ class AssignmentEvent(RecordEntry):
     class Meta(RecordEntry.Meta):
         verbose_name = "assignment"
         default_permissions = ["view"]
-        indexes = [models.Index(fields=["target_id", "user", "id"])]
+        indexes = [
+            models.Index(fields=["target_id", "user", "id"]),
+            models.Index(
+                fields=["target_id", "user"],
+                condition=models.Q(is_assigned=False),
+                name="assignment_removals",
+            ),
+        ]
 
     def __str__(self) -> str:
         return self.target_title
@@ -74,3 +81,18 @@ class Acknowledgement(UuidModel, RecordEntry):
 
     def __str__(self) -> str:
         return f"Acknowledgement of {self.target_type} {self.target_id}"
+
+
+class Reminder(models.Model):
+    """The date of an assignment's latest reminder e-mail. It is no part of the record."""
+
+    organization_lookup: ClassVar[str] = "assignment__user__organization"
+
+    assignment = models.OneToOneField(AssignmentEvent, on_delete=models.CASCADE, primary_key=True)
+    sent_on = models.DateField()
+
+    class Meta:
+        default_permissions = []
+
+    def __str__(self) -> str:
+        return f"Reminder of assignment {self.pk}"

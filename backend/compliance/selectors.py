@@ -5,9 +5,12 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
+from django.utils import timezone
 
 from accounts.models import User
+from compliance.deadlines import build_due_date
 from compliance.models import ACKNOWLEDGEABLE_TYPES, Acknowledgement, AssignmentEvent, TargetType
+from documents.selectors import list_superseded_revisions
 
 SAME_USER_AND_TARGET = Q(
     user=OuterRef("user"), target_type=OuterRef("target_type"), target_id=OuterRef("target_id")
@@ -32,27 +35,44 @@ def list_current_assignments() -> QuerySet[AssignmentEvent]:
     return AssignmentEvent.objects.filter(~Exists(later_events), is_assigned=True)
 
 
+def list_later_events(as_of: datetime) -> QuerySet[AssignmentEvent]:
+    return AssignmentEvent.objects.filter(
+        SAME_USER_AND_TARGET, id__gt=OuterRef("id"), recorded_at__lte=as_of
+    )
+
+
+def list_counted_acknowledgements(as_of: datetime) -> QuerySet[Acknowledgement]:
+    """An acknowledgement counts from its device time, or its receipt if that clock was ahead."""
+    return Acknowledgement.objects.filter(Q(acked_at__lte=as_of) | Q(synced_at__lte=as_of))
+
+
 def annotate_compliance(
     events: QuerySet[AssignmentEvent], *, as_of: datetime | None = None
 ) -> QuerySet[Any]:
     """Reduce `events` to one row for each user and target that is assigned or acknowledged.
 
-    A row's `recorded_at` is when it was assigned. Its `acked_at` and `synced_at` are null unless
-    it `is_acknowledged`. With `as_of`, an acknowledgement counts from its device time, or from its
-    receipt if the device's clock was ahead.
+    A row's `recorded_at` is when it was assigned. Its `acked_at`, `synced_at` and `content_hash`
+    are null unless it `is_acknowledged`. `as_of` defaults to now.
     """
-    later_events = AssignmentEvent.objects.filter(SAME_USER_AND_TARGET, id__gt=OuterRef("id"))
-    acknowledgements = Acknowledgement.objects.filter(SAME_USER_AND_TARGET)
-    if as_of is not None:
-        events = events.filter(recorded_at__lte=as_of)
-        later_events = later_events.filter(recorded_at__lte=as_of)
-        acknowledgements = acknowledgements.filter(Q(acked_at__lte=as_of) | Q(synced_at__lte=as_of))
-    return events.filter(
-        ~Exists(later_events.filter(is_assigned=True)),
-        ~Exists(later_events) | Exists(acknowledgements),
-        is_assigned=True,
-    ).annotate(
-        is_acknowledged=Exists(acknowledgements),
-        acked_at=Subquery(acknowledgements.values("acked_at")),
-        synced_at=Subquery(acknowledgements.values("synced_at")),
+    as_of = as_of or timezone.now()
+    acknowledgements = list_counted_acknowledgements(as_of).filter(SAME_USER_AND_TARGET)
+    later_events = list_later_events(as_of)
+    superseded_ids = list_superseded_revisions(as_of=as_of).values("id")
+    return (
+        events.filter(
+            ~Exists(later_events.filter(is_assigned=True)),
+            # Every later event is a removal here. Saying so lets PostgreSQL read only those.
+            ~Exists(later_events.filter(is_assigned=False)) | Exists(acknowledgements),
+            is_assigned=True,
+            recorded_at__lte=as_of,
+        )
+        .alias(is_acknowledged=Exists(acknowledgements))
+        .annotate(
+            acked_at=Subquery(acknowledgements.values("acked_at")),
+            synced_at=Subquery(acknowledgements.values("synced_at")),
+            content_hash=Subquery(acknowledgements.values("content_hash")),
+            due_date=build_due_date(as_of),
+            is_superseded=Q(target_id__in=superseded_ids),
+        )
+        .annotate(is_late=Q(due_date__lt=as_of.date()))
     )

@@ -28,7 +28,6 @@ from compliance.targets import (
 from core.audience import list_audience_users
 from core.errors import ApplicationError
 from documents.models import Document
-from documents.selectors import list_published_revisions
 from notifications.services import notify_user
 from training.models import Course, Edition
 
@@ -38,7 +37,7 @@ def record_user_assignments(*, users: Sequence[User]) -> None:
     """Update the assignments of `users`, who belong to one organization."""
     if not users:
         return
-    _lock_organization(users[0].organization_id)
+    lock_organization(users[0].organization_id)
     accounts = User.objects.filter(id__in=[user.id for user in users])
     # Users with the same crew role and groups receive the same content.
     targets_by_profile: dict[object, list[Target]] = {}
@@ -57,20 +56,20 @@ def record_user_assignments(*, users: Sequence[User]) -> None:
 
 @transaction.atomic
 def record_document_assignments(*, document: Document) -> None:
-    _lock_organization(document.organization_id)
-    revisions = list_published_revisions().filter(document=document)
+    lock_organization(document.organization_id)
+    revisions = document.revisions.exclude(published_at=None).defer("structure")
     _record_audiences(build_revision_targets(revisions))
 
 
 @transaction.atomic
 def record_bulletin_assignments(*, bulletin: Bulletin) -> None:
-    _lock_organization(bulletin.organization_id)
+    lock_organization(bulletin.organization_id)
     _record_audiences(build_bulletin_targets(Bulletin.objects.filter(id=bulletin.id)))
 
 
 @transaction.atomic
 def record_course_assignments(*, course: Course) -> None:
-    _lock_organization(course.organization_id)
+    lock_organization(course.organization_id)
     _record_audiences(build_course_targets(Course.objects.filter(id=course.id)))
 
 
@@ -88,7 +87,7 @@ def record_course_completion(*, user: User, edition: Edition, completed_at: date
     )
 
 
-def _lock_organization(organization_id: UUID) -> None:
+def lock_organization(organization_id: UUID) -> None:
     """Serialize the writers, so that a publication sees a concurrent account change."""
     Organization.objects.select_for_update(no_key=True).get(id=organization_id)
 

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from accounts.models import User
@@ -13,7 +13,7 @@ from compliance.models import TargetType
 from core.models import AudienceModel
 from core.scoping import scope_to_organization
 from documents.models import Revision
-from documents.selectors import list_assigned_revisions, list_published_revisions
+from documents.selectors import list_assigned_revisions, list_superseded_revisions
 from training.models import Course
 from training.selectors import list_assigned_courses
 
@@ -34,13 +34,8 @@ class Target:
 
 
 def build_revision_targets(revisions: QuerySet[Revision]) -> list[Target]:
-    replacements = list_published_revisions().filter(
-        Q(effective_date__gt=OuterRef("effective_date"))
-        | Q(effective_date=OuterRef("effective_date"), published_at__gt=OuterRef("published_at")),
-        document=OuterRef("document"),
-        effective_date__lte=timezone.now().date(),
-    )
-    annotated = revisions.select_related("document").annotate(is_replaced=Exists(replacements))
+    superseded_ids = list_superseded_revisions(as_of=timezone.now()).values("id")
+    annotated = revisions.select_related("document").annotate(is_replaced=Q(id__in=superseded_ids))
     return [
         Target(
             type=TargetType.REVISION,
@@ -49,6 +44,7 @@ def build_revision_targets(revisions: QuerySet[Revision]) -> list[Target]:
             audience=revision.document,
             content_hash=revision.content_hash,
             requires_ack=revision.requires_ack,
+            is_withdrawn=revision.withdrawn_at is not None,
             is_superseded=revision.is_replaced,
         )
         for revision in annotated

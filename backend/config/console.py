@@ -17,6 +17,7 @@ UNFOLD = {
         lambda request: static("core/console.css"),
         lambda request: static("accounts/people.css"),
     ],
+    "DASHBOARD_CALLBACK": "dashboard.context.add_dashboard_context",
     "LOGIN": {"form": "accounts.forms.ConsoleSignInForm"},
     "SIDEBAR": {"navigation": "core.admin.navigation.build_navigation"},
     "COLORS": {

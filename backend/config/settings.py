@@ -11,6 +11,7 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 from config.console import UNFOLD  # noqa: F401
 
@@ -26,9 +27,13 @@ REDIS_URL = env.str("REDIS_URL", default="")
 EMAIL_URL = env.str("EMAIL_URL", default="")
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="")
 MEDIA_ROOT = env.str("MEDIA_ROOT", default="")
+S3_BUCKET_NAME = env.str("S3_BUCKET_NAME", default="")
 
 INSTALLED_APPS = [
-    "core",  # First, so that its templates replace those of the admin.
+    # These two are first, so that their templates replace those of the admin.
+    "core",
+    "dashboard",
+    "servestatic",
     "unfold",
     "unfold.contrib.forms",
     "django.contrib.admin",
@@ -57,8 +62,9 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "core.health.HealthMiddleware",
     "django.middleware.security.SecurityMiddleware",
-    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "servestatic.middleware.ServeStaticMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -94,6 +100,7 @@ ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname] if PUBLIC_URL else []
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SESSION_COOKIE_SECURE = True
 SESSION_COOKIE_AGE = 12 * 60 * 60
 CSRF_COOKIE_SECURE = True
@@ -107,6 +114,7 @@ if DATABASE_URL:
     DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 10,
     }
 
 # Files. Uploads have no public URL: views stream them to their audience.
@@ -115,8 +123,21 @@ STATIC_URL = "static/"
 STATIC_ROOT = env.str("STATIC_ROOT", default=str(BASE_DIR / "var" / "static"))
 STORAGES: dict[str, Any] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
-    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
+    "staticfiles": {"BACKEND": "servestatic.storage.CompressedManifestStaticFilesStorage"},
 }
+if S3_BUCKET_NAME:
+    # boto3 reads the credentials from AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY.
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": S3_BUCKET_NAME,
+            "endpoint_url": env.str("S3_ENDPOINT_URL", default="") or None,
+            "region_name": env.str("S3_REGION", default="") or None,
+            "file_overwrite": False,
+            # A larger file is read through the disk. The default keeps any file in memory.
+            "max_memory_size": 8 * 1024 * 1024,
+        },
+    }
 
 # Mail
 
@@ -159,6 +180,7 @@ SILENCED_SYSTEM_CHECKS = [
     "auth.W004",  # A username is unique in its organization, which OrganizationBackend handles.
     "axes.W002",  # accounts.authentication reports a lockout itself, in the API's error shape.
     "axes.W006",  # The lockout ignores the address, because crews share hotel Wi-Fi.
+    "security.W021",  # HSTS preloading covers a whole domain, so its owner decides on it.
 ]
 
 # API
@@ -209,7 +231,12 @@ CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_QUEUES = {name: {"routing_key": name} for name in ("default", "rendering")}
 CELERY_TASK_ROUTES = {"documents.tasks.process_page_range": {"queue": "rendering"}}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
+    "schedule-reminders": {
+        "task": "compliance.tasks.schedule_reminders",
+        "schedule": crontab(minute="0"),
+    },
     "resume-rendering": {"task": "documents.tasks.resume_rendering", "schedule": 60},
     "send-pending-emails": {"task": "core.tasks.send_pending_emails", "schedule": 60},
 }
@@ -229,12 +256,17 @@ CHANNEL_LAYERS: dict[str, Any] = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {"redacting": {"()": "core.log_format.RedactingFormatter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
         "django": {"handlers": [], "level": "ERROR"},
         # Its warnings name the account and the address of each failed sign-in.
         "axes": {"level": "ERROR"},
+        # Below WARNING, these hold client addresses, password links and search terms.
+        **{
+            name: {"handlers": [], "level": "WARNING", "propagate": True}
+            for name in ("uvicorn", "uvicorn.access", "uvicorn.error")
+        },
     },
 }

@@ -13,7 +13,6 @@ REQUIRED_SETTINGS = (
     "REDIS_URL",
     "EMAIL_URL",
     "DEFAULT_FROM_EMAIL",
-    "MEDIA_ROOT",
 )
 
 
@@ -25,8 +24,11 @@ def is_setting_empty(name: str) -> bool:
 
 
 def check_required_settings(**kwargs: Any) -> list[Error]:
-    return [
-        Error(f"The environment variable {name} is not set.", id="core.E001")
+    messages = [
+        f"The environment variable {name} is not set."
         for name in REQUIRED_SETTINGS
         if is_setting_empty(name)
     ]
+    if bool(settings.MEDIA_ROOT) == bool(settings.S3_BUCKET_NAME):
+        messages.append("Set exactly one of MEDIA_ROOT and S3_BUCKET_NAME.")
+    return [Error(message, id="core.E001") for message in messages]

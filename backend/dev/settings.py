@@ -43,6 +43,6 @@ CELERY_BEAT_SCHEDULE_FILENAME = str(VAR_DIRECTORY / "celerybeat-schedule")
 # Static files are served from the apps, with no collectstatic step.
 STATIC_ROOT = None
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
-WHITENOISE_USE_FINDERS = True
-WHITENOISE_AUTOREFRESH = True
-WHITENOISE_MAX_AGE = 0
+SERVESTATIC_USE_FINDERS = True
+SERVESTATIC_AUTOREFRESH = True
+SERVESTATIC_MAX_AGE = 0

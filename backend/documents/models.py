@@ -40,6 +40,14 @@ class RevisionStatus(models.TextChoices):
     FAILED = "failed"
     READY = "ready", "Ready to publish"
     PUBLISHED = "published"
+    WITHDRAWN = "withdrawn"
+
+
+WITHDRAWAL_FIELDS = ["status", "withdrawn_at", "withdrawn_by_id", "withdrawal_reason"]
+IS_WITHDRAWAL_SQL = (
+    "OLD.status = 'published' AND NEW.status = 'withdrawn' AND "
+    f"to_jsonb(OLD) - ARRAY{WITHDRAWAL_FIELDS} = to_jsonb(NEW) - ARRAY{WITHDRAWAL_FIELDS}"
+)
 
 
 class Revision(UuidModel):
@@ -68,6 +76,11 @@ class Revision(UuidModel):
     published_by = models.ForeignKey(
         "accounts.User", on_delete=models.PROTECT, null=True, blank=True, related_name="+"
     )
+    withdrawn_at = models.DateTimeField(null=True, blank=True)
+    withdrawn_by = models.ForeignKey(
+        "accounts.User", on_delete=models.PROTECT, null=True, blank=True, related_name="+"
+    )
+    withdrawal_reason = models.CharField(max_length=500, blank=True)
 
     class Meta:
         ordering = ["-effective_date", "-published_at", "-uploaded_at"]
@@ -83,8 +96,15 @@ class Revision(UuidModel):
         triggers = [
             pgtrigger.Protect(
                 name="protect_published",
-                operation=pgtrigger.Update | pgtrigger.Delete,
+                operation=pgtrigger.Delete,
                 condition=pgtrigger.Q(old__published_at__isnull=False),
+            ),
+            pgtrigger.Protect(
+                name="allow_only_withdrawal",
+                operation=pgtrigger.Update,
+                condition=pgtrigger.Condition(
+                    f"OLD.published_at IS NOT NULL AND NOT ({IS_WITHDRAWAL_SQL})"
+                ),
             ),
         ]
 
@@ -93,6 +113,7 @@ class Revision(UuidModel):
 
     @property
     def is_published(self) -> bool:
+        """Whether it was ever published. It may be withdrawn since."""
         return self.published_at is not None
 
     @property

@@ -1,8 +1,9 @@
 import json
 from collections.abc import Iterable
+from datetime import datetime
 from uuid import UUID
 
-from django.db.models import F, Prefetch, QuerySet, Sum
+from django.db.models import Exists, F, OuterRef, Prefetch, Q, QuerySet, Sum
 from django.utils import timezone
 
 from accounts.models import User
@@ -15,6 +16,19 @@ from documents.rendering import Manifest
 def list_published_revisions() -> QuerySet[Revision]:
     """Return the revisions that devices receive, latest effective date first."""
     return Revision.objects.filter(status=RevisionStatus.PUBLISHED).defer("structure")
+
+
+def list_superseded_revisions(*, as_of: datetime) -> QuerySet[Revision]:
+    """Return the revisions that a later one had replaced in force at `as_of`."""
+    replacements = Revision.objects.filter(
+        Q(effective_date__gt=OuterRef("effective_date"))
+        | Q(effective_date=OuterRef("effective_date"), published_at__gt=OuterRef("published_at")),
+        Q(withdrawn_at=None) | Q(withdrawn_at__gt=as_of),
+        document=OuterRef("document"),
+        effective_date__lte=as_of.date(),
+        published_at__lte=as_of,
+    )
+    return Revision.objects.filter(Exists(replacements))
 
 
 def prefetch_published_revisions(documents: QuerySet[Document]) -> QuerySet[Document]:

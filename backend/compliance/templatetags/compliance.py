@@ -34,3 +34,15 @@ def acknowledgement_summary(
         "outstanding_count": outstanding_count,
         "outstanding_users": [row.user for row in outstanding[:LISTED_USER_COUNT]],
     }
+
+
+@register.filter
+def describe_active_filters(changelist: Any) -> str:
+    """Name the chosen filters, which the list itself shows only in a closed panel."""
+    return " · ".join(
+        str(choice["display"])
+        for list_filter in changelist.filter_specs
+        if list_filter.used_parameters
+        for choice in list_filter.choices(changelist)
+        if choice["selected"]
+    )

@@ -1,7 +1,6 @@
 """Who was assigned what, now and at past instants."""
 
-from datetime import UTC, date, datetime
-from uuid import uuid4
+from datetime import date
 
 import pytest
 
@@ -11,29 +10,12 @@ from bulletins.services import withdraw_bulletin
 from bulletins.tests.factories import create_published_bulletin
 from compliance.models import AssignmentEvent
 from compliance.selectors import annotate_compliance
-from compliance.services import acknowledge_target
+from compliance.tests.timeline import acknowledge, get_instant
 from documents.services.documents import save_document
 from documents.services.revisions import publish_revision
 from documents.tests.factories import DocumentFactory, RevisionFactory
 
 CONSOLE_URL = "/console/compliance/assignmentevent/"
-
-
-def get_instant(day):
-    return datetime(2027, 3, day, tzinfo=UTC)
-
-
-@pytest.fixture
-def move_to_day(time_machine):
-    time_machine.move_to(get_instant(1), tick=False)
-    return lambda day: time_machine.move_to(get_instant(day), tick=False)
-
-
-@pytest.fixture
-def bulletin(user, move_to_day):
-    """Published on day 2, to captains."""
-    move_to_day(2)
-    return create_published_bulletin(user.organization, crew_roles=["captain"])
 
 
 def list_rows(day=None):
@@ -42,17 +24,6 @@ def list_rows(day=None):
 
 def list_outstanding(day=None):
     return [(row.user, row.target_id) for row in list_rows(day) if row.acked_at is None]
-
-
-def acknowledge(user, bulletin, device_day):
-    acknowledge_target(
-        user=user,
-        id=uuid4(),
-        target_type="bulletin",
-        target_id=bulletin.id,
-        acked_at=get_instant(device_day),
-        checked_item_ids=[],
-    )
 
 
 def change_account(user, crew_groups=(), **fields):

@@ -72,6 +72,7 @@ class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
     navigation_title: str | None = None  # Defaults to the plural name.
     navigation_icon = "description"  # A Material Symbols name.
     navigation_order = 0
+    navigation_view = "changelist"  # The last part of the URL name that the link opens.
 
     # Query parameters that links may use, besides those of `list_filter`.
     allowed_lookups: tuple[str, ...] = ()

@@ -30,16 +30,22 @@ def build_navigation(request: HttpRequest) -> list[dict[str, Any]]:
     home_link = {"title": "Home", "icon": "home", "link": reverse("admin:index")}
     sections: list[dict[str, Any]] = [{"items": [home_link]}]
     for title in SECTIONS:
-        links = [build_link(entry) for entry in listed_admins if entry.navigation_section == title]
+        links = [
+            build_link(request, entry)
+            for entry in listed_admins
+            if entry.navigation_section == title
+        ]
         if links:
             sections.append({"title": title, "items": links})
     return sections
 
 
-def build_link(model_admin: ScopedModelAdmin) -> dict[str, Any]:
+def build_link(request: HttpRequest, model_admin: ScopedModelAdmin) -> dict[str, Any]:
     options = model_admin.opts
+    prefix = f"admin:{options.app_label}_{options.model_name}"
     return {
         "title": model_admin.navigation_title or capfirst(options.verbose_name_plural),
         "icon": model_admin.navigation_icon,
-        "link": reverse(f"admin:{options.app_label}_{options.model_name}_changelist"),
+        "link": reverse(f"{prefix}_{model_admin.navigation_view}"),
+        "active": request.path.startswith(reverse(f"{prefix}_changelist")),
     }

@@ -14,6 +14,7 @@ from core.errors import ApplicationError
 from core.scoping import scope_to_organization
 from documents.models import Revision
 from documents.rendering import MAX_PAGE_COUNT, MAX_PDF_BYTE_COUNT, UnusablePdfError
+from documents.selectors import find_revision_in_force, list_published_revisions
 from documents.services.revisions import inspect_upload, reserve_version
 
 
@@ -53,13 +54,30 @@ class RevisionUploadForm(RevisionForm):
         return pdf
 
 
+def get_revision_or_404(request: HttpRequest, object_id: str) -> Revision:
+    organization_id = get_staff_user(request).organization_id
+    revisions = scope_to_organization(Revision.objects.all(), organization_id)
+    return get_object_or_404(revisions, id=object_id)
+
+
 class PublishDialogForm(BaseDialogForm):
     """Repeats the saved values, so that an unsaved edit on the page cannot mislead."""
 
     form_before_template = "admin/documents/revision/publish_summary.html"
 
     def get_before_template_context(self, request: HttpRequest, object_id: str) -> dict[str, Any]:
-        organization_id = get_staff_user(request).organization_id
-        revisions = scope_to_organization(Revision.objects.all(), organization_id)
-        revision = get_object_or_404(revisions, id=object_id)
+        revision = get_revision_or_404(request, object_id)
         return {"revision": revision, "user_count": list_audience_users(revision.document).count()}
+
+
+class WithdrawDialogForm(BaseDialogForm):
+    """Names the revision that crew will have afterwards."""
+
+    form_before_template = "admin/documents/revision/withdraw_summary.html"
+
+    reason = forms.CharField(max_length=500, widget=UnfoldAdminTextareaWidget(attrs={"rows": 3}))
+
+    def get_before_template_context(self, request: HttpRequest, object_id: str) -> dict[str, Any]:
+        revision = get_revision_or_404(request, object_id)
+        others = list_published_revisions().filter(document=revision.document).exclude(id=object_id)
+        return {"revision": revision, "in_force": find_revision_in_force(others)}

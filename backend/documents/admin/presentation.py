@@ -18,6 +18,7 @@ STATUS_VARIANTS = {
     RevisionStatus.FAILED.value: "danger",
     RevisionStatus.READY.value: "primary",
     RevisionStatus.PUBLISHED.value: "success",
+    RevisionStatus.WITHDRAWN.value: "danger",
 }
 
 

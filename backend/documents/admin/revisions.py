@@ -12,10 +12,16 @@ from core.admin import ScopedModelAdmin, get_staff_user
 from core.admin.dialogs import get_change_url, run_dialog_action
 from core.files import stream_stored_file
 from documents import files
-from documents.admin.forms import PublishDialogForm, RevisionForm, RevisionUploadForm
+from documents.admin.forms import (
+    PublishDialogForm,
+    RevisionForm,
+    RevisionUploadForm,
+    WithdrawDialogForm,
+)
 from documents.admin.presentation import STATUS_VARIANTS, build_overview_context
 from documents.models import Revision
 from documents.services import revisions
+from documents.services.withdrawal import withdraw_revision
 
 OVERVIEW_TEMPLATE = "admin/documents/revision/overview.html"
 
@@ -94,6 +100,7 @@ class RevisionAdmin(ScopedModelAdmin):
             ("overview/", self.show_overview, "overview"),
             ("pages/<sha256:sha256>/", self.show_page_image, "page"),
             ("publish/", self.publish, "publish"),
+            ("withdraw/", self.withdraw, "withdraw"),
         ]
 
     def get_viewable_revision(self, request: HttpRequest, object_id: UUID) -> Revision:
@@ -132,4 +139,27 @@ class RevisionAdmin(ScopedModelAdmin):
 
         return run_dialog_action(
             request, revision, publish_and_log, success_message=f"{revision} is published."
+        )
+
+    @action(
+        permissions=["publish"],
+        dialog={
+            "title": "Withdraw this revision?",
+            "description": "Devices remove it at their next sync. Crew keep their notes, "
+            "highlights and tabs. You cannot undo this, or use its version again.",
+            "form_class": WithdrawDialogForm,
+            "form_submit_text": "Withdraw now",
+        },
+    )
+    def withdraw(self, request: HttpRequest, form: Any, object_id: UUID) -> HttpResponse:
+        revision = self.get_viewable_revision(request, object_id)
+        return run_dialog_action(
+            request,
+            revision,
+            lambda: withdraw_revision(
+                revision=revision,
+                withdrawn_by=get_staff_user(request),
+                reason=form.cleaned_data["reason"],
+            ),
+            success_message=f"{revision} is withdrawn.",
         )

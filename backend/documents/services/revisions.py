@@ -75,6 +75,8 @@ def delete_draft(*, revision: Revision) -> None:
 def publish_revision(*, revision: Revision, published_by: User) -> Revision:
     """Release a rendered revision to its audience. Publishing it again changes nothing."""
     revision = Revision.objects.select_for_update().get(id=revision.id)
+    if revision.withdrawn_at:
+        raise ApplicationError("withdrawn", "This revision was withdrawn. Upload a new one.")
     if revision.is_published:
         return revision
     _validate_publication(revision)

@@ -39,14 +39,14 @@ def test_effective_date_before_a_future_revision_is_accepted(document, administr
 def test_database_refuses_to_update_a_published_revision(document):
     RevisionFactory(document=document)
 
-    with pytest.raises(DatabaseError, match="Cannot update or delete"):
+    with pytest.raises(DatabaseError, match="Cannot update"):
         Revision.objects.update(summary="Changed.")
 
 
 def test_database_refuses_to_delete_a_published_revision(document):
     revision = RevisionFactory(document=document)
 
-    with pytest.raises(DatabaseError, match="Cannot update or delete"):
+    with pytest.raises(DatabaseError, match="Cannot delete"):
         revision.delete()
 
 

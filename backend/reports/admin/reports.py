@@ -18,11 +18,14 @@ from django.template.response import TemplateResponse
 from unfold.decorators import display
 
 from accounts.models import User
-from core.admin import ScopedModelAdmin, get_staff_user
+from core.admin import get_staff_user
 from core.admin.dialogs import get_change_url
+from core.admin.exports import ExportAdmin
 from core.errors import ApplicationError
+from core.exports import Rows
 from core.files import stream_stored_file
-from reports.admin import presentation
+from reports.admin import export, presentation
+from reports.admin.filters import AgeFilter, MonthFilter, StatusFilter
 from reports.admin.forms import REVIEW_FORMS, RevealForm, build_unbound_forms
 from reports.models import Report, ReportStatus
 from reports.risk import get_tolerability
@@ -30,22 +33,8 @@ from reports.selectors import get_photo_or_404, is_identity_custodian, list_subm
 from reports.services.review import reveal_reporter
 
 
-class StatusFilter(admin.SimpleListFilter):
-    title = "status"
-    parameter_name = "status"
-
-    def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
-        statuses = [status for status in ReportStatus if status != ReportStatus.DRAFT]
-        return [("open", "Open"), *((status.value, status.label) for status in statuses)]
-
-    def queryset(self, request: HttpRequest, queryset: QuerySet[Report]) -> QuerySet[Report]:
-        if self.value() == "open":
-            return queryset.exclude(status=ReportStatus.CLOSED)
-        return queryset.filter(status=self.value()) if self.value() else queryset
-
-
 @admin.register(Report)
-class ReportAdmin(ScopedModelAdmin):
+class ReportAdmin(ExportAdmin):
     navigation_section = "Safety"
     navigation_icon = "flag"
 
@@ -57,9 +46,21 @@ class ReportAdmin(ScopedModelAdmin):
         "describe_category",
         "describe_risk",
     ]
-    list_filter = [StatusFilter, "type", "emergency", "has_unanswered_reply", "category"]
+    list_filter = [
+        StatusFilter,
+        "type",
+        "emergency",
+        "has_unanswered_reply",
+        "category",
+        AgeFilter,
+        MonthFilter,
+    ]
     search_fields = ["reference", "location", "narrative", "trip_number"]
     search_help_text = "Reference, place, trip or text"
+    list_before_template = "reports/console/export_bar.html"
+
+    export_title = "Safety reports"
+    export_header = export.HEADER
 
     class Media:
         css = {"all": ["reports/reports.css"]}
@@ -71,6 +72,9 @@ class ReportAdmin(ScopedModelAdmin):
     def get_ordering(self, request: HttpRequest) -> list[Any]:
         """List open emergencies, then open reports from the oldest, then the latest closed."""
         return [F("closed_at").desc(nulls_first=True), "-emergency", "received_at"]
+
+    def iterate_export_rows(self, queryset: QuerySet[Report]) -> Rows:
+        return export.iterate_rows(queryset)
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False

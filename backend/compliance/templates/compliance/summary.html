@@ -14,7 +14,7 @@
                 </ul>
             {% endif %}
             {% if outstanding_count > outstanding_users|length %}
-                <a class="text-link" href="{{ list_url }}?target_id={{ target_id }}&amp;status=outstanding">See all {{ outstanding_count }} outstanding</a>
+                <a class="text-link" href="{{ list_url }}?target_id={{ target_id }}&amp;status=incomplete">See all {{ outstanding_count }}</a>
             {% endif %}
             <a class="text-link" href="{{ list_url }}?target_id={{ target_id }}">See the full record</a>
         </div>

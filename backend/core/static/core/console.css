@@ -5,6 +5,7 @@
   --border: var(--color-base-200);
   --text: var(--color-base-900);
   --link: var(--color-primary-600);
+  --danger: #b91c1c;
 }
 
 .dark {
@@ -12,6 +13,7 @@
   --border: var(--color-base-800);
   --text: var(--color-base-100);
   --link: var(--color-primary-400);
+  --danger: #ffb1b1;
 }
 
 .text-link {
@@ -89,6 +91,19 @@
   flex-wrap: wrap;
   gap: 8px;
   margin-top: 20px;
+}
+
+.list-toolbar,
+.list-toolbar-actions {
+  align-items: center;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+}
+
+.list-toolbar {
+  justify-content: space-between;
+  margin-bottom: 16px;
 }
 
 .figure {

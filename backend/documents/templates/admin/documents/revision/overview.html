@@ -25,7 +25,10 @@
               · {{ revision.byte_count|filesizeformat }} on a device
               · {{ outline_entry_count|default:"no" }} entr{{ outline_entry_count|pluralize:"y,ies" }} in the table of contents
             </p>
-            {% if revision.is_published %}
+            {% if revision.withdrawn_at %}
+              <p>Published by {{ revision.published_by }} on {{ revision.published_at }}.</p>
+              <p>Withdrawn by {{ revision.withdrawn_by }} on {{ revision.withdrawn_at }}: {{ revision.withdrawal_reason }}</p>
+            {% elif revision.is_published %}
               <p>Published by {{ revision.published_by }} on {{ revision.published_at }}. {{ is_effective|yesno:"Took,Takes" }} effect on {{ revision.effective_date }}.</p>
             {% else %}
               <p>Crew do not see it yet. Check the pages below, then publish.</p>
@@ -36,6 +39,9 @@
         {% if revision.status == "ready" and perms.documents.publish_revision %}
           {% url "admin:documents_revision_publish" revision.id as publish_url %}
           {% include "core/dialog_button.html" with url=publish_url label="Publish" %}
+        {% elif revision.status == "published" and perms.documents.publish_revision %}
+          {% url "admin:documents_revision_withdraw" revision.id as withdraw_url %}
+          {% include "core/dialog_button.html" with url=withdraw_url label="Withdraw" button_variant="default" %}
         {% elif revision.status == "failed" and perms.documents.add_revision %}
           {% url "admin:documents_document_upload_revision" revision.document_id as upload_url %}
           {% component "unfold/components/button.html" with href=upload_url size="md" %}Upload another PDF{% endcomponent %}
