@@ -9,6 +9,10 @@ import {
   respondWithSnapshot,
 } from "./responses";
 
+function findCurrentRevisionId({ revisions }) {
+  return revisions.find(({ effectiveDate }) => new Date(effectiveDate) <= new Date())?.id ?? null;
+}
+
 export function installDocuments(server) {
   const documents = [];
   const audienceByDocumentId = new Map();
@@ -17,7 +21,8 @@ export function installDocuments(server) {
 
   function listDocuments(user) {
     return documents.filter(
-      ({ id }) => audienceByDocumentId.get(id)?.includes(user.crewRole) ?? true,
+      ({ id, revisions }) =>
+        revisions.length > 0 && (audienceByDocumentId.get(id)?.includes(user.crewRole) ?? true),
     );
   }
 
@@ -43,10 +48,13 @@ export function installDocuments(server) {
     contentByRevisionId.set(revision.id, content);
     document.revisions.unshift(revision);
     document.revisions.sort((a, b) => b.effectiveDate.localeCompare(a.effectiveDate));
-    document.currentRevisionId =
-      document.revisions.find(({ effectiveDate }) => new Date(effectiveDate) <= new Date())?.id ??
-      null;
+    document.currentRevisionId = findCurrentRevisionId(document);
     return revision;
+  }
+
+  function withdrawRevision(document, revisionId) {
+    document.revisions = document.revisions.filter(({ id }) => id !== revisionId);
+    document.currentRevisionId = findCurrentRevisionId(document);
   }
 
   /** Returns the document. Fields other than the document's go to its first revision. */
@@ -96,6 +104,7 @@ export function installDocuments(server) {
     listDocuments,
     publishDocument,
     publishRevision,
+    withdrawRevision,
     unassignDocument: (document) => audienceByDocumentId.set(document.id, []),
     getManifest: (revisionId) => contentByRevisionId.get(revisionId).manifest,
     findRevision: (revisionId) =>
