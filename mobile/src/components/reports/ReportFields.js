@@ -11,7 +11,7 @@ import { OPTIONS_BY_FIELD } from "@/utils/reports/content";
 // Text passes through these errors while it is being typed, so they wait for the field's blur.
 const INCOMPLETE_TEXT_ERRORS = ["narrative_too_short", "duty_hours_format"];
 
-const MIN_NARRATIVE_HEIGHTS = { phone: 128, tablet: 280 };
+const MIN_NARRATIVE_HEIGHTS = { phone: 128, tablet: 240 };
 // Past this height the input scrolls itself, which keeps the caret above the keyboard.
 const MAX_NARRATIVE_HEIGHT = 280;
 

@@ -5,6 +5,7 @@ import { useRouter } from "expo-router";
 import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
+import { hideMessage } from "react-native-flash-message";
 
 import { reportFailure } from "@/components/notices/reportFailure";
 import { showNotice } from "@/components/notices/showNotice";
@@ -41,7 +42,10 @@ export function useDraftEditor(draft) {
     manuallySavedContent && listChangedFields(manuallySavedContent, content).length === 0;
   const opensDetail = (isSubmitted && !isFetching) || Boolean(report?.conflict && isAtRest);
   useEffect(() => {
-    if (opensDetail) router.replace(`/reports/${reportId}`);
+    if (!opensDetail) return;
+    // "Draft saved" would contradict the conflict choice.
+    hideMessage();
+    router.replace(`/reports/${reportId}`);
   }, [opensDetail, router, reportId]);
 
   async function save() {
