@@ -7,7 +7,7 @@ from .errors import UnusablePdfError
 from .formats import Manifest, PageRangeSummary, PdfStructure, RenderedPageRange, encode_json
 from .pdf_file import MAX_PAGE_COUNT, MAX_PDF_BYTE_COUNT
 from .revision import build_manifest, render_page_range, split_page_ranges, write_revision
-from .structure import inspect_pdf
+from .structure import complete_structure, inspect_pdf
 
 __all__ = [
     "MAX_PAGE_COUNT",
@@ -18,6 +18,7 @@ __all__ = [
     "RenderedPageRange",
     "UnusablePdfError",
     "build_manifest",
+    "complete_structure",
     "encode_json",
     "inspect_pdf",
     "render_page_range",

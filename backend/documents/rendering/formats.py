@@ -2,7 +2,7 @@
 
 import json
 from dataclasses import dataclass
-from typing import TypedDict
+from typing import Literal, NotRequired, TypedDict
 
 FORMAT_VERSION = 1
 
@@ -37,6 +37,7 @@ class PageSummary(TypedDict):
     highContrastPalette: str
     hasText: bool
     isBlank: bool
+    isOcr: NotRequired[bool]
 
 
 class ManifestPage(PageSummary):
@@ -50,8 +51,35 @@ class TextRange(TypedDict):
     byteCount: int
 
 
+class PrintedNumber(TypedDict):
+    text: str
+    y: float
+
+
+class HeadingLine(TypedDict):
+    """`isContinuation` marks a further line of the title that the previous entry belongs to."""
+
+    text: str
+    top: float
+    size: float
+    isBold: bool
+    isContinuation: bool
+
+
+class PageLandmarks(TypedDict):
+    bodySize: float
+    wordCount: int
+    isContents: bool
+    numbers: list[PrintedNumber]
+    headings: list[HeadingLine]
+
+
 class PageRangeSummary(TextRange):
+    """`needsOcr` is true while the range has a scan that Tesseract is yet to read."""
+
     pages: list[PageSummary]
+    landmarks: list[PageLandmarks]
+    needsOcr: bool
 
 
 class Manifest(TypedDict):
@@ -62,11 +90,17 @@ class Manifest(TypedDict):
     pages: list[ManifestPage]
 
 
+# Where labels or an outline come from. A correction by the publisher is never derived again.
+StructureSource = Literal["pdf", "derived", "publisher"]
+
+
 @dataclass(frozen=True)
 class PdfStructure:
     page_count: int
     labels: list[str]
     outline: list[OutlineEntry]
+    label_source: StructureSource = "pdf"
+    outline_source: StructureSource = "pdf"
 
 
 @dataclass(frozen=True)

@@ -17,23 +17,23 @@ def find_heading_lines(lines: list[Line]) -> list[int]:
     """Return the indexes of the headings among `lines`."""
     if not lines:
         return []
-    body_style = _find_body_style(lines)
+    body_style = find_body_style(lines)
     indexes = []
     for style, group in groupby(range(len(lines)), key=lambda index: lines[index].style):
         run = list(group)
-        if len(run) <= MAX_LINE_COUNT and _is_more_prominent(style, body_style):
+        if len(run) <= MAX_LINE_COUNT and is_more_prominent(style, body_style):
             indexes += [index for index in run if _is_title_text(lines[index])]
     return indexes
 
 
-def _find_body_style(lines: list[Line]) -> FontStyle:
+def find_body_style(lines: list[Line]) -> FontStyle:
     character_counts: Counter[FontStyle] = Counter()
     for line in lines:
         character_counts[line.style] += sum(map(len, line.words))
     return character_counts.most_common(1)[0][0]
 
 
-def _is_more_prominent(style: FontStyle, body_style: FontStyle) -> bool:
+def is_more_prominent(style: FontStyle, body_style: FontStyle) -> bool:
     is_bolder = style.is_bold and not body_style.is_bold
     min_ratio = MIN_BOLD_SIZE_RATIO if is_bolder else MIN_LARGER_SIZE_RATIO
     return style.size >= body_style.size * min_ratio

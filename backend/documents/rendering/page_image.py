@@ -41,11 +41,11 @@ def render_page_image(page: pdfium.PdfPage) -> PageImage:
     )
 
 
-def calculate_image_size(width_points: float, height_points: float) -> tuple[int, int]:
+def calculate_image_size(width_points: float, height_points: float, long_edge_pixel_count: int = LONG_EDGE_PIXEL_COUNT) -> tuple[int, int]:
     """Return the pixel size of a page. A sheet larger than A4 keeps A4's resolution."""
     long_edge = max(width_points, height_points)
     scale = min(
-        LONG_EDGE_PIXEL_COUNT / min(long_edge, A4_LONG_EDGE_POINTS),
+        long_edge_pixel_count / min(long_edge, A4_LONG_EDGE_POINTS),
         MAX_EDGE_PIXEL_COUNT / long_edge,
     )
     width, height = max(1, round(width_points * scale)), max(1, round(height_points * scale))

@@ -30,6 +30,8 @@ TOLERANCE_GROWTH_FACTOR = 1.25
 FILL_MIN_PIXEL_COUNT = 500
 # A smooth colour rarer than this is stray anti-aliasing, and does not get its own entry.
 SMOOTH_MIN_PIXEL_COUNT = 24
+# Colours are compared with the palette in batches, because all distances of a photograph are 64 MB.
+BATCH_COLOR_COUNT = 4096
 
 
 def build_palette(
@@ -44,9 +46,9 @@ def build_palette(
     edge_palette_size = len(palette)
     palette = _extend_palette(palette, colors[is_smooth], SMOOTH_TOLERANCE, MAX_SIZE)
 
-    distances = _calculate_squared_distances(colors, palette)
-    distances[is_edge, edge_palette_size:] = np.inf
-    indexes = distances.argmin(axis=1)
+    indexes = np.empty(len(colors), dtype=np.intp)
+    indexes[is_edge], _ = _find_nearest_entries(colors[is_edge], palette[:edge_palette_size])
+    indexes[~is_edge], _ = _find_nearest_entries(colors[~is_edge], palette)
     # The entries of photographs and gradients stand for many colours, and move to their mean.
     palette[edge_palette_size:] = _calculate_means(
         colors, pixel_counts, indexes, range(edge_palette_size, len(palette))
@@ -68,8 +70,8 @@ def _extend_palette(palette: Colors, colors: Colors, tolerance: float, max_size:
 
     The tolerance grows until `max_size` entries are enough.
     """
-    is_uncovered = _calculate_squared_distances(colors, palette).min(axis=1) > tolerance**2
-    uncovered_colors = colors[is_uncovered]
+    _, squared_distances = _find_nearest_entries(colors, palette)
+    uncovered_colors = colors[squared_distances > tolerance**2]
     points = _convert_to_luma_chroma(uncovered_colors)
     remaining = np.arange(len(points))
     chosen: list[int] = []
@@ -80,6 +82,19 @@ def _extend_palette(palette: Colors, colors: Colors, tolerance: float, max_size:
         differences = points[remaining] - points[remaining[0]]
         remaining = remaining[np.einsum("ij,ij->i", differences, differences) > tolerance**2]
     return np.vstack([palette, uncovered_colors[chosen]])
+
+
+def _find_nearest_entries(
+    colors: Colors, palette: Colors
+) -> tuple[NDArray[np.intp], NDArray[np.float32]]:
+    """Return the index of the nearest entry to each of `colors`, and its squared distance."""
+    indexes = np.empty(len(colors), dtype=np.intp)
+    squared_distances = np.empty(len(colors), dtype=np.float32)
+    for start in range(0, len(colors), BATCH_COLOR_COUNT):
+        batch = slice(start, start + BATCH_COLOR_COUNT)
+        distances = _calculate_squared_distances(colors[batch], palette)
+        indexes[batch], squared_distances[batch] = distances.argmin(axis=1), distances.min(axis=1)
+    return indexes, squared_distances
 
 
 def _calculate_squared_distances(colors: Colors, palette: Colors) -> NDArray[np.float32]:

@@ -25,14 +25,15 @@ EDGE_MIN_CONTRAST = 14
 BAND_HEIGHT = 4
 BACKGROUND_SAMPLE_STEP = 31
 # Temporary arrays of this size stay in the processor's cache, and bound the memory in use.
-CHUNK_PIXEL_COUNT = 1 << 17
+# An offset within a chunk fits in 16 bits.
+CHUNK_PIXEL_COUNT = 1 << 16
 
 
 class InkChunk(NamedTuple):
     """The ink within `span` of the flattened page. `offsets` count from the start of `span`."""
 
     span: slice
-    offsets: NDArray[np.intp]
+    offsets: NDArray[np.uint16]
     bins: NDArray[np.uint16]
 
 
@@ -41,19 +42,22 @@ def quantize_pixels(pixels: NDArray[np.uint32]) -> tuple[NDArray[np.uint8], NDAr
     background = _find_background(pixels)
     background_bin = _calculate_color_bins(background)
     chunks = _extract_ink(pixels.ravel(), background)
-    is_edge = _find_edges(chunks, background_bin, pixels.shape).ravel()
+    shape, pixel_count = pixels.shape, pixels.size
+    # This frees up to 64 MB, provided that the caller keeps no reference.
+    del pixels
+    is_edge = _find_edges(chunks, background_bin, shape).ravel()
 
     pixel_counts = np.zeros(BIN_COUNT, dtype=np.intp)
     for span, offsets, bins in chunks:
         bins |= is_edge[span].take(offsets) * np.uint16(EDGE_BIT)
         np.add.at(pixel_counts, bins, 1)
-    pixel_counts[background_bin] += pixels.size - pixel_counts.sum()
+    pixel_counts[background_bin] += pixel_count - pixel_counts.sum()
 
     palette, bin_indexes = _assign_palette(pixel_counts)
-    indexes = np.full(pixels.size, bin_indexes[background_bin].item(), dtype=np.uint8)
+    indexes = np.full(pixel_count, bin_indexes[background_bin].item(), dtype=np.uint8)
     for span, offsets, bins in chunks:
         indexes[span][offsets] = bin_indexes.take(bins)
-    return indexes.reshape(pixels.shape), palette
+    return indexes.reshape(shape), palette
 
 
 def _find_background(pixels: NDArray[np.uint32]) -> NDArray[np.uint32]:
@@ -68,7 +72,8 @@ def _extract_ink(pixels: NDArray[np.uint32], background: NDArray[np.uint32]) -> 
     for start in range(0, len(pixels), CHUNK_PIXEL_COUNT):
         span = slice(start, start + CHUNK_PIXEL_COUNT)
         offsets = np.flatnonzero(pixels[span] != background)
-        chunks.append(InkChunk(span, offsets, _calculate_color_bins(pixels[span].take(offsets))))
+        bins = _calculate_color_bins(pixels[span].take(offsets))
+        chunks.append(InkChunk(span, offsets.astype(np.uint16), bins))
     return chunks
 
 

@@ -4,6 +4,7 @@ import base64
 from collections.abc import Iterable
 from hashlib import sha256
 from pathlib import Path
+from typing import NamedTuple
 
 import pypdfium2 as pdfium
 
@@ -12,6 +13,7 @@ from .form_fields import flatten_text_annotations
 from .formats import (
     FORMAT_VERSION,
     Manifest,
+    PageLandmarks,
     PageRangeSummary,
     PageSummary,
     PageText,
@@ -21,12 +23,21 @@ from .formats import (
 )
 from .geometry import PageGeometry
 from .headings import find_heading_lines
+from .landmarks import collect_landmarks
+from .ocr import is_ocr_available, recognize_lines
 from .page_image import PageImage, render_page_image
 from .pdf_file import PdfFile, open_page, open_pdf
-from .structure import inspect_pdf
+from .structure import complete_structure, inspect_pdf
 from .words import extract_lines
 
 RANGE_PAGE_COUNT = 25
+
+
+class RenderedPage(NamedTuple):
+    png: bytes
+    text: PageText
+    summary: PageSummary
+    landmarks: PageLandmarks
 
 
 def split_page_ranges(page_count: int) -> list[tuple[int, int]]:
@@ -37,11 +48,8 @@ def split_page_ranges(page_count: int) -> list[tuple[int, int]]:
     ]
 
 
-def render_page_range(file: PdfFile, first_page: int, last_page: int) -> RenderedPageRange:
+def render_page_range(file: PdfFile, first_page: int, last_page: int, use_ocr: bool = False) -> RenderedPageRange:
     """Render an inclusive range. The same input gives the same bytes. Raises UnusablePdfError."""
-    images: dict[str, bytes] = {}
-    summaries: list[PageSummary] = []
-    texts: list[PageText] = []
     with open_pdf(file) as document:
         if not 1 <= first_page <= last_page <= len(document):
             raise ValueError(
@@ -50,23 +58,24 @@ def render_page_range(file: PdfFile, first_page: int, last_page: int) -> Rendere
             )
         document.init_forms()
         resolver = DestinationResolver(document)
-        for page_number in range(first_page, last_page + 1):
-            image, text = _render_page(document, page_number, resolver)
-            summary = _summarize_page(image, text)
-            images[summary["sha256"]] = image.png
-            summaries.append(summary)
-            texts.append(text)
+        pages = [
+            _render_page(document, page_number, resolver, use_ocr)
+            for page_number in range(first_page, last_page + 1)
+        ]
 
-    text_index = encode_json({"pages": texts})
+    text_index = encode_json({"pages": [page.text for page in pages]})
+    has_scan = any(not page.summary["hasText"] and not page.summary["isBlank"] for page in pages)
     return RenderedPageRange(
-        images=images,
+        images={page.summary["sha256"]: page.png for page in pages},
         text_index=text_index,
         summary={
             "firstPage": first_page,
             "lastPage": last_page,
             "sha256": sha256(text_index).hexdigest(),
             "byteCount": len(text_index),
-            "pages": summaries,
+            "pages": [page.summary for page in pages],
+            "landmarks": [page.landmarks for page in pages],
+            "needsOcr": has_scan and not use_ocr and is_ocr_available(),
         },
     )
 
@@ -109,20 +118,20 @@ def write_revision(file: PdfFile, output_directory: Path) -> Manifest:
 
     summaries = []
     for first_page, last_page in split_page_ranges(structure.page_count):
-        rendered = render_page_range(file, first_page, last_page)
+        rendered = render_page_range(file, first_page, last_page, is_ocr_available())
         for image_hash, png in rendered.images.items():
             (output_directory / "pages" / f"{image_hash}.png").write_bytes(png)
         (output_directory / "text" / f"{first_page}.json").write_bytes(rendered.text_index)
         summaries.append(rendered.summary)
 
-    manifest = build_manifest(structure, summaries)
+    manifest = build_manifest(complete_structure(structure, summaries), summaries)
     manifest_path.write_bytes(encode_json(manifest))
     return manifest
 
 
 def _render_page(
-    document: pdfium.PdfDocument, page_number: int, resolver: DestinationResolver
-) -> tuple[PageImage, PageText]:
+    document: pdfium.PdfDocument, page_number: int, resolver: DestinationResolver, use_ocr: bool
+) -> RenderedPage:
     with open_page(document, page_number) as page:
         geometry = PageGeometry.from_page(page)
         resolver.cache_geometry(page_number, geometry)
@@ -133,13 +142,21 @@ def _render_page(
                 lines = extract_lines(flattened_page, geometry)
         else:
             lines = extract_lines(page, geometry)
-    return image, {
+        is_ocr = use_ocr and not lines and not image.is_blank
+        if is_ocr:
+            lines = recognize_lines(page)
+
+    text: PageText = {
         "page": page_number,
         "text": "\n".join(" ".join(line.words) for line in lines),
         "boxes": [coordinate for line in lines for coordinate in line.boxes],
         "headingLines": find_heading_lines(lines),
         "links": links,
     }
+    summary = _summarize_page(image, text)
+    if is_ocr and lines:
+        summary["isOcr"] = True
+    return RenderedPage(image.png, text, summary, collect_landmarks(lines, text["headingLines"]))
 
 
 def _summarize_page(image: PageImage, text: PageText) -> PageSummary:

@@ -1,14 +1,17 @@
 """Reads what belongs to the whole document: page count, page labels and outline."""
 
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from ctypes import create_string_buffer
+from dataclasses import replace
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
+from .derived_labels import derive_labels
+from .derived_outline import derive_outline
 from .destinations import Destination, DestinationResolver
-from .formats import OutlineEntry, PdfStructure
+from .formats import OutlineEntry, PageRangeSummary, PdfStructure
 from .pdf_file import PdfFile, open_pdf
 
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\ufeff]")
@@ -22,6 +25,21 @@ def inspect_pdf(file: PdfFile) -> PdfStructure:
             for index in range(len(document))
         ]
         return PdfStructure(len(document), labels, _read_outline(document))
+
+
+def complete_structure(
+    structure: PdfStructure, summaries: Iterable[PageRangeSummary]
+) -> PdfStructure:
+    """Derive the labels and the outline that the PDF lacks, from the summaries of all ranges."""
+    ranges = sorted(summaries, key=lambda summary: summary["firstPage"])
+    pages = [page for summary in ranges for page in summary["landmarks"]]
+    page_numbers = [str(index + 1) for index in range(structure.page_count)]
+    if structure.label_source == "pdf" and structure.labels == page_numbers:
+        structure = replace(structure, labels=derive_labels(pages), label_source="derived")
+    if structure.outline_source == "pdf" and not structure.outline:
+        outline = derive_outline(pages, structure.labels)
+        structure = replace(structure, outline=outline, outline_source="derived")
+    return structure
 
 
 def _read_outline(document: pdfium.PdfDocument) -> list[OutlineEntry]:

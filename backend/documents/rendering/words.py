@@ -14,6 +14,7 @@ import pypdfium2 as pdfium
 from numpy.typing import NDArray
 
 from .geometry import PageGeometry
+from .ligatures import restore_ligature_order
 from .reading_order import sort_lines
 from .text_layer import FontStyle, TextLayer
 from .word_boxes import measure_words
@@ -64,9 +65,8 @@ def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[Line]:
     """Return the lines of `page` in reading order, without words outside the visible area."""
     layer = TextLayer(page)
     # Replacements keep their length, so that an offset in `text` stays a character index.
-    text = LEADER_PATTERN.sub(
-        lambda match: LEADER_MARK * len(match[0]), layer.text.replace(LEADER_MARK, " ")
-    )
+    text = restore_ligature_order(layer).replace(LEADER_MARK, " ")
+    text = LEADER_PATTERN.sub(lambda match: LEADER_MARK * len(match[0]), text)
     word_spans = [match.span() for match in WORD_PATTERN.finditer(text)]
     word_spans, user_boxes = measure_words(layer, word_spans)
     boxes = geometry.convert_boxes(user_boxes)
@@ -75,7 +75,7 @@ def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[Line]:
     if not word_spans:
         return []
 
-    words = _normalize_words([text[start:end] for start, end in word_spans])
+    words = normalize_words([text[start:end] for start, end in word_spans])
     offsets = [start for start, _ in word_spans]
     upright_boxes = replace(geometry, rotation=layer.rotation).convert_boxes(user_boxes[is_visible])
     line_starts = _find_line_starts(layer, offsets, upright_boxes)
@@ -121,7 +121,7 @@ def _read_line_style(layer: TextLayer, first_offset: int, last_offset: int) -> F
     return FontStyle(min(first.size, last.size), first.is_bold and last.is_bold)
 
 
-def _normalize_words(words: list[str]) -> list[str]:
+def normalize_words(words: list[str]) -> list[str]:
     text = " ".join(words).replace(LINE_END_HYPHEN, "-").replace("\N{SOFT HYPHEN}", "-")
     if not text.isascii():
         # PDFium reports a character beyond U+FFFF as two surrogates.

@@ -5,11 +5,13 @@ worker dies, so a pending range that is not locked is always free to render agai
 """
 
 import logging
+from dataclasses import asdict
 from hashlib import sha256
 from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.db import transaction
+from django.db.models import Q, QuerySet
 
 from documents import files
 from documents.isolation import RendererCrashError, run_isolated
@@ -20,39 +22,40 @@ from documents.rendering import (
     PdfStructure,
     UnusablePdfError,
     build_manifest,
+    complete_structure,
     encode_json,
     render_page_range,
 )
+from documents.rendering.ocr import MAX_PAGE_SECONDS
+from documents.rendering.revision import RANGE_PAGE_COUNT
 from documents.selectors import list_pending_page_ranges
 
 logger = logging.getLogger(__name__)
 
 RANGE_TIMEOUT_SECONDS = 300
+OCR_RANGE_TIMEOUT_SECONDS = RANGE_TIMEOUT_SECONDS + RANGE_PAGE_COUNT * MAX_PAGE_SECONDS
 # A shutdown or the kernel's out-of-memory killer can also end the renderer, so a crash is retried.
 MAX_CRASH_COUNT = 3
 
 
+def list_page_ranges_awaiting_ocr() -> QuerySet[PageRange]:
+    return PageRange.objects.filter(
+        revision__status=RevisionStatus.RENDERING, summary__needsOcr=True, failure_message=""
+    )
+
+
 def process_page_range(*, page_range_id: int) -> None:
-    with transaction.atomic():
-        page_range = (
-            list_pending_page_ranges()
-            .select_for_update(skip_locked=True, of=("self",))
-            .filter(id=page_range_id)
-            .first()
-        )
-        if page_range is None:
-            return
-        try:
-            page_range.summary = _render_and_store(page_range)
-        except UnusablePdfError as error:
-            _record_failure(page_range, error)
-        page_range.save()
-    finish_rendering(revision_id=page_range.revision_id)
+    _render_if_unlocked(list_pending_page_ranges().filter(id=page_range_id), use_ocr=False)
+
+
+def recognize_page_range(*, page_range_id: int) -> None:
+    """Render the range again with OCR, so that no partial file of a killed worker is an input."""
+    _render_if_unlocked(list_page_ranges_awaiting_ocr().filter(id=page_range_id), use_ocr=True)
 
 
 @transaction.atomic
 def finish_rendering(*, revision_id: UUID) -> None:
-    """Mark the revision failed if any range failed, or ready if all of them are rendered."""
+    """Mark the revision failed if any range failed, or ready if the text of all of them is final."""
     revision = (
         Revision.objects.select_for_update()
         .filter(id=revision_id, status=RevisionStatus.RENDERING)
@@ -65,13 +68,26 @@ def finish_rendering(*, revision_id: UUID) -> None:
         revision.status = RevisionStatus.FAILED
         revision.failure_message = f"{failed_range}: {failed_range.failure_message}"
         revision.save()
-    elif not revision.page_ranges.filter(summary__isnull=True).exists():
+    elif not revision.page_ranges.filter(Q(summary__isnull=True) | Q(summary__needsOcr=True)).exists():
         _store_manifest(revision)
         revision.status = RevisionStatus.READY
         revision.save()
 
 
-def _render_and_store(page_range: PageRange) -> PageRangeSummary:
+def _render_if_unlocked(page_ranges: QuerySet[PageRange], *, use_ocr: bool) -> None:
+    with transaction.atomic():
+        page_range = page_ranges.select_for_update(skip_locked=True, of=("self",)).first()
+        if page_range is None:
+            return
+        try:
+            page_range.summary = _render_and_store(page_range, use_ocr=use_ocr)
+        except UnusablePdfError as error:
+            _record_failure(page_range, error)
+        page_range.save()
+    finish_rendering(revision_id=page_range.revision_id)
+
+
+def _render_and_store(page_range: PageRange, *, use_ocr: bool) -> PageRangeSummary:
     revision_id = page_range.revision_id
     with default_storage.open(files.get_source_key(revision_id)) as pdf:
         rendered = run_isolated(
@@ -79,7 +95,8 @@ def _render_and_store(page_range: PageRange) -> PageRangeSummary:
             pdf,
             page_range.first_page,
             page_range.last_page,
-            timeout_seconds=RANGE_TIMEOUT_SECONDS,
+            use_ocr,
+            timeout_seconds=OCR_RANGE_TIMEOUT_SECONDS if use_ocr else RANGE_TIMEOUT_SECONDS,
         )
     for image_hash, png in rendered.images.items():
         files.overwrite_file(files.get_page_image_key(revision_id, image_hash), png)
@@ -100,7 +117,9 @@ def _record_failure(page_range: PageRange, error: UnusablePdfError) -> None:
 
 def _store_manifest(revision: Revision) -> None:
     summaries = [entry.summary for entry in revision.page_ranges.all() if entry.summary]
-    manifest = build_manifest(PdfStructure(**revision.structure), summaries)
+    structure = complete_structure(PdfStructure(**revision.structure), summaries)
+    revision.structure = asdict(structure)
+    manifest = build_manifest(structure, summaries)
     content = encode_json(manifest)
     files.overwrite_file(files.get_manifest_key(revision.id), content)
     revision.content_hash = sha256(content).hexdigest()

@@ -35,6 +35,15 @@ def draw_lines(*lines, x=100, y=700):
     return draw_page
 
 
+def scan_pdf(pdf, *, rotation=0):
+    """Return the first page as a picture with no text layer, turned counterclockwise."""
+    stream = io.BytesIO()
+    with pdfium.PdfDocument(pdf.getvalue()) as document:
+        image = document[0].render(scale=3, grayscale=True).to_pil()
+    image.rotate(rotation, expand=True).save(stream, "PDF", resolution=3 * 72)
+    return stream
+
+
 def edit_page(pdf, *, page_index=0, rotation=0, media_box=None, crop_box=None):
     """Set page attributes directly; reportlab's own rotation also swaps the page size."""
     stream = io.BytesIO()

@@ -44,6 +44,14 @@ def test_line_end_hyphen_stays_on_its_word():
             "\u0628\u0627\u0628 \u0628\u062d\u0631",
             id="arabic",
         ),
+        pytest.param(
+            ["\u0645", "\u0644\u0627", "\u0633"],
+            "\u0633\u0644\u0627\u0645",
+            id="arabic ligature mapped to its letters",
+        ),
+        pytest.param(
+            "\ufee1\ufefc\ufeb3", "\u0633\u0644\u0627\u0645", id="arabic ligature presentation form"
+        ),
     ],
 )
 def test_text_is_normalized(glyph_texts, expected_text):
