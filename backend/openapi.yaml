@@ -1044,6 +1044,8 @@ paths:
                           type: boolean
                         isBlank:
                           type: boolean
+                        isOcr:
+                          type: boolean
                         label:
                           type: string
                       required:

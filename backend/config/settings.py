@@ -229,7 +229,10 @@ CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_QUEUES = {name: {"routing_key": name} for name in ("default", "rendering")}
-CELERY_TASK_ROUTES = {"documents.tasks.process_page_range": {"queue": "rendering"}}
+CELERY_TASK_ROUTES = {
+    "documents.tasks.process_page_range": {"queue": "rendering"},
+    "documents.tasks.recognize_page_range": {"queue": "rendering"},
+}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {

@@ -61,13 +61,20 @@ def list_pending_page_ranges() -> QuerySet[PageRange]:
     )
 
 
+def list_page_ranges_awaiting_ocr() -> QuerySet[PageRange]:
+    return PageRange.objects.filter(
+        revision__status=RevisionStatus.RENDERING, summary__needsOcr=True, failure_message=""
+    )
+
+
 def list_rendering_revision_ids() -> list[UUID]:
     revisions = Revision.objects.filter(status=RevisionStatus.RENDERING).order_by("uploaded_at")
     return list(revisions.values_list("id", flat=True))
 
 
 def count_rendered_pages(*, revision: Revision) -> int:
-    totals = revision.page_ranges.filter(summary__isnull=False).aggregate(
+    """Count the pages whose images and text are final."""
+    totals = revision.page_ranges.filter(summary__needsOcr=False).aggregate(
         page_count=Sum(F("last_page") - F("first_page") + 1, default=0)
     )
     return totals["page_count"]

@@ -8,7 +8,7 @@ from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import redirect, render
 from unfold.decorators import action, display
 
-from core.admin import ScopedModelAdmin, get_staff_user
+from core.admin import get_staff_user
 from core.admin.dialogs import get_change_url, run_dialog_action
 from core.files import stream_stored_file
 from documents import files
@@ -18,6 +18,7 @@ from documents.admin.forms import (
     RevisionUploadForm,
     WithdrawDialogForm,
 )
+from documents.admin.navigation import NavigationReviewAdmin
 from documents.admin.presentation import STATUS_VARIANTS, build_overview_context
 from documents.models import Revision
 from documents.services import revisions
@@ -27,7 +28,7 @@ OVERVIEW_TEMPLATE = "admin/documents/revision/overview.html"
 
 
 @admin.register(Revision)
-class RevisionAdmin(ScopedModelAdmin):
+class RevisionAdmin(NavigationReviewAdmin):
     navigation_section = "Publishing"
     navigation_icon = "history"
     navigation_order = 1
@@ -97,6 +98,7 @@ class RevisionAdmin(ScopedModelAdmin):
 
     def list_object_views(self) -> list[tuple[str, Any, str]]:
         return [
+            *super().list_object_views(),
             ("overview/", self.show_overview, "overview"),
             ("pages/<sha256:sha256>/", self.show_page_image, "page"),
             ("publish/", self.publish, "publish"),

@@ -34,7 +34,9 @@ def derive_outline(pages: list[PageLandmarks], labels: list[str]) -> list[Outlin
     titles: list[Title] = []
     for index, page in enumerate(pages):
         lines = [
-            line if (index, line["text"]) not in excluded_lines and _is_heading(line, body_style) else None
+            line
+            if (index, line["text"]) not in excluded_lines and _is_heading(line, body_style)
+            else None
             for line in page["headings"]
         ]
         page_titles = _join_lines(lines, page_number=index + 1)
@@ -131,5 +133,7 @@ def _drop_repeated_titles(titles: list[Title]) -> list[Title]:
 def _drop_cover_titles(titles: list[Title]) -> list[Title]:
     """Drop the titles of page 1 that are in a size which no other page uses."""
     later_sizes = {title.size for title in titles if title.page > 1}
-    kept_titles = [title for title in titles if title.size in later_sizes or _is_numbered(title.text)]
+    kept_titles = [
+        title for title in titles if title.size in later_sizes or _is_numbered(title.text)
+    ]
     return kept_titles or titles

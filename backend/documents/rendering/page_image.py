@@ -41,7 +41,9 @@ def render_page_image(page: pdfium.PdfPage) -> PageImage:
     )
 
 
-def calculate_image_size(width_points: float, height_points: float, long_edge_pixel_count: int = LONG_EDGE_PIXEL_COUNT) -> tuple[int, int]:
+def calculate_image_size(
+    width_points: float, height_points: float, long_edge_pixel_count: int = LONG_EDGE_PIXEL_COUNT
+) -> tuple[int, int]:
     """Return the pixel size of a page. A sheet larger than A4 keeps A4's resolution."""
     long_edge = max(width_points, height_points)
     scale = min(

@@ -9,7 +9,10 @@ ROMAN_UNITS = ("", "i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix")
 ROMAN_TENS = ("", "x", "xx", "xxx", "xl", "l", "lx", "lxx", "lxxx", "xc")
 # The index of a numeral is its value.
 ROMAN_NUMERALS = [
-    hundreds + tens + units for hundreds in ("", "c") for tens in ROMAN_TENS for units in ROMAN_UNITS
+    hundreds + tens + units
+    for hundreds in ("", "c")
+    for tens in ROMAN_TENS
+    for units in ROMAN_UNITS
 ]
 DASH_TRANSLATION = str.maketrans(dict.fromkeys("\u2010\u2011\u2012\u2013\u2014\u2212", "-"))
 

@@ -48,7 +48,9 @@ def split_page_ranges(page_count: int) -> list[tuple[int, int]]:
     ]
 
 
-def render_page_range(file: PdfFile, first_page: int, last_page: int, use_ocr: bool = False) -> RenderedPageRange:
+def render_page_range(
+    file: PdfFile, first_page: int, last_page: int, use_ocr: bool = False
+) -> RenderedPageRange:
     """Render an inclusive range. The same input gives the same bytes. Raises UnusablePdfError."""
     with open_pdf(file) as document:
         if not 1 <= first_page <= last_page <= len(document):
@@ -108,7 +110,7 @@ def build_manifest(structure: PdfStructure, summaries: Iterable[PageRangeSummary
     }
 
 
-def write_revision(file: PdfFile, output_directory: Path) -> Manifest:
+def write_revision(file: PdfFile, output_directory: Path, *, use_ocr: bool = True) -> Manifest:
     """Render all of `file` into `output_directory`. manifest.json exists only after success."""
     structure = inspect_pdf(file)
     manifest_path = output_directory / "manifest.json"
@@ -118,7 +120,7 @@ def write_revision(file: PdfFile, output_directory: Path) -> Manifest:
 
     summaries = []
     for first_page, last_page in split_page_ranges(structure.page_count):
-        rendered = render_page_range(file, first_page, last_page, is_ocr_available())
+        rendered = render_page_range(file, first_page, last_page, use_ocr and is_ocr_available())
         for image_hash, png in rendered.images.items():
             (output_directory / "pages" / f"{image_hash}.png").write_bytes(png)
         (output_directory / "text" / f"{first_page}.json").write_bytes(rendered.text_index)

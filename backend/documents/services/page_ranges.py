@@ -11,7 +11,7 @@ from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.db import transaction
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 
 from documents import files
 from documents.isolation import RendererCrashError, run_isolated
@@ -28,7 +28,11 @@ from documents.rendering import (
 )
 from documents.rendering.ocr import MAX_PAGE_SECONDS
 from documents.rendering.revision import RANGE_PAGE_COUNT
-from documents.selectors import list_pending_page_ranges
+from documents.selectors import (
+    count_rendered_pages,
+    list_page_ranges_awaiting_ocr,
+    list_pending_page_ranges,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -38,18 +42,12 @@ OCR_RANGE_TIMEOUT_SECONDS = RANGE_TIMEOUT_SECONDS + RANGE_PAGE_COUNT * MAX_PAGE_
 MAX_CRASH_COUNT = 3
 
 
-def list_page_ranges_awaiting_ocr() -> QuerySet[PageRange]:
-    return PageRange.objects.filter(
-        revision__status=RevisionStatus.RENDERING, summary__needsOcr=True, failure_message=""
-    )
-
-
 def process_page_range(*, page_range_id: int) -> None:
     _render_if_unlocked(list_pending_page_ranges().filter(id=page_range_id), use_ocr=False)
 
 
 def recognize_page_range(*, page_range_id: int) -> None:
-    """Render the range again with OCR, so that no partial file of a killed worker is an input."""
+    """Render the range again, with OCR, so that a killed worker's partial file is never read."""
     _render_if_unlocked(list_page_ranges_awaiting_ocr().filter(id=page_range_id), use_ocr=True)
 
 
@@ -68,7 +66,7 @@ def finish_rendering(*, revision_id: UUID) -> None:
         revision.status = RevisionStatus.FAILED
         revision.failure_message = f"{failed_range}: {failed_range.failure_message}"
         revision.save()
-    elif not revision.page_ranges.filter(Q(summary__isnull=True) | Q(summary__needsOcr=True)).exists():
+    elif count_rendered_pages(revision=revision) == revision.page_count:
         _store_manifest(revision)
         revision.status = RevisionStatus.READY
         revision.save()
