@@ -1,4 +1,4 @@
-// Sign-in, sign-out and the account's profile.
+// Sign-in, sign-out, the account's profile and this device's status.
 
 /** @import { ApiClient } from "./client" */
 /** @import { components } from "./schema" */
@@ -36,4 +36,12 @@ export function postLogout(api) {
  */
 export function getAssignments(api) {
   return api.request({ url: "/assignments", expectedFields: ["user", "organization"] });
+}
+
+/**
+ * @param {ApiClient} api
+ * @param {components["schemas"]["DeviceStatusRequest"]} status
+ */
+export function putDeviceStatus(api, status) {
+  return api.request({ method: "put", url: "/device-status", data: status, expectedFields: [] });
 }

@@ -126,6 +126,11 @@ export async function markRevisionOpened(database, revisionId, openedAt) {
   ]);
 }
 
+export async function listReadableRevisionIds(database) {
+  const rows = await database.getAll("SELECT id FROM revisions WHERE is_readable ORDER BY id");
+  return rows.map((row) => row.id);
+}
+
 /** Returns the ids of the revisions, assigned or not, for which a download has started. */
 export async function listStartedRevisionIds(database) {
   const rows = await database.getAll(

@@ -34,6 +34,10 @@ export const signIn = createAsyncThunk(
   },
 );
 
+/** Returns the address of the server's page that e-mails a password link. */
+export const getPasswordResetUrl = (organizationCode) => (_dispatch, _getState, extra) =>
+  `${extra.adapters.serverUrl}/account/password/forgot/?organization=${encodeURIComponent(organizationCode.trim())}`;
+
 export const signOut = createAsyncThunk("account/signOut", (_, { extra }) =>
   extra.sessionManager.signOut(),
 );

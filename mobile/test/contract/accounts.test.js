@@ -1,4 +1,4 @@
-import { getAssignments, postLogout } from "@/api/account.api";
+import { getAssignments, postLogout, putDeviceStatus } from "@/api/account.api";
 
 import { openContractServer } from "./contractServer";
 
@@ -63,4 +63,10 @@ test("POST /auth/logout revokes only the calling device's token", async () => {
 
   await expect(getAssignments(phone)).rejects.toMatchObject({ status: 401 });
   await expect(getAssignments(tablet)).resolves.toHaveProperty("user");
+});
+
+test("PUT /device-status answers 204", async () => {
+  const api = await server.signIn();
+
+  await expect(putDeviceStatus(api, { revisionIds: [] })).resolves.toBe("");
 });

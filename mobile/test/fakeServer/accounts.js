@@ -60,6 +60,10 @@ export function installAccounts(server) {
     deviceByToken.delete(device.token);
     return respondWithNoContent();
   });
+  server.addRoute("PUT /device-status", ({ device, body }) => {
+    device.revisionIds = body.revisionIds;
+    return respondWithNoContent();
+  });
   server.addRoute("GET /assignments", ({ user }) => respondWithJson(describeProfile(user)));
 
   const defaultUser = createUser({ name: "Alex Moreno", username: "amoreno", crewRole: "captain" });

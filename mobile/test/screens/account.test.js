@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { Linking } from "react-native";
 
 import { dayTheme, highContrastTheme } from "@/theme/colors";
 import { getPathname, renderApp, setWindowSize, TABLET_WINDOW } from "@test/renderApp";
@@ -32,6 +33,18 @@ describe("sign-in", () => {
     await submitCredentials(device.server.getCredentials());
 
     expect(await screen.findByText(GREETING)).toBeOnTheScreen();
+  });
+
+  test("the password link opens the server's reset page with the organization code", async () => {
+    const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue();
+    await renderApp(device);
+    fireEvent.changeText(await screen.findByLabelText("Organization code"), " A&B ");
+
+    await pressControl("Forgot your password?", "link");
+
+    expect(openUrl).toHaveBeenCalledWith(
+      `${device.server.url}/account/password/forgot/?organization=A%26B`,
+    );
   });
 
   test("a blank field shows its error and sends no request", async () => {

@@ -5,9 +5,10 @@ import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { SignInMessage } from "@/components/account/SignInMessage";
+import { openLink } from "@/components/notices/openLink";
 import { Button, Card, FormTextField, IconButton } from "@/components/ui";
 import { t } from "@/i18n";
-import { selectAccount, signIn } from "@/store/account.store";
+import { getPasswordResetUrl, selectAccount, signIn } from "@/store/account.store";
 import { radii, spacing } from "@/theme";
 
 function requireText(messageKey) {
@@ -19,7 +20,7 @@ export function SignInForm() {
   const { user, organization, needsSignIn } = useSelector(selectAccount);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [signInError, setSignInError] = useState(null);
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const { control, getValues, handleSubmit, setFocus, formState } = useForm({
     defaultValues: {
       organizationCode: needsSignIn ? organization.code : "",
       username: needsSignIn ? user.username : "",
@@ -31,6 +32,10 @@ export function SignInForm() {
     setSignInError(null);
     await dispatch(signIn(credentials)).unwrap().catch(setSignInError);
   });
+
+  function openPasswordReset() {
+    openLink(dispatch(getPasswordResetUrl(getValues("organizationCode"))));
+  }
 
   return (
     <Card style={styles.card}>
@@ -86,6 +91,13 @@ export function SignInForm() {
         onPress={submitCredentials}
         style={styles.button}
       />
+      <Button
+        variant="link"
+        role="link"
+        label={t("account.forgotPassword")}
+        onPress={openPasswordReset}
+        style={styles.link}
+      />
     </Card>
   );
 }
@@ -93,4 +105,5 @@ export function SignInForm() {
 const styles = StyleSheet.create({
   card: { gap: 14, padding: 20, borderRadius: radii.sheet },
   button: { marginTop: spacing.xs },
+  link: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

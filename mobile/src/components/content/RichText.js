@@ -1,20 +1,15 @@
 // Renders HTML that the server has sanitized. It loads nothing remote and ignores inline styles.
 import RenderHtml from "@native-html/render";
 import { useMemo } from "react";
-import { Linking, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 
-import { showErrorNotice } from "@/components/notices/showNotice";
-import { t } from "@/i18n";
+import { openLink } from "@/components/notices/openLink";
 import { fonts, spacing, typography, useTheme } from "@/theme";
 
 const IGNORED_TAGS = ["img", "picture", "svg", "video", "audio", "iframe", "object", "embed"];
 const FONT_FAMILIES = Object.values(fonts);
 
-function openLink(_event, href) {
-  Linking.openURL(href).catch(() => showErrorNotice(t("common.linkFailed")));
-}
-
-const RENDERER_PROPS = { a: { onPress: openLink } };
+const RENDERER_PROPS = { a: { onPress: (_event, href) => openLink(href) } };
 
 function createTagStyles({ linkColor, borderColor }) {
   const bold = { fontFamily: fonts.bold, fontWeight: "normal" };

@@ -10,6 +10,7 @@ export default {
   showPassword: "Show password",
   hidePassword: "Hide password",
   signIn: "Sign in",
+  forgotPassword: "Forgot your password?",
   notNow: "Not now",
   restoreFailed: "Your account could not be opened",
   restoreFailedHint: "Your manuals and unsent items are still on this device. Try again.",

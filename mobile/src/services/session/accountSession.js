@@ -2,6 +2,7 @@
 
 import { createApiClient } from "@/api/client";
 import { getProperty } from "@/db/property.repository";
+import { createDeviceStatusJob } from "@/services/deviceStatus.service";
 import { enqueueMutation } from "@/services/sync/outbox.service";
 import { createSyncWorker, LAST_SYNCED_AT_KEY } from "@/services/sync/syncWorker";
 
@@ -59,6 +60,7 @@ export async function openAccountSession(options) {
     storageName,
     canConnect,
     isWifiRequired,
+    finalJobs: [createDeviceStatusJob()],
   });
   Object.assign(context, {
     account: account.profile,

@@ -13,6 +13,7 @@ import { DOWNLOAD_JOBS } from "@/services/sync/registry";
  * @param {object} options
  * @param {() => Promise<boolean>} options.canConnect
  * @param {() => Promise<boolean>} options.isWifiRequired
+ * @param {import("../download/downloadWorker").DownloadJob[]} [options.finalJobs]
  */
 export async function openLocalContext(options) {
   const { adapters, clock, events, storageName, canConnect, isWifiRequired } = options;
@@ -29,6 +30,7 @@ export async function openLocalContext(options) {
     restartDownloads: () => downloads.restart(),
     waitForDownloads: () => downloads.waitUntilIdle(),
   };
-  const downloads = createDownloadWorker({ context, jobs: DOWNLOAD_JOBS, canConnect });
+  const jobs = [...DOWNLOAD_JOBS, ...(options.finalJobs ?? [])];
+  const downloads = createDownloadWorker({ context, jobs, canConnect });
   return { context, downloads };
 }

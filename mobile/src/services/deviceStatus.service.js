@@ -1,0 +1,32 @@
+// Tells the server that this device synced, and which revisions it holds, for the console.
+
+import { putDeviceStatus } from "@/api/account.api";
+import { ApiError } from "@/api/apiError";
+import { listReadableRevisionIds } from "@/db/document.repository";
+
+/**
+ * Returns the job that ends each download pass, and so each sync. The server keeps only the date,
+ * so the job sends once a day and whenever the revisions change.
+ * @returns {import("./download/downloadWorker").DownloadJob}
+ */
+export function createDeviceStatusJob() {
+  let sentStatusKey = null;
+
+  async function sendDeviceStatus({ api, clock, database }) {
+    const revisionIds = await listReadableRevisionIds(database);
+    const statusKey = [clock.now().toISOString().slice(0, 10), ...revisionIds].join();
+    if (statusKey === sentStatusKey) return true;
+    // The server may store a status whose response is lost.
+    sentStatusKey = null;
+    try {
+      await putDeviceStatus(api, { revisionIds });
+    } catch (error) {
+      if (error instanceof ApiError) return false;
+      throw error;
+    }
+    sentStatusKey = statusKey;
+    return true;
+  }
+
+  return { recover: async () => {}, removeUnused: async () => {}, download: sendDeviceStatus };
+}
