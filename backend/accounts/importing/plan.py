@@ -1,5 +1,6 @@
 """Compares a crew list with the organization's accounts. It writes nothing."""
 
+import unicodedata
 from dataclasses import dataclass, field
 
 from accounts.importing.records import CrewRecord, parse_records, split_group_names
@@ -39,21 +40,27 @@ class ImportPlan:
         return f"{added:,} added, {updated:,} updated, {self.unchanged_count:,} unchanged"
 
 
+def normalize_group_name(name: str) -> str:
+    """Ignore letter case, full-width forms and a final period, so that none creates a group."""
+    return unicodedata.normalize("NFKC", name).upper().rstrip(".")
+
+
 class GroupIndex:
     """Finds the organization's groups by name, and collects those that do not exist yet."""
 
     def __init__(self, actor: User) -> None:
         self.organization = actor.organization
         groups = scope_to_organization(CrewGroup.objects.all(), actor.organization_id)
-        self.groups_by_name = {group.name.upper(): group for group in groups}
+        self.groups_by_name = {normalize_group_name(group.name): group for group in groups}
         self.new_groups: list[CrewGroup] = []
 
     def get_group(self, name: str, kind: str) -> CrewGroup:
-        if name.upper() not in self.groups_by_name:
+        key = normalize_group_name(name)
+        if key not in self.groups_by_name:
             group = CrewGroup(organization=self.organization, name=name, kind=kind)
-            self.groups_by_name[name.upper()] = group
+            self.groups_by_name[key] = group
             self.new_groups.append(group)
-        return self.groups_by_name[name.upper()]
+        return self.groups_by_name[key]
 
     def resolve_groups(self, record: CrewRecord, current: list[CrewGroup]) -> list[CrewGroup]:
         """A Fleet or Base column replaces the groups of its kind, and Groups replaces them all."""
@@ -61,7 +68,8 @@ class GroupIndex:
         keeps_groups = CrewGroup.Kind.OTHER not in cells
         groups = {group for group in current if keeps_groups and group.kind not in cells}
         for kind, cell in cells.items():
-            names = [cell] if cell.upper() in self.groups_by_name else split_group_names(cell)
+            is_one_name = normalize_group_name(cell) in self.groups_by_name
+            names = [cell] if is_one_name else split_group_names(cell)
             groups.update(self.get_group(name, kind) for name in names)
         return sorted(groups, key=lambda group: (group.kind, group.name))
 

@@ -1,3 +1,4 @@
+import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
@@ -121,6 +122,15 @@ def test_fleet_column_replaces_fleets_and_keeps_bases(console_client, organizati
     import_rows(console_client, build_row(user, fleet="M200; m300"))
 
     assert {group.name for group in user.crew_groups.all()} == {"Dublin", "M200", "m300"}
+
+
+@pytest.mark.parametrize("fleet", ["m200", "M200.", "\uff2d200"])
+def test_another_spelling_finds_the_existing_group(console_client, organization, user, fleet):
+    group = CrewGroupFactory(organization=organization, name="M200")
+
+    import_rows(console_client, build_row(user, fleet=fleet))
+
+    assert list(user.crew_groups.all()) == [group]
 
 
 def test_import_cannot_disable_the_actor(console_client, administrator):
