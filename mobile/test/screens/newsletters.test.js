@@ -142,6 +142,14 @@ describe("a chart", () => {
     expect(canvas.props.width).toBeGreaterThan(lastPoint.x);
   });
 
+  test("series that do not fit side by side get one table each", async () => {
+    await renderChart(["Oslo", "Riga", "Bergen"].map((name) => createSeries(name, [1])));
+
+    await pressControl("Show Reports as a table");
+
+    expect(await screen.findByLabelText("1 Jan 2027: Bergen 1")).toBeOnTheScreen();
+  });
+
   test("the table names each value, and each gap", async () => {
     await renderChart([createSeries("Oslo", [-1.5, 2]), createSeries("Riga", [5], 1)]);
 
