@@ -52,7 +52,7 @@ def merge_bodies(stored_body: str, base_body: str, body: str) -> str:
     """Return the result of editing `base_body` to `body` when `stored_body` is the latest text."""
     if stored_body == base_body:
         return body
-    if body == base_body or body in stored_body:
+    if body in ("", base_body, stored_body, *stored_body.split(BODY_SEPARATOR)):
         return stored_body
     # A device that edits again before it has seen a merge replaces its own part of it.
     other_body = stored_body.removesuffix(BODY_SEPARATOR + base_body)

@@ -144,6 +144,8 @@ def test_concurrent_edits_too_long_to_merge_become_two_notes(api_client):
         pytest.param("old", "old", "new", ["new"], id="no concurrent edit"),
         pytest.param("theirs", "old", "old", ["theirs"], id="body not edited"),
         pytest.param("theirs", "old", "mine", ["theirs", "mine"], id="both edited"),
+        pytest.param("max 150", "old", "max 15", ["max 150", "max 15"], id="substring"),
+        pytest.param("same", "old", "same", ["same"], id="equal edits"),
         pytest.param("theirs", "old", "", ["theirs"], id="cleared here"),
         pytest.param("", "old", "mine", ["mine"], id="cleared there"),
         pytest.param(

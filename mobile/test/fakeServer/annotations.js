@@ -10,7 +10,7 @@ const SEPARATOR = "\n\n---\n\n";
 
 function mergeBodies(storedBody, baseBody, body) {
   if (storedBody === baseBody) return body;
-  if (body === baseBody || storedBody.includes(body)) return storedBody;
+  if (["", baseBody, storedBody, ...storedBody.split(SEPARATOR)].includes(body)) return storedBody;
   const otherBody = storedBody.endsWith(SEPARATOR + baseBody)
     ? storedBody.slice(0, -(SEPARATOR + baseBody).length)
     : storedBody;
