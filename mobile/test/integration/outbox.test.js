@@ -226,6 +226,18 @@ describe.each([200, 401, 403, 404])("captive portal with status %i", (status) =>
   });
 });
 
+test("leaving a captive portal clears the delay, with no network event", async () => {
+  server.actAsCaptivePortal("");
+  await acknowledge(bulletins[0]);
+  await device.sync();
+  server.clearFaults();
+
+  device.adapters.appState.enterForeground();
+  await device.waitForSync();
+
+  expect(await listOutbox()).toEqual([]);
+});
+
 describe("401 during a flush", () => {
   beforeEach(async () => {
     await device.setOnline(false);

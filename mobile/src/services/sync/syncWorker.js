@@ -37,11 +37,20 @@ export function createSyncWorker({ context, canConnect, onStatus, onProfile }) {
   const requestedPullNames = new Set();
   const failedPullNames = new Set();
   let shouldClearDelays = false;
+  let isServerUnreachable = false;
   let pullFailureCount = 0;
   let pullRetryAfterSeconds;
   let isStopped = false;
   let flushTimer;
   let pullTimer;
+
+  /** The system reports no reconnect when a captive portal opens, or Wi-Fi gives way to mobile data. */
+  function flushAfterRecovery() {
+    if (!isServerUnreachable) return;
+    isServerUnreachable = false;
+    shouldClearDelays = true;
+    runs.request();
+  }
 
   async function runPulls(duePulls) {
     duePulls.forEach(({ name }) => failedPullNames.add(name));
@@ -53,6 +62,7 @@ export function createSyncWorker({ context, canConnect, onStatus, onProfile }) {
       } catch (error) {
         if (!(error instanceof ApiError)) logError(`pull ${pull.name}`, error);
         pullRetryAfterSeconds = error.retryAfterSeconds;
+        isServerUnreachable ||= error.category === ERROR_CATEGORY.CONNECTION;
         // Every later request would wait for the same timeout, or meet the same rate limit.
         if (error.category === ERROR_CATEGORY.CONNECTION || error.status === 429) return;
       }
@@ -78,6 +88,7 @@ export function createSyncWorker({ context, canConnect, onStatus, onProfile }) {
       return;
     }
     pullFailureCount = 0;
+    flushAfterRecovery();
     onStatus({ hasPullError: false });
     if (duePulls.length === pulls.length) {
       const lastSyncedAt = context.clock.now().toISOString();
