@@ -111,6 +111,14 @@ describe.each([
   ["500 ft", "500 m"],
   ["FL350 only", "FL310 only"],
   ["two bottles", "three bottles"],
+  ["twenty degrees", "thirty degrees"],
+  ["VREF+5 at least", "VREF+10 at least"],
+  ["CAT II minima", "CAT III minima"],
+  ["30 days", "30 months"],
+  ["1013 hPa", "1013 inHg"],
+  ["Table 3 and 250 kt", "Table 3 and 230 kt"],
+  ["AC 110-120 V", "AC 100-120 V"],
+  ["(Table 3, 15 passengers)", "(Table 3, 12 passengers)"],
 ])("when %s becomes %s", (oldValue, newValue) => {
   const createPages = (value) => [
     `${INTRODUCTION} In icing conditions the limit is\n${value} for the whole flight. Inform the dispatcher after landing.`,
@@ -143,8 +151,18 @@ describe("a changed number", () => {
     });
   });
 
+  test("is found after an abbreviation at the end of a line", async () => {
+    const createPages = (speed) => [`${INTRODUCTION}\nWith gear extended, max.\n${speed} kt`];
+
+    const result = await reanchor(createPages(250), 1, "gear extended,", createPages(230));
+
+    expect(result.reason).toBe("numberChanged");
+  });
+
   test.each([
     ["a figure reference", "See Figure 3.2 for the layout.", "See Figure 4.1 for the layout."],
+    ["a list of figures", "Check (fig. 3, 4 to 6) the layout.", "Check (fig. 5, 7) the layout."],
+    ["a document number", "AC 91-57 shows the layout.", "AC 107-2A shows the layout."],
     ["a paragraph number", "5.8.1 Check the layout.", "5.9.1 Check the layout."],
     ["a list number", "3. Check the layout.", "4. Check the layout."],
   ])("is ignored in %s", async (_, oldLine, newLine) => {

@@ -4,7 +4,7 @@ import { formatPassage } from "@/utils/text/formatPassage";
 const HEADING_NUMBER = /^\d+(?:\.\d+)+\.? /;
 const LIST_NUMBER = /^\(?\d{1,2}[.)] [A-Z]/;
 const SENTENCE_END = /[.!?。]["'”’)\]]*$/;
-const ABBREVIATION = /^\(?(?:[a-z]\.){2,}$|^(?:approx|max|min|no|fig|para|ref)\.$/i;
+const ABBREVIATION = /^\(?(?:[a-z]\.){2,}$|^\(?(?:approx|max|min|no|fig|para|ref)\.$/i;
 const STARTS_IN_LOWER_CASE = /^\(?[a-zß-ÿ]/;
 const STARTS_WITH_CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const ENDS_IN_LOWER_CASE = /(?:^| )[a-zß-ÿ]+$/;
@@ -19,6 +19,7 @@ function isWrapped(line, nextLine) {
     STARTS_IN_LOWER_CASE.test(nextLine) ||
     (ENDS_IN_LOWER_CASE.test(line) && !STARTS_WITH_CAPITALIZED_WORD.test(nextLine)) ||
     ENDS_MID_SENTENCE.test(line) ||
+    ABBREVIATION.test(line.slice(line.lastIndexOf(" ") + 1)) ||
     line.split(" ").length >= MIN_WRAPPED_LINE_WORD_COUNT
   );
 }
