@@ -69,7 +69,7 @@ class AssignmentAdmin(ExportAdmin, RecordAdmin):
         css = {"all": ["compliance/record.css"]}
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
-        return list_rows(request)
+        return list_rows(request, **parse_selection(request).lookups)
 
     def get_ordering(self, request: HttpRequest) -> list[str]:
         return ["user__name"] if "target_id" in request.GET else ["-id"]

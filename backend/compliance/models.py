@@ -73,6 +73,13 @@ class Acknowledgement(UuidModel, RecordEntry):
 
     class Meta(RecordEntry.Meta):
         default_permissions = ["view"]
+        indexes = [
+            models.Index(
+                fields=["target_id", "user"],
+                include=["acked_at", "synced_at"],
+                name="acknowledgement_times",
+            ),
+        ]
         constraints = [
             models.UniqueConstraint(
                 fields=["target_id", "user", "target_type"], name="unique_acknowledgement"

@@ -12,12 +12,11 @@ from django.utils import timezone
 from accounts.models import User
 from audit.models import AuditAction
 from audit.services import record_audit_entry
-from compliance.models import AssignmentEvent, Reminder
-from compliance.selectors import annotate_compliance
+from compliance.models import Reminder
+from compliance.selectors import list_organization_rows
 from compliance.services import lock_organization
 from compliance.statuses import OUTSTANDING
 from core.mail import build_email, queue_emails
-from core.scoping import scope_to_organization
 
 NOTICE_PERIOD = timedelta(days=2)
 REPEAT_INTERVAL = timedelta(days=3)
@@ -50,8 +49,7 @@ def send_scheduled_reminders(*, organization_id: UUID) -> None:
     """Remind of what is due within NOTICE_PERIOD or overdue, once each REPEAT_INTERVAL."""
     lock_organization(organization_id)
     today = timezone.now().date()
-    events = scope_to_organization(AssignmentEvent.objects.all(), organization_id)
-    rows = filter_remindable(annotate_compliance(events)).filter(
+    rows = filter_remindable(list_organization_rows(organization_id=organization_id)).filter(
         due_date__lte=today + NOTICE_PERIOD, recorded_at__date__lt=today
     )
     rows = list(rows.select_related("user", "reminder"))

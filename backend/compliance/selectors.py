@@ -4,11 +4,13 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Exists, F, Lookup, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from accounts.models import User
 from compliance.deadlines import build_due_date
+from compliance.items import list_items
 from compliance.models import ACKNOWLEDGEABLE_TYPES, Acknowledgement, AssignmentEvent, TargetType
 from documents.selectors import list_superseded_revisions
 
@@ -46,27 +48,48 @@ def list_counted_acknowledgements(as_of: datetime) -> QuerySet[Acknowledgement]:
     return Acknowledgement.objects.filter(Q(acked_at__lte=as_of) | Q(synced_at__lte=as_of))
 
 
+class EqualsAny(Lookup[Any]):
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
+        value_sql, value_parameters = compiler.compile(self.lhs)
+        array_sql, array_parameters = compiler.compile(self.rhs)
+        return f"{value_sql} = ANY({array_sql})", [*value_parameters, *array_parameters]
+
+
 def annotate_compliance(
-    events: QuerySet[AssignmentEvent], *, as_of: datetime | None = None
+    events: QuerySet[AssignmentEvent], *, as_of: datetime | None = None, **lookups: Any
 ) -> QuerySet[Any]:
     """Reduce `events` to one row for each user and target that is assigned or acknowledged.
 
     A row's `recorded_at` is when it was assigned. Its `acked_at`, `synced_at` and `content_hash`
-    are null unless it `is_acknowledged`. `as_of` defaults to now.
+    are null unless it `is_acknowledged`. `as_of` defaults to now. `lookups` on `user_id` or
+    `target_id` limit the rows that are read from both tables.
+
+    Select the other rows with `is_incomplete=True`, and give `events` no join. PostgreSQL expects
+    an anti-join with the acknowledgements to return one row, and plans any further join
+    quadratically. An array subquery is planned on its own, which prevents that.
     """
     as_of = as_of or timezone.now()
-    acknowledgements = list_counted_acknowledgements(as_of).filter(SAME_USER_AND_TARGET)
+    events = events.filter(**lookups)
+    acknowledgements = (
+        list_counted_acknowledgements(as_of)
+        .filter(user=OuterRef("user"), target_id=OuterRef("target_id"))
+        .filter(**lookups)
+    )
+    incomplete_ids = ArraySubquery(events.filter(~Exists(acknowledgements)).values("id"))
     later_events = list_later_events(as_of)
+    is_in_effect = ~Exists(later_events.filter(is_assigned=False))
+    is_latest_assignment = ~Exists(later_events.filter(is_assigned=True))
     superseded_ids = list_superseded_revisions(as_of=as_of).values("id")
     return (
         events.filter(
-            ~Exists(later_events.filter(is_assigned=True)),
-            # Every later event is a removal here. Saying so lets PostgreSQL read only those.
-            ~Exists(later_events.filter(is_assigned=False)) | Exists(acknowledgements),
+            is_in_effect | (is_latest_assignment & Exists(acknowledgements)),
             is_assigned=True,
             recorded_at__lte=as_of,
         )
-        .alias(is_acknowledged=Exists(acknowledgements))
+        .alias(
+            is_acknowledged=Exists(acknowledgements),
+            is_incomplete=EqualsAny(F("id"), incomplete_ids),
+        )
         .annotate(
             acked_at=Subquery(acknowledgements.values("acked_at")),
             synced_at=Subquery(acknowledgements.values("synced_at")),
@@ -76,3 +99,12 @@ def annotate_compliance(
         )
         .annotate(is_late=Q(due_date__lt=as_of.date()))
     )
+
+
+def list_organization_rows(
+    *, organization_id: UUID, as_of: datetime | None = None, **lookups: Any
+) -> QuerySet[Any]:
+    """Return the organization's rows of `annotate_compliance` that match `lookups`."""
+    item_ids = [item.id for item in list_items(organization_id=organization_id)]
+    events = AssignmentEvent.objects.filter(target_id__in=item_ids)
+    return annotate_compliance(events, as_of=as_of, **lookups)

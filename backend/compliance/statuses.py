@@ -9,12 +9,12 @@ from django.db.models import Count, Q, QuerySet
 from compliance.models import TargetType
 
 # The app does not ask for a superseded revision, so nobody can still act on one.
-OUTSTANDING = Q(is_acknowledged=False, is_superseded=False)
+OUTSTANDING = Q(is_incomplete=True, is_superseded=False)
 
 # Each value of the console's `status` parameter, with its label and condition.
 STATUS_FILTERS = {
     "completed": ("Completed", Q(is_acknowledged=True)),
-    "incomplete": ("Not completed", Q(is_acknowledged=False)),
+    "incomplete": ("Not completed", Q(is_incomplete=True)),
     "outstanding": ("Outstanding", OUTSTANDING),
     "overdue": ("Overdue", OUTSTANDING & Q(is_late=True)),
 }
@@ -43,7 +43,7 @@ class StatusCounts:
 def count_incomplete(rows: QuerySet[Any], *, group_by: str) -> dict[Any, StatusCounts]:
     """Count by the values of the field `group_by`, leaving `completed` at 0."""
     groups = (
-        rows.filter(is_acknowledged=False)
+        rows.filter(is_incomplete=True)
         .order_by()
         .values(group_by)
         .annotate(

@@ -116,6 +116,8 @@ if DATABASE_URL:
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),
         "timeout": 10,
     }
+    # Compiling a query of the compliance record takes longer than running it.
+    DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
 
 # Files. Uploads have no public URL: views stream them to their audience.
 

@@ -49,7 +49,7 @@ def list_selection_figures(request: HttpRequest, selection: Selection) -> list[d
     if not selection.lookups:
         return []
     group_by, key = next(iter(selection.lookups.items()))
-    counts = count_statuses(list_rows(request).filter(**selection.lookups), group_by=group_by)
+    counts = count_statuses(list_rows(request, **selection.lookups), group_by=group_by)
     return list_figures(counts[key], as_of=selection.day, **selection.lookups)
 
 
@@ -79,7 +79,7 @@ def get_search_text(request: HttpRequest) -> str:
 
 
 def build_page_context(request: HttpRequest, page: Page[Any], lookup: str) -> dict[str, Any]:
-    rows = list_rows(request).filter(**{f"{lookup}__in": [subject.id for subject in page]})
+    rows = list_rows(request, **{f"{lookup}__in": [subject.id for subject in page]})
     counts, day = count_statuses(rows, group_by=lookup), parse_day(request)
     entries = [
         {

@@ -14,8 +14,7 @@ from django.utils.formats import date_format
 
 from accounts.models import User
 from compliance.items import Item, list_items
-from compliance.models import AssignmentEvent
-from compliance.selectors import annotate_compliance
+from compliance.selectors import list_organization_rows
 from compliance.statuses import STATUS_FILTERS
 from core.admin import get_staff_user
 from core.scoping import scope_to_organization
@@ -47,10 +46,12 @@ def parse_instant(request: HttpRequest) -> datetime:
     return min(datetime.combine(day, time.max, UTC), timezone.now())
 
 
-def list_rows(request: HttpRequest) -> QuerySet[Any]:
-    organization_id = get_staff_user(request).organization_id
-    events = scope_to_organization(AssignmentEvent.objects.all(), organization_id)
-    return annotate_compliance(events, as_of=parse_instant(request))
+def list_rows(request: HttpRequest, **lookups: Any) -> QuerySet[Any]:
+    return list_organization_rows(
+        organization_id=get_staff_user(request).organization_id,
+        as_of=parse_instant(request),
+        **lookups,
+    )
 
 
 def build_record_url(view: str = "changelist", **parameters: Any) -> str:

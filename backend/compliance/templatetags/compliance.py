@@ -22,8 +22,8 @@ def acknowledgement_summary(
 ) -> dict[str, Any]:
     if not context["request"].user.has_perm("compliance.view_assignmentevent"):
         return {}
-    rows = annotate_compliance(AssignmentEvent.objects.filter(target_id=target_id))
-    outstanding = rows.filter(is_acknowledged=False).select_related("user").order_by("user__name")
+    rows = annotate_compliance(AssignmentEvent.objects.all(), target_id=target_id)
+    outstanding = rows.filter(is_incomplete=True).select_related("user").order_by("user__name")
     assigned_count, outstanding_count = rows.count(), outstanding.count()
     return {
         "title": title,
