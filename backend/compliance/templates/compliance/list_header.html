@@ -8,7 +8,7 @@
         {% elif selection.user %}
             <p>{{ selection.user.get_crew_role_display }} · {{ selection.user.username }}{% if not selection.user.is_active %} · disabled{% endif %}</p>
         {% endif %}
-        {% if not selection.lookups %}<p>{{ cl|describe_active_filters|default:"Newest first" }}</p>{% endif %}
+        {% if cl.has_active_filters %}<p class="font-medium text-important">{{ cl|describe_active_filters }}</p>{% endif %}
     </div>
     <div class="list-toolbar-actions">
         {% include "core/export_links.html" %}
