@@ -35,12 +35,13 @@ def is_ocr_available() -> bool:
 
 def recognize_lines(page: pdfium.PdfPage) -> list[Line]:
     """Return the lines of `page` in reading order, or none if Tesseract fails on it."""
-    width, height = calculate_image_size(*page.get_size(), OCR_LONG_EDGE_PIXEL_COUNT)
+    width_points, height_points = page.get_size()
+    width, height = calculate_image_size(width_points, height_points, OCR_LONG_EDGE_PIXEL_COUNT)
     pixels = rasterize_page(page, width, height)
     image = Image.frombytes("RGB", (width, height), pixels.data, "raw", "BGRX").convert("L")
     del pixels
     try:
-        best = _recognize_best_rotation(image, pixels_per_point=width / page.get_width())
+        best = _recognize_best_rotation(image, pixels_per_point=width / width_points)
     except (subprocess.SubprocessError, FileNotFoundError) as error:
         logger.warning("Tesseract failed: %s %s", error, getattr(error, "stderr", ""))
         return []
