@@ -22,6 +22,8 @@ FOOTER_TOP = 0.91
 MIN_PAGE_COUNT_WITH_COVER = 5
 MAX_SENTENCE_WORD_COUNT = 8
 
+# Symbol fonts draw their bullets and tick boxes from the private use area.
+BULLET_PATTERN = re.compile(r"[•◦▪□☐\ue000-\uf8ff]")
 CAPTION_PATTERN = re.compile(
     r"(fig|figure|table|tbl)\b\.? ?[A-Z]?-?\d|(note|caution|warning)(\W*$| ?:)|https?:",
     re.IGNORECASE,
@@ -43,8 +45,8 @@ def derive_outline(pages: list[PageLandmarks], labels: list[str]) -> list[Outlin
         if page["isContents"]:
             # The printed contents repeat the titles of other pages, under one of their own.
             is_continued = index > 0 and pages[index - 1]["isContents"]
-            largest_titles = sorted(page_titles, key=lambda title: -title.size)[:1]
-            page_titles = [] if is_continued else largest_titles
+            own_titles = [] if is_continued else sorted(page_titles, key=lambda title: -title.size)
+            page_titles = [title._replace(can_have_children=False) for title in own_titles[:1]]
         elif len(page_titles) > MAX_PAGE_TITLE_COUNT:
             page_titles = [title for title in page_titles if _is_numbered(title.text)]
         titles += [title for title in page_titles if _is_section_title(title.text)]
@@ -98,7 +100,9 @@ def _join_lines(lines: list[HeadingLine | None], *, page_number: int) -> list[Ti
         if line is None:
             continue
         if line["isContinuation"] and lines[index - 1] is not None:
-            text = f"{titles[-1].text} {line['text']}"[:MAX_TITLE_LENGTH].rstrip()
+            is_subtitle = line["text"].isupper() != titles[-1].text.isupper()
+            separator = " \N{EN DASH} " if is_subtitle and " " in line["text"] else " "
+            text = f"{titles[-1].text}{separator}{line['text']}"[:MAX_TITLE_LENGTH].rstrip()
             titles[-1] = titles[-1]._replace(text=text, size=line["size"])
         else:
             titles.append(Title(line["text"], page_number, line["top"], line["size"]))
@@ -115,7 +119,8 @@ def _is_section_title(text: str) -> bool:
     is_sentence = text.endswith(".") and len(words) > MAX_SENTENCE_WORD_COUNT
     is_fragment = text.endswith((",", ";", ":")) or (words[0].islower() and len(words) > 1)
     is_prose = (is_sentence or is_fragment) and not text[0].isdigit()
-    return sum(map(str.isalpha, text)) > 1 and not is_prose and not CAPTION_PATTERN.match(text)
+    is_caption_or_item = CAPTION_PATTERN.match(text) or BULLET_PATTERN.match(text)
+    return sum(map(str.isalpha, text)) > 1 and not is_prose and not is_caption_or_item
 
 
 def _drop_repeated_titles(titles: list[Title]) -> list[Title]:

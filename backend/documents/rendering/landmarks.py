@@ -92,18 +92,25 @@ def _read_page_reference(line: Line) -> PageNumber | None:
 
 
 def _collect_headings(lines: list[Line], heading_indexes: list[int]) -> list[HeadingLine]:
-    indexes = [index for index in heading_indexes if not _is_table_row(lines, index)]
-    return [
-        {
-            "text": " ".join(lines[index].words),
-            "top": lines[index].boxes[1],
-            "size": lines[index].style.size,
-            "isBold": lines[index].style.is_bold,
-            "isContinuation": index - 1 in indexes
-            and _continues_title(lines[index - 1], lines[index]),
-        }
-        for index in indexes
-    ]
+    """Return the heading lines, and titles such as "5.1 Scope." that share a line with the body."""
+    indexes = {index for index in heading_indexes if not _is_table_row(lines, index)}
+    headings: list[HeadingLine] = []
+    for index, line in enumerate(lines):
+        is_run_in = line.run_in_word_count > 0 and not line.style.is_bold and not line.has_leader
+        if index not in indexes and not is_run_in:
+            continue
+        words = line.words if index in indexes else line.words[: line.run_in_word_count]
+        headings.append(
+            {
+                "text": " ".join(words),
+                "top": line.boxes[1],
+                "size": line.style.size,
+                "isBold": line.style.is_bold or is_run_in,
+                "isContinuation": {index - 1, index} <= indexes
+                and _continues_title(lines[index - 1], line),
+            }
+        )
+    return headings
 
 
 def _continues_title(previous: Line, line: Line) -> bool:

@@ -20,6 +20,7 @@ class Title(NamedTuple):
     page: int
     top: float
     size: float
+    can_have_children: bool = True
 
 
 class Section(NamedTuple):
@@ -44,7 +45,8 @@ def nest_titles(titles: list[Title]) -> list[OutlineEntry]:
             ancestors.pop()
         level = min(len(ancestors), LEVEL_COUNT - 1)
         entries.append({"title": title.text, "level": level, "page": title.page, "top": title.top})
-        ancestors.append(section)
+        if title.can_have_children:
+            ancestors.append(section)
     return entries
 
 

@@ -7,7 +7,7 @@ sorts the characters within a line, and puts right-to-left text in logical order
 import re
 import unicodedata
 from dataclasses import dataclass, replace
-from itertools import compress, pairwise
+from itertools import compress, pairwise, takewhile
 
 import numpy as np
 import pypdfium2 as pdfium
@@ -42,6 +42,7 @@ LINE_BREAK_PATTERN = re.compile(rf"[\n{LINE_END_HYPHEN}]")
 LEADER_PATTERN = re.compile(
     r"\.{3,}(?= +\.\d)|[.·\u2024](?: *[.·\u2024]){2,}|[…‥][…‥.]*|・{3,}|_{3,}"
 )
+SECTION_NUMBER_PATTERN = re.compile(r"([A-Z]|\d{1,3})(\.\d{1,3})+\.?")
 # NFKC applies to these only: elsewhere it would turn "10²" into "102".
 PRESENTATION_FORM_PATTERN = re.compile(
     r"[\u0132\u0133\u2e80-\u2fdf\ufb00-\ufdff\ufe10-\ufe19\ufe30-\ufe48\ufe70-\ufefc]"
@@ -53,12 +54,14 @@ class Line:
     """`boxes` has four coordinates for each of `words`.
 
     `style` is the less prominent of the styles of the first and the last word.
+    `run_in_word_count` counts the words of a section number and bold title that start the line.
     """
 
     words: list[str]
     boxes: list[float]
     style: FontStyle
     has_leader: bool
+    run_in_word_count: int = 0
 
 
 def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[Line]:
@@ -90,6 +93,7 @@ def extract_lines(page: pdfium.PdfPage, geometry: PageGeometry) -> list[Line]:
             boxes=boxes[start:end].ravel().tolist(),
             style=_read_line_style(layer, offsets[start], offsets[end - 1]),
             has_leader=LEADER_MARK in text[offsets[start] : offsets[end - 1]],
+            run_in_word_count=_count_run_in_words(layer, words[start], offsets[start + 1 : end]),
         )
         for start, end in (line_spans[index] for index in line_order)
     ]
@@ -119,6 +123,13 @@ def _find_line_starts(layer: TextLayer, offsets: list[int], boxes: Boxes) -> lis
 def _read_line_style(layer: TextLayer, first_offset: int, last_offset: int) -> FontStyle:
     first, last = layer.read_style(first_offset), layer.read_style(last_offset)
     return FontStyle(min(first.size, last.size), first.is_bold and last.is_bold)
+
+
+def _count_run_in_words(layer: TextLayer, first_word: str, later_offsets: list[int]) -> int:
+    if not SECTION_NUMBER_PATTERN.fullmatch(first_word):
+        return 0
+    bold_offsets = list(takewhile(lambda offset: layer.read_style(offset).is_bold, later_offsets))
+    return 1 + len(bold_offsets) if bold_offsets else 0
 
 
 def normalize_words(words: list[str]) -> list[str]:

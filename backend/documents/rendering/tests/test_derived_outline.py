@@ -60,6 +60,18 @@ def test_wrapped_heading_is_one_entry():
     ]
 
 
+def test_numbered_bold_title_at_the_start_of_a_paragraph_is_an_entry():
+    def draw_page(canvas):
+        text = canvas.beginText(100, 700)
+        text.setFont("Helvetica-Bold", 10)
+        text.textOut("5.1 Night flight. ")
+        text.setFont("Helvetica", 10)
+        text.textLines([BODY, f"5.2 {BODY}"])
+        canvas.drawText(text)
+
+    assert derive_entries(draw_page) == [("5.1 Night flight.", 0, 1)]
+
+
 def test_running_header_is_not_an_entry():
     pages = [draw_sections((title, 14), header="CAR 145") for title in ("Scope", "Staff", "Tools")]
 

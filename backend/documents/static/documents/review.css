@@ -81,6 +81,15 @@
   vertical-align: top;
 }
 
+/* The column headers name the fields on screen, and these labels name them to a screen reader. */
+.review-table label {
+  clip-path: inset(50%);
+  height: 1px;
+  overflow: hidden;
+  position: absolute;
+  width: 1px;
+}
+
 .review-table td > :is(a, span) {
   display: block;
   line-height: 2.375rem;

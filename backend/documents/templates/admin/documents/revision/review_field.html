@@ -1,3 +1,3 @@
-<label class="sr-only" for="{{ field.id_for_label }}">{{ name }}, row {{ forloop.counter }}</label>
+<label for="{{ field.id_for_label }}">{{ name }}, row {{ forloop.counter }}</label>
 {{ field }}
 {{ field.errors }}
