@@ -28,7 +28,7 @@ MIN_LEVEL_CHOICE_COUNT = 4
 class RowForm(forms.Form):
     page = forms.IntegerField(
         min_value=1,
-        widget=UnfoldAdminIntegerFieldWidget,
+        widget=UnfoldAdminIntegerFieldWidget(attrs={"placeholder": "Page"}),
         error_messages={"required": "Enter a page."},
     )
 
@@ -40,7 +40,8 @@ class RowForm(forms.Form):
 
 class OutlineEntryForm(RowForm):
     title = forms.CharField(
-        widget=UnfoldAdminTextInputWidget, error_messages={"required": "Enter a title."}
+        widget=UnfoldAdminTextInputWidget(attrs={"placeholder": "Title"}),
+        error_messages={"required": "Enter a title."},
     )
     level = forms.TypedChoiceField(coerce=int, initial=0, widget=UnfoldAdminSelectWidget)
 
@@ -53,7 +54,8 @@ class OutlineEntryForm(RowForm):
 
 class LabelRangeForm(RowForm):
     label = forms.CharField(
-        widget=UnfoldAdminTextInputWidget, error_messages={"required": "Enter a label."}
+        widget=UnfoldAdminTextInputWidget(attrs={"placeholder": "Label"}),
+        error_messages={"required": "Enter a label."},
     )
 
 

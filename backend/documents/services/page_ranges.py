@@ -47,7 +47,7 @@ def process_page_range(*, page_range_id: int) -> None:
 
 
 def recognize_page_range(*, page_range_id: int) -> None:
-    """Render the range again, with OCR, so that a killed worker's partial file is never read."""
+    """Render the range again with OCR, so that a killed worker's partial file is not read."""
     _render_if_unlocked(list_page_ranges_awaiting_ocr().filter(id=page_range_id), use_ocr=True)
 
 
