@@ -1,0 +1,42 @@
+import { expect, test } from "./support/fixtures";
+import { publishNewsletter } from "./support/newsletters";
+import { signInToApp } from "./support/signIn";
+
+const FEATURED_TITLE = "Icy stands at Oslo";
+
+test("a newsletter from the console is read offline", async ({ consolePage, device }) => {
+  const { page } = device;
+  const points = [
+    { date: "2026-11-01", value: -2.5 },
+    { date: "2026-12-01", value: 4 },
+  ];
+  await publishNewsletter(consolePage, {
+    title: "Ramp Review",
+    articles: [{ heading: "From the ramp", text: "Chocks go in first." }],
+    metrics: [{ label: "Ground incidents", value: 3 }],
+    series: [{ name: "Change in reports", points }],
+    featuredBulletins: [FEATURED_TITLE],
+  });
+  await signInToApp(page);
+  await page.getByRole("tab", { name: "Safety" }).click();
+  await page.getByRole("tab", { name: /^Newsletters/ }).click();
+  const row = page.getByRole("button", { name: /^Ramp Review/ });
+  await expect(row).toContainText("Unread");
+  await device.goOffline();
+
+  await row.click();
+
+  await expect(page.getByText("Chocks go in first.")).toBeVisible();
+  await expect(page.getByLabel("Ground incidents: 3")).toBeVisible();
+  const chart = page.getByRole("img", { name: /^Change in reports: from -2\.5/ });
+  await expect(chart.locator("circle")).toHaveCount(points.length);
+  await page.getByRole("button", { name: "Show Change in reports as a table" }).click();
+  await expect(page.getByRole("cell", { name: "-2.5" })).toBeVisible();
+
+  await page.getByRole("button", { name: FEATURED_TITLE }).click();
+  await expect(page.getByRole("heading", { name: FEATURED_TITLE })).toBeVisible();
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(row).not.toContainText("Unread");
+});
