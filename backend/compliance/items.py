@@ -2,7 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
+
+from django.db.models import QuerySet
 
 from bulletins.selectors import list_released_bulletins
 from compliance.models import TargetType
@@ -24,7 +27,7 @@ def list_items(*, organization_id: UUID) -> list[Item]:
     """Return everything that was ever published to be acknowledged or completed, newest first."""
     revisions = Revision.objects.filter(requires_ack=True).select_related("document")
     courses = Course.objects.select_related("current_edition").defer("current_edition__content")
-    sources = {
+    sources: dict[TargetType, QuerySet[Any]] = {
         TargetType.REVISION: revisions.defer("structure"),
         TargetType.BULLETIN: list_released_bulletins(organization_id=organization_id).filter(
             requires_ack=True
@@ -35,7 +38,9 @@ def list_items(*, organization_id: UUID) -> list[Item]:
         Item(
             type=target_type,
             id=content.id,
-            title=content.current_edition.title if isinstance(content, Course) else str(content),
+            title=content.current_edition.title
+            if target_type == TargetType.COURSE
+            else str(content),
             published_at=content.published_at,
             withdrawn_at=content.withdrawn_at,
         )

@@ -49,10 +49,10 @@ def send_scheduled_reminders(*, organization_id: UUID) -> None:
     """Remind of what is due within NOTICE_PERIOD or overdue, once each REPEAT_INTERVAL."""
     lock_organization(organization_id)
     today = timezone.now().date()
-    rows = filter_remindable(list_organization_rows(organization_id=organization_id)).filter(
+    due_rows = filter_remindable(list_organization_rows(organization_id=organization_id)).filter(
         due_date__lte=today + NOTICE_PERIOD, recorded_at__date__lt=today
     )
-    rows = list(rows.select_related("user", "reminder"))
+    rows = list(due_rows.select_related("user", "reminder"))
     user_ids = {row.user_id for row in rows if _is_reminder_due(row, today)}
     _queue_reminders([row for row in rows if row.user_id in user_ids])
 

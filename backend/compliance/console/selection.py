@@ -68,9 +68,8 @@ class Selection:
 
     @property
     def subject(self) -> str:
-        return " · ".join(
-            filter(None, [self.item and self.item.title, self.user and self.user.name])
-        )
+        names = [self.item.title if self.item else "", self.user.name if self.user else ""]
+        return " · ".join(filter(None, names))
 
     @property
     def lookups(self) -> dict[str, Any]:
