@@ -9,6 +9,7 @@ admin.site.index_title = "Home"
 api_patterns = [
     path("", include("accounts.urls")),
     path("", include("documents.urls")),
+    path("", include("changes.urls")),
     path("", include("annotations.urls")),
     path("", include("bulletins.urls")),
     path("", include("newsletters.urls")),

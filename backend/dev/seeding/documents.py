@@ -7,6 +7,8 @@ import time_machine
 from django.utils import timezone
 
 from accounts.models import User
+from changes.selectors import list_due_comparisons
+from changes.services import process_comparison, reconcile_comparisons
 from dev.samples.builder import build_manual_pdf
 from dev.samples.catalog import SAMPLE_DOCUMENTS, SampleRevision
 from documents.models import Document, Revision
@@ -28,6 +30,9 @@ def seed_documents(users: dict[str, User]) -> None:
         for sample_revision in sample.revisions:
             pdf = BytesIO(build_manual_pdf(sample, sample_revision.version))
             seed_revision(document, sample_revision, pdf, publisher)
+    reconcile_comparisons()
+    for comparison in list_due_comparisons():
+        process_comparison(comparison_id=comparison.id)
 
 
 def seed_revision(

@@ -41,7 +41,7 @@ class RevisionAdmin(NavigationReviewAdmin):
     change_form_outer_after_template = "admin/documents/revision/previews.html"
 
     class Media:
-        css = {"all": ["documents/revision.css"]}
+        css = {"all": ["documents/revision.css", "changes/change_list.css"]}
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Revision]:
         return super().get_queryset(request).select_related("document").defer("structure")

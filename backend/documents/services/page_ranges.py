@@ -13,6 +13,7 @@ from django.core.files.storage import default_storage
 from django.db import transaction
 from django.db.models import QuerySet
 
+from changes.scheduling import request_comparisons
 from documents import files
 from documents.isolation import RendererCrashError, run_isolated
 from documents.models import PageRange, Revision, RevisionStatus
@@ -70,6 +71,7 @@ def finish_rendering(*, revision_id: UUID) -> None:
         _store_manifest(revision)
         revision.status = RevisionStatus.READY
         revision.save()
+        request_comparisons(document_id=revision.document_id)
 
 
 def _render_if_unlocked(page_ranges: QuerySet[PageRange], *, use_ocr: bool) -> None:

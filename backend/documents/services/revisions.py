@@ -13,6 +13,7 @@ from django.utils.formats import date_format
 from accounts.models import User
 from audit.models import AuditAction
 from audit.services import record_audit_entry
+from changes.scheduling import request_comparisons
 from core.errors import ApplicationError
 from core.queue import enqueue_on_commit
 from documents import files
@@ -60,6 +61,7 @@ def create_revision(*, revision: Revision, pdf: IO[bytes], structure: PdfStructu
 def update_draft(*, revision: Revision) -> None:
     """Save only EDITABLE_FIELDS, because a worker can be writing the other columns."""
     revision.save(update_fields=EDITABLE_FIELDS)
+    request_comparisons(document_id=revision.document_id)
 
 
 @transaction.atomic

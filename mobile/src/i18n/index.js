@@ -5,6 +5,7 @@ import account from "@/i18n/en/account";
 import acknowledgements from "@/i18n/en/acknowledgements";
 import annotations from "@/i18n/en/annotations";
 import bulletins from "@/i18n/en/bulletins";
+import changes from "@/i18n/en/changes";
 import common from "@/i18n/en/common";
 import demo from "@/i18n/en/demo";
 import home from "@/i18n/en/home";
@@ -25,6 +26,7 @@ const en = {
   acknowledgements,
   annotations,
   bulletins,
+  changes,
   common,
   demo,
   home,

@@ -10,6 +10,7 @@ export const serviceApi = createApi({
   baseQuery: fakeBaseQuery(),
   tagTypes: [
     "Library",
+    "Changes",
     "StorageUsage",
     "ReadingPosition",
     "Outbox",

@@ -2,6 +2,7 @@
 // fake one with equivalent content.
 import { postLogin } from "@/api/account.api";
 import { createApiClient } from "@/api/client";
+import { createSection } from "@test/factories/changes";
 import { createLesson, createSlide } from "@test/factories/courses";
 import { createFakeServer } from "@test/fakeServer";
 
@@ -23,10 +24,9 @@ async function startSeededFakeServer() {
     disabled: server.createUser({ username: "disabled", status: "disabled" }),
   };
   server.publishDocument({ title: "QRH", type: "qrh", crewRoles: ["captain"] });
-  server.publishRevision(server.publishDocument(), {
-    effectiveDate: "2099-01-01",
-    requiresAck: true,
-  });
+  const manual = server.publishDocument();
+  server.publishRevision(manual, { effectiveDate: "2099-01-01", requiresAck: true });
+  server.publishChangeList(...manual.revisions, { sections: [createSection("Crosswind")] });
   server.publishBulletin({ requiresAck: false });
   server.publishBulletin({ checklist: [{ text: "Locate" }, { text: "Brief" }] });
   const slides = ["text", "image", "gallery", "video", "check"].map((kind) => createSlide(kind));

@@ -9,6 +9,7 @@ import { installAccounts } from "./accounts";
 import { installAcknowledgements } from "./acknowledgements";
 import { installAnnotations } from "./annotations";
 import { installBulletins } from "./bulletins";
+import { installChanges } from "./changes";
 import { installDocuments } from "./documents";
 import { createFaults, matchesRequest } from "./faults";
 import { installNewsletters } from "./newsletters";
@@ -20,6 +21,7 @@ import { installTraining } from "./training";
 const FEATURES = [
   installAccounts,
   installDocuments,
+  installChanges,
   installBulletins,
   installAcknowledgements,
   installPush,

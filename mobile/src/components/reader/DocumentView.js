@@ -14,6 +14,7 @@ import { ReaderFooter } from "@/components/reader/ReaderFooter";
 import { ReaderHeader } from "@/components/reader/ReaderHeader";
 import { RevisionBanner } from "@/components/reader/RevisionBanner";
 import { TabGutter } from "@/components/reader/TabGutter";
+import { useChangeNavigation } from "@/components/reader/useChangeNavigation";
 import { useDisplayOptions } from "@/components/reader/useDisplayOptions";
 import { useLinkHistory } from "@/components/reader/useLinkHistory";
 import { useMatchNavigation } from "@/components/reader/useMatchNavigation";
@@ -42,6 +43,11 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
     initialPage,
     showLocation,
   });
+  const changes = useChangeNavigation({
+    revisionId: revision.id,
+    initialChangeId: request.changeId,
+    showLocation,
+  });
   useSaveLastPage({ documentId: document.id, revisionId: revision.id, page: position.page });
 
   const { followLink } = history;
@@ -59,6 +65,7 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
         query={search?.query}
         matchMode={search?.matchMode}
         activeMatchIndex={search?.page === page ? search.matchIndex : undefined}
+        currentChange={changes.current}
       />
     );
   }
@@ -74,7 +81,7 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
           <AcknowledgementBanner documentId={document.id} revisionId={revision.id} />
         )}
         <View style={styles.columns}>
-          {panels.left && <NavigationPanel panels={panels} currentPage={position.page} />}
+          {panels.left && <NavigationPanel panels={panels} currentPage={position.page} changes={changes} />}
           <View style={[styles.canvas, { backgroundColor: colors.readerCanvas }]}>
             <PageViewport
               ref={pageListRef}
@@ -93,6 +100,7 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
           display={display}
           history={history}
           search={search}
+          changes={changes}
           isFullscreen={frame.isFullscreen}
           onZoom={(zoom) => pageListRef.current.setZoom(zoom)}
         />

@@ -1,8 +1,5 @@
 // The active search query, with buttons that step through its matches.
-import { StyleSheet, View } from "react-native";
-
-import { ReaderBar } from "@/components/reader/ReaderBar";
-import { IconButton, Text } from "@/components/ui";
+import { StepBar } from "@/components/reader/StepBar";
 import { t } from "@/i18n";
 import { joinDetails } from "@/utils/format";
 
@@ -15,34 +12,14 @@ function describePosition({ resultIndex, resultCount, matchIndex, matchCount }) 
 }
 
 export function MatchBar({ search }) {
-  const hasNoMatch = search.resultCount === 0;
   return (
-    <ReaderBar>
-      <IconButton icon="close" label={t("reader.matches.close")} onPress={search.clearQuery} />
-      <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {search.query}
-        </Text>
-        <Text variant="secondary" aria-live="polite" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {describePosition(search)}
-        </Text>
-      </View>
-      <IconButton
-        icon="chevron-up"
-        label={t("reader.matches.previous")}
-        disabled={hasNoMatch}
-        onPress={() => search.stepMatch(-1)}
-      />
-      <IconButton
-        icon="chevron-down"
-        label={t("reader.matches.next")}
-        disabled={hasNoMatch}
-        onPress={() => search.stepMatch(1)}
-      />
-    </ReaderBar>
+    <StepBar
+      title={search.query}
+      subtitle={describePosition(search)}
+      labels={t("reader.matches")}
+      isDisabled={search.resultCount === 0}
+      onStep={search.stepMatch}
+      onClose={search.clearQuery}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  texts: { flex: 1 },
-});

@@ -1,5 +1,6 @@
 // The left panel: the ways to move around the manual.
 import { useAnnotations } from "@/components/reader/AnnotationContext";
+import { ChangesPanel } from "@/components/reader/ChangesPanel";
 import { ContentsPanel } from "@/components/reader/ContentsPanel";
 import { useReader } from "@/components/reader/ReaderContext";
 import { SidePanel } from "@/components/reader/SidePanel";
@@ -7,9 +8,9 @@ import { TabManager } from "@/components/reader/TabManager";
 import { SegmentedControl } from "@/components/ui";
 import { t } from "@/i18n";
 
-const CONTENT_BY_PANEL = { contents: ContentsPanel, tabs: TabManager };
+const CONTENT_BY_PANEL = { contents: ContentsPanel, tabs: TabManager, changes: ChangesPanel };
 
-export function NavigationPanel({ panels, currentPage }) {
+export function NavigationPanel({ panels, currentPage, changes }) {
   const { showLocation } = useReader();
   const { undoBar } = useAnnotations();
   const Content = CONTENT_BY_PANEL[panels.left];
@@ -32,7 +33,7 @@ export function NavigationPanel({ panels, currentPage }) {
   );
   return (
     <SidePanel side="left" isDocked={panels.isDocked} header={header} onClose={panels.closeDrawers}>
-      <Content currentPage={currentPage} onNavigate={navigateTo} onLeave={panels.closeDrawers} />
+      <Content currentPage={currentPage} changes={changes} onNavigate={navigateTo} onLeave={panels.closeDrawers} />
       {panels.hasOpenDrawer && undoBar}
     </SidePanel>
   );

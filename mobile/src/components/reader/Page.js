@@ -2,6 +2,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { PageChanges } from "@/components/reader/PageChanges";
 import { PageImage } from "@/components/reader/PageImage";
 import { PageMatches } from "@/components/reader/PageMatches";
 import { PageOverlay } from "@/components/reader/PageOverlay";
@@ -16,6 +17,7 @@ export const Page = memo(function Page({
   query,
   matchMode,
   activeMatchIndex,
+  currentChange,
 }) {
   const { revision, pages } = useReader();
   const { colors, isHighContrast } = useTheme();
@@ -31,6 +33,7 @@ export const Page = memo(function Page({
         text={pageText?.text}
         isHighContrast={isHighContrast && !hasOriginalColors}
       >
+        <PageChanges page={page} currentChange={currentChange} />
         {pageText && query ? (
           <PageMatches
             pageText={pageText}

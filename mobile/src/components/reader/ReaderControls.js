@@ -16,6 +16,7 @@ const FULL_INDICATOR_WINDOW_WIDTH = 360;
 const PANELS = {
   contents: { side: "left", icon: "list" },
   tabs: { side: "left", icon: "bookmarks-outline" },
+  changes: { side: "left", icon: "git-compare-outline" },
   notes: { side: "right", icon: "document-text-outline" },
 };
 

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnotations } from "@/components/reader/AnnotationContext";
+import { ChangeStepBar } from "@/components/reader/ChangeStepBar";
 import { DisplayBar } from "@/components/reader/DisplayBar";
 import { LinkReturnBar } from "@/components/reader/LinkReturnBar";
 import { MatchBar } from "@/components/reader/MatchBar";
@@ -10,7 +11,7 @@ import { MoveBar } from "@/components/reader/MoveBar";
 import { ReaderToolbar } from "@/components/reader/ReaderControls";
 import { SelectionBar } from "@/components/reader/SelectionBar";
 
-export function ReaderFooter({ position, panels, display, history, search, isFullscreen, onZoom }) {
+export function ReaderFooter({ position, panels, display, history, search, changes, isFullscreen, onZoom }) {
   const insets = useSafeAreaInsets();
   const { annotations, tabs, moveId, selection, undoBar } = useAnnotations();
   const movedItem = [...annotations, ...tabs].find(({ id }) => id === moveId);
@@ -21,6 +22,7 @@ export function ReaderFooter({ position, panels, display, history, search, isFul
       {!panels.hasOpenDrawer && undoBar}
       {history.originPage && <LinkReturnBar history={history} />}
       {search && <MatchBar search={search} />}
+      {changes.current && <ChangeStepBar changes={changes} />}
       {display.isBarOpen && !isFullscreen && <DisplayBar {...position} onZoom={onZoom} />}
       {movedItem && <MoveBar item={movedItem} currentPage={position.page} />}
       {hasSelectionBar && <SelectionBar />}

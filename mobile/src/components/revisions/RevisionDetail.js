@@ -1,12 +1,11 @@
 // One revision and its document's history, which a tablet shows beside it.
-import { useRouter } from "expo-router";
-
 import { AcknowledgementReceipt } from "@/components/acknowledgements/AcknowledgementReceipt";
+import { ChangesPreview } from "@/components/changes/ChangesPreview";
 import { describeRevisionSize } from "@/components/library/describeRevision";
 import { DocumentCover } from "@/components/library/DocumentCover";
 import { DownloadStatus } from "@/components/library/DownloadStatus";
 import { RevisionFooter } from "@/components/revisions/RevisionFooter";
-import { RevisionList } from "@/components/revisions/RevisionList";
+import { RevisionHistory } from "@/components/revisions/RevisionHistory";
 import { RevisionStateCard } from "@/components/revisions/RevisionStateCard";
 import {
   BadgeGroup,
@@ -14,7 +13,6 @@ import {
   ListDetail,
   Row,
   ScreenContent,
-  SectionHeader,
   WithoutInsets,
 } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
@@ -22,21 +20,11 @@ import { t } from "@/i18n";
 import { formatDateTime } from "@/utils/format";
 
 export function RevisionDetail({ document, revision }) {
-  const router = useRouter();
   const isTablet = useIsTablet();
   // A superseded revision is never downloaded again.
   const isObtainable = !revision.isSuperseded || revision.isReadable;
 
-  const history = (
-    <>
-      <SectionHeader title={t("revisions.history")} />
-      <RevisionList
-        revisions={document.revisions}
-        selectedId={revision.id}
-        onSelect={(revisionId) => router.setParams({ revisionId })}
-      />
-    </>
-  );
+  const history = <RevisionHistory document={document} revision={revision} />;
 
   const detail = (
     <>
@@ -46,6 +34,7 @@ export function RevisionDetail({ document, revision }) {
           {revision.acknowledgement && (
             <AcknowledgementReceipt acknowledgement={revision.acknowledgement} />
           )}
+          <ChangesPreview document={document} revision={revision} />
           <CardList>
             <Row
               leading={<DocumentCover document={document} />}

@@ -1,10 +1,12 @@
 // Revisions with their effective dates and the user's acknowledgements.
 import { AcknowledgementBadge } from "@/components/acknowledgements/AcknowledgementBadge";
+import { useChangeSummaries } from "@/components/changes/useChangeSummaries";
 import { BadgeGroup, CardList, Row } from "@/components/ui";
 import { t } from "@/i18n";
 import { formatDate, joinDetails } from "@/utils/format";
 
 export function RevisionList({ revisions, selectedId, onSelect }) {
+  const summarizeChanges = useChangeSummaries();
   return (
     <CardList>
       {revisions.map((revision) => (
@@ -16,6 +18,7 @@ export function RevisionList({ revisions, selectedId, onSelect }) {
               date: formatDate(revision.effectiveDate),
             }),
             revision.isInForce && t("revisions.current"),
+            summarizeChanges(revision.id),
           )}
           isSelected={revision.id === selectedId}
           onPress={() => onSelect(revision.id)}

@@ -1,16 +1,17 @@
 // What revisions add to Home.
+import { useChangeSummaries } from "@/components/changes/useChangeSummaries";
 import { ATTENTION_RANKS } from "@/components/home/attentionRanks";
 import { t } from "@/i18n";
 import { useGetLibraryQuery } from "@/store/library.store";
-import { formatDate } from "@/utils/format";
+import { formatDate, joinDetails } from "@/utils/format";
 
-function createAttentionItem({ title }, { id, version, effectiveDate, isFuture }) {
+function createAttentionItem({ title }, { id, version, effectiveDate, isFuture }, changeSummary) {
   return {
     href: `/revisions/${id}`,
     title: t("revisions.itemTitle", { title, version }),
-    subtitle: t(isFuture ? "library.effectiveOn" : "revisions.inForce", {
+    subtitle: joinDetails(t(isFuture ? "library.effectiveOn" : "revisions.inForce", {
       date: formatDate(effectiveDate),
-    }),
+    }), changeSummary),
     icon: "book",
     accent: "blue",
     rank: isFuture ? ATTENTION_RANKS.normal : ATTENTION_RANKS.high,
@@ -20,10 +21,11 @@ function createAttentionItem({ title }, { id, version, effectiveDate, isFuture }
 
 export function useRevisionSummary() {
   const query = useGetLibraryQuery();
+  const summarizeChanges = useChangeSummaries();
   const attentionItems = (query.data ?? []).flatMap((document) =>
     document.revisions
       .filter((revision) => revision.needsAcknowledgement)
-      .map((revision) => createAttentionItem(document, revision)),
+      .map((revision) => createAttentionItem(document, revision, summarizeChanges(revision.id))),
   );
   return { query, attentionItems };
 }

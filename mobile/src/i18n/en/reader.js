@@ -39,6 +39,7 @@ export default {
     emptyTitle: "No table of contents",
     emptyHint: "This document was published without one. Search it, or go to a page.",
   },
+  changes: { title: "Changes" },
   jump: {
     open: "Go to page. Page %{label}, %{page} of %{pageCount}",
     title: "Go to page",

@@ -15,6 +15,11 @@ import {
   bulletinProgressKind,
   bulletinsCollection,
 } from "@/services/bulletins.service";
+import {
+  changeListsCollection,
+  currentChangeListsJob,
+  earlierChangeListsJob,
+} from "@/services/changes.service";
 import { downloadRequiredRevisions } from "@/services/download/revisionDownload.service";
 import {
   recoverStoredRevisions,
@@ -50,10 +55,12 @@ export const OUTBOX_KINDS = [
 
 /**
  * In pull order. Acknowledgements come first, so a new device never asks for one twice.
+ * Change lists precede documents, whose pull starts the downloads.
  * @type {import("./pull.service").Collection[]}
  */
 export const COLLECTIONS = [
   acknowledgementsCollection,
+  changeListsCollection,
   documentsCollection,
   bulletinsCollection,
   bulletinProgressCollection,
@@ -71,11 +78,13 @@ export const COLLECTIONS = [
  * @type {import("../download/downloadWorker").DownloadJob[]}
  */
 export const DOWNLOAD_JOBS = [
+  currentChangeListsJob,
   {
     recover: recoverStoredRevisions,
     removeUnused: removeUnusedRevisions,
     download: downloadRequiredRevisions,
   },
+  earlierChangeListsJob,
   photoDownloadJob,
   { recover: verifyStoredMedia, removeUnused: removeUnusedMedia, download: downloadCourseMedia },
 ];

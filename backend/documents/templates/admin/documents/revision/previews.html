@@ -1,4 +1,6 @@
-{% load unfold %}
+{% load changes unfold %}
+
+{% change_list revision %}
 
 <section id="revision-previews" class="mt-6" aria-label="Page preview">
   {% if previews %}

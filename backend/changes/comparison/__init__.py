@@ -1,0 +1,9 @@
+"""Compares two rendered revisions and returns the change list that devices download.
+
+The package imports nothing from Django. docs/changes.md describes its rules and its output.
+"""
+
+from .change_list import compare_revisions
+from .formats import ChangeList, RenderedRevision, read_rendered_directory
+
+__all__ = ["ChangeList", "RenderedRevision", "compare_revisions", "read_rendered_directory"]

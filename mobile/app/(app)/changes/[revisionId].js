@@ -1,0 +1,6 @@
+import { RevisionChanges } from "@/components/changes/RevisionChanges";
+import { RevisionScreen } from "@/components/revisions/RevisionScreen";
+
+export default function ChangesRoute() {
+  return <RevisionScreen titleKey="changes.screenTitle" Content={RevisionChanges} />;
+}

@@ -1,0 +1,93 @@
+// One change: its page, and its passage with the old text struck through and the new text marked.
+import { StyleSheet, View } from "react-native";
+
+import { Badge, BadgeGroup, Icon, Row, Text } from "@/components/ui";
+import { t } from "@/i18n";
+import { fonts, spacing, useTheme } from "@/theme";
+import { joinDetails } from "@/utils/format";
+
+/** A screen reader announces neither strikethrough nor colour. */
+function describeChange({ kind, segments }) {
+  if (kind !== "text") return t(`changes.${kind}`);
+  return segments
+    .map((segment) =>
+      segment.kind === "same" ? segment.text : t(`changes.${segment.kind}Text`, segment),
+    )
+    .join("");
+}
+
+function Passage({ segments, numberOfLines }) {
+  const { colors } = useTheme();
+  const propsByKind = {
+    removed: { color: "textTertiary", style: [styles.passage, styles.removed] },
+    added: {
+      accent: "blue",
+      style: [styles.passage, styles.added, { backgroundColor: colors.textMatch }],
+    },
+  };
+  return (
+    <Text numberOfLines={numberOfLines} style={styles.passage}>
+      {segments.map(({ kind, text }, index) =>
+        kind === "same" ? (
+          text
+        ) : (
+          <Text key={index} {...propsByKind[kind]}>
+            {text}
+          </Text>
+        ),
+      )}
+    </Text>
+  );
+}
+
+/** `hasTitle` is false under a section's own header. */
+export function ChangeRow({ change, annotation, hasTitle, numberOfLines, onOpen, ...props }) {
+  const pageTitle = t("changes.page", { label: change.label });
+  const annotationLabel = annotation && t(`changes.annotation.${annotation.kind}`);
+  const content =
+    change.kind === "text" ? (
+      <Passage segments={change.segments} numberOfLines={numberOfLines} />
+    ) : (
+      <View style={styles.figure}>
+        <Icon name="image-outline" size={18} accent="blue" />
+        <Text style={[styles.passage, styles.fill]}>{describeChange(change)}</Text>
+      </View>
+    );
+  return (
+    <Row
+      accessible
+      aria-label={joinDetails(change.title, pageTitle, describeChange(change), annotationLabel)}
+      onPress={onOpen && (() => onOpen(change))}
+      trailing={null}
+      {...props}
+    >
+      <View style={styles.heading}>
+        <View style={styles.fill}>
+          {hasTitle ? (
+            <Text variant="rowTitle" numberOfLines={2}>
+              {change.title ?? pageTitle}
+            </Text>
+          ) : (
+            content
+          )}
+        </View>
+        <Badge label={change.label} />
+      </View>
+      {hasTitle && content}
+      {annotation && (
+        <BadgeGroup>
+          <Badge label={annotationLabel} icon="document-text-outline" accent="violet" />
+        </BadgeGroup>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm, marginBottom: 2 },
+  figure: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  fill: { flex: 1 },
+  passage: { fontSize: 14, lineHeight: 21 },
+  removed: { textDecorationLine: "line-through" },
+  added: { fontFamily: fonts.bold },
+});

@@ -1,0 +1,37 @@
+import { createChange } from "@test/factories/changes";
+
+import { findAnnotationOnChange, listSkippedRevisions } from "./changes";
+
+function createAnnotation(firstWord, lastWord, fields) {
+  const ranges = [{ page: 1, firstWord, lastWord }];
+  return { kind: "highlight", anchorText: "", needsReview: false, ranges, ...fields };
+}
+
+test.each([
+  ["covers the changed word", createAnnotation(1, 3), true],
+  ["ends before the changed word", createAnnotation(0, 1), false],
+  ["is flagged beside the changed word", createAnnotation(0, 1, { needsReview: true }), true],
+  ["has no position and a short quote", { anchorText: "crosswind 20 kt", ranges: [] }, false],
+  ["has no position and quotes the passage", { anchorText: "Maximum crosswind 20", ranges: [] }, true],
+])("findAnnotationOnChange for an annotation that %s", (_name, annotation, isExpected) => {
+  const positions = { annotations: [annotation], baseAnnotations: [] };
+
+  expect(findAnnotationOnChange(createChange(), positions) === annotation).toBe(isExpected);
+});
+
+test("findAnnotationOnChange finds deleted text by its position in the base revision", () => {
+  const annotation = createAnnotation(2, 2);
+  const positions = { annotations: [], baseAnnotations: [annotation] };
+
+  expect(findAnnotationOnChange(createChange(), positions)).toBe(annotation);
+});
+
+test("listSkippedRevisions stops at the last revision that was read", () => {
+  const revisions = [{ id: 4 }, { id: 3 }, { id: 2, openedAt: "2026-01-01" }, { id: 1 }];
+
+  expect(listSkippedRevisions({ revisions }, 4)).toEqual([{ id: 3 }]);
+});
+
+test("listSkippedRevisions is empty for a user who has read no revision", () => {
+  expect(listSkippedRevisions({ revisions: [{ id: 2 }, { id: 1 }] }, 2)).toEqual([]);
+});
