@@ -336,6 +336,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /change-lists:
+    get:
+      operationId: change_lists_retrieve
+      description: One entry for each of the user's revisions that has been compared
+        with the one before it.
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+      tags:
+      - change-lists
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          headers:
+            ETag:
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeListCollection'
+          description: ''
+        '304':
+          headers:
+            ETag:
+              schema:
+                type: string
+          description: The collection still has the given ETag.
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /courses:
     get:
       operationId: courses_retrieve
@@ -952,6 +989,145 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ReportConflict'
+          description: ''
+        default:
+          description: An error. `code` is stable; `message` is for the user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /revisions/{revision_id}/changes:
+    get:
+      operationId: revisions_changes_retrieve
+      description: Return the changes of a revision by section, changed numbers first.
+      parameters:
+      - in: path
+        name: revision_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - revisions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  formatVersion:
+                    type: integer
+                  changedPageCount:
+                    type: integer
+                  isRewritten:
+                    type: boolean
+                  sections:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        title:
+                          type: string
+                          nullable: true
+                        changes:
+                          type: array
+                          items:
+                            type: object
+                            properties:
+                              kind:
+                                enum:
+                                - text
+                                - figure
+                                - removedFigure
+                                type: string
+                              label:
+                                type: string
+                              hasNumberChange:
+                                type: boolean
+                              segments:
+                                type: array
+                                items:
+                                  type: object
+                                  properties:
+                                    kind:
+                                      enum:
+                                      - same
+                                      - removed
+                                      - added
+                                      type: string
+                                    text:
+                                      type: string
+                                  required:
+                                  - kind
+                                  - text
+                              spans:
+                                type: array
+                                items:
+                                  type: object
+                                  description: An inclusive word range of one page.
+                                    `lastWord` is `firstWord - 1` if it holds no word.
+                                  properties:
+                                    page:
+                                      type: integer
+                                    firstWord:
+                                      type: integer
+                                    lastWord:
+                                      type: integer
+                                    top:
+                                      type: number
+                                      format: double
+                                    bottom:
+                                      type: number
+                                      format: double
+                                  required:
+                                  - bottom
+                                  - firstWord
+                                  - lastWord
+                                  - page
+                                  - top
+                              oldSpans:
+                                type: array
+                                items:
+                                  type: object
+                                  description: An inclusive word range of one page.
+                                    `lastWord` is `firstWord - 1` if it holds no word.
+                                  properties:
+                                    page:
+                                      type: integer
+                                    firstWord:
+                                      type: integer
+                                    lastWord:
+                                      type: integer
+                                    top:
+                                      type: number
+                                      format: double
+                                    bottom:
+                                      type: number
+                                      format: double
+                                  required:
+                                  - bottom
+                                  - firstWord
+                                  - lastWord
+                                  - page
+                                  - top
+                            required:
+                            - hasNumberChange
+                            - kind
+                            - label
+                            - oldSpans
+                            - segments
+                            - spans
+                      required:
+                      - changes
+                      - title
+                required:
+                - changedPageCount
+                - formatVersion
+                - isRewritten
+                - sections
           description: ''
         default:
           description: An error. `code` is stable; `message` is for the user.
@@ -1860,6 +2036,43 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/BulletinProgress'
+      required:
+      - items
+    ChangeList:
+      type: object
+      description: |-
+        Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
+
+        `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
+      properties:
+        revisionId:
+          type: string
+          format: uuid
+        baseRevisionId:
+          type: string
+          format: uuid
+          description: The revision that it is compared with.
+        changedPageCount:
+          type: integer
+        sha256:
+          type: string
+          description: Of the file.
+        byteCount:
+          type: integer
+          description: Of the file.
+      required:
+      - baseRevisionId
+      - byteCount
+      - changedPageCount
+      - revisionId
+      - sha256
+    ChangeListCollection:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangeList'
       required:
       - items
     CheckContent:

@@ -8,7 +8,7 @@ from changes import services
 from changes.selectors import list_due_comparisons
 
 
-@shared_task(queue="rendering")
+@shared_task
 def process_comparison(comparison_id: int) -> None:
     services.process_comparison(comparison_id=comparison_id)
 

@@ -52,6 +52,7 @@ INSTALLED_APPS = [
     "accounts",
     "audit",
     "documents",
+    "changes",
     "annotations",
     "bulletins",
     "newsletters",
@@ -234,6 +235,7 @@ CELERY_TASK_QUEUES = {name: {"routing_key": name} for name in ("default", "rende
 CELERY_TASK_ROUTES = {
     "documents.tasks.process_page_range": {"queue": "rendering"},
     "documents.tasks.recognize_page_range": {"queue": "rendering"},
+    "changes.tasks.process_comparison": {"queue": "rendering"},
 }
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
@@ -243,6 +245,7 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": crontab(minute="0"),
     },
     "resume-rendering": {"task": "documents.tasks.resume_rendering", "schedule": 60},
+    "resume-comparisons": {"task": "changes.tasks.resume_comparisons", "schedule": 60},
     "send-pending-emails": {"task": "core.tasks.send_pending_emails", "schedule": 60},
 }
 

@@ -110,7 +110,9 @@ def _match_phrases(old: Ids, new: Ids, region: Hunk, phrase_length: int) -> list
     new_hashes = _hash_phrases(new[region.new.start : region.new.stop], phrase_length)
     distinct, phrase_ids = np.unique(np.concatenate([old_hashes, new_hashes]), return_inverse=True)
     old_ids, new_ids = np.split(phrase_ids, [len(old_hashes)])
-    old_counts, new_counts = (np.bincount(ids, minlength=len(distinct)) for ids in (old_ids, new_ids))
+    old_counts, new_counts = (
+        np.bincount(ids, minlength=len(distinct)) for ids in (old_ids, new_ids)
+    )
     is_paired = old_counts == new_counts
 
     old_order, new_order = (np.argsort(ids, kind="stable") for ids in (old_ids, new_ids))

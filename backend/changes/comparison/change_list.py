@@ -31,7 +31,9 @@ class SectionIndex:
 
     def find_title(self, span: Span) -> str | None:
         # A bookmark can point at the top of its heading or at the baseline.
-        index = bisect_right(self.positions, (span["page"], min(span["top"] + 0.015, span["bottom"])))
+        index = bisect_right(
+            self.positions, (span["page"], min(span["top"] + 0.015, span["bottom"]))
+        )
         return self.entries[index - 1]["title"] if index else None
 
 

@@ -5,7 +5,7 @@ from io import BytesIO
 
 import numpy as np
 from numpy.typing import NDArray
-from PIL import Image
+from PIL import Image, ImageFilter
 
 from .pages import Page
 
@@ -18,7 +18,7 @@ MAX_INNER_GAP = 4
 MAX_SIZE_DIFFERENCE = 2
 MAX_ASPECT_DIFFERENCE = 0.04
 MAX_PAPER_DARKNESS = 24
-MIN_COLOR_DIFFERENCE = 56
+MIN_COLOR_DIFFERENCE = 28
 MIN_DIFFERING_PIXEL_COUNT = 6
 # A figure that was scaled or scanned again never has the same pixels.
 MAX_RESAMPLED_DIFFERENCE = 0.02
@@ -82,7 +82,7 @@ def is_same_figure(old: Figure, new: Figure) -> bool:
     if is_scaled and abs(height_scale / width_scale - 1) > MAX_ASPECT_DIFFERENCE:
         return False
     size = np.minimum(old_size, new_size)
-    old_pixels, new_pixels = _resize(old.pixels, size), _resize(new.pixels, size)
+    old_pixels, new_pixels = (_resize(_blur(figure.pixels), size) for figure in (old, new))
     differs = _find_unmatched_pixels(old_pixels, new_pixels)
     differs |= _find_unmatched_pixels(new_pixels, old_pixels)
     for figure in (old, new):
@@ -101,13 +101,25 @@ def _decode_reduced(png: bytes) -> Pixels:
     return np.atleast_3d(np.asarray(reduced))
 
 
+def _blur(pixels: Pixels) -> Pixels:
+    """Make a thin line equally dark whether it lies on one row of pixels or between two."""
+    padded = np.pad(pixels, ((1, 1), (1, 1), (0, 0)), constant_values=255)
+    blurred = _create_image(padded).filter(ImageFilter.BoxBlur(1))
+    return np.atleast_3d(np.asarray(blurred))[1:-1, 1:-1]
+
+
+def _create_image(pixels: Pixels) -> Image.Image:
+    return Image.fromarray(pixels[..., 0] if pixels.shape[2] == 1 else pixels)
+
+
 def _resize(pixels: Pixels, size: NDArray[np.int_]) -> NDArray[np.int16]:
-    image = Image.fromarray(pixels[..., 0] if pixels.shape[2] == 1 else pixels)
-    resized = image.resize((int(size[1]), int(size[0])), Image.Resampling.BILINEAR)
+    resized = _create_image(pixels).resize((int(size[1]), int(size[0])), Image.Resampling.BILINEAR)
     return np.atleast_3d(np.asarray(resized)).astype(np.int16)
 
 
-def _find_unmatched_pixels(pixels: NDArray[np.int16], other: NDArray[np.int16]) -> NDArray[np.bool_]:
+def _find_unmatched_pixels(
+    pixels: NDArray[np.int16], other: NDArray[np.int16]
+) -> NDArray[np.bool_]:
     """Mark the `pixels` whose colour is outside the range of the 3 by 3 pixels of `other` there."""
     height, width = other.shape[:2]
     padded = np.pad(other, ((1, 1), (1, 1), (0, 0)), constant_values=255)

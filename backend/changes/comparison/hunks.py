@@ -39,7 +39,9 @@ def align_to_lines(hunks: list[Hunk], old: BodyText, new: BodyText) -> list[Hunk
             -min(hunk.old.start - start, MAX_SLIDE_DISTANCE),
             min(end - hunk.old.stop, MAX_SLIDE_DISTANCE) + 1,
         )
-        candidates = [_slide(hunk, offset) for offset in _list_slide_offsets(hunk, old, new, limits)]
+        candidates = [
+            _slide(hunk, offset) for offset in _list_slide_offsets(hunk, old, new, limits)
+        ]
         aligned.append(max(candidates, key=lambda entry: _score_bounds(entry, old, new)))
     return aligned
 

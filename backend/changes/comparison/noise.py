@@ -102,6 +102,8 @@ def _get_float_text(text: BodyText, tokens: range) -> str | None:
     if tokens.start == 0 or not text.is_page_end(tokens.stop):
         return None
     body_box, note_box = text.get_box(tokens.start - 1), text.get_box(tokens[-1])
-    if note_box[BOTTOM] - note_box[TOP] > FOOTNOTE_HEIGHT_RATIO * (body_box[BOTTOM] - body_box[TOP]):
+    if note_box[BOTTOM] - note_box[TOP] > FOOTNOTE_HEIGHT_RATIO * (
+        body_box[BOTTOM] - body_box[TOP]
+    ):
         return None
     return joined_keys

@@ -35,7 +35,9 @@ class PageReferences:
         page = self.text.get_page(token_index)
         if page.number not in self.entry_words_by_page:
             words = {line.end - 1 for line in page.body_lines if self._is_entry(page, line)}
-            self.entry_words_by_page[page.number] = words if len(words) >= MIN_ENTRY_COUNT else set()
+            self.entry_words_by_page[page.number] = (
+                words if len(words) >= MIN_ENTRY_COUNT else set()
+            )
         is_entry = self.text.word_indexes[token_index] in self.entry_words_by_page[page.number]
         return is_entry or self._is_link_to_named_page(page, token_index)
 
@@ -48,7 +50,9 @@ class PageReferences:
     def _is_link_to_named_page(self, page: Page, token_index: int) -> bool:
         box = self.text.get_box(token_index)
         x, y = (box[LEFT] + box[RIGHT]) / 2, (box[TOP] + box[BOTTOM]) / 2
-        named_numbers = {named.number for named in self._list_named_pages(self.text.keys[token_index])}
+        named_numbers = {
+            named.number for named in self._list_named_pages(self.text.keys[token_index])
+        }
         return any(
             link["page"] in named_numbers
             and link["box"][LEFT] <= x <= link["box"][RIGHT]

@@ -24,7 +24,9 @@ def build_text_change(hunks: list[Hunk], old: BodyText, new: BodyText, limits: r
     segments: list[Segment] = []
     position = start
     for hunk in hunks:
-        segments.append({"kind": "same", "text": _quote(new, range(position, hunk.new.start)) + " "})
+        segments.append(
+            {"kind": "same", "text": _quote(new, range(position, hunk.new.start)) + " "}
+        )
         segments += _build_edit_segments(_quote(old, hunk.old), _quote(new, hunk.new))
         segments.append({"kind": "same", "text": " "})
         position = hunk.new.stop
@@ -75,16 +77,11 @@ def _quote(text: BodyText, tokens: range) -> str:
 
 
 def _build_edit_segments(removed: str, added: str) -> list[Segment]:
-    """Leave shared punctuation unmarked, so "field." to "field at night." adds "at night"."""
-    prefix = suffix = ""
-    if removed[1:] and added[1:] and removed[-1] == added[-1] and added[-1] in CLOSING_PUNCTUATION:
+    """Leave closing punctuation unmarked, so "20." to "15." marks only the numbers."""
+    suffix = ""
+    if added[1:] and added[-1] in CLOSING_PUNCTUATION and removed[-1:] in ("", added[-1]):
         removed, added, suffix = removed[:-1], added[:-1], added[-1]
-        if added.startswith(f"{removed} "):
-            prefix, removed, added = f"{removed} ", "", added.removeprefix(f"{removed} ")
-        elif removed.startswith(f"{added} "):
-            prefix, removed, added = f"{added} ", removed.removeprefix(f"{added} "), ""
     return [
-        {"kind": "same", "text": prefix},
         {"kind": "removed", "text": removed},
         {"kind": "same", "text": " " if removed and added else ""},
         {"kind": "added", "text": added},

@@ -6,27 +6,45 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
     dependencies = [
-        ('documents', '0002_withdrawal'),
+        ("documents", "0002_withdrawal"),
     ]
 
     operations = [
         migrations.CreateModel(
-            name='Comparison',
+            name="Comparison",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('revision_hash', models.CharField(max_length=64)),
-                ('attempt_count', models.PositiveSmallIntegerField(default=0)),
-                ('next_attempt_at', models.DateTimeField(default=django.utils.timezone.now)),
-                ('content', models.BinaryField(default=b'')),
-                ('sha256', models.CharField(blank=True, max_length=64)),
-                ('byte_count', models.PositiveIntegerField(default=0)),
-                ('changed_page_count', models.PositiveIntegerField(default=0)),
-                ('base_revision', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='+', to='documents.revision')),
-                ('revision', models.OneToOneField(on_delete=django.db.models.deletion.CASCADE, related_name='comparison', to='documents.revision')),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("revision_hash", models.CharField(max_length=64)),
+                ("attempt_count", models.PositiveSmallIntegerField(default=0)),
+                ("next_attempt_at", models.DateTimeField(default=django.utils.timezone.now)),
+                ("content", models.BinaryField(default=b"")),
+                ("sha256", models.CharField(blank=True, max_length=64)),
+                ("byte_count", models.PositiveIntegerField(default=0)),
+                ("changed_page_count", models.PositiveIntegerField(default=0)),
+                (
+                    "base_revision",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="+",
+                        to="documents.revision",
+                    ),
+                ),
+                (
+                    "revision",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="comparison",
+                        to="documents.revision",
+                    ),
+                ),
             ],
         ),
     ]

@@ -54,7 +54,7 @@ def recognize_page_range(*, page_range_id: int) -> None:
 
 @transaction.atomic
 def finish_rendering(*, revision_id: UUID) -> None:
-    """Mark the revision failed if any range failed, or ready if the text of all of them is final."""
+    """Mark the revision failed if any range failed, or ready if the text of all is final."""
     revision = (
         Revision.objects.select_for_update()
         .filter(id=revision_id, status=RevisionStatus.RENDERING)

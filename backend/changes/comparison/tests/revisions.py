@@ -30,7 +30,9 @@ def create_revision(pages, outline=()):
     pages = [create_page(page) if isinstance(page, str) else page for page in pages]
     hashes = [sha256(page["png"] + repr(page["lines"]).encode()).hexdigest() for page in pages]
     manifest = {
-        "outline": [{"title": title, "level": 0, "page": page, "top": 0} for title, page in outline],
+        "outline": [
+            {"title": title, "level": 0, "page": page, "top": 0} for title, page in outline
+        ],
         "textRanges": [{"firstPage": 1}],
         "pages": [
             {
