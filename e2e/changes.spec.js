@@ -34,7 +34,11 @@ function createManual(browser, { version, date, limit, blankPageCount, width }) 
   return createPdf(browser, pages);
 }
 
-test("a changed limit is the only change, offline too", async ({ browser, consolePage, device }) => {
+test("a changed limit is the only change, offline too", async ({
+  browser,
+  consolePage,
+  device,
+}) => {
   const { page } = device;
   const firstPdf = await createManual(browser, {
     version: 1,

@@ -68,7 +68,10 @@ async def test_published_revision_is_announced(device, user, organization):
 
     await sync_to_async(publish_revision)(revision=draft, published_by=user)
 
-    assert await socket.receive_json() == {"type": "changed", "collections": ["change-lists", "documents"]}
+    assert await socket.receive_json() == {
+        "type": "changed",
+        "collections": ["change-lists", "documents"],
+    }
 
 
 async def test_changes_of_other_users_and_organizations_are_not_announced(device, user):

@@ -12,7 +12,11 @@ test.each([
   ["ends before the changed word", createAnnotation(0, 1), false],
   ["is flagged beside the changed word", createAnnotation(0, 1, { needsReview: true }), true],
   ["has no position and a short quote", { anchorText: "crosswind 20 kt", ranges: [] }, false],
-  ["has no position and quotes the passage", { anchorText: "Maximum crosswind 20", ranges: [] }, true],
+  [
+    "has no position and quotes the passage",
+    { anchorText: "Maximum crosswind 20", ranges: [] },
+    true,
+  ],
 ])("findAnnotationOnChange for an annotation that %s", (_name, annotation, isExpected) => {
   const positions = { annotations: [annotation], baseAnnotations: [] };
 

@@ -33,7 +33,9 @@ export function installChanges(server) {
     ),
   );
   server.addRoute("GET /revisions/:revisionId/changes", ({ user, params }) => {
-    const list = listAssignedLists(user).find(({ entry }) => entry.revisionId === params.revisionId);
+    const list = listAssignedLists(user).find(
+      ({ entry }) => entry.revisionId === params.revisionId,
+    );
     return list
       ? respondWithBytes(list.bytes, "application/json")
       : respondWithError(404, "not_found");

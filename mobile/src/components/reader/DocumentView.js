@@ -81,7 +81,9 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
           <AcknowledgementBanner documentId={document.id} revisionId={revision.id} />
         )}
         <View style={styles.columns}>
-          {panels.left && <NavigationPanel panels={panels} currentPage={position.page} changes={changes} />}
+          {panels.left && (
+            <NavigationPanel panels={panels} currentPage={position.page} changes={changes} />
+          )}
           <View style={[styles.canvas, { backgroundColor: colors.readerCanvas }]}>
             <PageViewport
               ref={pageListRef}

@@ -33,7 +33,12 @@ export function NavigationPanel({ panels, currentPage, changes }) {
   );
   return (
     <SidePanel side="left" isDocked={panels.isDocked} header={header} onClose={panels.closeDrawers}>
-      <Content currentPage={currentPage} changes={changes} onNavigate={navigateTo} onLeave={panels.closeDrawers} />
+      <Content
+        currentPage={currentPage}
+        changes={changes}
+        onNavigate={navigateTo}
+        onLeave={panels.closeDrawers}
+      />
       {panels.hasOpenDrawer && undoBar}
     </SidePanel>
   );

@@ -11,7 +11,16 @@ import { MoveBar } from "@/components/reader/MoveBar";
 import { ReaderToolbar } from "@/components/reader/ReaderControls";
 import { SelectionBar } from "@/components/reader/SelectionBar";
 
-export function ReaderFooter({ position, panels, display, history, search, changes, isFullscreen, onZoom }) {
+export function ReaderFooter({
+  position,
+  panels,
+  display,
+  history,
+  search,
+  changes,
+  isFullscreen,
+  onZoom,
+}) {
   const insets = useSafeAreaInsets();
   const { annotations, tabs, moveId, selection, undoBar } = useAnnotations();
   const movedItem = [...annotations, ...tabs].find(({ id }) => id === moveId);

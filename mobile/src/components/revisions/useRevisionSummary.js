@@ -9,9 +9,12 @@ function createAttentionItem({ title }, { id, version, effectiveDate, isFuture }
   return {
     href: `/revisions/${id}`,
     title: t("revisions.itemTitle", { title, version }),
-    subtitle: joinDetails(t(isFuture ? "library.effectiveOn" : "revisions.inForce", {
-      date: formatDate(effectiveDate),
-    }), changeSummary),
+    subtitle: joinDetails(
+      t(isFuture ? "library.effectiveOn" : "revisions.inForce", {
+        date: formatDate(effectiveDate),
+      }),
+      changeSummary,
+    ),
     icon: "book",
     accent: "blue",
     rank: isFuture ? ATTENTION_RANKS.normal : ATTENTION_RANKS.high,
