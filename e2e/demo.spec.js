@@ -20,7 +20,7 @@ function recordOutgoingUrls({ context, page }) {
 
 async function startDemo(page) {
   await tapButton(page, "Try demo");
-  await expect(page.getByText("Manuals ready offline")).toBeVisible();
+  await expect(page.getByText("Needs your attention")).toBeVisible();
 }
 
 async function fileReport(page) {

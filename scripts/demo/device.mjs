@@ -55,7 +55,11 @@ export async function openDevice({ serverUrl, directory, now }) {
 }
 
 export async function pullAndDownload(context) {
-  for (const collection of COLLECTIONS) await pullCollection(context, collection);
+  for (const collection of COLLECTIONS) {
+    await pullCollection(context, collection);
+    // A download that overlapped the next pull would make the order of the requests vary.
+    await context.waitForDownloads();
+  }
   await context.requestDownloads();
   const failedDownload = (await listAssignedDownloads(context)).find(({ isStored }) => !isStored);
   if (failedDownload) throw new Error(`the download of ${failedDownload.id} failed`);

@@ -19,8 +19,12 @@ import { createSignedInDevice, createTestDevice } from "@test/testDevice";
 
 const MAX_DEMO_BYTE_COUNT = 12_000_000;
 
-const enterDemo = (device) => device.store.dispatch(startDemo()).unwrap();
 const leaveDemo = (device) => device.store.dispatch(exitDemo()).unwrap();
+
+async function enterDemo(device) {
+  await device.store.dispatch(startDemo()).unwrap();
+  await device.waitForSync();
+}
 
 async function createDemoDevice() {
   const device = await createTestDevice();
@@ -118,6 +122,15 @@ test("exitDemo deletes the demo's database and files", async () => {
     status: "signedOut",
     isDemo: false,
   });
+});
+
+test("an exit while the files are being copied leaves none of them", async () => {
+  const device = await createTestDevice();
+  await device.store.dispatch(startDemo()).unwrap();
+
+  await leaveDemo(device);
+
+  await expectNoDemoStorage(device);
 });
 
 test("the launch after a termination deletes the demo's database and files", async () => {
