@@ -102,7 +102,7 @@ class User(OrganizationModel, AbstractBaseUser, PermissionsMixin):
     created_at = models.DateTimeField(auto_now_add=True)
 
     # Roles replace these two fields of PermissionsMixin.
-    is_superuser = False  # type: ignore[assignment]
+    is_superuser = False
     groups = None  # type: ignore[assignment]
 
     objects = BaseUserManager()

@@ -16,4 +16,4 @@ class AuditEntryAdmin(ReadOnlyAdminMixin, ScopedModelAdmin):
     list_filter = ["action", "recorded_at"]
     search_fields = ["actor_name", "subject", "detail"]
     ordering = ["-recorded_at"]
-    fields = list_display
+    exclude = ["actor"]

@@ -47,10 +47,10 @@ class UserImportAdmin(ScopedModelAdmin):
 
     def confirm_import(self, request: HttpRequest) -> HttpResponse:
         form = ImportConfirmationForm(request.POST)
-        crew_import = CrewImport.objects.filter(
-            uploaded_by=get_staff_user(request),
-            pk=form.cleaned_data["import_id"] if form.is_valid() else None,
-        ).first()
+        imports = CrewImport.objects.filter(uploaded_by=get_staff_user(request))
+        crew_import = (
+            imports.filter(pk=form.cleaned_data["import_id"]).first() if form.is_valid() else None
+        )
         if crew_import is None:
             messages.warning(request, "That file was already imported, or replaced by a later one.")
             return redirect("admin:accounts_user_changelist")
