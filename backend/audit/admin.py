@@ -10,6 +10,7 @@ class AuditEntryAdmin(ReadOnlyAdminMixin, ScopedModelAdmin):
     navigation_section = "People"
     navigation_icon = "history"
     navigation_order = 8
+    navigation_title = "Audit log"
 
     list_display = ["recorded_at", "actor_name", "action", "subject", "detail"]
     list_display_links = None

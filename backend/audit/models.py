@@ -44,7 +44,7 @@ class AuditEntry(OrganizationModel):
 
     class Meta:
         verbose_name = "audit log entry"
-        verbose_name_plural = "audit log"
+        verbose_name_plural = "audit log entries"
         default_permissions = ["view"]
         indexes = [models.Index(fields=["organization", "-recorded_at"])]
         triggers = [

@@ -61,7 +61,7 @@ class Migration(migrations.Migration):
             ],
             options={
                 "verbose_name": "audit log entry",
-                "verbose_name_plural": "audit log",
+                "verbose_name_plural": "audit log entries",
                 "default_permissions": ["view"],
                 "indexes": [
                     models.Index(

@@ -3,6 +3,7 @@
 .role-choice {
   display: grid;
   margin-bottom: 4px;
+  white-space: normal;
 }
 
 .role-choice b {
