@@ -11,10 +11,12 @@ export const readingApi = serviceApi.injectEndpoints({
       // An open revision is never swapped, so only a reader that waits for a download refetches.
       providesTags: (content) => (content ? [] : ["Library"]),
       keepUnusedDataFor: 0,
-      async onCacheEntryAdded(_, { extra, cacheEntryRemoved, getCacheEntry }) {
+      async onCacheEntryAdded({ revisionId }, { extra, cacheEntryRemoved, getCacheEntry }) {
         const context = extra.sessionManager.getContext();
         if (!context) return;
-        const release = retainOpenRevision(context, () => getCacheEntry().data?.revision.id);
+        // A pane that reopens its superseded revision must hold it while it loads, too.
+        const getRevisionId = () => revisionId ?? getCacheEntry().data?.revision.id;
+        const release = retainOpenRevision(context, getRevisionId);
         await cacheEntryRemoved;
         release();
       },

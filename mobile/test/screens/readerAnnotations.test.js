@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { ScrollView } from "react-native";
 
 import { createAnnotation } from "@/services/annotations/annotations.service";
+import { createTab } from "@/services/annotations/tabs.service";
 import { getWordBox } from "@test/factories/pageText";
 import { TABLET_WINDOW } from "@test/renderApp";
 import {
@@ -173,6 +175,24 @@ describe("tabs", () => {
     await findCurrentPage(1);
     await pressButton("Fuel tab, page 2", within(screen.getByTestId("tab-gutter")));
     expect(await findCurrentPage(2)).toBeOnTheScreen();
+  });
+
+  test("the gutter scrolls to the current one of 40 tabs", async () => {
+    const library = await createDeviceWithDocument({ pages: Array(40).fill("Limits") });
+    const { id: documentId, currentRevisionId: revisionId } = library.document;
+    for (let page = 1; page <= 40; page += 1) {
+      const tab = { documentId, revisionId, page, label: `Tab ${page}`, color: "blue" };
+      await library.device.call(createTab, tab);
+    }
+    await renderReader(library, { params: { page: 40 } });
+    const gutter = await screen.findByTestId("tab-gutter");
+
+    fireEvent(gutter, "layout", { nativeEvent: { layout: { height: 600 } } });
+    fireEvent(within(gutter).getByLabelText(/Tab 40/), "layout", {
+      nativeEvent: { layout: { y: 2730, height: 70 } },
+    });
+
+    await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 2200 }));
   });
 
   test("a label of 25 characters is refused", async () => {

@@ -58,7 +58,11 @@ export function HeaderControls({ page, panels, display, frame }) {
   const router = useRouter();
   const { document, revision } = useReader();
   const { isHighContrast } = useTheme();
-  const searchParams = { documentId: document.id, revisionId: revision.id };
+  const searchParams = {
+    documentId: document.id,
+    revisionId: revision.id,
+    paneId: frame.isSplit ? frame.paneId : undefined,
+  };
   const originalColorsButton = isHighContrast && (
     <IconButton
       icon="color-palette-outline"

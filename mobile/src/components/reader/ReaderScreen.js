@@ -8,6 +8,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useHideRail } from "@/components/navigation/RailVisibility";
 import { ReaderPane } from "@/components/reader/ReaderPane";
 import { SplitViewSheet } from "@/components/reader/SplitViewSheet";
+import { usePaneRequest } from "@/components/reader/usePaneRequest";
 import { Screen } from "@/components/ui";
 import { useBackHandler } from "@/hooks/useBackHandler";
 import { useGoBack } from "@/hooks/useGoBack";
@@ -24,8 +25,9 @@ export function ReaderScreen({ request }) {
   const isFocused = useIsFocused();
   const [isFullscreen, setIsFullscreen] = useState(false);
   const [isChoosingDocument, setIsChoosingDocument] = useState(false);
-  const [secondRequest, setSecondRequest] = useState(null);
-  const isSplit = isTablet && secondRequest !== null;
+  const firstPane = usePaneRequest(request);
+  const secondPane = usePaneRequest(null);
+  const isSplit = isTablet && secondPane.request !== null;
 
   const exitFullscreen = useCallback(() => setIsFullscreen(false), []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -33,7 +35,7 @@ export function ReaderScreen({ request }) {
   useBackHandler(isFullscreen, exitFullscreen);
 
   function openSecondDocument(documentId) {
-    setSecondRequest({ documentId });
+    secondPane.setRequest({ documentId });
     setIsChoosingDocument(false);
   }
 
@@ -49,7 +51,11 @@ export function ReaderScreen({ request }) {
     <Screen style={[styles.panes, { backgroundColor: colors.surface }]}>
       {isFullscreen && isFocused && <StatusBar hidden />}
       <View testID="first-pane" style={styles.pane}>
-        <ReaderPane request={request} frame={{ ...frame, onBack: goBack, onSplit }} />
+        <ReaderPane
+          key={firstPane.key}
+          request={firstPane.request}
+          frame={{ ...frame, paneId: firstPane.id, onBack: goBack, onSplit }}
+        />
       </View>
       {isSplit && (
         <View
@@ -57,14 +63,15 @@ export function ReaderScreen({ request }) {
           style={[styles.pane, styles.divided, { borderColor: colors.borderStrong }]}
         >
           <ReaderPane
-            request={secondRequest}
-            frame={{ ...frame, onClose: () => setSecondRequest(null) }}
+            key={secondPane.key}
+            request={secondPane.request}
+            frame={{ ...frame, paneId: secondPane.id, onClose: () => secondPane.setRequest(null) }}
           />
         </View>
       )}
       {isChoosingDocument && (
         <SplitViewSheet
-          documentId={request.documentId}
+          documentId={firstPane.request.documentId}
           onChoose={openSecondDocument}
           onClose={() => setIsChoosingDocument(false)}
         />

@@ -1,6 +1,6 @@
 // The binder tabs. They have a column of their own beside the page list, so no zoom or pan can
 // bring a page under them.
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useAnnotations } from "@/components/reader/AnnotationContext";
@@ -17,7 +17,7 @@ export function describeTab({ label, pageLabel, needsReview }) {
   return t(needsReview ? "reader.tabs.flaggedName" : "reader.tabs.name", { label, pageLabel });
 }
 
-function BinderTab({ tab, isCurrent, onPress }) {
+function BinderTab({ tab, isCurrent, onPress, onLayout }) {
   const { accents } = useTheme();
   // A rotation does not affect layout, so the tab takes its height from the label's width.
   const [labelWidth, setLabelWidth] = useState(0);
@@ -31,6 +31,7 @@ function BinderTab({ tab, isCurrent, onPress }) {
       aria-label={describeTab(tab)}
       aria-selected={isCurrent}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.tab, shape]}>
@@ -50,12 +51,42 @@ function BinderTab({ tab, isCurrent, onPress }) {
   );
 }
 
+/** Scrolls the gutter by the least distance that shows the current tab whole. */
+function useRevealedTab(currentTabId) {
+  const scrollRef = useRef(null);
+  const offsetRef = useRef(0);
+  const [gutterHeight, setGutterHeight] = useState(0);
+  const [frameById, setFrameById] = useState({});
+  const { y, height } = frameById[currentTabId] ?? {};
+
+  useEffect(() => {
+    if (y === undefined || gutterHeight === 0) return;
+    const offset = Math.min(y, Math.max(offsetRef.current, y + height - gutterHeight));
+    if (offset !== offsetRef.current) scrollRef.current.scrollTo({ y: offset });
+  }, [gutterHeight, height, y]);
+
+  return {
+    scrollProps: {
+      ref: scrollRef,
+      onLayout: ({ nativeEvent }) => setGutterHeight(nativeEvent.layout.height),
+      onScroll({ nativeEvent }) {
+        offsetRef.current = nativeEvent.contentOffset.y;
+      },
+      scrollEventThrottle: 16,
+    },
+    setTabFrame: (id, frame) => setFrameById((previous) => ({ ...previous, [id]: frame })),
+  };
+}
+
 export function TabGutter({ currentPage }) {
   const { showLocation } = useReader();
   const { tabs } = useAnnotations();
+  const currentTab = tabs.find((tab) => tab.page === currentPage);
+  const { scrollProps, setTabFrame } = useRevealedTab(currentTab?.id);
   if (tabs.length === 0) return <View style={styles.margin} />;
   return (
     <ScrollView
+      {...scrollProps}
       testID="tab-gutter"
       showsVerticalScrollIndicator={false}
       style={styles.gutter}
@@ -67,6 +98,7 @@ export function TabGutter({ currentPage }) {
           tab={tab}
           isCurrent={tab.page === currentPage}
           onPress={() => showLocation({ page: tab.page })}
+          onLayout={({ nativeEvent }) => setTabFrame(tab.id, nativeEvent.layout)}
         />
       ))}
     </ScrollView>
