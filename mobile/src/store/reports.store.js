@@ -12,6 +12,7 @@ import {
 } from "@/services/reports/drafts.service";
 import { pickPhotos, removePhoto } from "@/services/reports/photos.service";
 import {
+  discardReply,
   getReplyDraft,
   getReport,
   listReports,
@@ -42,6 +43,7 @@ export const {
   useMarkUpdatesSeenMutation,
   useSaveReplyDraftMutation,
   useSendReplyMutation,
+  useDiscardReplyMutation,
 } = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     listReports: build.query({ queryFn: createQueryFn(listReports), providesTags: ["Reports"] }),
@@ -61,6 +63,7 @@ export const {
     markUpdatesSeen: build.mutation({ queryFn: createQueryFn(markUpdatesSeen) }),
     saveReplyDraft: build.mutation({ queryFn: createQueryFn(saveReplyDraft) }),
     sendReply: build.mutation({ queryFn: createQueryFn(sendReply) }),
+    discardReply: build.mutation({ queryFn: createQueryFn(discardReply) }),
   }),
 });
 

@@ -1,6 +1,6 @@
 import { removePhoto } from "@/services/reports/photos.service";
 import { PHOTO_DIRECTORY } from "@/services/reports/reportRecords";
-import { getReport, markUpdatesSeen, sendReply } from "@/services/reports/reports.service";
+import { discardReply, getReport, markUpdatesSeen, saveReplyDraft, sendReply } from "@/services/reports/reports.service";
 import { listOutboxItems } from "@/services/sync/outboxItems.service";
 import { logError } from "@/utils/logError";
 import { createJpegBytes } from "@test/standIns/FakePhotoPicker";
@@ -40,6 +40,22 @@ describe("photos", () => {
       attachments: [{ byteCount: 4 }],
     });
     expect(server.listRequests(UPLOAD)).toHaveLength(1);
+  });
+
+  test("removing a photo leaves the text of a refused submission in the outbox", async () => {
+    const form = await openForm(device);
+    await form.save();
+    await form.addPhoto();
+    await device.sync();
+    server.fail("PUT /reports", { status: 400, code: "invalid", times: 1 });
+    await form.submit();
+    await device.sync();
+    const [{ key }] = (await form.getReport()).photos;
+
+    await device.call(removePhoto, { reportId: form.id, key });
+    await device.sync();
+
+    expect((await form.getReport()).refusal).toBe("Refused with invalid.");
   });
 
   test("a replayed upload stores one photo", async () => {
@@ -134,6 +150,39 @@ describe("a submitted report", () => {
       messages: [{ body: "Five hours", state: "refused" }],
     });
     expect(await device.call(listOutboxItems)).toEqual([]);
+  });
+
+  test("signing out keeps a reply that is typed and not sent", async () => {
+    await device.call(saveReplyDraft, { reportId, body: "About five" });
+
+    await device.signOut();
+    await device.signIn();
+
+    expect((await getLocalReport()).replyDraft).toBe("About five");
+  });
+
+  test("signing out keeps a reply that the closure refused", async () => {
+    server.closeReport(reportId, "Roster changed");
+    await device.call(sendReply, { reportId, body: "Five hours" });
+    await device.sync();
+
+    await device.signOut();
+    await device.signIn();
+
+    expect((await getLocalReport()).messages).toMatchObject([{ body: "Five hours" }]);
+  });
+
+  test("discarding a refused reply sends the one behind it", async () => {
+    server.fail(/messages$/, { status: 400, code: "invalid", times: 1 });
+    await device.call(sendReply, { reportId, body: "Refused" });
+    await device.call(sendReply, { reportId, body: "Five hours" });
+    await device.sync();
+    const [{ id: messageId }] = (await getLocalReport()).messages;
+
+    await device.call(discardReply, { reportId, messageId });
+    await device.sync();
+
+    expect((await getLocalReport()).messages).toMatchObject([{ body: "Five hours", state: "sent" }]);
   });
 
   test("sendReply refuses a closed report", async () => {

@@ -1,11 +1,13 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, renderHook, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AppState, Keyboard, Linking } from "react-native";
 
 import * as describeReport from "@/components/reports/describeReport";
-import { listReports } from "@/services/reports/reports.service";
+import { useNow } from "@/hooks/useNow";
+import { listReports, saveReplyDraft } from "@/services/reports/reports.service";
 import { NARRATIVE, SUBMITTED_FIELDS } from "@test/integration/support/reports";
 import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
+import { createJpegBytes } from "@test/standIns/FakePhotoPicker";
 import { createSignedInDevice } from "@test/testDevice";
 
 import { pressControl, waitForTextRemoval } from "./support";
@@ -15,6 +17,7 @@ let device, server;
 beforeEach(async () => {
   device = await createSignedInDevice();
   server = device.server;
+  AppState.addEventListener.mockClear();
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -24,6 +27,11 @@ const typeText = async (label, text) =>
 
 const waitForStoredReport = (expectedFields) =>
   waitFor(async () => expect(await device.call(listReports)).toMatchObject([expectedFields]));
+
+function changeAppState(state) {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  return act(async () => listeners.forEach((listener) => listener(state)));
+}
 
 async function openNewReport(type = "Hazard report") {
   await renderApp(device, { path: "/reports" });
@@ -107,10 +115,9 @@ describe("the form", () => {
 
   test("backgrounding the app saves at once", async () => {
     await openNewReport();
-    const [, onAppStateChange] = AppState.addEventListener.mock.calls.at(-1);
     await typeText("What happened", "First");
 
-    await act(async () => onAppStateChange("background"));
+    await changeAppState("background");
 
     await waitFor(() => expect(server.listReports()).toMatchObject([{ narrative: "First" }]), {
       timeout: 3000,
@@ -161,6 +168,21 @@ describe("the form", () => {
     await pressControl("Remove photo 1");
 
     expect(await screen.findByText("Photos · 0 of 5")).toBeOnTheScreen();
+  });
+
+  test("Submit waits for a photo that is being converted", async () => {
+    let finishConversion;
+    const convertToJpeg = jest.spyOn(device.adapters.photoPicker, "convertToJpeg");
+    convertToJpeg.mockReturnValue(new Promise((resolve) => (finishConversion = resolve)));
+    await openNewReport();
+    await typeText("What happened", NARRATIVE);
+
+    await pressControl("Pick photos");
+
+    await screen.findByText(/^Adding photos/);
+    expect(screen.getByRole("button", { name: "Submit" })).toBeDisabled();
+    finishConversion(createJpegBytes());
+    await waitFor(() => expect(screen.getByRole("button", { name: "Submit" })).toBeEnabled());
   });
 
   test("a denied camera offers the system settings", async () => {
@@ -338,4 +360,37 @@ describe("an error in rendering", () => {
 
     expect(await screen.findByLabelText("Report updates: 0")).toBeOnTheScreen();
   });
+});
+
+test("the sign-out warning counts a reply that is typed and not sent", async () => {
+  const { id: reportId } = server.saveDesktopDraft(SUBMITTED_FIELDS);
+  await device.sync();
+  await device.call(saveReplyDraft, { reportId, body: "About five" });
+  await renderApp(device, { path: "/settings" });
+
+  await pressControl("Sign out");
+
+  expect(await screen.findByText("1 item is not sent yet")).toBeOnTheScreen();
+});
+
+test("an unsent reply on a closed report is deleted after a confirmation", async () => {
+  const { id: reportId } = server.saveDesktopDraft(SUBMITTED_FIELDS);
+  server.closeReport(reportId, "Fixed");
+  await device.sync();
+  await device.call(saveReplyDraft, { reportId, body: "About five" });
+  await renderApp(device, { path: `/reports/${reportId}` });
+
+  await pressControl("Delete text");
+  await pressControl("Delete");
+
+  await waitForStoredReport({ replyDraft: "" });
+});
+
+test("useNow renews the time on a return to the foreground", async () => {
+  const { result } = renderHook(useNow);
+  const mountTime = result.current;
+
+  await changeAppState("active");
+
+  expect(result.current).not.toBe(mountTime);
 });

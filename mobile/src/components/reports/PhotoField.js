@@ -8,7 +8,6 @@ import { Button, Columns, Field } from "@/components/ui";
 import { t } from "@/i18n";
 import {
   openCameraSettings,
-  usePickPhotosMutation,
   useRemovePhotoMutation,
 } from "@/store/reports.store";
 import { joinDetails } from "@/utils/format";
@@ -23,16 +22,11 @@ function describeError({ code }) {
   return t(`reports.photos.errors.${code}`, { defaultValue: t("reports.photos.errors.other") });
 }
 
-export function PhotoField({ reportId, photos, saveDraft }) {
+export function PhotoField({ reportId, photos, request, onAdd }) {
   const dispatch = useDispatch();
-  const [pickPhotos, { error, isLoading, originalArgs }] = usePickPhotosMutation();
+  const { error, isLoading, originalArgs } = request;
   const [removePhoto] = useRemovePhotoMutation();
   const count = t("reports.photos.count", { count: photos.length, limit: MAX_PHOTO_COUNT });
-
-  // A photo needs a stored draft, and Android may end the app while the camera is open.
-  async function addPhotos(source) {
-    if (await saveDraft()) await pickPhotos({ reportId, source });
-  }
 
   return (
     <View>
@@ -55,7 +49,7 @@ export function PhotoField({ reportId, photos, saveDraft }) {
                 label={t(labelKey)}
                 disabled={isLoading && originalArgs.source !== source}
                 isLoading={isLoading && originalArgs.source === source}
-                onPress={() => addPhotos(source)}
+                onPress={() => onAdd(source)}
               />
             ))}
           </Columns>

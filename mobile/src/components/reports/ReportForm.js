@@ -36,7 +36,8 @@ export function ReportForm({ draft }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const editor = useDraftEditor(draft);
   const { content, report, autosave } = editor;
-  const blockedReason = describeFirstError(editor.errors);
+  // A submitted report takes no photo, so one that is still being converted would be lost.
+  const blockedReason = editor.photoRequest.isLoading ? t("reports.form.addingPhotos") : describeFirstError(editor.errors);
   return (
     <Screen>
       <Header
@@ -63,7 +64,7 @@ export function ReportForm({ draft }) {
             <PhotoField
               reportId={draft.reportId}
               photos={report?.photos ?? []}
-              saveDraft={autosave.saveNow}
+              request={editor.photoRequest} onAdd={editor.addPhotos}
             />
           </View>
         </View>

@@ -1,10 +1,9 @@
 // The messages between the reporter and the Safety Department.
-import { setStringAsync } from "expo-clipboard";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { showNotice } from "@/components/notices/showNotice";
-import { Button, Card, Icon, SectionHeader, Text } from "@/components/ui";
+import { UnsentReply } from "@/components/reports/UnsentReply";
+import { Card, Icon, SectionHeader, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { selectSyncStatus } from "@/store/sync.store";
 import { radii, spacing, useTheme } from "@/theme";
@@ -45,48 +44,21 @@ function Reply({ message: { body, sentAt, state } }) {
   );
 }
 
-function UnsentReply({ body, isClosed }) {
-  const { tint, border } = useTheme().accents.amber;
-
-  async function copyText() {
-    await setStringAsync(body);
-    showNotice(t("reports.thread.copied"));
-  }
-
-  return (
-    <View style={styles.reply}>
-      <Card
-        style={[styles.bubble, styles.outgoing, { backgroundColor: tint, borderColor: border }]}
-      >
-        <Text variant="label" accent="amber">
-          {t(isClosed ? "reports.thread.refusedClosed" : "reports.thread.refused")}
-        </Text>
-        <Text selectable>{body}</Text>
-      </Card>
-      <Button
-        variant="link"
-        icon="copy-outline"
-        label={t("reports.thread.copy")}
-        onPress={copyText}
-      />
-    </View>
-  );
-}
-
-export function Thread({ report: { status, messages, replyDraft } }) {
+export function Thread({ report: { id, status, messages, replyDraft } }) {
   const isClosed = status === "closed";
+  const unsentProps = { reportId: id, isClosed, bubbleStyle: [styles.bubble, styles.outgoing] };
 
   function renderMessage(message) {
     if (message.author === "safety") return <SafetyMessage key={message.id} message={message} />;
     if (message.state !== "refused") return <Reply key={message.id} message={message} />;
-    return <UnsentReply key={message.id} body={message.body} isClosed={isClosed} />;
+    return <UnsentReply key={message.id} messageId={message.id} body={message.body} {...unsentProps} />;
   }
 
   return (
     <>
       <SectionHeader title={t("reports.thread.title")} />
       {messages.map(renderMessage)}
-      {isClosed && replyDraft.trim() !== "" && <UnsentReply body={replyDraft} isClosed />}
+      {isClosed && replyDraft.trim() !== "" && <UnsentReply body={replyDraft} {...unsentProps} />}
       {(isClosed || messages.length === 0) && (
         <Text variant="compact" color="textSecondary">
           {t(isClosed ? "reports.thread.closed" : "reports.thread.empty")}

@@ -16,6 +16,7 @@ import { t } from "@/i18n";
 import {
   useDeleteDraftMutation,
   useGetReportQuery,
+  usePickPhotosMutation,
   useSaveDraftMutation,
   useSubmitDraftMutation,
 } from "@/store/reports.store";
@@ -30,6 +31,7 @@ export function useDraftEditor(draft) {
   const [saveDraft] = useSaveDraftMutation();
   const [submitDraft, { isLoading: isSubmitting }] = useSubmitDraftMutation();
   const [deleteDraft] = useDeleteDraftMutation();
+  const [pickPhotos, photoRequest] = usePickPhotosMutation();
   const form = useForm({ defaultValues: draft.content });
   const content = useWatch({ control: form.control });
   const autosave = useAutosave(content, () => saveDraft({ ...draft, content }));
@@ -63,10 +65,15 @@ export function useDraftEditor(draft) {
     }
   }
 
+  // A photo needs a stored draft, and Android may end the app while the camera is open.
+  async function addPhotos(source) {
+    if (await autosave.saveNow()) await pickPhotos({ reportId, source });
+  }
+
   async function remove() {
     if (await autosave.stopAfter(() => reportFailure(deleteDraft(draft)))) goBack();
   }
 
   const errors = validateReport(content, useNow());
-  return { form, content, errors, report, autosave, isSubmitting, save, submit, remove };
+  return { form, content, errors, report, autosave, photoRequest, isSubmitting, save, submit, addPhotos, remove };
 }

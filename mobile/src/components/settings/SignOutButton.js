@@ -7,10 +7,12 @@ import { Button, Dialog, StatusCard } from "@/components/ui";
 import { useSyncSummary } from "@/hooks/useSyncSummary";
 import { t } from "@/i18n";
 import { signOut } from "@/store/account.store";
+import { useCountUnsentItemsQuery } from "@/store/outbox.store";
 
 export function SignOutButton() {
   const dispatch = useDispatch();
-  const { isOnline, unsentCount } = useSyncSummary();
+  const { isOnline } = useSyncSummary();
+  const { data: unsentCount } = useCountUnsentItemsQuery();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
   const closeDialog = () => setIsConfirming(false);

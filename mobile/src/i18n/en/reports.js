@@ -106,6 +106,7 @@ export default {
     saveDraft: "Save draft",
     saved: "Draft saved",
     submit: "Submit",
+    addingPhotos: "Adding photos. You can submit in a moment.",
     submitBlocked: "%{field}: %{error}",
     saveFailed: "Your latest changes are not saved. Free some space, then try again.",
     refused: "Your company's server did not accept this. %{reason}",
@@ -219,6 +220,9 @@ export default {
     refusedNotice: "Your reply was not sent. Its text is kept in the report.",
     copy: "Copy text",
     copied: "Text copied",
+    delete: "Delete text",
+    deleteQuestion: "Delete this unsent reply?",
+    deleteHint: "Nobody has received it, and it is only on this device.",
     closed: "This report is closed and takes no more replies.",
   },
 

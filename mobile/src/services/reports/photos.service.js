@@ -64,15 +64,16 @@ export function removePhoto(context, { reportId, key }) {
       throw new ServiceError("not_editable", `photo ${key} can no longer be removed`);
     }
     await deleteStoredPhoto(transaction, reportId, key);
+    const isQueued = report.status === "queued";
     // An upload with no response may have arrived, so its removal must precede the submission.
     await deleteMutations(context, transaction, {
       kind: photoKind,
       entityId: reportId,
-      isDeleted: ({ payload }) => payload.key === key || Boolean(payload.submittedAt),
+      isDeleted: ({ payload }) => payload.key === key || (isQueued && Boolean(payload.submittedAt)),
     });
     const removal = { kind: photoRemovalKind, reportId, payload: { key } };
     await queueMutation(context, transaction, removal);
-    if (report.status === "queued") await queueContent(context, transaction, report);
+    if (isQueued) await queueContent(context, transaction, report);
     transaction.afterCommit(context.requestDownloads);
   });
 }

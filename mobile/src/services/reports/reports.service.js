@@ -8,11 +8,12 @@ import {
   updateStoredReport,
 } from "@/db/report.repository";
 import { ServiceError } from "@/services/serviceError";
+import { deleteMutations } from "@/services/sync/outbox.service";
 import { removeUnstorableCodePoints } from "@/utils/reports/content";
 import { acceptsReplies, listReportUpdates } from "@/utils/reports/updates";
 import { validateReply } from "@/utils/reports/validation";
 
-import { photoKind, queueReply, REPORT_SCOPE, reportKind } from "./reportMutations";
+import { photoKind, queueReply, replyKind, REPORT_SCOPE, reportKind } from "./reportMutations";
 import { getPhotoPath } from "./reportRecords";
 
 async function describePhoto({ durable }, { key }, failedItem) {
@@ -97,4 +98,29 @@ export function sendReply(context, { reportId, body: typedBody }) {
     await storeReport(transaction, { ...report, messages, replyDraft: "" });
     await queueReply(context, transaction, reportId, reply);
   });
+}
+
+/** Deletes the refused reply `messageId`, or without one the report's reply draft. */
+export function discardReply(context, { reportId, messageId }) {
+  if (!messageId) return saveReplyDraft(context, { reportId, body: "" });
+  return context.database.transaction(async (transaction) => {
+    await updateStoredReport(transaction, reportId, ({ messages }) => ({
+      messages: messages.filter(({ id }) => id !== messageId),
+    }));
+    await deleteMutations(context, transaction, {
+      kind: replyKind,
+      entityId: reportId,
+      isDeleted: ({ payload }) => payload.id === messageId,
+    });
+  });
+}
+
+/** Counts the replies that neither the server nor the outbox holds: drafts, and refused ones. */
+export async function countUnqueuedReplies({ database }) {
+  const reports = await listStoredReports(database);
+  const queuedIds = new Set((await listItems(database)).map(({ payload }) => payload.id));
+  const refusedReplies = reports
+    .flatMap(({ messages }) => messages)
+    .filter(({ id, state }) => state === "refused" && !queuedIds.has(id));
+  return refusedReplies.length + reports.filter(({ replyDraft }) => replyDraft.trim()).length;
 }

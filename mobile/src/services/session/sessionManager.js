@@ -6,7 +6,6 @@ import pLimit from "p-limit";
 import { getActiveAccount, markNeedsSignIn, updateProfile } from "@/db/account.repository";
 import { openDatabase } from "@/db/database";
 import { DEVICE_MIGRATIONS } from "@/db/migrations/device";
-import { countItems } from "@/db/outbox.repository";
 import { readSettings } from "@/services/settings.service";
 import { createEmitter } from "@/utils/emitter";
 import { logError } from "@/utils/logError";
@@ -21,6 +20,7 @@ import {
   storeSignOut,
 } from "./deviceAccounts.service";
 import { requestToken, revokeToken } from "./login.service";
+import { countUnsentItems } from "./unsentItems.service";
 
 const SYSTEM_CLOCK = { now: () => new Date() };
 
@@ -99,12 +99,12 @@ function createSessionManager(adapters) {
 
   async function endSession(reason) {
     const { storageName, context } = session;
-    const hasUnsentItems = (await countItems(context.database)) > 0;
+    const hasUnsentItems = (await countUnsentItems(context)) > 0;
     await storeSignOut(device, storageName, { reason, hasUnsentItems });
     await emitAccount();
     await session.stop();
     // A form that the sign-out unmounted may have saved itself meanwhile.
-    if (!hasUnsentItems && (await countItems(context.database)) > 0) {
+    if (!hasUnsentItems && (await countUnsentItems(context)) > 0) {
       await storeSignOut(device, storageName, { reason, hasUnsentItems: true });
     }
     await closeSession();
