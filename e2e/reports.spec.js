@@ -154,3 +154,31 @@ test("a confidential report with a photo goes from an offline draft to closure",
   await expect(page.getByLabel("Write a reply")).toBeHidden();
   await staffPage.close();
 });
+
+test("the desktop page saves typed text without a button", async ({ browser }) => {
+  const page = await openDesktopPage(browser);
+  await signInToDrafts(page);
+  const id = await createDesktopDraft(page, { narrative: "First" });
+
+  await page.getByLabel("What happened").fill("First and second");
+
+  await expect(page.getByText("Saved automatically")).toBeVisible();
+  expect(await getServerReport(id)).toMatchObject({ narrative: "First and second" });
+  await page.close();
+});
+
+test("a desktop save during an autosave raises no conflict", async ({ browser }) => {
+  const page = await openDesktopPage(browser);
+  await signInToDrafts(page);
+  const id = await createDesktopDraft(page, { narrative: "First" });
+  const heldRoute = new Promise((resolve) => page.route(page.url(), resolve, { times: 1 }));
+  await page.getByLabel("What happened").fill("Second");
+  const route = await heldRoute;
+
+  await page.getByLabel("What happened").fill("Third");
+  await page.getByRole("button", { name: "Save draft" }).click();
+  await route.continue();
+
+  await expect.poll(() => getServerReport(id)).toMatchObject({ version: "3", narrative: "Third" });
+  await page.close();
+});

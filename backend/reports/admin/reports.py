@@ -67,11 +67,15 @@ class ReportAdmin(ExportAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Report]:
         reports = list_submitted_reports(organization_id=get_staff_user(request).organization_id)
-        return reports.select_related("reporter")
+        return reports.select_related("reporter").order_by("reference")
 
     def get_ordering(self, request: HttpRequest) -> list[Any]:
-        """List open emergencies, then open reports from the oldest, then the latest closed."""
-        return [F("closed_at").desc(nulls_first=True), "-emergency", "received_at"]
+        """List open emergencies, then open reports from the oldest, then the latest closed.
+
+        The order within a day is that of `get_queryset`. The order of arrival would place a
+        confidential report between named ones, whose times are shown.
+        """
+        return [F("closed_at").desc(nulls_first=True), "-emergency", "received_at__date"]
 
     def iterate_export_rows(self, queryset: QuerySet[Report]) -> Rows:
         return export.iterate_rows(queryset)
@@ -100,7 +104,7 @@ class ReportAdmin(ExportAdmin):
     def describe_reporter(self, report: Report) -> str:
         return presentation.describe_reporter(report)
 
-    @display(description="Age", ordering="-received_at")
+    @display(description="Age", ordering="-received_at__date")
     def describe_age(self, report: Report) -> str:
         return presentation.describe_age(report)
 

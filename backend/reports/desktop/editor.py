@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from django.contrib import messages
 from django.core.exceptions import ValidationError
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import redirect, render
 from django.utils import timezone
 from django.views.generic import TemplateView
@@ -48,6 +48,8 @@ class DraftEditorView(CrewView, ConsoleThemeMixin, TemplateView):
         if action == "discard":
             return redirect("drafts:edit", report_id)
         form = DraftForm(request.POST)
+        if action == "autosave":
+            return self.autosave_content(form)
         if not form.is_valid():
             base_version = form.cleaned_data.get("base_version", 0)
             return self.render_form(form, base_version=base_version, is_unsaved=True)
@@ -62,6 +64,15 @@ class DraftEditorView(CrewView, ConsoleThemeMixin, TemplateView):
             return self.render_conflict(form, conflict)
         messages.success(request, "Your draft is saved. It is not submitted yet.")
         return redirect("drafts:edit", self.report_id)
+
+    def autosave_content(self, form: DraftForm) -> HttpResponse:
+        """Answer autosave.js. A refusal has no body: "Save draft" meets it again and shows it."""
+        if not form.is_valid():
+            return HttpResponse(status=400)
+        try:
+            return JsonResponse({"version": self.save_content(form)})
+        except ReportConflictError:
+            return HttpResponse(status=409)
 
     def handle_missing_session(self) -> HttpResponse:
         """Show the narrative of a refused save, which a redirect to sign-in would discard."""

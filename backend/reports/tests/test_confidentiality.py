@@ -104,6 +104,17 @@ def test_search_by_reporter_finds_nothing(console_client, reporter, report, attr
     assert response.context["cl"].result_count == 0
 
 
+@pytest.mark.parametrize("query", [{}, {"o": 4}, {"o": -4}])
+def test_queue_order_ignores_the_time_of_day(console_client, reporter, query):
+    for hour, reference in enumerate(["BBBB-BB", "AAAA-AA", "CCCC-CC"]):
+        received_at = RECEIVED_AT.replace(hour=hour)
+        ReportFactory(reporter=reporter, reference=reference, received_at=received_at)
+
+    reports = console_client.get(QUEUE_URL, query).context["cl"].result_list
+
+    assert [report.reference for report in reports] == ["AAAA-AA", "BBBB-BB", "CCCC-CC"]
+
+
 def test_no_column_sorts_by_the_reporter(console_client, report):
     for column_index in range(len(admin.site.get_model_admin(Report).list_display) + 1):
         queryset = console_client.get(QUEUE_URL, {"o": column_index}).context["cl"].queryset

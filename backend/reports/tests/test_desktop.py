@@ -214,3 +214,24 @@ def test_draft_text_is_escaped(desktop_client, user):
     for page in [*pages, post_draft(desktop_client, draft.id, base_version=0)]:
         assert "&lt;script&gt;alert" in page.text
         assert "<script>alert" not in page.text
+
+
+def test_autosave_stores_the_text_and_returns_its_version(desktop_client, draft):
+    response = post_draft(desktop_client, draft.id, action="autosave", narrative="Half a sen")
+
+    assert response.json() == {"version": 2}
+    assert Report.objects.get().narrative == "Half a sen"
+
+
+def test_autosave_does_not_replace_a_newer_version(desktop_client, api_client, draft):
+    put_report(api_client, draft.id, baseVersion=1, narrative="From the app")
+
+    response = post_draft(desktop_client, draft.id, action="autosave", narrative="Typed here")
+
+    assert (response.status_code, Report.objects.get().narrative) == (409, "From the app")
+
+
+def test_autosave_of_an_invalid_form_is_refused(desktop_client, draft):
+    response = post_draft(desktop_client, draft.id, action="autosave", event_at="yesterday")
+
+    assert response.status_code == 400

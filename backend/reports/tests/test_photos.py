@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 from django.core.files.storage import default_storage
 from django.core.files.uploadedfile import SimpleUploadedFile
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageChops, ImageCms
 
 from accounts.tests.factories import UserFactory
 from core.images import MAX_UPLOAD_BYTE_COUNT, encode_photo
@@ -63,6 +63,38 @@ def test_encode_photo_writes_no_metadata(image_format):
 
 def test_encode_photo_scales_to_the_stored_size():
     assert encode_and_open(build_upload(Image.new("RGB", (5120, 100)))).size == (2560, 50)
+
+
+@pytest.mark.parametrize("mode", ["RGBA", "LA", "P", "1", "I;16"])
+def test_encode_photo_never_copies_a_large_image_whole(monkeypatch, mode):
+    upload = build_upload(Image.new(mode, (6000, 1200)), "PNG")
+    converted_sizes = []
+    convert_image = Image.Image.convert
+
+    def record_conversion(image, *args, **kwargs):
+        converted_sizes.append(image.size)
+        return convert_image(image, *args, **kwargs)
+
+    monkeypatch.setattr(Image.Image, "convert", record_conversion)
+
+    assert encode_and_open(upload).size == (2560, 512)
+    assert (6000, 1200) not in converted_sizes
+
+
+def test_encode_photo_leaves_no_seam_between_strips():
+    source = Image.linear_gradient("L").resize((300, 7001))
+    expected_image = source.resize((110, 2560))
+
+    photo = encode_photo(build_upload(source, "PNG"), keep_png=True)
+
+    image = Image.open(io.BytesIO(photo.content)).convert("L")
+    assert ImageChops.difference(image, expected_image).getextrema()[1] <= 1
+
+
+def test_webp_over_25_megapixels_is_refused(api_client, draft):
+    upload = build_upload(Image.new("RGB", (5001, 5000)), "WEBP", lossless=True, method=0)
+
+    assert get_error(post_photo(api_client, draft.id, upload=upload)) == (400, "photo_too_large")
 
 
 @pytest.mark.parametrize(

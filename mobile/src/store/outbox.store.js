@@ -12,11 +12,18 @@ import { createQueryFn, serviceApi } from "@/store/serviceApi";
 export const outboxApi = serviceApi.injectEndpoints({
   endpoints: (build) => ({
     listOutbox: build.query({ queryFn: createQueryFn(listOutboxItems), providesTags: ["Outbox"] }),
-    countUnsentItems: build.query({ queryFn: createQueryFn(countUnsentItems), providesTags: ["Outbox", "Reports"] }),
+    countUnsentItems: build.query({
+      queryFn: createQueryFn(countUnsentItems),
+      providesTags: ["Outbox", "Reports"],
+    }),
     retryOutboxItem: build.mutation({ queryFn: createQueryFn(retryOutboxItem) }),
     discardOutboxItem: build.mutation({ queryFn: createQueryFn(discardOutboxItem) }),
   }),
 });
 
-export const { useListOutboxQuery, useCountUnsentItemsQuery, useRetryOutboxItemMutation, useDiscardOutboxItemMutation } =
-  outboxApi;
+export const {
+  useListOutboxQuery,
+  useCountUnsentItemsQuery,
+  useRetryOutboxItemMutation,
+  useDiscardOutboxItemMutation,
+} = outboxApi;

@@ -1,6 +1,12 @@
 import { removePhoto } from "@/services/reports/photos.service";
 import { PHOTO_DIRECTORY } from "@/services/reports/reportRecords";
-import { discardReply, getReport, markUpdatesSeen, saveReplyDraft, sendReply } from "@/services/reports/reports.service";
+import {
+  discardReply,
+  getReport,
+  markUpdatesSeen,
+  saveReplyDraft,
+  sendReply,
+} from "@/services/reports/reports.service";
 import { listOutboxItems } from "@/services/sync/outboxItems.service";
 import { logError } from "@/utils/logError";
 import { createJpegBytes } from "@test/standIns/FakePhotoPicker";
@@ -182,7 +188,9 @@ describe("a submitted report", () => {
     await device.call(discardReply, { reportId, messageId });
     await device.sync();
 
-    expect((await getLocalReport()).messages).toMatchObject([{ body: "Five hours", state: "sent" }]);
+    expect((await getLocalReport()).messages).toMatchObject([
+      { body: "Five hours", state: "sent" },
+    ]);
   });
 
   test("sendReply refuses a closed report", async () => {

@@ -203,6 +203,16 @@
   padding: 12px 24px;
   position: sticky;
 }
+#autosave-status {
+  margin-right: 8px;
+}
+#autosave-status:not([data-status="saved"]) {
+  color: var(--color-red-600);
+  font-weight: 600;
+}
+.dark #autosave-status:not([data-status="saved"]) {
+  color: var(--color-red-400);
+}
 .draft-actions .text-link {
   margin-right: auto;
 }

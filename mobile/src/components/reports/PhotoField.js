@@ -6,10 +6,7 @@ import { reportFailure } from "@/components/notices/reportFailure";
 import { PhotoGrid } from "@/components/reports/PhotoGrid";
 import { Button, Columns, Field } from "@/components/ui";
 import { t } from "@/i18n";
-import {
-  openCameraSettings,
-  useRemovePhotoMutation,
-} from "@/store/reports.store";
+import { openCameraSettings, useRemovePhotoMutation } from "@/store/reports.store";
 import { joinDetails } from "@/utils/format";
 import { MAX_PHOTO_COUNT } from "@/utils/reports/content";
 

@@ -37,7 +37,9 @@ export function ReportForm({ draft }) {
   const editor = useDraftEditor(draft);
   const { content, report, autosave } = editor;
   // A submitted report takes no photo, so one that is still being converted would be lost.
-  const blockedReason = editor.photoRequest.isLoading ? t("reports.form.addingPhotos") : describeFirstError(editor.errors);
+  const blockedReason = editor.photoRequest.isLoading
+    ? t("reports.form.addingPhotos")
+    : describeFirstError(editor.errors);
   return (
     <Screen>
       <Header
@@ -64,7 +66,8 @@ export function ReportForm({ draft }) {
             <PhotoField
               reportId={draft.reportId}
               photos={report?.photos ?? []}
-              request={editor.photoRequest} onAdd={editor.addPhotos}
+              request={editor.photoRequest}
+              onAdd={editor.addPhotos}
             />
           </View>
         </View>

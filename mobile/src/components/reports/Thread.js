@@ -51,7 +51,9 @@ export function Thread({ report: { id, status, messages, replyDraft } }) {
   function renderMessage(message) {
     if (message.author === "safety") return <SafetyMessage key={message.id} message={message} />;
     if (message.state !== "refused") return <Reply key={message.id} message={message} />;
-    return <UnsentReply key={message.id} messageId={message.id} body={message.body} {...unsentProps} />;
+    return (
+      <UnsentReply key={message.id} messageId={message.id} body={message.body} {...unsentProps} />
+    );
   }
 
   return (

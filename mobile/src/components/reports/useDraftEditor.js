@@ -75,5 +75,17 @@ export function useDraftEditor(draft) {
   }
 
   const errors = validateReport(content, useNow());
-  return { form, content, errors, report, autosave, photoRequest, isSubmitting, save, submit, addPhotos, remove };
+  return {
+    form,
+    content,
+    errors,
+    report,
+    autosave,
+    photoRequest,
+    isSubmitting,
+    save,
+    submit,
+    addPhotos,
+    remove,
+  };
 }

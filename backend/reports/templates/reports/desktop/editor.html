@@ -4,6 +4,8 @@
 {% block extrahead %}
     <script src="{% static 'reports/unsaved-text.js' %}" defer></script>
     <script src="{% static 'reports/local-time.js' %}" defer></script>
+    {# During a conflict a save is the choice "Keep mine", which only the user may make. #}
+    {% if not conflict %}<script src="{% static 'reports/autosave.js' %}" defer></script>{% endif %}
 {% endblock %}
 
 {% block content %}
@@ -63,6 +65,7 @@
         {% if not conflict %}
             <div class="draft-actions">
                 {% if draft %}<a class="text-link" href="{% url 'drafts:delete' draft.id %}">Delete draft</a>{% endif %}
+                <output id="autosave-status"></output>
                 {% component "unfold/components/button.html" with submit=1 size="md" variant="default" %}Save draft{% endcomponent %}
                 {% component "unfold/components/button.html" with submit=1 size="md" name="action" value="submit" %}Submit{% endcomponent %}
             </div>
