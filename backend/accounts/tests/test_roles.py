@@ -53,14 +53,14 @@ def test_each_console_page_belongs_to_a_role(rf, organization):
     ("role", "expected"),
     [
         (Role.ADMINISTRATOR, {"Accounts", "Devices", "Audit log"}),
-        (Role.PUBLISHER, {"Bulletins", "Assignments"}),
+        (Role.PUBLISHER, {"Bulletins", "Compliance record"}),
         (Role.SAFETY_OFFICER, {"Reports"}),
         (Role.IDENTITY_CUSTODIAN, {"Reports"}),
-        (Role.LINE_MANAGER, {"Assignments", "Devices"}),
+        (Role.LINE_MANAGER, {"Compliance record", "Devices"}),
     ],
 )
 def test_role_sees_only_its_own_navigation(organization, role, expected):
-    titles = {"Accounts", "Devices", "Audit log", "Bulletins", "Assignments", "Reports"}
+    titles = {"Accounts", "Devices", "Audit log", "Bulletins", "Compliance record", "Reports"}
 
     assert list_navigation(organization, role) & titles == expected
 
