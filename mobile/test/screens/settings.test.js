@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { listLibrary, removeDocumentFiles } from "@/services/library.service";
 import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
@@ -27,7 +27,7 @@ describe("Settings", () => {
     await expectText("0.1 MB used");
 
     await pressControl("Remove M200 QRH from device");
-    await pressControl("Remove");
+    fireEvent.press(await screen.findByLabelText("Remove"));
 
     await expectText("0 MB used");
   });

@@ -1,3 +1,4 @@
+import socket
 from argparse import ArgumentParser
 from datetime import datetime
 from typing import Any
@@ -16,14 +17,18 @@ class Command(BaseCommand):
     help = "Seed the database and serve it with the clock stopped, for `npm run build:demo`."
 
     def add_arguments(self, parser: ArgumentParser) -> None:
-        parser.add_argument("--port", type=int, required=True)
         parser.add_argument("--now", type=datetime.fromisoformat, required=True)
 
-    def handle(self, *args: Any, port: int, now: datetime, **options: Any) -> None:
+    def handle(self, *args: Any, now: datetime, **options: Any) -> None:
         with time_machine.travel(now, tick=False):
             call_command("seed")
             add_unread_message()
-            uvicorn.run("config.asgi:application", port=port, log_level="warning")
+            # Bound before its address is printed, so that no other process can take the port.
+            listener = socket.create_server(("127.0.0.1", 0))
+            self.stdout.write(f"http://127.0.0.1:{listener.getsockname()[1]}")
+            self.stdout.flush()
+            config = uvicorn.Config("config.asgi:application", log_level="warning")
+            uvicorn.Server(config).run(sockets=[listener])
 
 
 def add_unread_message() -> None:
