@@ -30,10 +30,9 @@ Pixels = NDArray[np.uint8]
 
 @dataclass(frozen=True, eq=False)
 class Figure:
-    """A band of the page with ink that is not text. `top` and `bottom` are page fractions."""
+    """A band of the page with ink that is not text. `bounds` are its top and bottom."""
 
-    top: float
-    bottom: float
+    bounds: tuple[float, float]
     pixels: Pixels
     text_mask: NDArray[np.bool_]
     is_scan: bool
@@ -70,7 +69,7 @@ def extract_figures(page: Page, png: bytes) -> list[Figure]:
         if len(columns) >= MIN_FIGURE_LENGTH:
             area = np.s_[top:bottom, columns[0] : columns[-1] + 1]
             bounds = round(top / height, 4), round(bottom / height, 4)
-            figures.append(Figure(*bounds, pixels[area], text_mask[area], page.is_ocr))
+            figures.append(Figure(bounds, pixels[area], text_mask[area], page.is_ocr))
     return figures
 
 

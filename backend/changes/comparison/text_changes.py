@@ -7,6 +7,7 @@ from .body_text import BodyText
 from .formats import Change, Segment
 from .noise import NUMBER
 from .pages import BOTTOM, TOP
+from .running_lines import EDITION
 
 CONTEXT_LENGTH = 8
 MAX_SEGMENT_LENGTH = 150
@@ -103,19 +104,24 @@ def _join_segments(segments: list[Segment]) -> list[Segment]:
 
 
 def _list_values(text: BodyText, tokens: range) -> list[str]:
-    """Return the numbers of `tokens`, without those that number a heading or a step."""
+    """Return the numbers of `tokens`, without dates and revision, heading and step numbers."""
 
     def is_item_number(index: int) -> bool:
         is_before_title = "".join(text.texts[index + 1 : index + 2]).istitle()
         is_line_start = index in text.line_starts and index + 1 not in text.line_starts
         return is_line_start and is_before_title and bool(ITEM_NUMBER.fullmatch(text.texts[index]))
 
-    keys = (text.keys[index] for index in tokens if not is_item_number(index))
-    return NUMBER.findall(" ".join(keys))
+    # The words around the tokens tell whether they are part of a date or a revision number.
+    window = range(max(tokens.start - 2, 0), min(tokens.stop + 2, len(text.keys)))
+    keys = (text.keys[index] for index in window if not is_item_number(index))
+    return NUMBER.findall(EDITION.sub("", " ".join(keys)))
 
 
 def _has_number_change(hunk: Hunk, old: BodyText, new: BodyText) -> bool:
-    """A paragraph that was added or removed whole changes no number, whatever it holds."""
-    old_values, new_values = _list_values(old, hunk.old), _list_values(new, hunk.new)
-    is_short = max(map(len, hunk)) <= MAX_VALUE_EDIT_LENGTH
-    return old_values != new_values and (is_short or bool(old_values and new_values))
+    """A line or paragraph that was added or removed whole changes no number, whatever it holds."""
+    if not hunk.old or not hunk.new:
+        text, tokens = (old, hunk.old) if hunk.old else (new, hunk.new)
+        is_whole_line = {tokens.start, tokens.stop} <= text.line_starts
+        if is_whole_line or len(tokens) > MAX_VALUE_EDIT_LENGTH:
+            return False
+    return _list_values(old, hunk.old) != _list_values(new, hunk.new)

@@ -26,6 +26,12 @@ def test_figure_that_moved_to_the_next_page_is_not_a_change():
     assert list_kinds([create_figure_page(), "Oil"], new_pages) == []
 
 
+def test_inserted_copy_of_a_figure_does_not_change_the_original():
+    new_pages = [create_figure_page("Oil system"), create_figure_page(top=420)]
+
+    assert list_kinds([create_figure_page()], new_pages) == [("text", "1")]
+
+
 def test_removed_figure_is_reported():
     assert list_kinds([create_figure_page()], ["Fuel system"]) == [("removedFigure", "1")]
 

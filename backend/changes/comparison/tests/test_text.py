@@ -149,6 +149,18 @@ def test_sections_with_changed_numbers_come_first():
     assert [section["title"] for section in change_list["sections"]] == ["Wind", "Doors", "Steps"]
 
 
+@pytest.mark.parametrize(
+    ("old", "new"),
+    [
+        ("Manual Revision 21", "Manual Revision 22"),
+        ("Issued 2 March 2026", "Issued 15 January 2027"),
+        ("Fuel 3-1\nWind 3-2", "Fuel 3-1\nBatteries 3-1\nWind 3-2"),
+    ],
+)
+def test_edition_or_added_line_is_not_a_number_change(old, new):
+    assert [change["hasNumberChange"] for change in list_changes([old], [new])] == [False]
+
+
 @pytest.mark.parametrize(("changed_count", "is_expected"), [(20, False), (200, True)])
 def test_is_rewritten_follows_the_changed_fraction(changed_count, is_expected):
     old = [f"old{index}" for index in range(300)]
