@@ -30,7 +30,9 @@ class BaseFigures:
     def _extract_figures(self, page_number: int) -> list[Figure]:
         page = self.page_by_number[page_number]
         figures = extract_figures(page, self.revision.read_image(page.sha256))
-        bounds = {figure.bounds for figure in figures if not figure.is_text_frame}
+        bounds = {
+            figure.bounds for figure in figures if not (figure.is_text_frame or figure.is_small)
+        }
         self.unmatched_by_page.setdefault(page_number, bounds)
         return figures
 
@@ -80,6 +82,7 @@ def find_figure_changes(
             figure.bounds
             for figure in extract_figures(page, new_revision.read_image(page.sha256))
             if not base_figures.match_figure(figure, numbers)
+            and not figure.is_small
             and (has_same_text or not figure.is_text_frame)
         ]
         if changed:

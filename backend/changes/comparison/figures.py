@@ -13,7 +13,9 @@ REDUCTION_FACTOR = 4
 # Lengths are in pixels of the reduced image, whose long edge is about 550.
 WORD_PADDING = 2
 RUNNING_LINE_PADDING = 5
-MIN_FIGURE_LENGTH = 14
+MIN_FIGURE_LENGTH = 10
+# Larger than the above, so that a figure near the limit always finds its equal.
+MIN_REPORTED_LENGTH = 14
 MAX_INNER_GAP = 4
 MAX_SIZE_DIFFERENCE = 2
 MAX_ASPECT_DIFFERENCE = 0.04
@@ -36,6 +38,10 @@ class Figure:
     pixels: Pixels
     text_mask: NDArray[np.bool_]
     is_scan: bool
+
+    @property
+    def is_small(self) -> bool:
+        return min(self.text_mask.shape) < MIN_REPORTED_LENGTH
 
     @property
     def is_text_frame(self) -> bool:
@@ -75,6 +81,8 @@ def extract_figures(page: Page, png: bytes) -> list[Figure]:
 
 def is_same_figure(old: Figure, new: Figure) -> bool:
     """Compare the pixels that are text in neither, allowing a shift of one pixel."""
+    if np.array_equal(old.pixels, new.pixels):
+        return True
     old_size, new_size = np.array(old.text_mask.shape), np.array(new.text_mask.shape)
     is_scaled = np.abs(old_size - new_size).max() > MAX_SIZE_DIFFERENCE
     height_scale, width_scale = old_size / new_size

@@ -55,11 +55,16 @@ def separate_running_lines(pages: list[Page]) -> None:
         group = [page for page in pages if page.is_landscape == is_landscape]
         rows_by_page = {page.number: _build_rows(page) for page in group}
         running_heights = _find_running_heights(rows_by_page)
+        running_rows_by_page = {
+            number: [row for row in rows if row.cells and row.height_index in running_heights]
+            for number, rows in rows_by_page.items()
+        }
+        running_texts = Counter(
+            tuple(row.cells) for rows in running_rows_by_page.values() for row in rows
+        )
         for page in group:
-            rows = rows_by_page[page.number]
-            running_rows = _find_edition_rows(rows) + [
-                row for row in rows if row.cells and row.height_index in running_heights
-            ]
+            displaced_rows = _find_displaced_rows(rows_by_page[page.number], running_texts)
+            running_rows = running_rows_by_page[page.number] + displaced_rows
             running_lines = {line for row in running_rows for line in row.lines}
             page.running_lines = [line for line in page.body_lines if line in running_lines]
             page.body_lines = [line for line in page.body_lines if line not in running_lines]
@@ -155,14 +160,15 @@ def _is_same_cell(cell: str, other_cell: str, page_offset: int) -> bool:
     return [int(other) - int(own) for own, other in pairs if own != other] == [page_offset]
 
 
-def _find_edition_rows(rows: list[Row]) -> list[Row]:
-    """Return the outermost rows with a date, revision or page label, which need no repetition."""
+def _find_displaced_rows(rows: list[Row], running_texts: Counter[tuple[str, ...]]) -> list[Row]:
+    """Return the outermost rows that are running by their text alone, as on a first page."""
     if len(rows) < 2:
         return []
     return [
         edge_rows[0]
         for edge_rows in (rows, rows[::-1])
-        if _is_edition_row(edge_rows[0]) and _is_set_off(edge_rows, 0)
+        if (running_texts[tuple(edge_rows[0].cells)] > 1 or _is_edition_row(edge_rows[0]))
+        and _is_set_off(edge_rows, 0)
     ]
 
 

@@ -74,6 +74,14 @@ def test_new_date_in_the_header_of_a_single_page_is_not_a_change():
     assert list_changes(old, new) == []
 
 
+def test_header_that_is_lower_on_the_first_page_is_not_a_change():
+    old, new = create_manual("Manual A"), create_manual("Handbook B")
+    for pages in (old, new):
+        pages[0]["lines"][0] = (0.09, pages[0]["lines"][0][1])
+
+    assert list_changes(old, new) == []
+
+
 def test_limit_that_repeats_at_the_top_of_each_page_is_compared():
     edits = list_edits(create_manual("Maximum 250 kt"), create_manual("Maximum 230 kt"))
 
