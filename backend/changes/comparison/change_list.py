@@ -11,6 +11,7 @@ from .figure_changes import find_figure_changes
 from .formats import FORMAT_VERSION, Change, ChangeList, RenderedRevision, Section, Span
 from .hunks import absorb_coincidences, align_to_lines, join_fragments
 from .noise import drop_noise
+from .page_references import PageReferences
 from .pages import read_pages
 from .running_lines import separate_running_lines
 from .text_changes import build_text_change
@@ -60,7 +61,8 @@ def compare_revisions(old_revision: RenderedRevision, new_revision: RenderedRevi
         {"title": title, "changes": sorted(group, key=lambda entry: not entry["hasNumberChange"])}
         for title, group in groupby(changes, find_title)
     ]
-    sections.sort(key=lambda section: not section["changes"][0]["hasNumberChange"])
+    references = PageReferences(new)
+    sections.sort(key=lambda section: _rank_section(section, references))
     changed_token_count = sum(len(hunk.old) + len(hunk.new) for hunk in hunks)
     token_count = len(old.keys) + len(new.keys)
     return {
@@ -70,6 +72,14 @@ def compare_revisions(old_revision: RenderedRevision, new_revision: RenderedRevi
         >= max(MIN_REWRITTEN_FRACTION * token_count, MIN_REWRITTEN_TOKEN_COUNT),
         "sections": sections,
     }
+
+
+def _rank_section(section: Section, references: PageReferences) -> tuple[bool, bool]:
+    """Changed numbers come first, and the cover and the table of contents last."""
+    change = section["changes"][0]
+    page = references.text.pages[change["spans"][0]["page"] - 1]
+    is_front_matter = section["title"] is None or bool(references.find_entry_words(page))
+    return not change["hasNumberChange"], is_front_matter
 
 
 def _read_body_text(revision: RenderedRevision) -> BodyText:

@@ -33,13 +33,16 @@ class PageReferences:
 
     def is_reference(self, token_index: int) -> bool:
         page = self.text.get_page(token_index)
+        is_entry = self.text.word_indexes[token_index] in self.find_entry_words(page)
+        return is_entry or self._is_link_to_named_page(page, token_index)
+
+    def find_entry_words(self, page: Page) -> set[int]:
+        """Return the word indexes of the page numbers, if `page` is a table of contents."""
         if page.number not in self.entry_words_by_page:
             words = {line.end - 1 for line in page.body_lines if self._is_entry(page, line)}
-            self.entry_words_by_page[page.number] = (
-                words if len(words) >= MIN_ENTRY_COUNT else set()
-            )
-        is_entry = self.text.word_indexes[token_index] in self.entry_words_by_page[page.number]
-        return is_entry or self._is_link_to_named_page(page, token_index)
+            is_contents = len(words) >= MIN_ENTRY_COUNT
+            self.entry_words_by_page[page.number] = words if is_contents else set()
+        return self.entry_words_by_page[page.number]
 
     def _list_named_pages(self, word: str) -> list[Page]:
         """A word that many pages print, such as the revision number, names none of them."""

@@ -169,6 +169,17 @@ def test_edition_or_added_line_is_not_a_number_change(old, new):
     assert [change["hasNumberChange"] for change in list_changes([old], [new])] == [False]
 
 
+def test_cover_comes_last():
+    old, new = (
+        create_revision([f"Revision {version}", f"Arm the {item} early."], [("Doors", 2)])
+        for version, item in ((21, "doors"), (22, "slides"))
+    )
+
+    sections = compare_revisions(old, new)["sections"]
+
+    assert [section["title"] for section in sections] == ["Doors", None]
+
+
 @pytest.mark.parametrize(("changed_count", "is_expected"), [(20, False), (200, True)])
 def test_is_rewritten_follows_the_changed_fraction(changed_count, is_expected):
     old = [f"old{index}" for index in range(300)]

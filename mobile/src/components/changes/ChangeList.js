@@ -12,7 +12,7 @@ import { t } from "@/i18n";
 import { spacing } from "@/theme";
 
 /** Without `onOpen` the revision's pages are not on the device. */
-export function ChangeList({ document, revision, selectedId, onOpen, contentStyle }) {
+export function ChangeList({ document, revision, selectedId, numberOfLines, onOpen, contentStyle }) {
   const { query, baseRevision, findAnnotation } = useChangeList(document, revision.id);
   const [isExpandedById, setIsExpandedById] = useState({});
 
@@ -37,6 +37,7 @@ export function ChangeList({ document, revision, selectedId, onOpen, contentStyl
         <ChangeRow
           change={item}
           annotation={findAnnotation(item)}
+          numberOfLines={numberOfLines}
           isSelected={item.id === selectedId}
           onOpen={onOpen}
         />

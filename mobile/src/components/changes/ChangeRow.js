@@ -6,6 +6,9 @@ import { t } from "@/i18n";
 import { fonts, spacing, useTheme } from "@/theme";
 import { joinDetails } from "@/utils/format";
 
+// A whole paragraph in bold is hard to read.
+const MAX_BOLD_LENGTH = 80;
+
 /** A screen reader announces neither strikethrough nor colour. */
 function describeChange({ kind, segments }) {
   if (kind !== "text") return t(`changes.${kind}`);
@@ -18,20 +21,20 @@ function describeChange({ kind, segments }) {
 
 function Passage({ segments, numberOfLines }) {
   const { colors } = useTheme();
-  const propsByKind = {
-    removed: { color: "textTertiary", style: [styles.passage, styles.removed] },
-    added: {
-      accent: "blue",
-      style: [styles.passage, styles.added, { backgroundColor: colors.textMatch }],
-    },
-  };
+
+  function getMarkProps(kind, text) {
+    if (kind === "removed") return { color: "textTertiary", style: [styles.passage, styles.removed] };
+    const weight = text.length <= MAX_BOLD_LENGTH && styles.bold;
+    return { accent: "blue", style: [styles.passage, weight, { backgroundColor: colors.textMatch }] };
+  }
+
   return (
     <Text numberOfLines={numberOfLines} style={styles.passage}>
       {segments.map(({ kind, text }, index) =>
         kind === "same" ? (
           text
         ) : (
-          <Text key={index} {...propsByKind[kind]}>
+          <Text key={index} {...getMarkProps(kind, text)}>
             {text}
           </Text>
         ),
@@ -89,5 +92,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   passage: { fontSize: 14, lineHeight: 21 },
   removed: { textDecorationLine: "line-through" },
-  added: { fontFamily: fonts.bold },
+  bold: { fontFamily: fonts.bold },
 });

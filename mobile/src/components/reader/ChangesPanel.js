@@ -5,6 +5,8 @@ import { ChangeList } from "@/components/changes/ChangeList";
 import { useReader } from "@/components/reader/ReaderContext";
 import { spacing } from "@/theme";
 
+const PASSAGE_LINE_COUNT = 6;
+
 export function ChangesPanel({ changes, onLeave }) {
   const { document, revision } = useReader();
 
@@ -18,6 +20,7 @@ export function ChangesPanel({ changes, onLeave }) {
       document={document}
       revision={revision}
       selectedId={changes.current?.id}
+      numberOfLines={PASSAGE_LINE_COUNT}
       onOpen={openChange}
       contentStyle={styles.list}
     />
