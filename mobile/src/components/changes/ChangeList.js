@@ -12,7 +12,14 @@ import { t } from "@/i18n";
 import { spacing } from "@/theme";
 
 /** Without `onOpen` the revision's pages are not on the device. */
-export function ChangeList({ document, revision, selectedId, numberOfLines, onOpen, contentStyle }) {
+export function ChangeList({
+  document,
+  revision,
+  selectedId,
+  numberOfLines,
+  onOpen,
+  contentStyle,
+}) {
   const { query, baseRevision, findAnnotation } = useChangeList(document, revision.id);
   const [isExpandedById, setIsExpandedById] = useState({});
 

@@ -23,9 +23,13 @@ function Passage({ segments, numberOfLines }) {
   const { colors } = useTheme();
 
   function getMarkProps(kind, text) {
-    if (kind === "removed") return { color: "textTertiary", style: [styles.passage, styles.removed] };
+    if (kind === "removed")
+      return { color: "textTertiary", style: [styles.passage, styles.removed] };
     const weight = text.length <= MAX_BOLD_LENGTH && styles.bold;
-    return { accent: "blue", style: [styles.passage, weight, { backgroundColor: colors.textMatch }] };
+    return {
+      accent: "blue",
+      style: [styles.passage, weight, { backgroundColor: colors.textMatch }],
+    };
   }
 
   return (
