@@ -57,6 +57,25 @@ test("after a relaunch, a manual opens on the last page viewed", async ({
   await expectCurrentPage(page, 40);
 });
 
+test("an app that was launched offline syncs when the network returns", async ({
+  browser,
+  consolePage,
+  device,
+}) => {
+  const { page } = device;
+  const title = "Winter Operations";
+  await signInToApp(page);
+  await waitForDownload(page, QRH_TITLE);
+  await device.goOffline();
+  await device.relaunch();
+  await waitForDownload(page, QRH_TITLE);
+  await publishDocument(consolePage, { title, pdf: await createPdf(browser, ["<h1>Ice</h1>"]) });
+
+  await device.goOnline();
+
+  await expect(await waitForDownload(page, title)).toBeVisible();
+});
+
 test("a pinch enlarges the page, which then pans sideways", async ({ device }) => {
   const { page } = device;
   await signInToApp(page);
