@@ -2,6 +2,7 @@
 
 import { spawn, spawnSync } from "node:child_process";
 import { once } from "node:events";
+import net from "node:net";
 
 import concurrently from "concurrently";
 
@@ -32,6 +33,14 @@ export function requireServerPackages() {
   if (status === 0) return;
   console.error("Poetry or the server's packages are missing. Run: poetry -C backend install");
   process.exit(1);
+}
+
+export async function findFreePort() {
+  const probe = net.createServer().listen(0, "127.0.0.1");
+  await once(probe, "listening");
+  const { port } = probe.address();
+  await once(probe.close(), "close");
+  return port;
 }
 
 export function defineServerProcess(name, command) {

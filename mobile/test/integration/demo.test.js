@@ -14,7 +14,7 @@ import { getSessionManager } from "@/services/session/sessionManager";
 import { listAssignedDownloads, runReadinessCheck } from "@/services/storage.service";
 import { listCourses } from "@/services/training/courses.service";
 import { exitDemo, selectAccount, startDemo } from "@/store/account.store";
-import { DEMO_DIRECTORY } from "@test/standIns/nodeDemoContent";
+import { getDemoDirectory } from "@test/standIns/nodeDemoContent";
 import { createSignedInDevice, createTestDevice } from "@test/testDevice";
 
 const MAX_DEMO_BYTE_COUNT = 12_000_000;
@@ -49,8 +49,8 @@ async function expectNoDemoStorage({ adapters }) {
 }
 
 test("the bundled content is at most 12 MB", () => {
-  const byteCount = readdirSync(DEMO_DIRECTORY, { recursive: true })
-    .map((name) => statSync(join(DEMO_DIRECTORY, name)).size)
+  const byteCount = readdirSync(getDemoDirectory(), { recursive: true })
+    .map((name) => statSync(join(getDemoDirectory(), name)).size)
     .reduce((total, size) => total + size);
 
   expect(byteCount).toBeLessThanOrEqual(MAX_DEMO_BYTE_COUNT);
