@@ -55,6 +55,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // The default leaves a core idle, which on two cores is half of them.
+  maxWorkers: "100%",
   testTimeout: 120_000,
   projects: [
     {
