@@ -78,7 +78,12 @@ export function createBrowserFiles() {
     },
     readBytes,
     readText: async (location) => (await readFile(location)).text(),
-    getSha256: async (location) => calculateSha256(await readBytes(location)),
+    async getSha256(location, range) {
+      const bytes = await readBytes(location);
+      return calculateSha256(
+        range ? bytes.slice(range.offset, range.offset + range.byteCount) : bytes,
+      );
+    },
     getSize,
     async move(fromLocation, toLocation) {
       await putFile(toLocation, await readFile(fromLocation));

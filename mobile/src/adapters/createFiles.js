@@ -14,7 +14,7 @@ import { uploadFile } from "./uploadFile";
  * @property {Function} openWriter Creates or truncates a file; returns `{ write(bytes), close() }`.
  * @property {Function} readBytes
  * @property {Function} readText
- * @property {Function} getSha256
+ * @property {Function} getSha256 Of the file, or of its range `{ offset, byteCount }`.
  * @property {Function} getSize Null when the file is missing.
  * @property {Function} move Creates parent directories and replaces the destination.
  * @property {Function} remove Accepts a file, a directory or a missing location.
@@ -90,7 +90,7 @@ function createFileStore(driver, baseLocation) {
     },
     readBytes: async (path) => driver.readBytes(locate(path)),
     readText: async (path) => driver.readText(locate(path)),
-    getSha256: async (path) => driver.getSha256(locate(path)),
+    getSha256: async (path, range) => driver.getSha256(locate(path), range),
     getSize: async (path) => driver.getSize(locate(path)),
     move: async (fromPath, toPath) => driver.move(locate(fromPath), locate(toPath)),
     remove: async (path) => driver.remove(locate(path)),

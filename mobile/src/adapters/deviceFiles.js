@@ -26,6 +26,16 @@ function listFiles(directory, location) {
   });
 }
 
+function readRange(location, { offset, byteCount }) {
+  const handle = getFile(location).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
 export const deviceFiles = createFiles({
   fetch,
   // An iOS background session waits for a connection and retries by itself. The outbox does that.
@@ -45,7 +55,8 @@ export const deviceFiles = createFiles({
   },
   readBytes: (location) => getFile(location).bytes(),
   readText: (location) => getFile(location).text(),
-  getSha256: async (location) => calculateSha256(await getFile(location).bytes()),
+  getSha256: async (location, range) =>
+    calculateSha256(range ? readRange(location, range) : await getFile(location).bytes()),
   getSize(location) {
     const file = getFile(location);
     return file.exists ? file.size : null;

@@ -85,6 +85,19 @@ test("a file that is missing at launch is downloaded again", async () => {
   expect(await listStoredPaths(device)).toContain(getMediaPath(video));
 });
 
+test("repairCourseMedia replaces a video whose last part is damaged", async () => {
+  const { device, video } = await publishMediaCourse();
+  await device.signIn();
+  const bytes = await getFileStore(device).readBytes(getMediaPath(video));
+  bytes[bytes.length - 1] ^= 1;
+  await getFileStore(device).writeBytes(getMediaPath(video), bytes);
+
+  await device.call(repairCourseMedia);
+  await device.waitForSync();
+
+  expect(await getFileStore(device).getSha256(getMediaPath(video))).toBe(video.sha256);
+});
+
 test("repairCourseMedia replaces an image of the right size and the wrong hash", async () => {
   const { device, image } = await publishMediaCourse();
   await device.signIn();

@@ -175,6 +175,17 @@ describe("submitDraft", () => {
     });
   });
 
+  test("a refused submission names the field to correct", async () => {
+    const fields = { narrative: ["Write at least 50 characters"] };
+    server.fail("PUT /reports", { status: 400, code: "invalid", fields });
+    const form = await openForm(device);
+
+    await form.submit();
+    await device.sync();
+
+    expect((await form.getReport()).refusal).toBe("What happened: Write at least 50 characters");
+  });
+
   test("without an outbox the report is submitted locally", async () => {
     const context = device.getContext();
     context.dispatchMutation = (...args) => acceptMutationLocally(context, ...args);

@@ -217,6 +217,18 @@ describe("the form", () => {
     expect(openUrl).toHaveBeenCalledWith("tel:+15550100");
   });
 
+  test("a refused emergency says that nobody has it", async () => {
+    server.fail("PUT /reports", { status: 400, code: "invalid" });
+    await openNewReport();
+    await typeText("What happened", NARRATIVE);
+    await pressControl("Emergency", "switch");
+
+    await pressControl("Submit");
+
+    await screen.findByRole("button", { name: "Continue writing" });
+    expect(screen.getByText("Nobody has received this report yet")).toBeOnTheScreen();
+  });
+
   test("a report whose photo fails can be submitted without it", async () => {
     server.fail(/^POST .*attachments/);
     await openNewReport();

@@ -63,9 +63,9 @@ export function createNodeFiles(directory, { fetch = globalThis.fetch } = {}) {
     },
     readBytes: (location) => new Uint8Array(fs.readFileSync(resolvePath(location))),
     readText: (location) => fs.readFileSync(resolvePath(location), "utf8"),
-    getSha256: (location) =>
+    getSha256: (location, { offset = 0, byteCount = Infinity } = {}) =>
       createHash("sha256")
-        .update(fs.readFileSync(resolvePath(location)))
+        .update(fs.readFileSync(resolvePath(location)).subarray(offset, offset + byteCount))
         .digest("hex"),
     getSize,
     move(fromLocation, toLocation) {

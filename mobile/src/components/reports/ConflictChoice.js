@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { showErrorNotice } from "@/components/notices/showNotice";
 import { formatField } from "@/components/reports/describeReport";
+import { EmergencyNotice } from "@/components/reports/QueuedNotice";
 import { Button, Card, Columns, Footer, ScreenContent, StatusCard, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { useAcceptServerVersionMutation, useKeepLocalVersionMutation } from "@/store/reports.store";
@@ -57,6 +58,7 @@ export function ConflictChoice({ report, onResolve }) {
     : listChangedFields(report.content, serverContent);
   const getText = (name) => t(`reports.conflict.${code}.${name}`);
   const isBusy = keeping.isLoading || accepting.isLoading;
+  const isUndelivered = report.status === "queued" && code !== "report_submitted";
 
   async function choose(resolveConflict) {
     const { data: nextReport, error } = await resolveConflict(report.id);
@@ -67,6 +69,7 @@ export function ConflictChoice({ report, onResolve }) {
   return (
     <>
       <ScreenContent>
+        {isUndelivered && report.content.emergency && <EmergencyNotice />}
         <StatusCard
           accent="amber"
           icon="git-compare"

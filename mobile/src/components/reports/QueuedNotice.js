@@ -15,7 +15,7 @@ function callNumber(number) {
   Linking.openURL(`tel:${digits}`).catch(() => showErrorNotice(t("reports.detail.callFailed")));
 }
 
-function EmergencyNotice() {
+export function EmergencyNotice() {
   const { dutyPhone } = useSelector(selectAccount).organization;
   return (
     <StatusCard

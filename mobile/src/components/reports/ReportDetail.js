@@ -7,7 +7,7 @@ import { reportFailure } from "@/components/notices/reportFailure";
 import { ConfidentialNotice } from "@/components/reports/ConfidentialNotice";
 import { ConflictChoice } from "@/components/reports/ConflictChoice";
 import { describeState, getReportHref, getTitle } from "@/components/reports/describeReport";
-import { QueuedNotice } from "@/components/reports/QueuedNotice";
+import { EmergencyNotice, QueuedNotice } from "@/components/reports/QueuedNotice";
 import { ReplyComposer } from "@/components/reports/ReplyComposer";
 import { ReportCard } from "@/components/reports/ReportCard";
 import { StatusTimeline } from "@/components/reports/StatusTimeline";
@@ -69,6 +69,7 @@ export function ReportDetail({ report, onResolve, isTitleShown = false }) {
             subtitle={refusal}
           />
         )}
+        {isDraft && refusal && content.emergency && <EmergencyNotice />}
         {status === "queued" && <QueuedNotice report={report} />}
         {!isDraft && <StatusTimeline report={report} />}
         {timeline.outcome !== "" && <Outcome text={timeline.outcome} />}

@@ -7,9 +7,10 @@ import {
   storeReport,
   updateStoredReport,
 } from "@/db/report.repository";
+import { t } from "@/i18n";
 import { ServiceError } from "@/services/serviceError";
 import { deleteMutations } from "@/services/sync/outbox.service";
-import { removeUnstorableCodePoints } from "@/utils/reports/content";
+import { CONTENT_FIELDS, removeUnstorableCodePoints } from "@/utils/reports/content";
 import { acceptsReplies, listReportUpdates } from "@/utils/reports/updates";
 import { validateReply } from "@/utils/reports/validation";
 
@@ -23,6 +24,14 @@ async function describePhoto({ durable }, { key }, failedItem) {
     uri: (await durable.getSize(path)) === null ? null : durable.getUri(path),
     hasUploadFailed: failedItem?.kind === photoKind.name && failedItem.payload.key === key,
   };
+}
+
+/** The message of an invalid submission does not say what to correct. Those of its fields do. */
+function describeRefusal({ message, fields = {} }) {
+  const fieldMessages = CONTENT_FIELDS.filter((field) => fields[field]).map(
+    (field) => `${t(`reports.fields.${field}`)}: ${fields[field].join(" ")}`,
+  );
+  return fieldMessages.join("\n") || message;
 }
 
 /**
@@ -40,7 +49,7 @@ async function describeReport({ files }, report, outboxItems) {
   return {
     ...report,
     unseenUpdate: unseenUpdates.at(-1) ?? null,
-    refusal: isRefused ? failedItem.lastError.message : null,
+    refusal: isRefused ? describeRefusal(failedItem.lastError) : null,
     photos: await Promise.all(
       report.photos.map((photo) => describePhoto(files, photo, failedItem)),
     ),

@@ -9,6 +9,7 @@ import {
   findMissingFiles,
   sumByteCounts,
 } from "@/services/download/transfer.service";
+import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 
 import { TRAINING_TAGS } from "./progressSync.service";
 
@@ -95,20 +96,32 @@ export async function removeUnusedMedia({ database, files }) {
   }
 }
 
+/** Hashes a part at a time, because a whole video does not fit in memory. */
+async function hasDamagedPart({ files: { durable } }, file) {
+  let offset = 0;
+  for (const { sha256, byteCount } of file.parts) {
+    if ((await durable.getSha256(file.path, { offset, byteCount })) !== sha256) return true;
+    offset += byteCount;
+    await yieldToEventLoop();
+  }
+  return false;
+}
+
 /**
  * Marks each ready course that lacks a file as failed, so that the next download repairs it.
- * Sizes are compared; `checkHashes` also reads each file that fits in one part.
+ * Sizes are compared; `checkHashes` also reads each file, and deletes a damaged one.
  */
 export async function verifyStoredMedia(context, { checkHashes = false } = {}) {
   const courses = await listStoredCourses(context.database);
   for (const course of courses.filter(({ downloadState }) => downloadState === "ready")) {
     const files = listMediaFiles(course);
-    const smallFiles = files.filter(({ parts }) => parts.length === 1);
-    const missingFiles = [
-      ...(await findMissingFiles(context, smallFiles, { checkHashes })),
-      ...(await findMissingFiles(context, files)),
-    ];
-    if (missingFiles.length > 0) {
+    for (const file of checkHashes ? files : []) {
+      const hasExpectedSize = (await context.files.durable.getSize(file.path)) === file.byteCount;
+      if (hasExpectedSize && (await hasDamagedPart(context, file))) {
+        await context.files.durable.remove(file.path);
+      }
+    }
+    if ((await findMissingFiles(context, files)).length > 0) {
       await updateDownloadState(context, course, { state: "failed", error: "corrupt" });
     }
   }
@@ -121,9 +134,10 @@ export async function repairCourseMedia(context) {
 }
 
 /** Starts or retries the download on any connection, and returns without waiting for it. */
-export function requestCourseDownload(context, courseId) {
+export async function requestCourseDownload(context, courseId) {
   context.downloadPolicy.permit([courseId]);
-  return repairCourseMedia(context);
+  await verifyStoredMedia(context);
+  context.requestDownloads();
 }
 
 /** Returns the URI of each of the course's files that is on the device, by hash. */

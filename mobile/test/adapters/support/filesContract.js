@@ -26,6 +26,15 @@ export function testFilesContract(getFiles) {
     expect(await store.readText("note.txt")).toBe("départ");
   });
 
+  test("getSha256 hashes only the given range", async () => {
+    await store.writeBytes("abc.txt", encodeText("abc"));
+    await store.writeBytes("padded.txt", encodeText("--abc-"));
+
+    const sha256 = await store.getSha256("padded.txt", { offset: 2, byteCount: 3 });
+
+    expect(sha256).toBe(await store.getSha256("abc.txt"));
+  });
+
   test("getSha256 returns the hexadecimal digest", async () => {
     await store.writeBytes("abc.txt", encodeText("abc"));
 
