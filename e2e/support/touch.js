@@ -6,6 +6,7 @@ const LONG_PRESS_DURATION_MS = 700;
 
 /** Moves each finger along its `[from, to]` path, after `holdMs` at the start. */
 async function performGesture(page, paths, holdMs = 0) {
+  // The session ends with its page. Detaching it would reset `navigator.onLine` to true offline.
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, touchPoints) =>
     session.send("Input.dispatchTouchEvent", { type, touchPoints });
@@ -25,7 +26,6 @@ async function performGesture(page, paths, holdMs = 0) {
   // A finger that rests before it lifts starts no momentum.
   await page.waitForTimeout(MOVE_STEP_COUNT * FRAME_DURATION_MS);
   await dispatchTouch("touchEnd", []);
-  await session.detach();
 }
 
 export function dragFinger(page, from, to) {
