@@ -305,7 +305,7 @@ paths:
   /bulletins/{bulletin_id}/progress:
     put:
       operationId: bulletins_progress_update
-      description: Replace the ticks, if given, and keep the earliest `readAt`. Works
+      description: Change the listed ticks, and keep the earliest `readAt`. Works
         after a withdrawal.
       parameters:
       - in: path
@@ -321,6 +321,7 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ProgressUpdateRequest'
+        required: true
       security:
       - tokenAuth: []
       responses:
@@ -2768,7 +2769,15 @@ components:
 
         `validated_data` and the `get_<field>` and `validate_<field>` methods stay in snake_case.
       properties:
+        mutationId:
+          type: string
+          format: uuid
         checkedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        uncheckedItemIds:
           type: array
           items:
             type: string
@@ -2777,6 +2786,8 @@ components:
           type: string
           format: date-time
           nullable: true
+      required:
+      - mutationId
     PushTokenRequest:
       type: object
       description: |-

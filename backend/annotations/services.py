@@ -8,10 +8,10 @@ from django.http import Http404
 
 from accounts.models import User
 from annotations.models import MAX_BODY_LENGTH, AnchoredItem, Annotation, AnnotationKind, Tab
+from core.mutations import append_mutation_id
 from notifications.services import notify_user
 
 BODY_SEPARATOR = "\n\n---\n\n"
-MAX_RECENT_MUTATION_COUNT = 20
 COLLECTION_BY_MODEL: dict[type[AnchoredItem], str] = {Annotation: "annotations", Tab: "tabs"}
 
 Item = TypeVar("Item", Annotation, Tab)
@@ -75,8 +75,7 @@ def _is_settled(item: AnchoredItem, mutation_id: UUID) -> bool:
 def _apply_mutation(item: AnchoredItem, mutation_id: UUID, fields: dict[str, Any]) -> None:
     for name, value in fields.items():
         setattr(item, name, value)
-    mutation_ids = [*item.recent_mutation_ids, mutation_id]
-    item.recent_mutation_ids = mutation_ids[-MAX_RECENT_MUTATION_COUNT:]
+    item.recent_mutation_ids = append_mutation_id(item.recent_mutation_ids, mutation_id)
     _save_item(item)
 
 

@@ -99,6 +99,7 @@ class BulletinProgress(models.Model):
     bulletin = models.ForeignKey(Bulletin, on_delete=models.CASCADE, related_name="+")
     checked_item_ids = ArrayField(models.UUIDField(), default=list)
     read_at = models.DateTimeField(null=True)
+    recent_mutation_ids = ArrayField(models.UUIDField(), default=list)
 
     class Meta:
         default_permissions = []

@@ -56,5 +56,7 @@ class BulletinProgressSerializer(CamelCaseSerializer):
 
 
 class ProgressUpdateSerializer(CamelCaseSerializer):
+    mutation_id = serializers.UUIDField()
     checked_item_ids = serializers.ListField(child=serializers.UUIDField(), required=False)
+    unchecked_item_ids = serializers.ListField(child=serializers.UUIDField(), required=False)
     read_at = serializers.DateTimeField(allow_null=True, required=False)

@@ -2,6 +2,7 @@
 
 import hashlib
 import json
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -13,6 +14,7 @@ from compliance.services import record_bulletin_assignments
 from core.audience import list_audience_users
 from core.errors import ApplicationError
 from core.mail import queue_email
+from core.mutations import append_mutation_id
 from core.publishing import lock_publishable, mark_published, mark_withdrawn
 from notifications.services import notify_organization, notify_user
 
@@ -64,16 +66,21 @@ def save_progress(
     *,
     user: User,
     bulletin: Bulletin,
-    checked_item_ids: list[UUID] | None = None,
+    mutation_id: UUID,
+    checked_item_ids: Sequence[UUID] = (),
+    unchecked_item_ids: Sequence[UUID] = (),
     read_at: datetime | None = None,
 ) -> BulletinProgress:
-    """Replace the ticks unless `checked_item_ids` is None, and keep the earliest `read_at`."""
+    """Change only the listed ticks, and keep the earliest `read_at`. A replay changes nothing."""
     progress, _ = BulletinProgress.objects.select_for_update().get_or_create(
         user=user, bulletin=bulletin
     )
-    if checked_item_ids is not None:
-        checked_items = bulletin.checklist.filter(id__in=checked_item_ids)
-        progress.checked_item_ids = list(checked_items.values_list("id", flat=True))
+    if mutation_id in progress.recent_mutation_ids:
+        return progress
+    progress.recent_mutation_ids = append_mutation_id(progress.recent_mutation_ids, mutation_id)
+    item_ids = {*progress.checked_item_ids, *checked_item_ids} - {*unchecked_item_ids}
+    checked_items = bulletin.checklist.filter(id__in=item_ids)
+    progress.checked_item_ids = list(checked_items.values_list("id", flat=True))
     progress.read_at = min(filter(None, [progress.read_at, read_at]), default=None)
     progress.save()
     notify_user(user_id=user.id, collections=["bulletin-progress"])

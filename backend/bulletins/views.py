@@ -39,7 +39,7 @@ class ProgressCollectionView(CollectionView):
 class ProgressView(DeviceView):
     @extend_schema(request=ProgressUpdateSerializer, responses=BulletinProgressSerializer)
     def put(self, request: Request, bulletin_id: UUID) -> Response:
-        """Replace the ticks, if given, and keep the earliest `readAt`. Works after a withdrawal."""
+        """Change the listed ticks, and keep the earliest `readAt`. Works after a withdrawal."""
         bulletins = selectors.list_released_bulletins(organization_id=self.user.organization_id)
         progress = save_progress(
             user=self.user,

@@ -29,7 +29,7 @@ def item_ids(bulletin):
 
 
 def put_progress(client, bulletin, **body):
-    return client.put(f"{BULLETINS_URL}/{bulletin.id}/progress", body)
+    return client.put(f"{BULLETINS_URL}/{bulletin.id}/progress", {"mutationId": uuid4()} | body)
 
 
 def test_get_bulletins_returns_blocks_and_checklist_in_order(api_client, bulletin, item_ids):
@@ -107,10 +107,28 @@ def test_progress_is_hidden_from_other_users(api_client, organization, bulletin)
     assert other_client.get("/api/v1/bulletin-progress").json() == {"items": []}
 
 
-def test_put_progress_replaces_the_ticks(api_client, bulletin, item_ids):
+def test_put_progress_adds_to_the_stored_ticks(api_client, bulletin, item_ids):
+    put_progress(api_client, bulletin, checkedItemIds=item_ids[:1])
+
+    response = put_progress(api_client, bulletin, checkedItemIds=item_ids[1:])
+
+    assert response.json()["checkedItemIds"] == item_ids
+
+
+def test_put_progress_removes_the_unchecked_items(api_client, bulletin, item_ids):
     put_progress(api_client, bulletin, checkedItemIds=item_ids)
 
-    assert put_progress(api_client, bulletin, checkedItemIds=[]).json()["checkedItemIds"] == []
+    response = put_progress(api_client, bulletin, uncheckedItemIds=item_ids[:1])
+
+    assert response.json()["checkedItemIds"] == item_ids[1:]
+
+
+def test_late_replay_does_not_undo_a_later_change(api_client, bulletin, item_ids):
+    body = {"mutationId": uuid4(), "checkedItemIds": item_ids}
+    put_progress(api_client, bulletin, **body)
+    put_progress(api_client, bulletin, uncheckedItemIds=item_ids)
+
+    assert put_progress(api_client, bulletin, **body).json()["checkedItemIds"] == []
 
 
 def test_put_progress_without_ticks_keeps_them(api_client, bulletin, item_ids):

@@ -15,22 +15,36 @@ import { mergeUserRecords } from "@/services/sync/pull.service";
 
 const TAGS = ["Bulletins"];
 
+/** Returns `itemIds` with `addedIds` and without `removedIds`. */
+function updateItemIds(itemIds = [], addedIds = [], removedIds = []) {
+  return [...new Set([...itemIds, ...addedIds])].filter((id) => !removedIds.includes(id));
+}
+
+function mergeChanges(previous, next) {
+  const { checkedItemIds, uncheckedItemIds } = next;
+  return {
+    readAt: next.readAt,
+    checkedItemIds: updateItemIds(previous.checkedItemIds, checkedItemIds, uncheckedItemIds),
+    uncheckedItemIds: updateItemIds(previous.uncheckedItemIds, uncheckedItemIds, checkedItemIds),
+  };
+}
+
 /** @type {import("./sync/outbox.service").OutboxKind} */
 export const bulletinProgressKind = {
   name: "bulletinProgress",
   collection: "bulletin-progress",
   tags: TAGS,
-  send: ({ api }, item) => putBulletinProgress(api, item.entityId, item.payload),
-  coalesce: (previous, next) => ({ ...previous, ...next }),
+  send: ({ api }, { id, entityId, payload }) => putBulletinProgress(api, entityId, { ...payload, mutationId: id }),
+  coalesce: mergeChanges,
   async applyResponse(transaction, { response, hasLaterItems }) {
     if (!hasLaterItems) await saveBulletinProgress(transaction, response);
   },
   applyDiscard: (transaction, item) => deleteBulletinProgress(transaction, item.entityId),
 };
 
-/** Sends only `changes`, so that reading on one device does not undo the ticks of another. */
+/** Sends only `changes`, so that one device does not undo the ticks of another. */
 async function queueProgress(context, transaction, bulletin, changes) {
-  await saveBulletinProgress(transaction, { ...bulletin, ...changes, bulletinId: bulletin.id });
+  await saveBulletinProgress(transaction, { ...mergeChanges(bulletin, changes), bulletinId: bulletin.id });
   await context.dispatchMutation(transaction, {
     kind: bulletinProgressKind,
     entityId: bulletin.id,
@@ -94,9 +108,8 @@ export function setChecklistItem(context, { bulletinId, itemId, isChecked }) {
     if (!bulletin?.checklist.some((item) => item.id === itemId)) {
       throw new ServiceError("not_found", `bulletin ${bulletinId} has no item ${itemId}`);
     }
-    const otherItemIds = bulletin.checkedItemIds.filter((id) => id !== itemId);
     await queueProgress(context, transaction, bulletin, {
-      checkedItemIds: isChecked ? [...otherItemIds, itemId] : otherItemIds,
+      [isChecked ? "checkedItemIds" : "uncheckedItemIds"]: [itemId],
       readAt: bulletin.readAt ?? context.clock.now().toISOString(),
     });
   });

@@ -24,6 +24,10 @@ beforeEach(async () => {
   itemIds = bulletin.checklist.map(({ id }) => id);
 });
 
+function putProgress(changes) {
+  return putBulletinProgress(api, bulletin.id, { mutationId: randomUUID(), ...changes });
+}
+
 function acknowledge(fields, client = api) {
   const defaults = { id: randomUUID(), targetType: "bulletin", ackedAt: DEVICE_TIME };
   return postAcknowledgement(client, { ...defaults, checkedItemIds: [], ...fields });
@@ -51,24 +55,32 @@ test.each([getBulletins, getBulletinProgress, getAcknowledgements])(
 
 describe("PUT /bulletins/:id/progress", () => {
   test("stores the ticks, without unknown ids", async () => {
-    await putBulletinProgress(api, bulletin.id, { checkedItemIds: [itemIds[0], randomUUID()] });
+    await putProgress({ checkedItemIds: [itemIds[0], randomUUID()] });
 
     const { items } = await getBulletinProgress(api);
     expect(items).toMatchObject([{ bulletinId: bulletin.id, checkedItemIds: [itemIds[0]] }]);
   });
 
   test("keeps the stored ticks when checkedItemIds is absent", async () => {
-    await putBulletinProgress(api, bulletin.id, { checkedItemIds: [itemIds[1]] });
+    await putProgress({ checkedItemIds: [itemIds[1]] });
 
-    const progress = await putBulletinProgress(api, bulletin.id, { readAt: DEVICE_TIME });
+    const progress = await putProgress({ readAt: DEVICE_TIME });
 
     expect(progress.checkedItemIds).toEqual([itemIds[1]]);
   });
 
-  test("keeps the earliest readAt", async () => {
-    await putBulletinProgress(api, bulletin.id, { readAt: DEVICE_TIME });
+  test("ignores a replay that arrives after a later change", async () => {
+    const changes = { mutationId: randomUUID(), checkedItemIds: itemIds };
+    await putProgress(changes);
+    await putProgress({ uncheckedItemIds: [itemIds[0]] });
 
-    const progress = await putBulletinProgress(api, bulletin.id, {
+    expect((await putProgress(changes)).checkedItemIds).toEqual(itemIds.slice(1));
+  });
+
+  test("keeps the earliest readAt", async () => {
+    await putProgress({ readAt: DEVICE_TIME });
+
+    const progress = await putProgress({
       readAt: "2026-04-01T00:00:00Z",
     });
 

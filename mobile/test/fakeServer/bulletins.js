@@ -8,6 +8,7 @@ export function installBulletins(server) {
   const bulletins = [];
   const withdrawnIds = new Set();
   const progressByUserId = new Map();
+  const appliedMutationIds = new Set();
 
   const findBulletin = (bulletinId) => bulletins.find(({ id }) => id === bulletinId);
   const listBulletins = () => bulletins.filter(({ id }) => !withdrawnIds.has(id));
@@ -45,12 +46,14 @@ export function installBulletins(server) {
     const bulletin = findBulletin(params.bulletinId);
     if (!bulletin) return respondWithError(404, "not_found");
     const stored = getProgressMap(user).get(bulletin.id);
-    const checkedItemIds = body.checkedItemIds ?? stored?.checkedItemIds ?? [];
+    if (stored && appliedMutationIds.has(body.mutationId)) return respondWithJson(stored);
+    appliedMutationIds.add(body.mutationId);
+    const checkedItemIds = [...(stored?.checkedItemIds ?? []), ...(body.checkedItemIds ?? [])];
     const progress = {
       bulletinId: bulletin.id,
       checkedItemIds: bulletin.checklist
         .map(({ id }) => id)
-        .filter((id) => checkedItemIds.includes(id)),
+        .filter((id) => checkedItemIds.includes(id) && !body.uncheckedItemIds?.includes(id)),
       readAt: [stored?.readAt, body.readAt].filter(Boolean).sort()[0] ?? null,
     };
     getProgressMap(user).set(bulletin.id, progress);

@@ -114,6 +114,8 @@ export function installReports(server) {
   function handlePhotoRemoval(report, { params }) {
     if (report.status !== "draft") return findConflict(report);
     report.attachments = report.attachments.filter(({ key }) => key !== params.key);
+    // The key stays known, so that an upload still in transit stores nothing.
+    photoBytesByKey.set(params.key, null);
     return respondWithNoContent();
   }
 

@@ -68,6 +68,17 @@ describe("progress", () => {
     expect((await getBulletin(tablet)).checkedItemIds).toEqual([itemIds[0]]);
   });
 
+  test("ticking on a stale device keeps the ticks of another", async () => {
+    const tablet = await createTablet();
+    await setItem(0);
+    await device.waitForSync();
+
+    await setItem(1, true, tablet);
+    await tablet.waitForSync();
+
+    expect((await getBulletin(tablet)).checkedItemIds).toEqual(itemIds.slice(0, 2));
+  });
+
   test("markBulletinRead sends one request however often the bulletin opens", async () => {
     await device.call(markBulletinRead, bulletin.id);
     await device.waitForSync();
