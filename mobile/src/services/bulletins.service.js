@@ -34,7 +34,8 @@ export const bulletinProgressKind = {
   name: "bulletinProgress",
   collection: "bulletin-progress",
   tags: TAGS,
-  send: ({ api }, { id, entityId, payload }) => putBulletinProgress(api, entityId, { ...payload, mutationId: id }),
+  send: ({ api }, { id, entityId, payload }) =>
+    putBulletinProgress(api, entityId, { ...payload, mutationId: id }),
   coalesce: mergeChanges,
   async applyResponse(transaction, { response, hasLaterItems }) {
     if (!hasLaterItems) await saveBulletinProgress(transaction, response);
@@ -44,7 +45,10 @@ export const bulletinProgressKind = {
 
 /** Sends only `changes`, so that one device does not undo the ticks of another. */
 async function queueProgress(context, transaction, bulletin, changes) {
-  await saveBulletinProgress(transaction, { ...mergeChanges(bulletin, changes), bulletinId: bulletin.id });
+  await saveBulletinProgress(transaction, {
+    ...mergeChanges(bulletin, changes),
+    bulletinId: bulletin.id,
+  });
   await context.dispatchMutation(transaction, {
     kind: bulletinProgressKind,
     entityId: bulletin.id,

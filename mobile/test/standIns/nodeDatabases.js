@@ -20,6 +20,9 @@ export function createNodeDatabases(directory) {
       closeDatabase(name);
       const database = new sqlite.Database(resolvePath(name));
       databaseByName.set(name, database);
+      // This build locks by creating and removing a directory, which it otherwise does for each
+      // statement. It also supports WAL, the phone's journal mode, only under an exclusive lock.
+      database.exec("PRAGMA locking_mode = EXCLUSIVE");
       // No test cuts the power, and fsync would dominate the run time.
       database.exec("PRAGMA synchronous = OFF");
       return {
