@@ -5,7 +5,7 @@ import { AppState, Keyboard, Linking } from "react-native";
 import * as describeReport from "@/components/reports/describeReport";
 import { useNow } from "@/hooks/useNow";
 import { listReports, saveReplyDraft } from "@/services/reports/reports.service";
-import { NARRATIVE, SUBMITTED_FIELDS } from "@test/integration/support/reports";
+import { NARRATIVE, openForm, SUBMITTED_FIELDS } from "@test/integration/support/reports";
 import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
 import { createJpegBytes } from "@test/standIns/FakePhotoPicker";
 import { createSignedInDevice } from "@test/testDevice";
@@ -372,6 +372,20 @@ describe("an error in rendering", () => {
 
     expect(await screen.findByLabelText("Report updates: 0")).toBeOnTheScreen();
   });
+});
+
+test("an emergency that waits for a conflict choice says that nobody has it", async () => {
+  const { id } = server.saveDesktopDraft({ narrative: "First" });
+  await device.sync();
+  const form = await openForm(device, id);
+  server.saveDesktopDraft({ id, narrative: "Second" });
+  await form.submit({ eventAt: SUBMITTED_FIELDS.eventAt, emergency: true });
+  await device.sync();
+
+  await renderApp(device, { path: `/reports/${id}` });
+
+  await screen.findByRole("button", { name: "Keep mine" });
+  expect(screen.getByText("Nobody has received this report yet")).toBeOnTheScreen();
 });
 
 test("the sign-out warning counts a reply that is typed and not sent", async () => {
