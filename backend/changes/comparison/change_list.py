@@ -14,6 +14,7 @@ from .noise import drop_noise
 from .page_references import PageReferences
 from .pages import read_pages
 from .running_lines import separate_running_lines
+from .running_values import restore_changed_values
 from .text_changes import build_text_change
 
 # Hunks with at most this many equal tokens between them are listed as one passage.
@@ -39,7 +40,7 @@ class SectionIndex:
 
 
 def compare_revisions(old_revision: RenderedRevision, new_revision: RenderedRevision) -> ChangeList:
-    old, new = _read_body_text(old_revision), _read_body_text(new_revision)
+    old, new = _read_body_texts(old_revision, new_revision)
     old_sections = SectionIndex(old_revision.manifest)
     new_sections = SectionIndex(new_revision.manifest)
 
@@ -82,10 +83,12 @@ def _rank_section(section: Section, references: PageReferences) -> tuple[bool, b
     return not change["hasNumberChange"], is_front_matter
 
 
-def _read_body_text(revision: RenderedRevision) -> BodyText:
-    pages = read_pages(revision)
-    separate_running_lines(pages)
-    return BodyText(pages)
+def _read_body_texts(old: RenderedRevision, new: RenderedRevision) -> tuple[BodyText, BodyText]:
+    old_pages, new_pages = read_pages(old), read_pages(new)
+    separate_running_lines(old_pages)
+    separate_running_lines(new_pages)
+    restore_changed_values(old_pages, new_pages)
+    return BodyText(old_pages), BodyText(new_pages)
 
 
 def _group_hunks(hunks: list[Hunk], new: BodyText, sections: SectionIndex) -> list[list[Hunk]]:

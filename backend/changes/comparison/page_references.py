@@ -44,7 +44,7 @@ class PageReferences:
             self.entry_words_by_page[page.number] = words if is_contents else set()
         return self.entry_words_by_page[page.number]
 
-    def _list_named_pages(self, word: str) -> list[Page]:
+    def list_named_pages(self, word: str) -> list[Page]:
         """A word that many pages print, such as the revision number, names none of them."""
         key = normalize_word(word)
         groups = (self.pages_by_label.get(key, []), self.pages_by_printed_word.get(key, []))
@@ -54,7 +54,7 @@ class PageReferences:
         box = self.text.get_box(token_index)
         x, y = (box[LEFT] + box[RIGHT]) / 2, (box[TOP] + box[BOTTOM]) / 2
         named_numbers = {
-            named.number for named in self._list_named_pages(self.text.keys[token_index])
+            named.number for named in self.list_named_pages(self.text.keys[token_index])
         }
         return any(
             link["page"] in named_numbers
@@ -68,6 +68,6 @@ class PageReferences:
         title = _join_letters(title_words)[-TITLE_SUFFIX_LENGTH:]
         return any(map(str.isalpha, title)) and any(
             title in _join_letters(named.words)
-            for named in self._list_named_pages(label)
+            for named in self.list_named_pages(label)
             if named is not page
         )

@@ -6,7 +6,7 @@ their body. A line that is wrongly taken as running hides its changes, so doubt 
 
 import re
 from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 from statistics import median
 
@@ -20,7 +20,12 @@ CELL_GAP_WIDTH = 0.03
 MAX_ROW_COUNT = 5
 NEIGHBOR_OFFSETS = (-2, -1, 1, 2)
 
-MONTH = r"(?:jan|feb|m[aä]r|apr|ma[iy]|jun|jul|aug|sep|o[ck]t|nov|de[cz])[a-z]*\.?"
+# Whole names only: "maintain 250" and "decision 200" are not dates.
+MONTH = (
+    r"(?:jan(?:uar[iy]?|vier)?|feb(?:ruar[iy]?|rero)?|m[aä]r(?:ch|zo?|s)?|apr(?:ile?)?|ma(?:i|yo?)"
+    r"|jun(?:e|io?)?|jul(?:y|io?)?|aug(?:ust)?|sep(?:t(?:i?emb(?:er|re))?)?"
+    r"|o[ck]t(?:[ou]b(?:er|re))?|(?:nov|de[cz])(?:i?emb(?:er|re))?)\.?"
+)
 EDITION = re.compile(
     rf"\b(?:\d{{1,2}}\w{{0,2}}\.?[ -]?)?{MONTH}[ -]?(?:\d{{1,2}}[,/] ?)?\d{{2,4}}\b"
     r"|\b\d{1,4}([./-])\d{1,2}\1\d{2,4}\b"
@@ -80,17 +85,24 @@ def _build_rows(page: Page) -> list[Row]:
             rows.append(Row([line], line.top, line.bottom, []))
     for row in rows[:MAX_ROW_COUNT] + rows[MAX_ROW_COUNT:][-MAX_ROW_COUNT:]:
         if row.bottom < MARGIN_HEIGHT or row.top > 1 - MARGIN_HEIGHT:
-            cells = [cell for line in row.lines for cell in _split_cells(page, line)]
+            cells = [
+                mask_editions(page, cell) for line in row.lines for cell in split_cells(page, line)
+            ]
             row.cells = [] if any(map(QUANTITY.search, cells)) else cells
     return rows
 
 
-def _split_cells(page: Page, line: Line) -> list[str]:
+def split_cells(page: Page, line: Line) -> list[Line]:
     boxes = page.boxes[line.start : line.end]
     gap_indexes = (boxes[1:, LEFT] - boxes[:-1, RIGHT] > CELL_GAP_WIDTH).nonzero()[0]
     bounds = [line.start, *(gap_indexes + line.start + 1), line.end]
-    cells = (" ".join(page.words[start:end]).lower() for start, end in pairwise(bounds))
-    return ["@" if PAGE_LABEL.fullmatch(cell) else EDITION.sub("@", cell) for cell in cells]
+    return [replace(line, start=int(start), end=int(end)) for start, end in pairwise(bounds)]
+
+
+def mask_editions(page: Page, cell: Line) -> str:
+    """Return the cell's text in lower case, with "@" for a date, revision number or page label."""
+    text = " ".join(page.words[cell.start : cell.end]).lower()
+    return "@" if PAGE_LABEL.fullmatch(text) else EDITION.sub("@", text)
 
 
 def _find_running_heights(rows_by_page: dict[int, list[Row]]) -> set[int]:

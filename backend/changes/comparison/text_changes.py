@@ -5,7 +5,7 @@ import re
 from .alignment import Hunk
 from .body_text import BodyText
 from .formats import Change, Segment
-from .noise import NUMBER
+from .noise import list_numbers
 from .pages import BOTTOM, TOP
 from .running_lines import EDITION
 
@@ -114,7 +114,7 @@ def _list_values(text: BodyText, tokens: range) -> list[str]:
     # The words around the tokens tell whether they are part of a date or a revision number.
     window = range(max(tokens.start - 2, 0), min(tokens.stop + 2, len(text.keys)))
     keys = (text.keys[index] for index in window if not is_item_number(index))
-    return NUMBER.findall(EDITION.sub("", " ".join(keys)))
+    return list_numbers(EDITION.sub("", " ".join(keys)))
 
 
 def _has_number_change(hunk: Hunk, old: BodyText, new: BodyText) -> bool:

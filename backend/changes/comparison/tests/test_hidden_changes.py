@@ -1,0 +1,101 @@
+"""Changes that resemble a running line, a page reference or OCR noise."""
+
+import pytest
+
+from changes.comparison.tests.revisions import create_page, list_changes, list_edits
+
+TOPICS = ["Fuel", "Engines", "Doors", "Icing"]
+
+
+def create_manual(headers):
+    return [
+        create_page(f"{topic} first\n{topic} second", header=header)
+        for topic, header in zip(TOPICS, headers, strict=True)
+    ]
+
+
+@pytest.mark.parametrize(
+    ("old", "new", "expected_edits"),
+    [
+        ("Mach 0.82", "Mach 0.80", ["-0.82", "+0.80"]),
+        ("VMO 340", "VMO 320", ["-340", "+320"]),
+        ("Maintain 250", "Maintain 230", ["-250", "+230"]),
+        ("Land within 60 min", "Land within 30 min", ["-60", "+30"]),
+        ("Valid to ISA +15", "Valid to ISA -15", ["-+15", "+-15"]),
+        ("Autobrake ..... 2", "Autobrake ..... 3", ["-2", "+3"]),
+        ("Do not reset", "Do reset", ["-not"]),
+    ],
+)
+@pytest.mark.parametrize("changed_count", [1, len(TOPICS)])
+def test_instruction_in_a_header_position_is_compared(old, new, expected_edits, changed_count):
+    new_headers = [new] * changed_count + [old] * (len(TOPICS) - changed_count)
+
+    edits = list_edits(create_manual([old] * len(TOPICS)), create_manual(new_headers))
+
+    assert edits == expected_edits * changed_count
+
+
+def test_instruction_at_the_height_of_the_other_pages_headers_is_compared():
+    old, new = (
+        create_manual(["QRH", "QRH", "QRH", f"Limit the bank to {angle}"]) for angle in (25, 15)
+    )
+
+    assert list_edits(old, new) == ["-25", "+15"]
+
+
+def test_table_row_in_a_header_position_is_compared():
+    old, new = (create_manual([f"Weight 60 65 {mass}"] * len(TOPICS)) for mass in (70, 72))
+
+    assert list_edits(old, new) == ["-70", "+72"] * len(TOPICS)
+
+
+def test_unchanged_notice_in_the_header_is_not_a_change_when_pages_shift():
+    pages = create_manual(["Do not copy"] * len(TOPICS))
+
+    assert list_changes(pages, [*pages, create_page("", header="Do not copy")]) == []
+
+
+def test_page_number_beside_a_notice_is_not_a_change():
+    old, new = (
+        create_manual([f"Do not copy {number}" for number in range(first, first + len(TOPICS))])
+        for first in (1, 7)
+    )
+
+    assert list_changes(old, new) == []
+
+
+@pytest.mark.parametrize("word", ["Maintain", "Decision", "Margin", "Separation"])
+def test_value_after_a_word_that_starts_like_a_month_is_a_number_change(word):
+    [change] = list_changes([f"{word} 250 applies"], [f"{word} 200 applies"])
+
+    assert change["hasNumberChange"]
+
+
+def test_sign_that_stands_apart_is_a_number_change():
+    [change] = list_changes(["Use if < 5 remain"], ["Use if > 5 remain"])
+
+    assert change["hasNumberChange"]
+
+
+def test_checklist_value_that_names_a_page_with_the_same_item_is_reported():
+    def create_checklists(flaps):
+        others = [f"{topic}\nFlaps up\nTrim set\nAutobrake off" for topic in TOPICS]
+        return [f"Flaps {flaps}\nTrim 2\nAutobrake 3", *others]
+
+    assert list_edits(create_checklists(2), create_checklists(3)) == ["-2", "+3"]
+
+
+@pytest.mark.parametrize(
+    ("old", "new"),
+    [
+        ("<", ">"),
+        ("+", "-"),
+        ("sufficient", "insufficient"),
+        ("pressurized", "depressurized"),
+        ("symmetric", "asymmetric"),
+    ],
+)
+def test_opposite_meaning_on_a_scan_is_reported(old, new):
+    old_page, new_page = (create_page(f"Use {word} 10 now", is_ocr=True) for word in (old, new))
+
+    assert list_edits([old_page], [new_page]) == [f"-{old}", f"+{new}"]
