@@ -86,8 +86,10 @@ export async function runReadinessCheck(context) {
   await verifyStoredRevisions(context, { checkHashes: true });
   await verifyStoredMedia(context, { checkHashes: true });
   await downloadOnRequest(context, await listRevisionDownloads(context));
+  const lastSyncedAt = await getProperty(context.database, LAST_SYNCED_AT_KEY);
   return {
-    hasSynced: (await getProperty(context.database, LAST_SYNCED_AT_KEY)) >= startedAt,
+    // An earlier sync lies in the future after the clock was set back.
+    hasSynced: startedAt <= lastSyncedAt && lastSyncedAt <= context.clock.now().toISOString(),
     isComplete: (await listRevisionDownloads(context)).every(({ isStored }) => isStored),
   };
 }

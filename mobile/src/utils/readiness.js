@@ -3,6 +3,15 @@
 /** After this long without contact, a revision may have been published that the device lacks. */
 export const MAX_CONTACT_AGE_MS = 72 * 60 * 60 * 1000;
 
+/** A screen's `now` is renewed each minute, so a sync can be slightly later than it. */
+const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
+
+/** A contact in the future means that the clock was set back, so its age is unknown. */
+function isContactRecent(lastSyncedAt, now) {
+  const ageMs = now - new Date(lastSyncedAt);
+  return ageMs > -CLOCK_TOLERANCE_MS && ageMs < MAX_CONTACT_AGE_MS;
+}
+
 /** The files of a removed document can outlast the removal by one download pass. */
 export function isRevisionStored(document, revision) {
   return !document.isRemoved && revision.downloadState === "ready";
@@ -36,8 +45,7 @@ export function assessReadiness({ documents, lastSyncedAt, now }) {
   const findings = {
     missingEntries: inForceEntries.filter(({ isStored }) => !isStored),
     missingFutureEntries: futureEntries.filter(({ isStored }) => !isStored),
-    // The age is negative after the clock was set back.
-    isStale: !lastSyncedAt || Math.abs(now - new Date(lastSyncedAt)) >= MAX_CONTACT_AGE_MS,
+    isStale: !lastSyncedAt || !isContactRecent(lastSyncedAt, now),
   };
   return { ...findings, state: getReadinessState(findings), inForceEntries, futureEntries };
 }

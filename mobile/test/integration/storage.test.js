@@ -117,6 +117,14 @@ describe("runReadinessCheck", () => {
     expect(await device.call(runReadinessCheck)).toEqual({ hasSynced: false, isComplete: true });
   });
 
+  test("does not report a sync offline after the clock was set back", async () => {
+    const device = await createDevice();
+    await device.setOnline(false);
+    device.clock.advance(-3_600_000);
+
+    expect(await device.call(runReadinessCheck)).toEqual({ hasSynced: false, isComplete: true });
+  });
+
   test("downloads a removed document and a newly published one", async () => {
     const device = await createDevice();
     await device.call(removeDocumentFiles, await getFirstDocumentId(device));

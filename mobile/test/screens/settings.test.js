@@ -1,6 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import * as SystemUI from "expo-system-ui";
 
 import { listLibrary, removeDocumentFiles } from "@/services/library.service";
+import { createAppStore } from "@/store/createAppStore";
+import { updateSettings } from "@/store/settings.store";
 import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
 import { createSignedInDevice } from "@test/testDevice";
 
@@ -10,6 +13,12 @@ const QRH = { title: "M200 QRH", code: "QRH", pages: ["Engine fire", "Cargo fire
 const HOUR_MS = 3_600_000;
 
 const createDevice = () => createSignedInDevice((server) => server.publishDocument(QRH));
+
+const createDeviceWithoutBulletins = () =>
+  createSignedInDevice((server) => {
+    server.publishDocument(QRH);
+    server.fail(/\/bulletins/);
+  });
 
 async function removeFirstDocument(device) {
   const [document] = await device.call(listLibrary);
@@ -22,6 +31,18 @@ async function expectText(text) {
 }
 
 describe("Settings", () => {
+  test("a launch in high contrast never gives the window a light colour", async () => {
+    const device = await createDevice();
+    await device.store.dispatch(updateSettings({ isHighContrast: true })).unwrap();
+    await device.terminate();
+    device.store = createAppStore(device.adapters);
+    const setColor = jest.spyOn(SystemUI, "setBackgroundColorAsync").mockClear();
+
+    await renderApp(device);
+
+    expect(setColor.mock.calls).toEqual([["#05080F"]]);
+  });
+
   test("removing a manual frees its storage", async () => {
     await renderApp(await createDevice(), { path: "/settings" });
     await expectText("0.1 MB used");
@@ -115,6 +136,31 @@ describe("readiness", () => {
 
     await expectText("Every page is verified and current");
     await expectText("Manuals ready offline");
+  });
+
+  test("does not rule out acknowledgements before the bulletins have loaded", async () => {
+    await renderApp(await createDeviceWithoutBulletins(), { path: "/readiness" });
+
+    await expectText("Not on this device yet");
+    expect(screen.queryByText("Nothing awaits your acknowledgement")).not.toBeOnTheScreen();
+  });
+
+  test("Home's tiles show no count of zero before the bulletins have loaded", async () => {
+    await renderApp(await createDeviceWithoutBulletins());
+
+    expect(await screen.findByLabelText("To acknowledge: Loading")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Unread bulletins: Loading")).toBeOnTheScreen();
+  });
+
+  test("counts no current manual when none is in force yet", async () => {
+    const device = await createSignedInDevice((server) =>
+      server.publishDocument({ effectiveDate: "2999-01-01" }),
+    );
+
+    await renderApp(device);
+
+    await expectText("Manuals ready offline");
+    expect(screen.queryByText(/0 of 0/)).not.toBeOnTheScreen();
   });
 
   test("with no documents, says that none is assigned", async () => {

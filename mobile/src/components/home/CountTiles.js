@@ -7,10 +7,11 @@ import { AttentionList } from "@/components/home/AttentionList";
 import { BottomSheet, Columns, Tile } from "@/components/ui";
 import { t } from "@/i18n";
 
-export function CountTiles({ summary: { tiles, attentionItems } }) {
+export function CountTiles({ summary: { tiles, attentionItems, isComplete } }) {
   const router = useRouter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pendingItems = attentionItems.filter((item) => item.needsAcknowledgement);
+  const getKnownCount = (count) => (count > 0 || isComplete ? count : null);
 
   function openItem(href) {
     setIsSheetOpen(false);
@@ -26,13 +27,13 @@ export function CountTiles({ summary: { tiles, attentionItems } }) {
     <Tile
       key="acknowledgements"
       label={t("acknowledgements.pending")}
-      value={pendingItems.length}
+      value={getKnownCount(pendingItems.length)}
       icon="checkmark-circle"
       onPress={pendingItems.length > 0 ? openPendingItems : undefined}
     />
   );
-  const [firstTile, ...otherTiles] = tiles.map(({ href, ...tile }) => (
-    <Tile key={href} {...tile} onPress={() => router.navigate(href)} />
+  const [firstTile, ...otherTiles] = tiles.map(({ href, value, ...tile }) => (
+    <Tile key={href} {...tile} value={getKnownCount(value)} onPress={() => router.navigate(href)} />
   ));
 
   // Two rows, because one would wrap to three tiles and one on a tablet.

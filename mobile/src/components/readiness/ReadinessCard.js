@@ -25,7 +25,8 @@ function getSubtitle({ inForceEntries, missingEntries, isStale, lastSyncedAt, no
   const storedCount = totalCount - missingEntries.length;
   return joinDetails(
     missingEntries.length > 1 && missingEntries.map(({ document }) => document.code).join(", "),
-    t(isStale ? "readiness.storedCount" : "readiness.currentCount", { storedCount, totalCount }),
+    totalCount > 0 &&
+      t(isStale ? "readiness.storedCount" : "readiness.currentCount", { storedCount, totalCount }),
     lastSyncedAt
       ? t("readiness.checked", { time: formatTimeAgo(lastSyncedAt, now) })
       : t("readiness.neverChecked"),

@@ -4,6 +4,7 @@ import * as SystemUI from "expo-system-ui";
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
 
+import { selectAccount } from "@/store/account.store";
 import { selectSettings } from "@/store/settings.store";
 import { ThemeProvider, useTheme } from "@/theme";
 
@@ -17,9 +18,11 @@ function WindowBackground() {
 
 export function AppTheme({ children }) {
   const { isHighContrast } = useSelector(selectSettings);
+  const { status } = useSelector(selectAccount);
   return (
     <ThemeProvider isHighContrast={isHighContrast}>
-      <WindowBackground />
+      {/* Until the settings are restored, the theme is the light default. */}
+      {status !== "restoring" && <WindowBackground />}
       {children}
     </ThemeProvider>
   );

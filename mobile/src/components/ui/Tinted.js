@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { IconSquare } from "@/components/ui/IconSquare";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { t } from "@/i18n";
 import { fonts, radii, spacing, useTheme } from "@/theme";
 
 const EDGE_WIDTH = 3;
@@ -44,11 +46,12 @@ export function StatusCard({ title, subtitle, icon, accent = "blue", children, .
   );
 }
 
+/** A `value` of null is not known yet. */
 export function Tile({ label, value, icon, accent = "blue", onPress }) {
   return (
     <TintedCard
       accessible
-      aria-label={`${label}: ${value}`}
+      aria-label={`${label}: ${value ?? t("common.loading")}`}
       accent={accent}
       edge="top"
       onPress={onPress}
@@ -56,9 +59,13 @@ export function Tile({ label, value, icon, accent = "blue", onPress }) {
     >
       <View style={styles.tileFigure}>
         {icon && <IconSquare icon={icon} accent={accent} />}
-        <Text variant="figure" accent={accent}>
-          {value}
-        </Text>
+        {value === null ? (
+          <Skeleton width={24} height={22} />
+        ) : (
+          <Text variant="figure" accent={accent}>
+            {value}
+          </Text>
+        )}
       </View>
       <Text variant="label" color="textSecondary">
         {label}
