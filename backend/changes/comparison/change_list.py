@@ -10,6 +10,7 @@ from .body_text import BodyText
 from .figure_changes import find_figure_changes
 from .formats import FORMAT_VERSION, Change, ChangeList, RenderedRevision, Section, Span
 from .hunks import absorb_coincidences, align_to_lines, join_fragments
+from .moved_cells import find_moved_cells
 from .noise import drop_noise
 from .page_references import PageReferences
 from .pages import read_pages
@@ -45,7 +46,8 @@ def compare_revisions(old_revision: RenderedRevision, new_revision: RenderedRevi
     new_sections = SectionIndex(new_revision.manifest)
 
     all_hunks = align_to_lines(join_fragments(find_hunks(old.keys, new.keys), old, new), old, new)
-    hunks = absorb_coincidences(drop_noise(all_hunks, old, new))
+    edits = drop_noise(all_hunks, old, new) + find_moved_cells(all_hunks, old, new)
+    hunks = absorb_coincidences(sorted(edits, key=lambda hunk: (hunk.old.start, hunk.new.start)))
     changes = [
         *_build_text_changes(_group_hunks(hunks, new, new_sections), old, new),
         *find_figure_changes(old_revision, new_revision, old, new, all_hunks),

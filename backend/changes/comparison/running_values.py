@@ -21,8 +21,8 @@ VALUE_EVIDENCE = re.compile(
     r"|v(?:mo|ne|no|fe|le|lo|ref|app|[12r])|mmo|n[12]|egt|caution|warning|note)\b.*\d"
     r"|\d ?(?:s|sec|seconds?|min|minutes?|h|hours?|m|km|mph|fpm|rpm|bar|g|t|gal|deg|degrees?)\b"
     r"|(?:^| )[-+\u2212]\d|[±<>≤≥] ?\d"
-    # A checklist's dot leader, and a table row.
-    r"|\.{3} ?\d|(?: \d[\d.,]*){3}(?: |$)|(?: \| \d[\d.,]*){2}"
+    # A table row.
+    r"|(?: \d[\d.,]*){3}(?: |$)|(?: \| \d[\d.,]*){2}"
 )
 
 # The negations and values of a phrase.

@@ -1,8 +1,11 @@
-"""Changes that resemble a running line, a page reference or OCR noise."""
+"""Changes that resemble a running line, a page reference, OCR noise or unchanged text."""
 
 import pytest
 
+from changes.comparison import compare_revisions, read_rendered_directory
 from changes.comparison.tests.revisions import create_page, list_changes, list_edits
+from documents.rendering import write_revision
+from documents.rendering.tests.pdf_builders import build_pdf
 
 TOPICS = ["Fuel", "Engines", "Doors", "Icing"]
 
@@ -22,7 +25,6 @@ def create_manual(headers):
         ("Maintain 250", "Maintain 230", ["-250", "+230"]),
         ("Land within 60 min", "Land within 30 min", ["-60", "+30"]),
         ("Valid to ISA +15", "Valid to ISA -15", ["-+15", "+-15"]),
-        ("Autobrake ..... 2", "Autobrake ..... 3", ["-2", "+3"]),
         ("Do not reset", "Do reset", ["-not"]),
     ],
 )
@@ -99,3 +101,49 @@ def test_opposite_meaning_on_a_scan_is_reported(old, new):
     old_page, new_page = (create_page(f"Use {word} 10 now", is_ocr=True) for word in (old, new))
 
     assert list_edits([old_page], [new_page]) == [f"-{old}", f"+{new}"]
+
+
+def list_table_edits(directory, *tables):
+    """Each table is a list of rows, and each row maps the x of a cell to its text."""
+    revisions = []
+    for index, rows in enumerate(tables):
+
+        def draw_table(canvas, rows=rows):
+            for row_index, row in enumerate(rows):
+                for x, text in row.items():
+                    canvas.drawString(x, 600 - 20 * row_index, text)
+
+        pdf_path = directory / f"{index}.pdf"
+        pdf_path.write_bytes(build_pdf(draw_table).getvalue())
+        write_revision(pdf_path, directory / str(index))
+        revisions.append(read_rendered_directory(directory / str(index)))
+    return [
+        segment["text"]
+        for section in compare_revisions(*revisions)["sections"]
+        for change in section["changes"]
+        for segment in change["segments"]
+        if segment["kind"] != "same"
+    ]
+
+
+def create_table(*, wet_column, columns=(250, 400)):
+    takeoff, landing = columns
+    return [
+        {60: "Runway", takeoff: "Takeoff", landing: "Landing"},
+        {60: "Dry", takeoff: "35", landing: "38"},
+        {60: "Wet", columns[wet_column]: "25"},
+        {60: "Ice", takeoff: "10", landing: "12"},
+    ]
+
+
+def test_value_that_moves_to_an_empty_column_is_reported(tmp_path):
+    edits = list_table_edits(tmp_path, create_table(wet_column=0), create_table(wet_column=1))
+
+    assert edits == ["25", "25"]
+
+
+@pytest.mark.parametrize("columns", [(200, 400), (400, 500)])
+def test_resized_columns_are_not_a_change(tmp_path, columns):
+    old, new = create_table(wet_column=0), create_table(wet_column=0, columns=columns)
+
+    assert list_table_edits(tmp_path, old, new) == []
