@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from accounts.assignments import AssignmentsSerializer
 from accounts.models import AccountStatus, Organization, User
-from core.api.serializers import CamelCaseModelSerializer, CamelCaseSerializer
+from core.api.serializers import CamelCaseModelSerializer, CamelCaseSerializer, FailFastListField
 
 
 class CredentialsSerializer(CamelCaseSerializer):
@@ -45,4 +45,4 @@ class SessionSerializer(AccountSerializer):
 
 
 class DeviceStatusSerializer(CamelCaseSerializer):
-    revision_ids = serializers.ListField(child=serializers.UUIDField(), max_length=10_000)
+    revision_ids = FailFastListField(child=serializers.UUIDField(), max_length=10_000)

@@ -12,7 +12,7 @@ from annotations.models import (
     Tab,
     TabColor,
 )
-from core.api.serializers import CamelCaseModelSerializer, CamelCaseSerializer
+from core.api.serializers import CamelCaseModelSerializer, CamelCaseSerializer, FailFastListField
 
 MAX_INTEGER = 2**31 - 1
 ITEM_FIELDS = (
@@ -48,7 +48,7 @@ class PassageSerializer(CamelCaseSerializer):
     is_in_margin = serializers.BooleanField()
     skipped_part_count = serializers.IntegerField(min_value=0)
     rival_score = serializers.FloatField(allow_null=True)
-    rival_differences = serializers.ListField(child=create_text_field())
+    rival_differences = FailFastListField(child=create_text_field())
 
     def validate_rival_score(self, score: float | None) -> float | None:
         if score is not None and not math.isfinite(score):
@@ -59,7 +59,7 @@ class PassageSerializer(CamelCaseSerializer):
 class AnchorSerializer(CamelCaseSerializer):
     """`ranges` is empty for a whole page, and `passage` is null for a page without text."""
 
-    ranges = WordRangeSerializer(many=True)
+    ranges = FailFastListField(child=WordRangeSerializer())
     image_sha256 = serializers.RegexField(r"^[0-9a-f]{64}$")
     passage = PassageSerializer(allow_null=True)
 

@@ -2,7 +2,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from bulletins.models import Block, Bulletin, ChecklistItem, Level
-from core.api.serializers import CamelCaseModelSerializer, CamelCaseSerializer
+from core.api.serializers import CamelCaseModelSerializer, CamelCaseSerializer, FailFastListField
 
 
 class BulletinBlockSerializer(CamelCaseModelSerializer):
@@ -57,6 +57,6 @@ class BulletinProgressSerializer(CamelCaseSerializer):
 
 class ProgressUpdateSerializer(CamelCaseSerializer):
     mutation_id = serializers.UUIDField()
-    checked_item_ids = serializers.ListField(child=serializers.UUIDField(), required=False)
-    unchecked_item_ids = serializers.ListField(child=serializers.UUIDField(), required=False)
+    checked_item_ids = FailFastListField(child=serializers.UUIDField(), required=False)
+    unchecked_item_ids = FailFastListField(child=serializers.UUIDField(), required=False)
     read_at = serializers.DateTimeField(allow_null=True, required=False)

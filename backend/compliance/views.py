@@ -8,7 +8,7 @@ from accounts.models import User
 from compliance.models import ACKNOWLEDGEABLE_TYPES, Acknowledgement
 from compliance.selectors import list_acknowledgements
 from compliance.services import acknowledge_target
-from core.api.serializers import CamelCaseSerializer
+from core.api.serializers import CamelCaseSerializer, FailFastListField
 from core.api.views import CollectionView
 
 
@@ -19,7 +19,7 @@ class AcknowledgementSerializer(CamelCaseSerializer):
     acked_at = serializers.DateTimeField(help_text="The device's time when the user acknowledged.")
     synced_at = serializers.DateTimeField(read_only=True, help_text="The server's receipt time.")
     content_hash = serializers.CharField(read_only=True)
-    checked_item_ids = serializers.ListField(child=serializers.UUIDField(), default=list)
+    checked_item_ids = FailFastListField(child=serializers.UUIDField(), default=list)
 
 
 class AcknowledgementsView(CollectionView):

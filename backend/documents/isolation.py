@@ -1,10 +1,12 @@
-"""Runs PDFium in a child process, so that a PDF that hangs or crashes it harms nothing else.
+"""Runs PDFium in a child process, so that a PDF that hangs, crashes or fills memory fails alone.
 
 Celery's prefork workers cannot start multiprocessing children, so this uses subprocess. The module
 is also the child's entry point, and imports nothing from Django.
 """
 
+import os
 import pickle
+import resource
 import shutil
 import signal
 import subprocess
@@ -19,6 +21,7 @@ from documents.rendering import UnusablePdfError
 Result = TypeVar("Result")
 
 BACKEND_DIRECTORY = Path(__file__).resolve().parent.parent
+MAX_MEMORY_BYTE_COUNT = 2 * 1024**3
 
 
 class RendererCrashError(UnusablePdfError):
@@ -42,6 +45,8 @@ def run_isolated(
             input=pickle.dumps((function, (pdf_path, *arguments), timeout_seconds)),
             stdout=subprocess.PIPE,
             cwd=BACKEND_DIRECTORY,
+            # NumPy's OpenBLAS reserves memory for each core, which counts against the limit.
+            env=os.environ | {"OPENBLAS_NUM_THREADS": "1"},
             check=False,
         )
     if child.returncode == -signal.SIGALRM:
@@ -62,6 +67,8 @@ def run_child() -> None:
     function, arguments, timeout_seconds = pickle.load(sys.stdin.buffer)  # noqa: S301
     # SIGALRM's default action ends the process inside native code, even if the parent is gone.
     signal.alarm(timeout_seconds)
+    if sys.platform == "linux":  # macOS does not enforce this limit.
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTE_COUNT, MAX_MEMORY_BYTE_COUNT))
     try:
         result = function(*arguments)
     except UnusablePdfError as error:

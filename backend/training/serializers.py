@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
 from rest_framework import serializers
 
-from core.api.serializers import CamelCaseSerializer
+from core.api.serializers import CamelCaseSerializer, FailFastListField
 from training.models import Edition, Slide, SlideKind
 
 MAX_ENTRY_COUNT = 500
@@ -140,7 +140,7 @@ class AttemptSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     edition_id = serializers.UUIDField(help_text="The edition that the questions were drawn from.")
     finished_at = serializers.DateTimeField()
-    answers = AnswerSerializer(many=True, write_only=True)
+    answers = FailFastListField(child=AnswerSerializer(), write_only=True)
     score = serializers.IntegerField(read_only=True)
     passed = serializers.BooleanField(read_only=True)
 
@@ -148,10 +148,10 @@ class AttemptSerializer(CamelCaseSerializer):
 class CourseProgressUpdateSerializer(CamelCaseSerializer):
     course_id = serializers.UUIDField()
     edition_id = serializers.UUIDField(help_text="The edition that the device holds.")
-    lessons = serializers.ListField(
+    lessons = FailFastListField(
         child=CompletedLessonSerializer(), default=list, max_length=MAX_ENTRY_COUNT
     )
-    attempts = serializers.ListField(
+    attempts = FailFastListField(
         child=AttemptSerializer(), default=list, max_length=MAX_ENTRY_COUNT
     )
 

@@ -72,13 +72,13 @@ def read_table(content: bytes) -> Table:
     delimiter, header_line, headings = find_header(text)
     columns = [COLUMNS_BY_HEADING.get(normalize_label(heading)) for heading in headings]
     validate_columns(columns, headings, header_line)
+    indexes_by_column = {column: index for index, column in enumerate(columns) if column}
     rows = [
         TableRow(
             line=line,
             values={
-                column: cell
-                for column, cell in itertools.zip_longest(columns, cells, fillvalue="")
-                if column
+                column: cells[index] if index < len(cells) else ""
+                for column, index in indexes_by_column.items()
             },
             has_extra_cells=any(cells[len(headings) :]),
         )

@@ -34,6 +34,19 @@ class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer[
     pass
 
 
+class FailFastListField(serializers.ListField):
+    """A list in a request. DRF's own lists report every invalid item, and 1 MB holds 300,000."""
+
+    def run_child_validation(self, data: list[Any]) -> list[Any]:
+        items = []
+        for index, item in enumerate(data):
+            try:
+                items.append(self.child.run_validation(item))
+            except serializers.ValidationError as error:
+                raise serializers.ValidationError({str(index): error.detail}) from error
+        return items
+
+
 class ErrorSerializer(serializers.Serializer[Any]):
     code = serializers.CharField()
     message = serializers.CharField()

@@ -5,7 +5,7 @@ The package imports nothing from Django. docs/rendering.md describes its output.
 
 from .errors import UnusablePdfError
 from .formats import Manifest, PageRangeSummary, PdfStructure, RenderedPageRange, encode_json
-from .pdf_file import MAX_PAGE_COUNT, MAX_PDF_BYTE_COUNT
+from .pdf_file import MAX_PAGE_COUNT, MAX_PDF_BYTE_COUNT, validate_pdf_stream
 from .revision import build_manifest, render_page_range, split_page_ranges, write_revision
 from .structure import complete_structure, inspect_pdf
 
@@ -23,5 +23,6 @@ __all__ = [
     "inspect_pdf",
     "render_page_range",
     "split_page_ranges",
+    "validate_pdf_stream",
     "write_revision",
 ]

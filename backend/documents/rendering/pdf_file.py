@@ -30,7 +30,7 @@ def open_pdf(file: PdfFile) -> Iterator[pdfium.PdfDocument]:
     """Open `file` for the duration of the block. A stream that was passed in stays open."""
     with ExitStack() as stack:
         stream = stack.enter_context(file.open("rb")) if isinstance(file, Path) else file
-        _validate_stream(stream)
+        validate_pdf_stream(stream)
         stack.enter_context(_pdfium_lock)
         document = stack.enter_context(closing(_load_document(stream)))
         if len(document) > MAX_PAGE_COUNT:
@@ -55,7 +55,7 @@ def open_page(document: pdfium.PdfDocument, page_number: int) -> Iterator[pdfium
         raise UnusablePdfError("damaged", message) from error
 
 
-def _validate_stream(stream: IO[bytes]) -> None:
+def validate_pdf_stream(stream: IO[bytes]) -> None:
     byte_count = stream.seek(0, io.SEEK_END)
     if byte_count > MAX_PDF_BYTE_COUNT:
         raise UnusablePdfError(

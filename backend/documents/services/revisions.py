@@ -19,7 +19,7 @@ from core.queue import enqueue_on_commit
 from documents import files
 from documents.isolation import run_isolated
 from documents.models import Document, PageRange, Revision, RevisionStatus
-from documents.rendering import PdfStructure, inspect_pdf, split_page_ranges
+from documents.rendering import PdfStructure, inspect_pdf, split_page_ranges, validate_pdf_stream
 from documents.selectors import find_revision_in_force, list_published_revisions
 from documents.services.documents import propagate_document_change
 from documents.tasks import continue_rendering
@@ -30,6 +30,7 @@ EDITABLE_FIELDS = ("version", "effective_date", "summary", "requires_ack")
 
 def inspect_upload(*, pdf: IO[bytes]) -> PdfStructure:
     """Read the structure of an uploaded PDF, or raise UnusablePdfError with the cause."""
+    validate_pdf_stream(pdf)  # Before `run_isolated` copies the whole file.
     return run_isolated(inspect_pdf, pdf, timeout_seconds=INSPECTION_TIMEOUT_SECONDS)
 
 

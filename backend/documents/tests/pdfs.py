@@ -1,5 +1,6 @@
 """Small PDFs for tests, and renderer substitutes that the isolated child process can import."""
 
+import mmap
 import os
 import signal
 import time
@@ -31,6 +32,11 @@ def create_numbered_pdf(page_count):
 
 def crash_process(*arguments):
     os.kill(os.getpid(), signal.SIGKILL)
+
+
+def reserve_memory(*arguments):
+    """Map 3 GB without touching it, so that the test is harmless if no limit stops it."""
+    mmap.mmap(-1, 3 * 1024**3, flags=mmap.MAP_PRIVATE)
 
 
 def block_process(*arguments):

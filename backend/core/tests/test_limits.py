@@ -1,0 +1,141 @@
+"""Input past each limit is refused within a cap on Python's memory and on CPU time.
+
+The caps are far above the real figures, and far below what processing the input would take.
+"""
+
+import json
+import resource
+import tracemalloc
+from contextlib import contextmanager
+from io import BytesIO
+
+import pytest
+from django.core.files import File
+from django.core.files.uploadedfile import SimpleUploadedFile
+
+from accounts.importing.table import MAX_BYTE_COUNT, UnreadableFileError, read_table
+from bulletins.tests.factories import create_published_bulletin
+from core.errors import ApplicationError
+from core.images import encode_photo
+from documents.isolation import RendererCrashError, run_isolated
+from documents.rendering import UnusablePdfError
+from documents.services.revisions import inspect_upload
+from documents.tests.pdfs import create_pdf, reserve_memory
+from reports.tests.factories import build_upload
+from training.services.media import prepare_video
+
+MAX_CPU_SECONDS = 5
+MAX_MEMORY_BYTE_COUNT = 100 * 10**6
+CSV_HEADER = b"Name,Username,E-mail,Crew role"
+
+
+def read_cpu_seconds():
+    usages = map(resource.getrusage, (resource.RUSAGE_SELF, resource.RUSAGE_CHILDREN))
+    return sum(usage.ru_utime + usage.ru_stime for usage in usages)
+
+
+@contextmanager
+def assert_within_caps():
+    start_seconds = read_cpu_seconds()
+    tracemalloc.start()
+    try:
+        yield
+        _, peak_byte_count = tracemalloc.get_traced_memory()
+    finally:
+        tracemalloc.stop()
+    assert read_cpu_seconds() - start_seconds < MAX_CPU_SECONDS
+    assert peak_byte_count < MAX_MEMORY_BYTE_COUNT
+
+
+@pytest.fixture
+def large_file(tmp_path):
+    """A sparse file of 1 GB, the most that the reverse proxy passes on."""
+    with (tmp_path / "large").open("w+b") as file:
+        file.truncate(10**9)
+        yield File(file)
+
+
+def test_large_pdf_is_refused_before_it_is_copied(large_file, monkeypatch):
+    monkeypatch.delattr("documents.services.revisions.run_isolated")
+
+    with assert_within_caps(), pytest.raises(UnusablePdfError, match="500 MB"):
+        inspect_upload(pdf=large_file)
+
+
+def test_pdf_over_the_page_limit_is_refused():
+    pdf = BytesIO(create_pdf([""] * 5001))
+
+    with assert_within_caps(), pytest.raises(UnusablePdfError, match="5,000 pages"):
+        inspect_upload(pdf=pdf)
+
+
+def test_renderer_cannot_exceed_its_memory_limit():
+    with pytest.raises(RendererCrashError):
+        run_isolated(reserve_memory, BytesIO(), timeout_seconds=60)
+
+
+def test_large_video_is_refused(large_file):
+    with assert_within_caps(), pytest.raises(ApplicationError, match="500 MB"):
+        prepare_video(large_file)
+
+
+def test_large_photo_is_refused(large_file):
+    with assert_within_caps(), pytest.raises(ApplicationError, match="25 MB"):
+        encode_photo(large_file)
+
+
+def test_photo_of_3600_megapixels_is_refused():
+    stored_size = (20).to_bytes(2) + (40).to_bytes(2)
+    content = build_upload().read().replace(stored_size, (60_000).to_bytes(2) * 2, 1)
+
+    with assert_within_caps(), pytest.raises(ApplicationError, match="100 megapixels"):
+        encode_photo(SimpleUploadedFile("photo.jpg", content))
+
+
+@pytest.mark.parametrize(
+    ("content", "expected"),
+    [
+        pytest.param(CSV_HEADER + b"\nx" * 5_000_000, "20,000 rows", id="rows"),
+        pytest.param(CSV_HEADER + b"," * 16_000 + b"\nx" * 20_001, "20,000 rows", id="wide-header"),
+        pytest.param(bytes(MAX_BYTE_COUNT + 1), "10 MB", id="bytes"),
+    ],
+)
+def test_large_crew_list_is_refused(content, expected):
+    with assert_within_caps(), pytest.raises(UnreadableFileError, match=expected):
+        read_table(content)
+
+
+def test_large_json_request_is_refused(api_client):
+    body = json.dumps({"revisionIds": [0] * 3_000_000})
+
+    with assert_within_caps():
+        response = api_client.put("/api/v1/device-status", body, content_type="application/json")
+
+    assert response.status_code == 413
+
+
+INVALID_ITEMS = [{}] * 200_000
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("put", "device-status", {"revisionIds": INVALID_ITEMS}),
+        ("post", "acks", {"checkedItemIds": INVALID_ITEMS}),
+        ("post", "annotations", {"anchor": {"ranges": INVALID_ITEMS}}),
+        ("post", "tabs", {"anchor": {"passage": {"rivalDifferences": INVALID_ITEMS}}}),
+        ("post", "progress", {"lessons": INVALID_ITEMS}),
+        ("post", "progress", {"attempts": [{"answers": INVALID_ITEMS}]}),
+        ("put", "bulletins/{bulletin_id}/progress", {"checkedItemIds": INVALID_ITEMS}),
+    ],
+    ids=["revisions", "acks", "ranges", "differences", "lessons", "answers", "checklist"],
+)
+def test_list_is_refused_at_its_first_invalid_item(api_client, organization, method, path, body):
+    url = "/api/v1/" + path.format(bulletin_id=create_published_bulletin(organization).id)
+    content = json.dumps(body)
+
+    with assert_within_caps():
+        response = api_client.generic(method, url, content, "application/json")
+
+    assert response.status_code == 400
+    assert len(response.json()["fields"]) < 30
