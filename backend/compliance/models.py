@@ -68,6 +68,8 @@ class Acknowledgement(UuidModel, RecordEntry):
 
     acked_at = models.DateTimeField("device time")
     synced_at = models.DateTimeField("receipt time", default=timezone.now)
+    # `acked_at` precedes the assignment, so the device's clock was wrong.
+    is_backdated = models.BooleanField(default=False, db_default=False)
     content_hash = models.CharField(max_length=64)
     checked_item_ids = ArrayField(models.UUIDField(), default=list)
 
@@ -76,7 +78,7 @@ class Acknowledgement(UuidModel, RecordEntry):
         indexes = [
             models.Index(
                 fields=["target_id", "user"],
-                include=["acked_at", "synced_at"],
+                include=["acked_at", "synced_at", "is_backdated"],
                 name="acknowledgement_times",
             ),
         ]

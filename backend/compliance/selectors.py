@@ -32,6 +32,11 @@ def was_ever_assigned(*, user: User, target_id: UUID) -> bool:
     return AssignmentEvent.objects.filter(user=user, target_id=target_id).exists()
 
 
+def precedes_assignment(*, user: User, target_id: UUID, instant: datetime) -> bool:
+    events = AssignmentEvent.objects.filter(user=user, target_id=target_id)
+    return not events.filter(recorded_at__lte=instant).exists()
+
+
 def list_current_assignments() -> QuerySet[AssignmentEvent]:
     later_events = AssignmentEvent.objects.filter(SAME_USER_AND_TARGET, id__gt=OuterRef("id"))
     return AssignmentEvent.objects.filter(~Exists(later_events), is_assigned=True)
@@ -44,8 +49,10 @@ def list_later_events(as_of: datetime) -> QuerySet[AssignmentEvent]:
 
 
 def list_counted_acknowledgements(as_of: datetime) -> QuerySet[Acknowledgement]:
-    """An acknowledgement counts from its device time, or its receipt if that clock was ahead."""
-    return Acknowledgement.objects.filter(Q(acked_at__lte=as_of) | Q(synced_at__lte=as_of))
+    """An acknowledgement counts from its device time, or its receipt if that clock was wrong."""
+    return Acknowledgement.objects.filter(
+        Q(acked_at__lte=as_of, is_backdated=False) | Q(synced_at__lte=as_of)
+    )
 
 
 class EqualsAny(Lookup[Any]):

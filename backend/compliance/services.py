@@ -16,7 +16,7 @@ from django.utils import timezone
 from accounts.models import Organization, User
 from bulletins.models import Bulletin
 from compliance.models import Acknowledgement, AssignmentEvent, TargetType
-from compliance.selectors import list_current_assignments, was_ever_assigned
+from compliance.selectors import list_current_assignments, precedes_assignment, was_ever_assigned
 from compliance.targets import (
     Target,
     build_bulletin_targets,
@@ -81,6 +81,9 @@ def record_course_completion(*, user: User, edition: Edition, completed_at: date
         target_id=edition.course_id,
         defaults={
             "acked_at": completed_at,
+            "is_backdated": precedes_assignment(
+                user=user, target_id=edition.course_id, instant=completed_at
+            ),
             "content_hash": edition.content_hash,
             "checked_item_ids": edition.lesson_ids,
         },
@@ -158,6 +161,7 @@ def acknowledge_target(
     values = {
         "id": id,
         "acked_at": acked_at,
+        "is_backdated": precedes_assignment(user=user, target_id=target_id, instant=acked_at),
         "content_hash": target.content_hash,
         "checked_item_ids": [item_id for item_id in target.item_ids if item_id in checked_ids],
     }
