@@ -94,6 +94,8 @@ class DeviceTokenAuthentication(TokenAuthentication):
             raise AuthenticationFailed("Sign in again.")
         if device.revoked_at:
             raise DeviceRevokedError
+        if device.is_expired:
+            raise AuthenticationFailed("Sign in again.")
         if not device.user.is_active:
             raise AccountDisabledError
         return device.user, device

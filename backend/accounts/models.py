@@ -188,6 +188,8 @@ class DeviceToken(Token):
     # No time of day is stored: it could be matched with the arrival of a confidential report.
     last_synced_on = models.DateField("last sync", default=timezone.localdate)
     revision_ids = ArrayField(models.UUIDField(), default=list)
+    # A new password sets it. The row stays, so that a lost device can still be revoked and erased.
+    is_expired = models.BooleanField(default=False, db_default=False)
     revoked_at = models.DateTimeField(null=True)
 
     class Meta:

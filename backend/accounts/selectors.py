@@ -35,7 +35,10 @@ def get_stale_device_cutoff() -> date:
 def filter_stale_devices(devices: QuerySet[DeviceToken]) -> QuerySet[DeviceToken]:
     """Keep the devices in use that have not synced for STALE_DEVICE_DAY_COUNT days."""
     return devices.filter(
-        last_synced_on__lte=get_stale_device_cutoff(), revoked_at=None, user__is_active=True
+        last_synced_on__lte=get_stale_device_cutoff(),
+        is_expired=False,
+        revoked_at=None,
+        user__is_active=True,
     )
 
 

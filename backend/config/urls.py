@@ -2,6 +2,7 @@ from django.contrib import admin
 from django.urls import include, path, re_path
 from django.views.generic import RedirectView
 
+from accounts.pages.recovery import ChangePasswordView
 from core.api.views import UnknownPathView
 
 admin.site.index_title = "Home"
@@ -23,6 +24,7 @@ urlpatterns = [
     path("", RedirectView.as_view(pattern_name="admin:index")),
     path("account/", include("accounts.pages.urls")),
     path("drafts/", include("reports.desktop.urls")),
+    path("console/password_change/", ChangePasswordView.as_view()),
     path("console/", admin.site.urls),
     path("api/v1/", include(api_patterns)),
     re_path(r"^api/", UnknownPathView.as_view()),

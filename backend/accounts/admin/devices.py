@@ -97,6 +97,8 @@ class DeviceAdmin(ReadOnlyAdminMixin, ScopedModelAdmin):
     def describe_status(self, device: DeviceToken) -> str:
         if device.revoked_at:
             return "Revoked"
+        if device.is_expired:
+            return "Signed out by a new password"
         if not device.user.is_active:
             return "Account disabled"
         is_stale = device.last_synced_on <= get_stale_device_cutoff()

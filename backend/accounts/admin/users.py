@@ -17,6 +17,7 @@ from accounts.models import User
 from accounts.roles import Role
 from accounts.services.accounts import create_account, update_account
 from accounts.services.passwords import build_password_url
+from core.admin import get_staff_user
 
 
 class RoleFilter(admin.SimpleListFilter):
@@ -80,8 +81,11 @@ class UserAdmin(UserActionsAdmin, UserImportAdmin):
         return False
 
     def save_model(self, request: HttpRequest, obj: User, form: Any, change: bool) -> None:
-        save_account = update_account if change else create_account
-        save_account(user=obj, crew_groups=form.cleaned_data["crew_groups"])
+        crew_groups = form.cleaned_data["crew_groups"]
+        if change:
+            update_account(user=obj, crew_groups=crew_groups, actor=get_staff_user(request))
+        else:
+            create_account(user=obj, crew_groups=crew_groups)
         if "email" in form.changed_data and obj.is_active:
             self.message_user(request, f"An invitation is on its way to {obj.email}.")
 

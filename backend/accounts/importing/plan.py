@@ -17,6 +17,7 @@ class AccountChange:
     is_new: bool
     differences: list[str]
     has_new_email: bool
+    old_email: str = ""
 
 
 @dataclass
@@ -135,7 +136,7 @@ def plan_addition(record: CrewRecord, groups: GroupIndex) -> AccountChange:
 
 def plan_update(record: CrewRecord, user: User, groups: GroupIndex) -> AccountChange | None:
     old_groups = sorted(user.crew_groups.all(), key=lambda group: (group.kind, group.name))
-    old_values = describe_account(user, old_groups)
+    old_email, old_values = user.email, describe_account(user, old_groups)
     user.organization = groups.organization  # Saves a query for each e-mail.
     user.name, user.crew_role = record.name, record.crew_role
     if record.is_active is not None:
@@ -155,7 +156,9 @@ def plan_update(record: CrewRecord, user: User, groups: GroupIndex) -> AccountCh
         differences.append(f"E-mail: {user.email} → {record.email}, once its owner confirms")
     if not differences:
         return None
-    return AccountChange(record.line, user, new_groups, False, differences, has_new_email)
+    return AccountChange(
+        record.line, user, new_groups, False, differences, has_new_email, old_email
+    )
 
 
 def describe_account(user: User, groups: list[CrewGroup]) -> dict[str, str]:

@@ -1,17 +1,20 @@
-"""The pages that request and open an e-mailed link. They need no sign-in."""
+"""The pages that request and open an e-mailed link."""
 
 from typing import Any
 
+from django.contrib.admin.views.decorators import staff_member_required
 from django.contrib.auth.views import PasswordResetConfirmView
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
-from django.urls import reverse_lazy
-from django.views.generic import FormView, TemplateView
+from django.urls import reverse, reverse_lazy
+from django.utils.decorators import method_decorator
+from django.views.generic import FormView, RedirectView, TemplateView
 
 from accounts.authentication import authenticate_user
 from accounts.forms import ChoosePasswordForm, CurrentPasswordForm, ForgotPasswordForm
 from accounts.pages.base import ConsoleThemeMixin
 from accounts.services.email_changes import change_email, find_user_by_email_token
 from accounts.services.passwords import request_password_reset
+from core.admin import get_staff_user
 from core.errors import ApplicationError
 
 
@@ -29,6 +32,15 @@ class ForgotPasswordView(ConsoleThemeMixin, FormView[ForgotPasswordForm]):
     def form_valid(self, form: ForgotPasswordForm) -> HttpResponse:
         request_password_reset(**form.cleaned_data)
         return super().form_valid(form)
+
+
+@method_decorator(staff_member_required, name="dispatch")
+class ChangePasswordView(RedirectView):
+    """Replaces the admin's form, which skips the lockout, the audit log and the devices."""
+
+    def get_redirect_url(self, *args: Any, **kwargs: Any) -> str:
+        organization_code = get_staff_user(self.request).organization.code
+        return reverse("forgot-password", query={"organization": organization_code})
 
 
 class PasswordLinkSentView(ConsoleThemeMixin, TemplateView):

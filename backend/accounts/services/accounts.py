@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from django.db import transaction
 
 from accounts.models import CrewGroup, User
+from accounts.services.email_changes import announce_email_changes
 from accounts.services.passwords import build_password_email, lock_user
 from compliance.services import record_user_assignments
 from core.mail import queue_emails
@@ -24,7 +25,7 @@ def create_account(*, user: User, crew_groups: Iterable[CrewGroup]) -> None:
 
 
 @transaction.atomic
-def update_account(*, user: User, crew_groups: Iterable[CrewGroup]) -> None:
+def update_account(*, user: User, crew_groups: Iterable[CrewGroup], actor: User | str) -> None:
     """Save the profile fields of `user`.
 
     `email` is saved only until the account has a password. After that, only its owner can
@@ -37,5 +38,8 @@ def update_account(*, user: User, crew_groups: Iterable[CrewGroup]) -> None:
     user.crew_groups.set(crew_groups)
     record_user_assignments(users=[user])
     notify_user(user_id=user.id, collections=ASSIGNED_COLLECTIONS)
-    if user.email != stored_user.email and user.is_active:
+    if user.email == stored_user.email:
+        return
+    announce_email_changes(old_emails_by_user={user: stored_user.email}, actor=actor)
+    if user.is_active:
         queue_emails([build_password_email(user=user)])

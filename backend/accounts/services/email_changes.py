@@ -5,6 +5,8 @@ and read their confidential reports. Staff therefore only propose an address. It
 when the link sent to it is opened by someone who knows the account's password.
 """
 
+from collections.abc import Mapping, Sequence
+
 from django.conf import settings
 from django.core import signing
 from django.db import transaction
@@ -12,7 +14,7 @@ from django.urls import reverse
 
 from accounts.models import User
 from audit.models import AuditAction
-from audit.services import record_account_entry
+from audit.services import record_account_entries
 from core.mail import build_email, queue_emails
 from core.models import OutgoingEmail
 
@@ -34,10 +36,16 @@ def request_email_change(*, user: User, email: str, actor: User) -> None:
     """Replace any earlier proposal. Proposing the current address cancels it."""
     user.pending_email = "" if email == user.email else email
     user.save(update_fields=["pending_email"])
-    if user.pending_email:
-        queue_emails([build_confirmation_email(user=user)])
-    record_account_entry(
-        actor=actor, action=AuditAction.EMAIL_CHANGE_REQUESTED, user=user, detail=email
+    announce_email_proposals(users=[user], actor=actor)
+
+
+def announce_email_proposals(*, users: Sequence[User], actor: User) -> None:
+    """Log the saved `pending_email` of each user, and send it a confirmation link."""
+    queue_emails(build_confirmation_email(user=user) for user in users if user.pending_email)
+    record_account_entries(
+        actor=actor,
+        action=AuditAction.EMAIL_CHANGE_REQUESTED,
+        details_by_user={user: user.pending_email or user.email for user in users},
     )
 
 
@@ -55,12 +63,25 @@ def change_email(*, user: User, email: str, actor: User | str) -> None:
     """Set the address and tell the old one. The caller is the owner or the server's operator."""
     old_email, user.email, user.pending_email = user.email, email, ""
     user.save(update_fields=["email", "pending_email"])
-    notice = build_email(
-        recipient=old_email,
-        subject="Your Crewbinder e-mail address was changed",
-        template_name="accounts/email/address_changed.txt",
-        context={"user": user},
+    announce_email_changes(old_emails_by_user={user: old_email}, actor=actor)
+
+
+def announce_email_changes(*, old_emails_by_user: Mapping[User, str], actor: User | str) -> None:
+    """Log the saved `email` of each user, and tell their old address."""
+    queue_emails(
+        build_email(
+            recipient=old_email,
+            subject="Your Crewbinder e-mail address was changed",
+            template_name="accounts/email/address_changed.txt",
+            context={"user": user},
+        )
+        for user, old_email in old_emails_by_user.items()
     )
-    queue_emails([notice])
-    detail = f"From {old_email} to {email}"
-    record_account_entry(actor=actor, action=AuditAction.EMAIL_CHANGED, user=user, detail=detail)
+    record_account_entries(
+        actor=actor,
+        action=AuditAction.EMAIL_CHANGED,
+        details_by_user={
+            user: f"From {old_email} to {user.email}"
+            for user, old_email in old_emails_by_user.items()
+        },
+    )

@@ -5,7 +5,7 @@ from django.db import IntegrityError, transaction
 from accounts.importing.plan import AccountChange, ImportPlan, plan_import
 from accounts.models import CrewGroup, CrewImport, User
 from accounts.services.accounts import ASSIGNED_COLLECTIONS
-from accounts.services.email_changes import request_email_change
+from accounts.services.email_changes import announce_email_changes, announce_email_proposals
 from accounts.services.passwords import build_password_email
 from audit.models import AuditAction
 from audit.services import record_audit_entry
@@ -46,7 +46,7 @@ def apply_import(*, crew_import: CrewImport) -> ImportPlan:
         message = "Nothing was imported, because accounts changed meanwhile. Try again."
         raise ApplicationError("concurrent_change", message) from error
     record_user_assignments(users=[change.user for change in plan.changes])
-    _email_new_addresses([change.user for change in plan.changes if change.has_new_email], actor)
+    _email_new_addresses([change for change in plan.changes if change.has_new_email], actor)
     notify_organization(organization_id=actor.organization_id, collections=ASSIGNED_COLLECTIONS)
     record_audit_entry(
         actor=actor,
@@ -63,7 +63,7 @@ def _save_accounts(changes: list[AccountChange]) -> None:
         batch_size=BATCH_SIZE,
         update_conflicts=True,
         unique_fields=["id"],
-        update_fields=["name", "email", "crew_role", "is_active"],
+        update_fields=["name", "email", "pending_email", "crew_role", "is_active"],
     )
     membership_model = User.crew_groups.through
     membership_model.objects.filter(user__in=users).delete()
@@ -77,12 +77,17 @@ def _save_accounts(changes: list[AccountChange]) -> None:
     )
 
 
-def _email_new_addresses(users: list[User], actor: User) -> None:
+def _email_new_addresses(changes: list[AccountChange], actor: User) -> None:
+    invited = [change for change in changes if not change.user.has_usable_password()]
     queue_emails(
-        build_password_email(user=user)
-        for user in users
-        if user.is_active and not user.has_usable_password()
+        build_password_email(user=change.user) for change in invited if change.user.is_active
     )
-    for user in users:
-        if user.has_usable_password():
-            request_email_change(user=user, email=user.pending_email, actor=actor)
+    announce_email_changes(
+        old_emails_by_user={
+            change.user: change.old_email for change in invited if not change.is_new
+        },
+        actor=actor,
+    )
+    announce_email_proposals(
+        users=[change.user for change in changes if change.user.has_usable_password()], actor=actor
+    )

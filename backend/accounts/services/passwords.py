@@ -79,8 +79,7 @@ def set_password(*, user: User, password: str) -> None:
     """Replace the password, end any lockout, and make every device sign in again."""
     user.set_password(password)
     user.save(update_fields=["password"])
-    # A revoked device keeps its token, because the answer to that token erases its data.
-    user.devices.filter(revoked_at=None).delete()
+    user.devices.update(is_expired=True)
     login_name = build_login_name(organization_code=user.organization.code, username=user.username)
     AccessAttempt.objects.filter(username=login_name).delete()
     record_account_entry(actor=user, action=AuditAction.PASSWORD_SET, user=user)

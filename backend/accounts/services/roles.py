@@ -47,8 +47,8 @@ def change_roles(*, user: User, roles: Collection[str], actor: User) -> None:
         _end_custodian_request(user, actor)
     elif Role.IDENTITY_CUSTODIAN not in user.roles:
         _request_custodian_role(user, actor)
-    if user.is_staff and not was_staff and not user.has_usable_password():
-        _replace_invitation(user)
+    if user.is_staff and not was_staff:
+        replace_invitation(user=user)
 
 
 @transaction.atomic
@@ -127,8 +127,10 @@ def _end_custodian_request(user: User, actor: User) -> None:
         )
 
 
-def _replace_invitation(user: User) -> None:
+def replace_invitation(*, user: User) -> None:
     """Invalidate the link that the account's page showed while the account had no role."""
+    if user.has_usable_password():
+        return
     user.set_unusable_password()
     user.save(update_fields=["password"])
     if user.is_active:

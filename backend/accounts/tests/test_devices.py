@@ -113,6 +113,22 @@ def test_revocation_outlasts_a_password_reset(console_client, api_client, user, 
     assert get_error_code(api_client) == "device_revoked"
 
 
+def test_password_reset_keeps_the_device_revocable(console_client, api_client, user, device):
+    set_password(user=user, password="another passphrase")
+
+    revoke(console_client, device)
+
+    assert get_error_code(api_client) == "device_revoked"
+
+
+def test_device_signed_out_by_a_password_reset_is_not_stale(organization, user):
+    DeviceTokenFactory(user=user, last_synced_on=date(2020, 1, 1))
+
+    set_password(user=user, password="another passphrase")
+
+    assert not list_stale_devices(organization_id=organization.id).exists()
+
+
 def test_revocation_takes_precedence_over_a_disabled_account(
     console_client, api_client, user, device
 ):

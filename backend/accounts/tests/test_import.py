@@ -107,6 +107,16 @@ def test_import_only_proposes_the_address_of_an_account_in_use(console_client, u
     assert (user.email, user.pending_email) == (old_email, "new@example.com")
 
 
+def test_import_announces_the_new_address_of_an_invited_account(console_client, user):
+    user.set_unusable_password()
+    user.save()
+
+    import_rows(console_client, build_row(user, email="new@example.com"))
+
+    assert list_recipients() == [user.email, "new@example.com"]
+    assert ("email_changed", f"From {user.email} to new@example.com") in list_audit_entries()
+
+
 def test_update_keeps_the_password_and_roles(console_client, second_administrator):
     import_rows(console_client, build_row(second_administrator, fleet="M200"))
 

@@ -17,7 +17,10 @@ from accounts.tests.support import (
     list_recipients,
     run_user_action,
 )
+from audit.services import OPERATOR
+from core.admin.dialogs import get_change_url
 
+OLD_EMAIL = "old@example.com"
 NEW_EMAIL = "new@example.com"
 
 
@@ -80,20 +83,29 @@ def test_password_page_names_the_address_that_receives_resets(user):
 def test_update_account_keeps_the_address_of_an_account_in_use(user):
     expected, user.email = user.email, NEW_EMAIL
 
-    update_account(user=user, crew_groups=[])
+    update_account(user=user, crew_groups=[], actor=OPERATOR)
 
     user.refresh_from_db()
     assert user.email == expected
 
 
-def test_update_account_invites_the_corrected_address_of_an_invited_account(user):
+@pytest.fixture
+def readdressed_user(console_client, organization):
+    """An invited safety officer whose address an administrator replaced."""
+    user = UserFactory(organization=organization, email=OLD_EMAIL, roles=["safety_officer"])
     user.set_unusable_password()
     user.save()
-    user.email = NEW_EMAIL
+    data = {"name": user.name, "username": user.username, "crew_role": "other", "is_active": "on"}
+    console_client.post(get_change_url(user), data | {"email": NEW_EMAIL})
+    return user
 
-    update_account(user=user, crew_groups=[])
 
-    assert list_recipients() == [NEW_EMAIL]
+def test_new_address_of_an_invited_account_is_told_to_both_addresses(readdressed_user):
+    assert list_recipients() == [NEW_EMAIL, OLD_EMAIL]
+
+
+def test_new_address_of_an_invited_account_is_logged(readdressed_user):
+    assert list_audit_entries() == [("email_changed", f"From {OLD_EMAIL} to {NEW_EMAIL}")]
 
 
 def test_password_link_goes_to_the_old_address_until_confirmed(

@@ -193,6 +193,18 @@ def test_grant_role_command_appoints_an_administrator(user):
     assert user.has_perm("accounts.manage_roles")
 
 
+def test_grant_role_command_invalidates_the_link_that_the_console_showed(user):
+    user.set_unusable_password()
+    user.save()
+    url = build_password_url(user=user)
+
+    call_command(
+        "grant_role", code=user.organization.code, username=user.username, role="safety_officer"
+    )
+
+    assert "This link no longer works" in Client().get(url, follow=True).text
+
+
 def test_grant_role_command_refuses_identity_custodian(user):
     with pytest.raises(CommandError, match="invalid choice"):
         call_command("grant_role", code="X", username=user.username, role="identity_custodian")

@@ -8,6 +8,7 @@ from django.db import DatabaseError, connection
 
 from accounts.services.accounts import update_account
 from accounts.tests.factories import OrganizationFactory, UserFactory
+from audit.services import OPERATOR
 from bulletins.services import withdraw_bulletin
 from bulletins.tests.factories import create_published_bulletin
 from compliance.models import Acknowledgement, AssignmentEvent
@@ -118,7 +119,7 @@ def test_post_ack_is_accepted_after_a_withdrawal(api_client, bulletin):
 
 def test_post_ack_is_accepted_after_an_unassignment(user, api_client, bulletin):
     user.crew_role = "dispatch"
-    update_account(user=user, crew_groups=[])
+    update_account(user=user, crew_groups=[], actor=OPERATOR)
 
     assert post_ack(api_client, bulletin).status_code == 201
 

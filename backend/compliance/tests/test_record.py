@@ -6,6 +6,7 @@ import pytest
 
 from accounts.services.accounts import create_account, update_account
 from accounts.tests.factories import CrewGroupFactory, UserFactory
+from audit.services import OPERATOR
 from bulletins.services import withdraw_bulletin
 from bulletins.tests.factories import create_published_bulletin
 from compliance.models import AssignmentEvent
@@ -29,7 +30,7 @@ def list_outstanding(day=None):
 def change_account(user, crew_groups=(), **fields):
     for name, value in fields.items():
         setattr(user, name, value)
-    update_account(user=user, crew_groups=crew_groups)
+    update_account(user=user, crew_groups=crew_groups, actor=OPERATOR)
 
 
 def publish_next_revision(document, user, **fields):
@@ -147,6 +148,14 @@ def test_acknowledgement_counts_from_receipt_if_the_clock_is_ahead(user, bulleti
     acknowledge(user, bulletin, device_day=20)
 
     assert [len(list_outstanding(day)) for day in [3, 5]] == [1, 0]
+
+
+def test_acknowledgement_dated_before_publication_counts_from_receipt(user, bulletin, move_to_day):
+    move_to_day(10)
+
+    acknowledge(user, bulletin, device_day=1)
+
+    assert [len(list_outstanding(day)) for day in [3, 11]] == [1, 0]
 
 
 def test_acknowledged_row_outlives_a_withdrawal(user, bulletin):

@@ -51,6 +51,7 @@ export function installAccounts(server) {
     const device = deviceByToken.get(request.headers.authorization?.replace(/^Bearer /, ""));
     if (!device) return { refusal: respondWithError(401, "not_authenticated") };
     if (device.isRevoked) return { refusal: respondWithError(403, "device_revoked") };
+    if (device.isExpired) return { refusal: respondWithError(401, "not_authenticated") };
     if (device.user.status === "disabled") return { refusal: respondWithError(403, "disabled") };
     return { user: device.user, device };
   }
@@ -82,6 +83,8 @@ export function installAccounts(server) {
     listDevices: () => [...deviceByToken.values()],
     /** Every signed-in device gets 401 from now on. */
     deleteTokens: () => deviceByToken.clear(),
+    /** As after a new password: every signed-in device gets 401, and can still be revoked. */
+    expireTokens: () => deviceByToken.forEach((device) => (device.isExpired = true)),
     /** Every signed-in device gets 403 "device_revoked" from now on. */
     revokeDevices: () => deviceByToken.forEach((device) => (device.isRevoked = true)),
   };

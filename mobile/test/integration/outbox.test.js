@@ -255,13 +255,17 @@ describe("401 during a flush", () => {
     expect((await listOutbox()).map((item) => item.attemptCount)).toEqual([0, 0]);
   });
 
-  test("pauses every request, after a relaunch too", async () => {
+  test("sends only the revocation check, after a relaunch too", async () => {
     const requestCount = server.listRequests().length;
 
     await device.sync();
     await device.relaunch();
 
-    expect(server.listRequests()).toHaveLength(requestCount);
+    const paths = server
+      .listRequests()
+      .slice(requestCount)
+      .map((request) => request.path);
+    expect(new Set(paths)).toEqual(new Set(["/assignments"]));
     expect(getAccount().needsSignIn).toBe(true);
   });
 

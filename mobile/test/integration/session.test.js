@@ -268,6 +268,16 @@ describe("a signed-in device", () => {
     });
   });
 
+  test("a device that a new password paused is erased by a later revocation", async () => {
+    server.expireTokens();
+    await device.sync();
+    server.revokeDevices();
+
+    await device.sync();
+
+    expect(await inspectStorage()).toEqual(DELETED);
+  });
+
   test("device_revoked signs out and deletes the data, unsent items included", async () => {
     await queueUnsentItem();
     server.revokeDevices();

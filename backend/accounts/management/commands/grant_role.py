@@ -6,7 +6,7 @@ from django.db import transaction
 from accounts.management.base import AccountCommand
 from accounts.roles import Role
 from accounts.services.passwords import lock_user
-from accounts.services.roles import grant_role
+from accounts.services.roles import grant_role, replace_invitation
 from audit.services import OPERATOR
 
 
@@ -22,5 +22,7 @@ class Command(AccountCommand):
     @transaction.atomic
     def handle(self, *args: Any, **options: Any) -> None:
         user, role = lock_user(self.get_user(options)), Role(options["role"])
+        if not user.is_staff:
+            replace_invitation(user=user)
         grant_role(user=user, role=role, actor=OPERATOR)
         self.stdout.write(f"{user.qualified_name} has the role {role.label}.")

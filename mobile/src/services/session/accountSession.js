@@ -1,5 +1,7 @@
 // One open account: its service context, its workers, and the triggers that start them.
 
+import { getAssignments } from "@/api/account.api";
+import { ApiError } from "@/api/apiError";
 import { createApiClient } from "@/api/client";
 import { getProperty } from "@/db/property.repository";
 import { createDeviceStatusJob } from "@/services/deviceStatus.service";
@@ -82,6 +84,7 @@ export async function openAccountSession(options) {
   const sync = createSyncWorker({
     context,
     canConnect,
+    onBlocked: checkRevocation,
     onStatus: events.syncStatusChanged.emit,
     async onProfile({ user, organization }) {
       context.account = { user, organization };
@@ -91,6 +94,17 @@ export async function openAccountSession(options) {
 
   // Only an account has a session, so nothing is reported before sign-in or from the demo.
   const stopCrashReporting = adapters.crashReporter.start();
+
+  /** The one request of a paused session: a lost device must still learn that it was revoked. */
+  async function checkRevocation() {
+    if (!isPaused || !(await adapters.network.isOnline())) return;
+    try {
+      await getAssignments(context.api);
+    } catch (error) {
+      // `onAccessError` has handled a refusal, and the next sync repeats a failed request.
+      if (!(error instanceof ApiError)) throw error;
+    }
+  }
 
   function refreshDate() {
     context.notifyChanged(["Library"]);

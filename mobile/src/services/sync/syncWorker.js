@@ -22,10 +22,11 @@ const PROFILE_PULL = "assignments";
 /**
  * @param {object} options
  * @param {() => Promise<boolean>} options.canConnect
+ * @param {() => Promise<void>} options.onBlocked Runs in place of a sync that `canConnect` refused.
  * @param {(status: object) => void} options.onStatus Receives the fields that changed.
  * @param {(profile: {user: object, organization: object}) => Promise<void>} options.onProfile
  */
-export function createSyncWorker({ context, canConnect, onStatus, onProfile }) {
+export function createSyncWorker({ context, canConnect, onBlocked, onStatus, onProfile }) {
   const pulls = [
     { name: PROFILE_PULL, run: async () => onProfile(await getAssignments(context.api)) },
     ...COLLECTIONS.map((collection) => ({
@@ -110,7 +111,7 @@ export function createSyncWorker({ context, canConnect, onStatus, onProfile }) {
   async function runSync() {
     if (isStopped) return;
     try {
-      if (!(await canConnect())) return;
+      if (!(await canConnect())) return await onBlocked();
       onStatus({ isSyncing: true });
       if (shouldClearDelays) {
         shouldClearDelays = false;
