@@ -33,6 +33,7 @@ describe("the server address", () => {
 describe("the native manifests", () => {
   let infoPlist;
   let androidManifest;
+  let androidStrings;
 
   beforeAll(() => {
     const output = execFileSync(
@@ -46,6 +47,7 @@ describe("the native manifests", () => {
     const { ios, android } = JSON.parse(output)._internal.modResults;
     infoPlist = ios.infoPlist;
     androidManifest = android.manifest.manifest;
+    androidStrings = android.strings.resources.string;
   });
 
   test("iOS asks for neither the microphone nor Face ID", () => {
@@ -74,6 +76,15 @@ describe("the native manifests", () => {
       });
     },
   );
+
+  // A right-to-left layout swaps `left` and `right`, which would mirror the marks on a page image.
+  test("both platforms disable right-to-left layout", () => {
+    expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+    expect(androidStrings).toContainEqual({
+      $: expect.objectContaining({ name: "ExpoLocalization_supportsRTL" }),
+      _: "false",
+    });
+  });
 
   test("Android excludes the app's data from cloud backup", () => {
     expect(androidManifest.application[0].$["android:allowBackup"]).toBe("false");

@@ -239,6 +239,14 @@ describe("layout", () => {
   });
 });
 
+test("the reader disables the full-screen back swipe", async () => {
+  await renderQrh();
+  await findCurrentPage(1);
+
+  const nativeScreen = screen.UNSAFE_getByProps({ fullScreenSwipeEnabled: false });
+  expect(within(nativeScreen).getByTestId("page-list")).toBeOnTheScreen();
+});
+
 describe("split view", () => {
   async function renderSplitView() {
     await renderQrh({ windowSize: TABLET_WINDOW });

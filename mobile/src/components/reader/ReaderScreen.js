@@ -1,5 +1,5 @@
 // The reader: one document, or two side by side on a tablet, each with its own position.
-import { useIsFocused } from "expo-router";
+import { Stack, useIsFocused } from "expo-router";
 import { useKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useState } from "react";
@@ -16,6 +16,9 @@ import { useTheme } from "@/theme";
 
 // The short side decides, so that a rotation never unmounts a pane, or a panel with a typed note.
 const TABLET_SHORT_SIDE = 600;
+// From iOS 26, a rightward drag anywhere pops the screen by default, which competes with panning a
+// zoomed page. The swipe from the screen's edge still goes back.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function ReaderScreen({ request }) {
   const { colors } = useTheme();
@@ -49,6 +52,7 @@ export function ReaderScreen({ request }) {
 
   return (
     <Screen style={[styles.panes, { backgroundColor: colors.surface }]}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       {isFullscreen && isFocused && <StatusBar hidden />}
       <View testID="first-pane" style={styles.pane}>
         <ReaderPane

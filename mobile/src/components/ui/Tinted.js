@@ -6,8 +6,10 @@ import { IconSquare } from "@/components/ui/IconSquare";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useAlertAnnouncement } from "@/components/ui/useAlertAnnouncement";
 import { t } from "@/i18n";
 import { fonts, radii, spacing, useTheme } from "@/theme";
+import { joinDetails } from "@/utils/format";
 
 const EDGE_WIDTH = 3;
 
@@ -25,6 +27,7 @@ export function TintedCard({ accent = "blue", edge = "left", onPress, style, ...
 }
 
 export function StatusCard({ title, subtitle, icon, accent = "blue", children, ...props }) {
+  useAlertAnnouncement(props.role, joinDetails(title, subtitle));
   return (
     <TintedCard accent={accent} {...props}>
       <View style={styles.row}>

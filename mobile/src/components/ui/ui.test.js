@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
-import { Button, ProgressBar, QueryView, Text, TextField } from "@/components/ui";
+import { Button, ProgressBar, QueryView, StatusCard, Text, TextField } from "@/components/ui";
 import { ThemeProvider } from "@/theme";
 
 test("a Button with disabledReason shows the reason and ignores a press", () => {
@@ -26,6 +27,33 @@ test("a ProgressBar clamps its fraction", () => {
   render(<ProgressBar label="Download" fraction={1.2} />);
 
   expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 100 });
+});
+
+test("a Text passes aria-live to the native prop", () => {
+  render(<Text aria-live="polite">2 of 5</Text>);
+
+  expect(screen.getByText("2 of 5")).toHaveProp("accessibilityLiveRegion", "polite");
+});
+
+describe("announcements", () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+  beforeEach(() => announce.mockClear());
+
+  test.each([
+    ["a field's error", <TextField key="field" label="Location" error="Required" />],
+    ["an alert card", <StatusCard key="card" role="alert" icon="key" title="Required" />],
+  ])("%s is announced on iOS only", (_name, element) => {
+    render(element);
+
+    const expectedCalls = Platform.select({ ios: [["Required", { queue: true }]], android: [] });
+    expect(announce.mock.calls).toEqual(expectedCalls);
+  });
+
+  test("a Text without the alert role is not announced", () => {
+    render(<Text>Location</Text>);
+
+    expect(announce).not.toHaveBeenCalled();
+  });
 });
 
 describe("QueryView", () => {
