@@ -2,6 +2,7 @@
 import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { scheduleOnRN } from "react-native-worklets";
 import { fitContainer, ResumableZoom } from "react-native-zoom-toolkit";
 
 import { LessonImage } from "@/components/training/LessonImage";
@@ -18,6 +19,13 @@ const STEP_BY_SWIPE_DIRECTION = { left: 1, right: -1 };
 function ZoomablePicture({ picture: { media, uri, caption }, zoomRef, onSwipe }) {
   const { colors } = useTheme();
   const [viewport, setViewport] = useState(null);
+
+  // ResumableZoom calls this on the UI thread, where calling a function that is no worklet throws.
+  function forwardSwipe(direction) {
+    "worklet";
+    scheduleOnRN(onSwipe, direction);
+  }
+
   return (
     <View
       testID="image-viewport"
@@ -31,7 +39,7 @@ function ZoomablePicture({ picture: { media, uri, caption }, zoomRef, onSwipe })
           ref={zoomRef}
           maxScale={MAX_SCALE}
           extendGestures
-          onSwipe={onSwipe}
+          onSwipe={forwardSwipe}
         >
           <LessonImage
             testID="zoomed-image"

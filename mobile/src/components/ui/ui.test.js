@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, renderAsync, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 
 import { Button, ProgressBar, QueryView, StatusCard, Text, TextField } from "@/components/ui";
@@ -42,8 +42,8 @@ describe("announcements", () => {
   test.each([
     ["a field's error", <TextField key="field" label="Location" error="Required" />],
     ["an alert card", <StatusCard key="card" role="alert" icon="key" title="Required" />],
-  ])("%s is announced on iOS only", (_name, element) => {
-    render(element);
+  ])("%s is announced on iOS only", async (_name, element) => {
+    await renderAsync(element);
 
     const expectedCalls = Platform.select({ ios: [["Required", { queue: true }]], android: [] });
     expect(announce.mock.calls).toEqual(expectedCalls);
