@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from typing import NamedTuple
 
 from .formats import PageLandmarks
-from .page_numbers import PageNumber, parse_page_number
+from .page_numbers import INSERTED_PAGE_PATTERN, PageNumber, parse_page_number
 
 # A sequence continues over this many pages without a number, such as figures and blank pages.
 MAX_UNNUMBERED_PAGE_COUNT = 3
@@ -47,11 +47,28 @@ def derive_labels(pages: list[PageLandmarks]) -> list[str]:
     for run in accepted:
         _assign_opening_pages(run[0], numbers)
 
-    printed_labels = set(map(str, numbers.values()))
+    labels = {index: str(number) for index, number in numbers.items()}
+    labels |= _find_inserted_pages(pages, labels)
+    printed_labels = set(labels.values())
     return [
-        str(numbers[index]) if index in numbers else _label_unnumbered(index + 1, printed_labels)
+        labels.get(index) or _label_unnumbered(index + 1, printed_labels)
         for index in range(len(pages))
     ]
+
+
+def _find_inserted_pages(pages: list[PageLandmarks], labels: dict[int, str]) -> dict[int, str]:
+    """Label the pages outside a sequence that print the last label with a letter, as "3-2A"."""
+    inserted_labels = {}
+    last_label = None
+    for index, page in enumerate(pages):
+        if index in labels:
+            last_label = labels[index]
+            continue
+        for printed in page["numbers"]:
+            match = INSERTED_PAGE_PATTERN.fullmatch(printed["text"])
+            if match and match[1] == last_label:
+                inserted_labels[index] = match[0]
+    return inserted_labels
 
 
 def _group_runs(candidates: list[Candidate]) -> list[Run]:
@@ -140,7 +157,9 @@ def _assign_opening_pages(first: Candidate, numbers: dict[int, PageNumber]) -> N
     """Count back to 1, since the opening page of a chapter often prints no number."""
     page_indexes = range(first.page_index - first.number.value + 1, first.page_index)
     is_free = page_indexes.start >= 0 and not any(index in numbers for index in page_indexes)
-    if is_free and len(page_indexes) <= MAX_UNNUMBERED_PAGE_COUNT:
+    # After inserted pages the sequence resumes, and the pages before them hold the lower numbers.
+    is_resumed = numbers.get(page_indexes.start - 1) == first.number.add_pages(-1)
+    if is_free and not is_resumed and len(page_indexes) <= MAX_UNNUMBERED_PAGE_COUNT:
         for index in page_indexes:
             numbers[index] = first.number.add_pages(index - first.page_index)
 

@@ -10,7 +10,7 @@ import numpy as np
 
 from .formats import HeadingLine, PageLandmarks, PrintedNumber
 from .headings import find_body_style
-from .page_numbers import PageNumber, normalize_dashes, parse_page_number
+from .page_numbers import INSERTED_PAGE_PATTERN, PageNumber, normalize_dashes, parse_page_number
 from .words import Line
 
 # Fractions of the page height. The first and the last row count as a margin from further in.
@@ -68,7 +68,9 @@ def _find_numbers(line: Line) -> list[str]:
         for previous_word, word in pairwise(["", *words])
         if not COUNTER_WORD_PATTERN.fullmatch(previous_word)
     ]
-    return [text for text in texts if parse_page_number(text)]
+    return [
+        text for text in texts if parse_page_number(text) or INSERTED_PAGE_PATTERN.fullmatch(text)
+    ]
 
 
 def _is_contents_page(lines: list[Line]) -> bool:

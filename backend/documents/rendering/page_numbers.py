@@ -5,6 +5,8 @@ from typing import NamedTuple
 
 ARABIC_PATTERN = re.compile(r"((?:[A-Z\d]{1,5}[-.]){0,4})(\d{1,5})", re.ASCII)
 ROMAN_PATTERN = re.compile(r"((?:[A-Z\d]{1,5}[-.]){0,4})([ivxlc]+|[IVXLC]+)", re.ASCII)
+# A page that a revision inserted after "3-2" prints "3-2A".
+INSERTED_PAGE_PATTERN = re.compile(r"((?:[A-Z\d]{1,5}[-.]){0,4}\d{1,5})[A-Za-z]", re.ASCII)
 ROMAN_UNITS = ("", "i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix")
 ROMAN_TENS = ("", "x", "xx", "xxx", "xl", "l", "lx", "lxx", "lxxx", "xc")
 # The index of a numeral is its value.
