@@ -4,15 +4,14 @@ import { OutboxRow } from "@/components/sync/OutboxRow";
 import { SYNC_STYLES } from "@/components/sync/SyncBadge";
 import {
   Button,
-  CardList,
   EmptyState,
   Footer,
   Header,
   QueryView,
   Screen,
-  ScreenContent,
   SectionHeader,
   StatusCard,
+  VirtualCardList,
 } from "@/components/ui";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useRefresh } from "@/hooks/useRefresh";
@@ -21,26 +20,14 @@ import { t } from "@/i18n";
 import { useListOutboxQuery } from "@/store/outbox.store";
 import { formatDateTime } from "@/utils/format";
 
-function OutboxList({ items, syncSummary }) {
-  if (items.length === 0) {
-    return (
-      <EmptyState
-        icon="checkmark-done"
-        accent="slate"
-        title={t("sync.nothingUnsent")}
-        hint={t("sync.nothingUnsentHint")}
-      />
-    );
-  }
+function renderEmptyState() {
   return (
-    <>
-      <SectionHeader title={t("sync.unsent")} />
-      <CardList>
-        {items.map((item) => (
-          <OutboxRow key={item.id} item={item} syncSummary={syncSummary} />
-        ))}
-      </CardList>
-    </>
+    <EmptyState
+      icon="checkmark-done"
+      accent="slate"
+      title={t("sync.nothingUnsent")}
+      hint={t("sync.nothingUnsentHint")}
+    />
   );
 }
 
@@ -49,19 +36,27 @@ export default function SyncScreen() {
   const summary = useSyncSummary();
   const { isRefreshing, onRefresh } = useRefresh();
   const { state, isOnline, needsSignIn, lastSyncedAt, errorCount, unsentCount } = summary;
+  const outboxQuery = useListOutboxQuery();
+  const items = outboxQuery.currentData ?? [];
+  const header = (
+    <>
+      <StatusCard
+        title={t(`sync.summaries.${state}`, { count: errorCount || unsentCount })}
+        subtitle={lastSyncedAt && t("sync.lastSynced", { time: formatDateTime(lastSyncedAt) })}
+        {...SYNC_STYLES[state]}
+      />
+      {items.length > 0 && <SectionHeader title={t("sync.unsent")} />}
+    </>
+  );
   return (
     <Screen>
       <Header title={t("sync.title")} onBack={useGoBack()} />
-      <ScreenContent>
-        <StatusCard
-          title={t(`sync.summaries.${state}`, { count: errorCount || unsentCount })}
-          subtitle={lastSyncedAt && t("sync.lastSynced", { time: formatDateTime(lastSyncedAt) })}
-          {...SYNC_STYLES[state]}
-        />
-        <QueryView query={useListOutboxQuery()}>
-          {(items) => <OutboxList items={items} syncSummary={summary} />}
-        </QueryView>
-      </ScreenContent>
+      <VirtualCardList
+        items={items}
+        renderRow={(item) => <OutboxRow item={item} syncSummary={summary} />}
+        header={header}
+        emptyState={<QueryView query={outboxQuery}>{renderEmptyState}</QueryView>}
+      />
       <Footer>
         <Button
           label={t(needsSignIn ? "account.reasons.expired.title" : "sync.syncNow")}

@@ -42,6 +42,15 @@ describe("the Safety tab", () => {
     );
   });
 
+  test("a long list mounts only its first rows", async () => {
+    const device = await createSignedInDevice((server) => {
+      for (let index = 0; index < 40; index += 1) publishBulletin(server);
+    });
+    await renderApp(device, { path: "/safety" });
+
+    expect((await screen.findAllByText("Battery fire")).length).toBeLessThan(40);
+  });
+
   test("a bulletin is read after it was opened on a phone", async () => {
     await renderApp(await createSignedInDevice(publishBulletin), { path: "/safety" });
     await pressControl("Battery fire");

@@ -99,3 +99,14 @@ test("a tablet also lists the manuals", async () => {
 
   expect(await screen.findByRole("button", { name: "Operations Manual" })).toBeOnTheScreen();
 });
+
+test("a long attention list shows its remaining items on request", async () => {
+  await renderHome((server) => {
+    for (let index = 0; index < 12; index += 1) server.publishBulletin({ title: "Icy stands" });
+  });
+  await screen.findByText("2 more items");
+
+  await pressControl("Show more");
+
+  await waitFor(() => expect(screen.getAllByText("Icy stands")).toHaveLength(12));
+});

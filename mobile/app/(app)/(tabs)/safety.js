@@ -1,15 +1,13 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 
-import { BulletinList } from "@/components/bulletins/BulletinList";
 import { BulletinPane } from "@/components/bulletins/BulletinPane";
-import { NewsletterList } from "@/components/newsletters/NewsletterList";
 import { NewsletterPane } from "@/components/newsletters/NewsletterPane";
+import { SafetyList } from "@/components/safety/SafetyList";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SyncBanner } from "@/components/sync/SyncBanner";
-import { Header, ListDetail, Screen, ScreenContent, SegmentedControl } from "@/components/ui";
+import { Header, ListDetail, Screen, SegmentedControl } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
-import { useRefresh } from "@/hooks/useRefresh";
 import { t } from "@/i18n";
 import { useListBulletinsQuery } from "@/store/bulletins.store";
 import { useListNewslettersQuery } from "@/store/newsletters.store";
@@ -17,7 +15,7 @@ import { joinDetails } from "@/utils/format";
 
 const countUnread = (items) => items.filter((item) => !item.readAt).length;
 
-function describeSection(section, items) {
+function describeSection(section, { data: items = [] }) {
   const unreadCount = countUnread(items);
   return joinDetails(
     items.length > 0 && t(`${section}.count`, { count: items.length }),
@@ -25,7 +23,7 @@ function describeSection(section, items) {
   );
 }
 
-function createSectionOption([section, items]) {
+function createSectionOption([section, { data: items = [] }]) {
   const label = t(`newsletters.tabs.${section}`);
   const count = countUnread(items);
   return {
@@ -37,17 +35,15 @@ function createSectionOption([section, items]) {
 export default function SafetyScreen() {
   const router = useRouter();
   const isTablet = useIsTablet();
-  const refreshProps = useRefresh();
   // A route parameter, so that Home's bulletin tile opens the bulletins whatever was shown last.
   const section = useLocalSearchParams().section === "newsletters" ? "newsletters" : "bulletins";
-  const itemsBySection = {
-    bulletins: useListBulletinsQuery().data ?? [],
-    newsletters: useListNewslettersQuery().data ?? [],
+  const queryBySection = {
+    bulletins: useListBulletinsQuery(),
+    newsletters: useListNewslettersQuery(),
   };
   const [selectedIdBySection, setSelectedIdBySection] = useState({});
   const selectedId = selectedIdBySection[section];
   const isBulletins = section === "bulletins";
-  const List = isBulletins ? BulletinList : NewsletterList;
 
   function openItem(id) {
     if (isTablet) setSelectedIdBySection({ ...selectedIdBySection, [section]: id });
@@ -58,22 +54,27 @@ export default function SafetyScreen() {
     <Screen>
       <Header
         title={t("bulletins.safety")}
-        subtitle={describeSection(section, itemsBySection[section])}
+        subtitle={describeSection(section, queryBySection[section])}
       >
         <SyncBadge />
       </Header>
       <SyncBanner />
       <ListDetail
         list={
-          <ScreenContent {...refreshProps}>
-            <SegmentedControl
-              label={t("newsletters.tabsLabel")}
-              options={Object.entries(itemsBySection).map(createSectionOption)}
-              value={section}
-              onChange={(value) => router.setParams({ section: value })}
-            />
-            <List selectedId={isTablet ? selectedId : null} onSelect={openItem} />
-          </ScreenContent>
+          <SafetyList
+            section={section}
+            query={queryBySection[section]}
+            header={
+              <SegmentedControl
+                label={t("newsletters.tabsLabel")}
+                options={Object.entries(queryBySection).map(createSectionOption)}
+                value={section}
+                onChange={(value) => router.setParams({ section: value })}
+              />
+            }
+            selectedId={isTablet ? selectedId : null}
+            onSelect={openItem}
+          />
         }
         detail={
           isBulletins ? (

@@ -3,7 +3,8 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 
 import { DocumentRow } from "@/components/library/DocumentRow";
-import { CardList, Chips, SearchButton } from "@/components/ui";
+import { Chips, SearchButton, VirtualCardList } from "@/components/ui";
+import { useRefresh } from "@/hooks/useRefresh";
 import { t } from "@/i18n";
 
 const ALL_TYPES = "all";
@@ -17,7 +18,7 @@ export function DocumentList({ documents, selectedId, onPressDocument, onOpenOpt
   const activeType = types.includes(chosenType) ? chosenType : ALL_TYPES;
   const visibleDocuments = documents.filter(({ type }) => [ALL_TYPES, type].includes(activeType));
 
-  return (
+  const header = (
     <>
       <SearchButton label={t("library.search")} onPress={() => router.push("/search")} />
       {types.length > 1 && (
@@ -31,17 +32,25 @@ export function DocumentList({ documents, selectedId, onPressDocument, onOpenOpt
           onChange={setChosenType}
         />
       )}
-      <CardList>
-        {visibleDocuments.map((document) => (
-          <DocumentRow
-            key={document.id}
-            document={document}
-            isSelected={document.id === selectedId}
-            onPress={() => onPressDocument(document)}
-            onOpenOptions={onOpenOptions && (() => onOpenOptions(document))}
-          />
-        ))}
-      </CardList>
     </>
+  );
+
+  const renderRow = (document) => (
+    <DocumentRow
+      document={document}
+      isSelected={document.id === selectedId}
+      onPress={() => onPressDocument(document)}
+      onOpenOptions={onOpenOptions && (() => onOpenOptions(document))}
+    />
+  );
+
+  return (
+    <VirtualCardList
+      testID="library-list"
+      items={visibleDocuments}
+      renderRow={renderRow}
+      header={header}
+      {...useRefresh()}
+    />
   );
 }

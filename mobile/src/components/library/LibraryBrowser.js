@@ -6,12 +6,10 @@ import { DocumentDetail } from "@/components/library/DocumentDetail";
 import { DocumentList } from "@/components/library/DocumentList";
 import { BottomSheet, ListDetail, ScreenContent } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
-import { useRefresh } from "@/hooks/useRefresh";
 
 export function LibraryBrowser({ documents }) {
   const router = useRouter();
   const isTablet = useIsTablet();
-  const refreshProps = useRefresh();
   const [selectedId, setSelectedId] = useState(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const chosenDocument = documents.find((document) => document.id === selectedId);
@@ -37,14 +35,12 @@ export function LibraryBrowser({ documents }) {
     <>
       <ListDetail
         list={
-          <ScreenContent testID="library-list" {...refreshProps}>
-            <DocumentList
-              documents={documents}
-              selectedId={isTablet ? selectedDocument.id : null}
-              onPressDocument={pressDocument}
-              onOpenOptions={isTablet ? undefined : openSheet}
-            />
-          </ScreenContent>
+          <DocumentList
+            documents={documents}
+            selectedId={isTablet ? selectedDocument.id : null}
+            onPressDocument={pressDocument}
+            onOpenOptions={isTablet ? undefined : openSheet}
+          />
         }
         detail={
           <ScreenContent key={selectedDocument.id}>

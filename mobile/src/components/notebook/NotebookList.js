@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AnnotationCard } from "@/components/annotations/AnnotationCard";
 import { getGroupTitle } from "@/components/notebook/NotebookFilter";
 import { SectionHeader } from "@/components/ui";
-import { READABLE_WIDTH } from "@/components/ui/ScreenContent";
+import { LIST_WINDOW_SIZE, READABLE_WIDTH } from "@/components/ui/ScreenContent";
 import { t } from "@/i18n";
 import { spacing } from "@/theme";
 import { createNotebookRows } from "@/utils/notebook";
@@ -53,6 +53,7 @@ export function NotebookList({ groups, header, emptyState, onEdit, onDelete }) {
     <FlatList
       data={createNotebookRows(groups)}
       renderItem={renderRow}
+      windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"

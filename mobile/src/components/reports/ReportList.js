@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { ReportRow } from "@/components/reports/ReportRow";
 import { EmptyCollection } from "@/components/sync/EmptyCollection";
-import { CardList, QueryView, ScreenContent, SegmentedControl } from "@/components/ui";
+import { QueryView, SegmentedControl, VirtualCardList } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { useRefresh } from "@/hooks/useRefresh";
 import { t } from "@/i18n";
@@ -32,43 +32,39 @@ export function ReportList({ selectedId, onSelect, onChangeGroup }) {
     onChangeGroup();
   }
 
-  function renderGroup() {
-    const reports = listGroup(group);
-    if (reports.length === 0) {
-      return (
-        <EmptyCollection
-          icon="create"
-          accent="teal"
-          title={t(`reports.empty.${group}`)}
-          hint={t(`reports.empty.${group}Hint`)}
-          actionLabel={null}
-        />
-      );
-    }
-    return (
-      <CardList>
-        {reports.map((report) => (
-          <ReportRow
-            key={report.id}
-            report={report}
-            now={now}
-            isSelected={report.id === selectedId}
-            onPress={() => onSelect(report)}
-          />
-        ))}
-      </CardList>
-    );
-  }
+  const renderRow = (report) => (
+    <ReportRow
+      report={report}
+      now={now}
+      isSelected={report.id === selectedId}
+      onPress={() => onSelect(report)}
+    />
+  );
+
+  const renderEmptyState = () => (
+    <EmptyCollection
+      icon="create"
+      accent="teal"
+      title={t(`reports.empty.${group}`)}
+      hint={t(`reports.empty.${group}Hint`)}
+      actionLabel={null}
+    />
+  );
 
   return (
-    <ScreenContent {...useRefresh()}>
-      <SegmentedControl
-        label={t("reports.title")}
-        options={options}
-        value={group}
-        onChange={changeGroup}
-      />
-      <QueryView query={reportsQuery}>{renderGroup}</QueryView>
-    </ScreenContent>
+    <VirtualCardList
+      items={listGroup(group)}
+      renderRow={renderRow}
+      header={
+        <SegmentedControl
+          label={t("reports.title")}
+          options={options}
+          value={group}
+          onChange={changeGroup}
+        />
+      }
+      emptyState={<QueryView query={reportsQuery}>{renderEmptyState}</QueryView>}
+      {...useRefresh()}
+    />
   );
 }

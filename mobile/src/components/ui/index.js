@@ -31,4 +31,5 @@ export { Text } from "@/components/ui/Text";
 export { TextField } from "@/components/ui/TextField";
 export { StatusCard, Tile, TintedCard } from "@/components/ui/Tinted";
 export { Touchable } from "@/components/ui/Touchable";
+export { VirtualCardList } from "@/components/ui/VirtualCardList";
 export { WithoutInsets } from "@/components/ui/WithoutInsets";

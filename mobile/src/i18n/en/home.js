@@ -7,6 +7,8 @@ export default {
   },
   greetingWithName: "%{greeting}, %{name}",
   attention: "Needs your attention",
+  showMore: "Show more",
+  hiddenCount: { one: "1 more item", other: "%{count} more items" },
   upToDate: "You are up to date",
   upToDateHint: "New revisions and bulletins appear here.",
   manuals: "Your manuals",
