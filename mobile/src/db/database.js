@@ -19,9 +19,17 @@ function convertToCamelCase(columnName) {
   return columnName.replace(/_([a-z0-9])/g, (_match, character) => character.toUpperCase());
 }
 
+// Index loops, because an interpreter pays for each callback and iterator, once for every value.
 function convertRows(rows) {
-  const keyPairs = Object.keys(rows[0] ?? {}).map((column) => [column, convertToCamelCase(column)]);
-  return rows.map((row) => Object.fromEntries(keyPairs.map(([column, key]) => [key, row[column]])));
+  const columns = Object.keys(rows[0] ?? {});
+  const keys = columns.map(convertToCamelCase);
+  return rows.map((row) => {
+    const convertedRow = {};
+    for (let index = 0; index < keys.length; index += 1) {
+      convertedRow[keys[index]] = row[columns[index]];
+    }
+    return convertedRow;
+  });
 }
 
 function convertParams(params = []) {

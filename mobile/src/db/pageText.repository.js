@@ -69,16 +69,21 @@ export async function listLabelledPageTexts(database, revisionId, pages) {
   return rows.map((row) => ({ ...parsePageText(row), label: row.label }));
 }
 
-/** Returns the pages of `revisionIds` that match an FTS5 expression, in page order. */
-export function listMatchingPages(database, revisionIds, matchExpression) {
+/**
+ * Returns `{ revisionId, pages }` for each of `revisionIds` that matches an FTS5 expression. The
+ * pages are one JSON value, because a common word matches thousands of rows.
+ */
+export async function listMatchingPages(database, revisionIds, matchExpression) {
   // CROSS JOIN keeps the FTS5 table as the outer loop, so that the expression is evaluated once.
-  return database.getAll(
-    `SELECT revision_id, page, outline_terms, heading_terms
+  const rows = await database.getAll(
+    `SELECT revision_id, json_group_array(
+       json_object('page', page, 'outlineTerms', outline_terms, 'headingTerms', heading_terms)) AS pages
      FROM page_search CROSS JOIN page_texts ON page_texts.id = page_search.rowid
      WHERE page_search MATCH ? AND revision_id IN (SELECT value FROM json_each(?))
-     ORDER BY page`,
+     GROUP BY revision_id`,
     [matchExpression, JSON.stringify(revisionIds)],
   );
+  return rows.map(({ revisionId, pages }) => ({ revisionId, pages: JSON.parse(pages) }));
 }
 
 export function listPagesWithoutText(database, revisionId) {

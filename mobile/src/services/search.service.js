@@ -7,9 +7,10 @@ import {
   listPagesWithoutText,
 } from "@/db/pageText.repository";
 import { createSnippet } from "@/utils/search/createSnippet";
-import { findPageMatches } from "@/utils/search/findPageMatches";
-import { scoreHeadings } from "@/utils/search/headings";
+import { findTextMatches } from "@/utils/search/findPageMatches";
+import { createHeadingScorer } from "@/utils/search/headings";
 import { buildMatchExpression, MATCH_MODE, parseQuery } from "@/utils/search/parseQuery";
+import { getWordBoxAtOffset, listLineRanges } from "@/utils/text/pageWords";
 import { findSectionTitle } from "@/utils/text/sections";
 
 import { listLibrary } from "./library.service";
@@ -17,7 +18,7 @@ import { listLibrary } from "./library.service";
 export const LIBRARY_RESULTS_PER_DOCUMENT = 3;
 export const RESULT_BATCH_SIZE = 20;
 
-/** Returns `{ matchMode, hits }` for each of `revisionIds`, with the hits in page order. */
+/** Returns `{ matchMode, hits }` for each of `revisionIds`. */
 async function findHits(database, revisionIds, query) {
   const results = revisionIds.map(() => ({ matchMode: MATCH_MODE.PHRASE, hits: [] }));
   for (const matchMode of [MATCH_MODE.PHRASE, MATCH_MODE.ALL_WORDS]) {
@@ -26,15 +27,11 @@ async function findHits(database, revisionIds, query) {
     const pendingIds = revisionIds.filter((_, index) => results[index].hits.length === 0);
     if (clauses.length < minimumClauseCount || pendingIds.length === 0) break;
 
-    const phrases = clauses.flat();
-    for (const row of await listMatchingPages(
-      database,
-      pendingIds,
-      buildMatchExpression(clauses),
-    )) {
-      const result = results[revisionIds.indexOf(row.revisionId)];
-      result.matchMode = matchMode;
-      result.hits.push({ page: row.page, score: scoreHeadings(row, phrases) });
+    const scoreHeadings = createHeadingScorer(clauses.flat());
+    const rows = await listMatchingPages(database, pendingIds, buildMatchExpression(clauses));
+    for (const { revisionId, pages } of rows) {
+      const hits = pages.map((row) => ({ page: row.page, score: scoreHeadings(row) }));
+      results[revisionIds.indexOf(revisionId)] = { matchMode, hits };
     }
   }
   return results;
@@ -44,17 +41,24 @@ function rankHits(hits) {
   return [...hits].sort((a, b) => b.score - a.score || a.page - b.page);
 }
 
+/** Returns the first match that starts in a heading, or else the first match. */
+function findMainMatch({ text, headingLines }, matches) {
+  const headings = listLineRanges(text).filter((_, lineIndex) => headingLines.includes(lineIndex));
+  const headingMatch = matches.find((match) =>
+    headings.some(({ start, end }) => match.start >= start && match.start < end),
+  );
+  return headingMatch ? { ...headingMatch, isHeading: true } : matches[0];
+}
+
 function createResult(pageText, outline, search) {
-  const matches = findPageMatches(pageText, search);
-  const mainMatch = matches.find((match) => match.isHeading) ?? matches[0];
   const { page, label, text } = pageText;
+  const matches = findTextMatches(text, search);
+  const mainMatch = findMainMatch(pageText, matches);
+  const [, top] = getWordBoxAtOffset(pageText, mainMatch.start);
   return {
     page,
     label,
-    section: findSectionTitle(outline, pageText, {
-      offset: mainMatch.start,
-      top: mainMatch.boxes[0][1],
-    }),
+    section: findSectionTitle(outline, pageText, { offset: mainMatch.start, top }),
     snippet: createSnippet(text, matches, mainMatch),
   };
 }
@@ -72,7 +76,7 @@ async function loadResults(database, revisionId, hits, search) {
 /** Returns the matching page numbers of a revision in ascending order, for stepping through them. */
 export async function findMatchingPages({ database }, { revisionId, query }) {
   const [{ matchMode, hits }] = await findHits(database, [revisionId], query);
-  return { matchMode, pages: hits.map((hit) => hit.page) };
+  return { matchMode, pages: hits.map((hit) => hit.page).sort((a, b) => a - b) };
 }
 
 /** Returns one batch of a revision's results, best first, starting at `offset`. */

@@ -43,7 +43,10 @@ async function indexPages(transaction, revisionId, pages, outline) {
  * immutable, so a resumed download skips the pages that are already indexed.
  */
 export async function indexTextRange({ database }, { revisionId, pages }) {
-  const outline = await getOutline(database, revisionId);
+  const pageNumbers = new Set(pages.map(({ page }) => page));
+  const outline = (await getOutline(database, revisionId)).filter(({ page }) =>
+    pageNumbers.has(page),
+  );
   for (let index = 0; index < pages.length; index += PAGES_PER_TRANSACTION) {
     const batch = pages.slice(index, index + PAGES_PER_TRANSACTION);
     await database.transaction((transaction) =>

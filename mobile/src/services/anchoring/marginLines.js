@@ -1,5 +1,4 @@
 // Recognizes running headers and footers, which interrupt a sentence that crosses a page break.
-import { listPageWords } from "@/utils/text/pageWords";
 
 const HEADER_BOTTOM = 0.12;
 const FOOTER_TOP = 0.85;
@@ -12,15 +11,20 @@ const MIN_REPEAT_COUNT = 2;
  * Returns `[lineIndex, signature]` for each line near the top or bottom edge of a page. Lines at
  * the same height that differ only in their numbers have the same signature.
  */
-export function listEdgeLines(pageText) {
-  const lines = pageText.text.split("\n");
-  return listPageWords(pageText)
-    .filter((word, index, words) => word.lineIndex !== words[index - 1]?.lineIndex)
-    .filter(({ box }) => box[3] < HEADER_BOTTOM || box[1] > FOOTER_TOP)
-    .map(({ box, lineIndex }) => [
-      lineIndex,
-      `${Math.round(box[3] * VERTICAL_STEP_COUNT)} ${lines[lineIndex].replace(PAGE_NUMBER, "#")}`,
-    ]);
+export function listEdgeLines({ text, boxes }) {
+  if (text === "") return [];
+  const edgeLines = [];
+  let firstWordIndex = 0;
+  text.split("\n").forEach((line, lineIndex) => {
+    const top = boxes[firstWordIndex * 4 + 1];
+    const bottom = boxes[firstWordIndex * 4 + 3];
+    if (bottom < HEADER_BOTTOM || top > FOOTER_TOP) {
+      const step = Math.round(bottom * VERTICAL_STEP_COUNT);
+      edgeLines.push([lineIndex, `${step} ${line.replace(PAGE_NUMBER, "#")}`]);
+    }
+    firstWordIndex += line.split(" ").length;
+  });
+  return edgeLines;
 }
 
 /** Returns the indexes of the edge lines of `pages[pageIndex]` that its neighbours repeat. */

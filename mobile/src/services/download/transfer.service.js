@@ -1,8 +1,6 @@
 // Resumable, verified file downloads, for page images, text and lesson media alike. A file reaches
 // its path only after its hash matches, so a file that exists is a file that is done.
 
-import pLimit from "p-limit";
-
 import { ERROR_CATEGORY, isRetryable } from "@/api/apiError";
 import { FILE_ERROR } from "@/utils/fileErrors";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
@@ -14,7 +12,7 @@ export const INCOMING_DIRECTORY = "incoming";
 /** Downloads leave this much free, so that a note or a report can still be saved. */
 export const RESERVED_BYTE_COUNT = 20_000_000;
 
-const CONCURRENT_DOWNLOAD_COUNT = 4;
+export const CONCURRENT_DOWNLOAD_COUNT = 4;
 const FILE_CHECKS_PER_SLICE = 100;
 
 /** A failure of the content or the disk. `code` is "storage_full", "corrupt" or "unavailable". */
@@ -86,8 +84,7 @@ async function downloadUntilFailure(context, files, { signal, onByteCountChange 
   const remainingFiles = new Set(files);
   let firstError = null;
 
-  async function downloadUnlessFailed(file) {
-    if (firstError) return;
+  async function downloadAndRecord(file) {
     let receivedByteCount = 0;
     const onProgress = (byteCount) => {
       onByteCountChange(byteCount - receivedByteCount);
@@ -102,8 +99,13 @@ async function downloadUntilFailure(context, files, { signal, onByteCountChange 
     }
   }
 
-  const limit = pLimit(CONCURRENT_DOWNLOAD_COUNT);
-  await Promise.all(files.map((file) => limit(downloadUnlessFailed, file)));
+  // Queueing a promise for each of thousands of files at once would block the JavaScript thread.
+  let nextIndex = 0;
+  async function runWorker() {
+    while (!firstError && nextIndex < files.length) await downloadAndRecord(files[nextIndex++]);
+  }
+
+  await Promise.all(Array.from({ length: CONCURRENT_DOWNLOAD_COUNT }, runWorker));
   return { error: firstError, remainingFiles: [...remainingFiles] };
 }
 

@@ -17,8 +17,10 @@ function isPhraseAt(tokens, firstIndex, { terms, isPrefix }) {
 function findPhraseRanges(tokens, phrase) {
   const ranges = [];
   const lastOffset = phrase.terms.length - 1;
+  const firstCharacter = phrase.terms[0][0];
   for (let index = 0; index + lastOffset < tokens.length; index += 1) {
-    if (isPhraseAt(tokens, index, phrase)) {
+    // The first character rejects most tokens without a function call.
+    if (tokens[index].term[0] === firstCharacter && isPhraseAt(tokens, index, phrase)) {
       ranges.push({ start: tokens[index].start, end: tokens[index + lastOffset].end });
     }
   }
