@@ -22,7 +22,7 @@ const describeBytes = (bytes) => ({ sha256: calculateSha256(bytes), byteCount: b
  * @param {(string | object)[]} pages Each page's text, or `{ text, label, headingLines, links }`.
  *   Pages with the same text have the same image.
  */
-export function createRevisionContent(pages, outline = []) {
+export function createRevisionContent(pages, outline = [], rangePageCount = PAGES_PER_TEXT_RANGE) {
   const imageBySha256 = new Map();
   const pageTexts = [];
   const manifestPages = pages.map((source, index) => {
@@ -52,8 +52,8 @@ export function createRevisionContent(pages, outline = []) {
 
   const textByFirstPage = new Map();
   const textRanges = [];
-  for (let index = 0; index < pages.length; index += PAGES_PER_TEXT_RANGE) {
-    const rangePages = pageTexts.slice(index, index + PAGES_PER_TEXT_RANGE);
+  for (let index = 0; index < pages.length; index += rangePageCount) {
+    const rangePages = pageTexts.slice(index, index + rangePageCount);
     const bytes = Buffer.from(JSON.stringify({ pages: rangePages }));
     textByFirstPage.set(index + 1, bytes);
     textRanges.push({

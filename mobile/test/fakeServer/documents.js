@@ -27,10 +27,10 @@ export function installDocuments(server) {
   }
 
   /** Returns the revision. `pages` is as in createRevisionContent. */
-  function publishRevision(document, { pages, outline, ...fields } = {}) {
+  function publishRevision(document, { pages, outline, rangePageCount, ...fields } = {}) {
     const version = fields.version ?? String(document.revisions.length + 1);
     const defaultPages = [1, 2, 3].map((page) => `${document.title} ${version} page ${page}`);
-    const content = createRevisionContent(pages ?? defaultPages, outline);
+    const content = createRevisionContent(pages ?? defaultPages, outline, rangePageCount);
     publicationCount += 1;
     const revision = {
       id: randomUUID(),
