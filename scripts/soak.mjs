@@ -76,7 +76,7 @@ for (let seed = firstSeed; seed < firstSeed + sequenceCount; seed += 1) {
     numRuns: 1,
     endOnFailure: true,
   });
-  console.log(`Seed ${seed}:`, failed ? errorInstance : "passed");
+  console.log(`Seed ${seed}:`, failed ? errorInstance.stack : "passed");
   failureCount += Number(failed);
   removeTemporaryDirectories();
 }

@@ -34,7 +34,8 @@ export async function startServers({ databaseSuffix, directory }) {
     ),
     server: createProcess(
       "server",
-      `poetry run uvicorn config.asgi:application --port ${serverPort}`,
+      // The model's checks do not retry, so the server must not close a socket that they reuse.
+      `poetry run uvicorn config.asgi:application --port ${serverPort} --timeout-keep-alive 3600`,
       serverPort,
     ),
     worker: createProcess("worker", "poetry run celery -A config worker --concurrency 1"),
