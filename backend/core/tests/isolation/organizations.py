@@ -1,10 +1,13 @@
 """The two organizations of the isolation test, and one sample row of each of their models."""
 
+from functools import cache
 from io import BytesIO
+from unittest.mock import patch
 from uuid import uuid4
 
 from django.apps import apps
 from django.core.management import call_command
+from django.db import connection
 from django.utils import timezone
 
 from accounts.models import CustodianRequest, Organization, User
@@ -40,9 +43,15 @@ def create_own_content(organization):
     create_published_bulletin(organization)
 
 
+def create_sample_pdf(sample, version):
+    return create_pdf([f"{sample.title} limit {version} kt"])
+
+
 def create_foreign_organization(own_organization):
     """Load the sample organization, which has every feature, and add what crew would send."""
-    call_command("seed", verbosity=0)
+    # Rendering the real sample manuals would add time and no table.
+    with patch("dev.seeding.documents.build_manual_pdf", create_sample_pdf):
+        call_command("seed", verbosity=0)
     organization = Organization.objects.exclude(pk=own_organization.pk).get()
     assignment = list_rows(AssignmentEvent, organization).order_by("pk").first()
     user, edition = assignment.user, list_rows(Edition, organization).first()
@@ -98,8 +107,18 @@ def list_file_parameters(samples):
     }
 
 
-def dump_rows(organization):
-    return [
-        list(list_rows(model, organization).order_by("pk").values_list())
+@cache
+def build_dump_query(organization):
+    """Compile one query for every table, because the test repeats it after each write."""
+    queries = [
+        list_rows(model, organization).order_by("pk").query.sql_with_params()
         for model in list_owned_models()
     ]
+    columns = [f"ARRAY(SELECT entry::text FROM ({sql}) AS entry)" for sql, _ in queries]
+    return f"SELECT {', '.join(columns)}", [value for _, values in queries for value in values]
+
+
+def dump_rows(organization):
+    with connection.cursor() as cursor:
+        cursor.execute(*build_dump_query(organization))
+        return cursor.fetchone()

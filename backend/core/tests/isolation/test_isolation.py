@@ -31,7 +31,7 @@ class Outcome(NamedTuple):
     status_code: int
     location: str | None
     content: bytes
-    foreign_rows: list | None  # After the request, if it wrote anything.
+    foreign_rows: tuple | None  # After the request, if it wrote anything.
 
 
 def send_probe(probe, clients, foreign_organization):
