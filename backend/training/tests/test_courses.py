@@ -102,7 +102,7 @@ def test_record_keeps_the_assignment_and_its_end(user, course):
 def test_newcomer_is_assigned_a_published_course(course):
     newcomer = UserFactory(organization=course.organization)
 
-    record_user_assignments(user=newcomer)
+    record_user_assignments(users=[newcomer])
 
     assert list_assignment_states(newcomer) == [True]
 

@@ -217,11 +217,17 @@ def test_invalid_attempt_is_refused_and_nothing_is_saved(api_client, edition, ch
 
 def test_attempt_id_of_another_user_is_refused(api_client, edition, organization):
     colleague = UserFactory(organization=organization)
-    record_user_assignments(user=colleague)
+    record_user_assignments(users=[colleague])
     attempts = [build_attempt(edition, 5)]
     post_progress(create_api_client(colleague), edition, attempts=attempts)
 
     assert post_progress(api_client, edition, attempts=attempts).json()["code"] == "duplicate_id"
+
+
+def is_complete_on(day):
+    as_of = datetime(2027, 1, day, tzinfo=UTC)
+    rows = annotate_compliance(AssignmentEvent.objects.all(), as_of=as_of)
+    return rows.get().acked_at is not None
 
 
 def test_completion_counts_in_the_record_from_its_device_time(time_machine, api_client, draft):
@@ -230,11 +236,18 @@ def test_completion_counts_in_the_record_from_its_device_time(time_machine, api_
     time_machine.move_to(datetime(2027, 1, 9, tzinfo=UTC))
     complete_course(api_client, edition)
 
-    def is_complete_on(day):
-        as_of = datetime(2027, 1, day, tzinfo=UTC)
-        return annotate_compliance(AssignmentEvent.objects.all(), as_of=as_of).get().is_acknowledged
-
     assert (is_complete_on(5), is_complete_on(6)) == (False, True)
+
+
+def test_completion_dated_before_the_assignment_counts_from_receipt(
+    time_machine, api_client, draft
+):
+    time_machine.move_to(datetime(2027, 1, 7, tzinfo=UTC))
+    edition = publish_edition(draft)
+    time_machine.move_to(datetime(2027, 1, 9, tzinfo=UTC))
+    complete_course(api_client, edition)
+
+    assert (is_complete_on(8), is_complete_on(10)) == (False, True)
 
 
 def test_console_lists_the_attempts_of_a_course(api_client, console_client, edition):
