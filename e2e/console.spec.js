@@ -6,12 +6,12 @@ import { promisify } from "node:util";
 import { BACKEND_DIRECTORY } from "../scripts/environment.mjs";
 import { publishBulletin } from "./support/bulletins";
 import { exportComplianceRecord } from "./support/compliance";
+import { openDesktopPage } from "./support/desktop";
 import { E2E_ENVIRONMENT } from "./support/environment.mjs";
 import { expect, test } from "./support/fixtures";
 import { waitForEmailedPath } from "./support/mail";
 import { createPdf, publishDocument } from "./support/publishing";
 import { signInAndConnect } from "./support/push";
-import { openDesktopPage } from "./support/reports";
 import { signInToApp, signInToConsole } from "./support/signIn";
 
 const ACCOUNT = { organizationCode: "PETREL", password: "a first day at petrel" };

@@ -1,11 +1,11 @@
 // Safety reports, between the app, the desktop drafts page and the Safety Department's console.
 
 import { queryDatabase } from "./support/database.mjs";
+import { openDesktopPage } from "./support/desktop";
 import { expect, test } from "./support/fixtures";
 import {
   closeReport,
   createDesktopDraft,
-  openDesktopPage,
   openReport,
   openStaffPage,
   replyToReport,

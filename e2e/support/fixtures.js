@@ -3,18 +3,17 @@
 import { test as baseTest, expect } from "@playwright/test";
 
 import { restoreSeedSnapshot } from "./database.mjs";
+import { openDesktopPage } from "./desktop";
 import { Device } from "./Device";
-import { SERVER_URL } from "./environment.mjs";
 import { signInToConsole } from "./signIn";
-
-const DESKTOP_VIEWPORT = { width: 1360, height: 900 };
 
 export const test = baseTest.extend({
   seededDatabase: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
-    async ({}, use) => {
+    async ({ browser }, use) => {
       await restoreSeedSnapshot();
       await use();
+      // A page that stayed open could write to the next test's database.
+      await Promise.all(browser.contexts().map((context) => context.close()));
     },
     { auto: true },
   ],
@@ -27,7 +26,6 @@ export const test = baseTest.extend({
       devices.push(device);
       return device;
     });
-    await Promise.all(devices.map((device) => device.context.close()));
     expect(devices.flatMap((device) => device.uncaughtErrors)).toEqual([]);
   },
 
@@ -36,11 +34,9 @@ export const test = baseTest.extend({
 
   /** A desktop browser page, signed in to the console as the administrator. */
   consolePage: async ({ browser }, use) => {
-    const context = await browser.newContext({ baseURL: SERVER_URL, viewport: DESKTOP_VIEWPORT });
-    const page = await context.newPage();
+    const page = await openDesktopPage(browser);
     await signInToConsole(page);
     await use(page);
-    await context.close();
   },
 });
 

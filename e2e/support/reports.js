@@ -2,7 +2,7 @@
 
 import { expect } from "@playwright/test";
 
-import { SERVER_URL } from "./environment.mjs";
+import { openDesktopPage } from "./desktop";
 import { getCredentials, signInToApp, signInToConsole } from "./signIn";
 
 const FIELD_LABELS = {
@@ -12,11 +12,6 @@ const FIELD_LABELS = {
   dutyHours: "Duty hours",
   tripNumber: "Trip number",
 };
-
-/** A page in a desktop browser of its own. Close it with `page.close()`. */
-export function openDesktopPage(browser) {
-  return browser.newPage({ baseURL: SERVER_URL, viewport: { width: 1360, height: 900 } });
-}
 
 /** A desktop page that is signed in to the console as `accountKey` of logins.json. */
 export async function openStaffPage(browser, accountKey = "safetyOfficer") {
