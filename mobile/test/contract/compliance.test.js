@@ -54,6 +54,9 @@ test.each([getBulletins, getBulletinProgress, getAcknowledgements])(
 );
 
 describe("PUT /bulletins/:id/progress", () => {
+  // Ticks accumulate, and the real server keeps those of the previous test.
+  beforeEach(() => putProgress({ uncheckedItemIds: itemIds }));
+
   test("stores the ticks, without unknown ids", async () => {
     await putProgress({ checkedItemIds: [itemIds[0], randomUUID()] });
 
