@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState, Keyboard, Linking } from "react-native";
 
-import { listReports } from "@/services/reports/reports.service";
 import { NARRATIVE } from "@test/integration/support/reports";
 import { createJpegBytes } from "@test/standIns/FakePhotoPicker";
 import { createSignedInDevice } from "@test/testDevice";
