@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as SystemUI from "expo-system-ui";
 
+import { setDocumentRemoved } from "@/db/document.repository";
 import { listLibrary, removeDocumentFiles } from "@/services/library.service";
 import { createAppStore } from "@/store/createAppStore";
 import { updateSettings } from "@/store/settings.store";
@@ -124,6 +125,20 @@ describe("readiness", () => {
     await renderApp(device, { path: "/readiness" });
 
     await expectText("Pages missing or damaged");
+  });
+
+  test("a removed manual counts as missing before its files are deleted", async () => {
+    const device = await createDevice();
+    const [document] = await device.call(listLibrary);
+    await renderApp(device, { path: "/readiness" });
+    await expectText("Manuals ready offline");
+    const { database, notifyChanged } = device.getContext();
+
+    await setDocumentRemoved(database, document.id, true);
+    notifyChanged(["Library"]);
+
+    await expectText("M200 QRH is not ready offline");
+    expect(screen.getByText("Not on device")).toBeOnTheScreen();
   });
 
   test("Check and repair restores a removed manual", async () => {

@@ -15,6 +15,8 @@ export function TransferStatus({ content, title, isRemoved = false }) {
   const { isOnline } = useSelector(selectSyncStatus);
   const isWifiRequired = useSelector(selectIsWifiRequired);
 
+  // The files of a removed document stay until the next download pass deletes them.
+  if (isRemoved) return <Badge icon="cloud-outline" label={t("library.removed")} />;
   if (content.downloadState === "ready") {
     return <Badge accent="green" icon="checkmark" label={t("library.onDevice")} />;
   }
@@ -36,7 +38,6 @@ export function TransferStatus({ content, title, isRemoved = false }) {
     const label = t(`library.downloadErrors.${content.downloadError}`, { size });
     return <Badge accent="red" icon="alert-circle-outline" label={label} />;
   }
-  if (isRemoved) return <Badge icon="cloud-outline" label={t("library.removed")} />;
   if (isWifiRequired) return <Badge icon="wifi-outline" label={t("library.waitingForWifi")} />;
   if (isOnline) return <Badge icon="time-outline" label={t("library.waiting")} />;
   return <Badge icon="cloud-offline-outline" label={t("library.waitingForConnection")} />;
