@@ -3,18 +3,18 @@ import { randomUUID } from "expo-crypto";
 import { modelName } from "expo-device";
 import { Platform } from "react-native";
 
-import { deviceAppState } from "./deviceAppState";
-import { deviceBackgroundTask } from "./deviceBackgroundTask";
-import { createDeviceCrashReporter } from "./deviceCrashReporter";
-import { deviceDatabases } from "./deviceDatabases";
-import { DeviceDateTimePicker } from "./DeviceDateTimePicker";
-import { deviceDemoContent } from "./deviceDemoContent";
-import { deviceFiles } from "./deviceFiles";
-import { deviceNetwork } from "./deviceNetwork";
-import { devicePhotoPicker } from "./devicePhotoPicker";
-import { createDevicePushService } from "./devicePushService";
-import { deviceSecureStorage } from "./deviceSecureStorage";
-import { DeviceWebPlayer } from "./DeviceWebPlayer";
+import { deviceAppState } from "@/adapters/deviceAppState";
+import { deviceBackgroundTask } from "@/adapters/deviceBackgroundTask";
+import { createDeviceCrashReporter } from "@/adapters/deviceCrashReporter";
+import { deviceDatabases } from "@/adapters/deviceDatabases";
+import { DeviceDateTimePicker } from "@/adapters/DeviceDateTimePicker";
+import { deviceDemoContent } from "@/adapters/deviceDemoContent";
+import { deviceFiles } from "@/adapters/deviceFiles";
+import { deviceNetwork } from "@/adapters/deviceNetwork";
+import { devicePhotoPicker } from "@/adapters/devicePhotoPicker";
+import { createDevicePushService } from "@/adapters/devicePushService";
+import { deviceSecureStorage } from "@/adapters/deviceSecureStorage";
+import { DeviceWebPlayer } from "@/adapters/DeviceWebPlayer";
 
 export function createDeviceAdapters({ serverUrl, sentryDsn }) {
   const adapters = {

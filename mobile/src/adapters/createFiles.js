@@ -1,9 +1,8 @@
 // The files adapter, written once over a small driver: the device, the browser preview and the
 // tests each supply only the primitive file operations.
+import { streamDownload } from "@/adapters/streamDownload";
+import { uploadFile } from "@/adapters/uploadFile";
 import { FILE_ERROR, FileError } from "@/utils/fileErrors";
-
-import { streamDownload } from "./streamDownload";
-import { uploadFile } from "./uploadFile";
 
 /**
  * Every driver function takes a location: `[root, ...segments]`, where root is "durable" or "cache".

@@ -3,8 +3,8 @@
 import { Directory, File, FileMode, Paths, UploadType } from "expo-file-system";
 import { fetch } from "expo/fetch";
 
-import { createFiles } from "./createFiles";
-import { calculateSha256 } from "./sha256";
+import { createFiles } from "@/adapters/createFiles";
+import { calculateSha256 } from "@/adapters/sha256";
 
 // A failed write has no error code for a full disk, and iOS localizes its message. Both systems
 // also refuse writes before the free space reaches zero.

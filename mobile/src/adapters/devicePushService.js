@@ -3,9 +3,8 @@
 import * as Notifications from "expo-notifications";
 import { Linking } from "react-native";
 
+import { openEventSocket } from "@/adapters/eventSocket";
 import { t } from "@/i18n";
-
-import { openEventSocket } from "./eventSocket";
 
 const INSTALLATION_ID_KEY = "installationId";
 

@@ -1,6 +1,10 @@
 import { createTestAdapters } from "@test/standIns/createTestAdapters";
 
-import { HANDSHAKE_TIMEOUT_MS, MAX_RECONNECT_DELAY_MS, openEventSocket } from "./eventSocket";
+import {
+  HANDSHAKE_TIMEOUT_MS,
+  MAX_RECONNECT_DELAY_MS,
+  openEventSocket,
+} from "@/adapters/eventSocket";
 
 let sockets;
 let adapters;

@@ -1,6 +1,5 @@
+import { PROGRESS_TIMEOUT_MS, streamDownload } from "@/adapters/streamDownload";
 import { FILE_ERROR } from "@/utils/fileErrors";
-
-import { PROGRESS_TIMEOUT_MS, streamDownload } from "./streamDownload";
 
 const url = "https://crew.example.com/page";
 

@@ -1,7 +1,6 @@
 // Runs a driver's upload with a progress timeout, which expo-file-system's own upload lacks.
+import { PROGRESS_TIMEOUT_MS } from "@/adapters/streamDownload";
 import { FILE_ERROR, FileError } from "@/utils/fileErrors";
-
-import { PROGRESS_TIMEOUT_MS } from "./streamDownload";
 
 /**
  * Resolves with `{ status, headers, body }` on any HTTP status.

@@ -1,7 +1,6 @@
+import { PROGRESS_TIMEOUT_MS } from "@/adapters/streamDownload";
+import { uploadFile } from "@/adapters/uploadFile";
 import { FILE_ERROR } from "@/utils/fileErrors";
-
-import { PROGRESS_TIMEOUT_MS } from "./streamDownload";
-import { uploadFile } from "./uploadFile";
 
 const url = "https://crew.example.com/upload";
 

@@ -1,7 +1,7 @@
 // Sign-in, sign-out, the account's profile and this device's status.
 
-/** @import { ApiClient } from "./client" */
-/** @import { components } from "./schema" */
+/** @import { ApiClient } from "@/api/client" */
+/** @import { components } from "@/api/schema" */
 
 // Sign-out is local either way, so the user does not wait for the full request timeout.
 const LOGOUT_TIMEOUT_MS = 4_000;

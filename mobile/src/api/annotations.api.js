@@ -1,7 +1,7 @@
 // The user's highlights, notes and binder tabs.
 
-/** @import { ApiClient } from "./client" */
-/** @import { components } from "./schema" */
+/** @import { ApiClient } from "@/api/client" */
+/** @import { components } from "@/api/schema" */
 
 /**
  * @param {ApiClient} api

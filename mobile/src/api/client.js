@@ -40,7 +40,7 @@ function parseJsonBody(text) {
  * @param {string} options.serverUrl
  * @param {() => Promise<string | null>} [options.getToken]
  * @param {AbortSignal} [options.signal] Aborts every request when the session closes.
- * @param {(error: import("./apiError").ApiError) => void} [options.onAccessError]
+ * @param {(error: import("@/api/apiError").ApiError) => void} [options.onAccessError]
  */
 export function createApiClient({
   serverUrl,

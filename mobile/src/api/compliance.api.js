@@ -1,7 +1,7 @@
 // Bulletins, the user's progress in them, and acknowledgements.
 
-/** @import { ApiClient } from "./client" */
-/** @import { components } from "./schema" */
+/** @import { ApiClient } from "@/api/client" */
+/** @import { components } from "@/api/schema" */
 
 /**
  * @param {ApiClient} api

@@ -1,7 +1,7 @@
 // Documents, and the manifest, text and page images of a revision.
 
-/** @import { ApiClient } from "./client" */
-/** @import { components } from "./schema" */
+/** @import { ApiClient } from "@/api/client" */
+/** @import { components } from "@/api/schema" */
 
 /**
  * @param {ApiClient} api

@@ -1,7 +1,7 @@
 // Newsletters, and which of them the user has read.
 
-/** @import { ApiClient } from "./client" */
-/** @import { components } from "./schema" */
+/** @import { ApiClient } from "@/api/client" */
+/** @import { components } from "@/api/schema" */
 
 /**
  * @param {ApiClient} api

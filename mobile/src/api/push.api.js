@@ -1,6 +1,6 @@
 // The push token of this device.
 
-/** @param {import("./client").ApiClient} api */
+/** @param {import("@/api/client").ApiClient} api */
 export function putPushToken(api, pushToken) {
   return api.request({
     method: "put",

@@ -1,7 +1,7 @@
 // The user's safety reports, with their photos and replies.
 
-/** @import { ApiClient } from "./client" */
-/** @import { components } from "./schema" */
+/** @import { ApiClient } from "@/api/client" */
+/** @import { components } from "@/api/schema" */
 
 export function getAttachmentUrl(reportId, key) {
   return `/reports/${reportId}/attachments/${key}`;

@@ -1,7 +1,7 @@
 // Courses, their media, and the user's progress in them.
 
-/** @import { ApiClient } from "./client" */
-/** @import { components } from "./schema" */
+/** @import { ApiClient } from "@/api/client" */
+/** @import { components } from "@/api/schema" */
 
 /**
  * @param {ApiClient} api

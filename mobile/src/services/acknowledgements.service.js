@@ -14,7 +14,7 @@ import { mergeUserRecords } from "@/services/sync/pull.service";
 
 const TAGS = ["Library", "Bulletins"];
 
-/** @type {import("./sync/outbox.service").OutboxKind} */
+/** @type {import("@/services/sync/outbox.service").OutboxKind} */
 export const acknowledgementKind = {
   name: "ack",
   collection: "acks",
@@ -53,7 +53,7 @@ async function queueAcknowledgement(context, transaction, acknowledgement) {
   });
 }
 
-/** @type {import("./sync/pull.service").Collection} */
+/** @type {import("@/services/sync/pull.service").Collection} */
 export const acknowledgementsCollection = {
   name: "acks",
   tags: TAGS,

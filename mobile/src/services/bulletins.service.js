@@ -29,7 +29,7 @@ function mergeChanges(previous, next) {
   };
 }
 
-/** @type {import("./sync/outbox.service").OutboxKind} */
+/** @type {import("@/services/sync/outbox.service").OutboxKind} */
 export const bulletinProgressKind = {
   name: "bulletinProgress",
   collection: "bulletin-progress",
@@ -57,7 +57,7 @@ async function queueProgress(context, transaction, bulletin, changes) {
   });
 }
 
-/** @type {import("./sync/pull.service").Collection} */
+/** @type {import("@/services/sync/pull.service").Collection} */
 export const bulletinsCollection = {
   name: "bulletins",
   tags: TAGS,
@@ -66,7 +66,7 @@ export const bulletinsCollection = {
   applySnapshot: (transaction, { items }) => replaceBulletins(transaction, items),
 };
 
-/** @type {import("./sync/pull.service").Collection} */
+/** @type {import("@/services/sync/pull.service").Collection} */
 export const bulletinProgressCollection = {
   name: "bulletin-progress",
   tags: TAGS,

@@ -7,7 +7,7 @@ import { listReadableRevisionIds } from "@/db/document.repository";
 /**
  * Returns the job that ends each download pass, and so each sync. The server keeps only the date,
  * so the job sends once a day and whenever the revisions change.
- * @returns {import("./download/downloadWorker").DownloadJob}
+ * @returns {import("@/services/download/downloadWorker").DownloadJob}
  */
 export function createDeviceStatusJob() {
   let sentStatusKey = null;

@@ -6,7 +6,7 @@ import { listDocuments, replaceDocuments, setDocumentRemoved } from "@/db/docume
 import { listRevisionNotifications } from "@/services/notifications.service";
 import { describeDocument } from "@/utils/revisions";
 
-/** @type {import("./sync/pull.service").Collection} */
+/** @type {import("@/services/sync/pull.service").Collection} */
 export const documentsCollection = {
   name: "documents",
   tags: ["Library"],

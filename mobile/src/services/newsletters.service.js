@@ -12,7 +12,7 @@ import { mergeUserRecords } from "@/services/sync/pull.service";
 
 const TAGS = ["Newsletters"];
 
-/** @type {import("./sync/outbox.service").OutboxKind} */
+/** @type {import("@/services/sync/outbox.service").OutboxKind} */
 export const newsletterReadKind = {
   name: "newsletterRead",
   collection: "newsletter-reads",
@@ -30,7 +30,7 @@ function queueRead(context, transaction, { id, title, readAt }) {
   });
 }
 
-/** @type {import("./sync/pull.service").Collection} */
+/** @type {import("@/services/sync/pull.service").Collection} */
 export const newslettersCollection = {
   name: "newsletters",
   tags: TAGS,
@@ -38,7 +38,7 @@ export const newslettersCollection = {
   applySnapshot: (transaction, { items }) => replaceNewsletters(transaction, items),
 };
 
-/** @type {import("./sync/pull.service").Collection} */
+/** @type {import("@/services/sync/pull.service").Collection} */
 export const newsletterReadsCollection = {
   name: "newsletter-reads",
   tags: TAGS,

@@ -6,14 +6,13 @@ import {
   listMatchingPages,
   listPagesWithoutText,
 } from "@/db/pageText.repository";
+import { listLibrary } from "@/services/library.service";
 import { createSnippet } from "@/utils/search/createSnippet";
 import { findTextMatches } from "@/utils/search/findPageMatches";
 import { createHeadingScorer } from "@/utils/search/headings";
 import { buildMatchExpression, MATCH_MODE, parseQuery } from "@/utils/search/parseQuery";
 import { getWordBoxAtOffset, listLineRanges } from "@/utils/text/pageWords";
 import { findSectionTitle } from "@/utils/text/sections";
-
-import { listLibrary } from "./library.service";
 
 export const LIBRARY_RESULTS_PER_DOCUMENT = 3;
 export const RESULT_BATCH_SIZE = 20;

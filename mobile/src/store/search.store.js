@@ -6,8 +6,7 @@ import {
   searchRevision,
 } from "@/services/search.service";
 import { getPageText } from "@/services/searchIndex.service";
-
-import { createQueryFn, serviceApi } from "./serviceApi";
+import { createQueryFn, serviceApi } from "@/store/serviceApi";
 
 // Every keystroke and every page scrolled past makes a cache entry, so they are dropped early.
 const SHORT_LIVED = { providesTags: ["Library"], keepUnusedDataFor: 5 };

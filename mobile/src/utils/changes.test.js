@@ -1,6 +1,6 @@
 import { createChange } from "@test/factories/changes";
 
-import { findAnnotationOnChange, listSkippedRevisions } from "./changes";
+import { findAnnotationOnChange, listSkippedRevisions } from "@/utils/changes";
 
 function createAnnotation(firstWord, lastWord, fields) {
   const ranges = [{ page: 1, firstWord, lastWord }];

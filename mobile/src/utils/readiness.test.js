@@ -1,5 +1,5 @@
-import { assessReadiness, MAX_CONTACT_AGE_MS } from "./readiness";
-import { describeDocument } from "./revisions";
+import { assessReadiness, MAX_CONTACT_AGE_MS } from "@/utils/readiness";
+import { describeDocument } from "@/utils/revisions";
 
 const NOW = new Date("2027-01-10T12:00:00Z");
 const MINUTE_MS = 60_000;

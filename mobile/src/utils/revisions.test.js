@@ -1,4 +1,4 @@
-import { describeDocument, listRequiredRevisions } from "./revisions";
+import { describeDocument, listRequiredRevisions } from "@/utils/revisions";
 
 const NOW = new Date("2026-06-15T12:00:00Z");
 

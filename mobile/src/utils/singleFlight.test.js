@@ -1,4 +1,4 @@
-import { createSingleFlight } from "./singleFlight";
+import { createSingleFlight } from "@/utils/singleFlight";
 
 test("requests during a run share one further run", async () => {
   const runTask = jest.fn(async () => {});

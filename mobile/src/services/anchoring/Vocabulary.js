@@ -1,5 +1,5 @@
 // Gives each distinct word key a small integer, so that comparing words is comparing numbers.
-import { getWordKey } from "./words";
+import { getWordKey } from "@/services/anchoring/words";
 
 const UNKNOWN_WORD_ID = -1;
 

@@ -2,14 +2,14 @@
 // each word occurs. A position is an index into that sequence, and a span is `{ start, end }`: the
 // positions from `start` up to, but excluding, `end`. Only numbers are stored for each word, because
 // a large manual has millions.
-import { Vocabulary } from "./Vocabulary";
+import { Vocabulary } from "@/services/anchoring/Vocabulary";
 import {
   canContinueWord,
   countParts,
   hasDividedWord,
   hasTrailingHyphen,
   splitWords,
-} from "./words";
+} from "@/services/anchoring/words";
 
 const SECTION_NUMBER = /^[\d.\s-]+/;
 // Equal to no word id, the id of an unknown word included.

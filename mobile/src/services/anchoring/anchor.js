@@ -1,16 +1,15 @@
 // An anchor describes a selection or a page well enough to find it in any other revision, on a
 // device that may never have held the one in which it was made.
-import { REVIEW_REASON } from "@/utils/annotationRules";
-
-import { getSurroundingText } from "./sentences";
+import { getSurroundingText } from "@/services/anchoring/sentences";
 import {
   createTextAnchor,
   findContextPage,
   findPageAnchorSpan,
   locateTextAnchor,
-} from "./textAnchor";
+} from "@/services/anchoring/textAnchor";
+import { REVIEW_REASON } from "@/utils/annotationRules";
 
-/** @import { RevisionText } from "./revisionText" */
+/** @import { RevisionText } from "@/services/anchoring/revisionText" */
 /** @import { components } from "@/api/schema" */
 /** @typedef {components["schemas"]["Anchor"]} Anchor */
 

@@ -1,13 +1,12 @@
 import * as fc from "fast-check";
 
+import { createAnchor, locateAnchor } from "@/services/anchoring/anchor";
+import { listEdgeLines } from "@/services/anchoring/marginLines";
+import { createRevisionText } from "@/services/anchoring/revisionText";
 import { listPageWords } from "@/utils/text/pageWords";
 import { getRangeText } from "@/utils/text/selection";
 import { findPhraseRange } from "@test/factories/annotations";
 import { createPageText } from "@test/factories/pageText";
-
-import { createAnchor, locateAnchor } from "./anchor";
-import { listEdgeLines } from "./marginLines";
-import { createRevisionText } from "./revisionText";
 
 const INTRODUCTION = "This handbook holds the limits and the checklists for the crew.";
 

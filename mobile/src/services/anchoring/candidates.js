@@ -1,5 +1,5 @@
 // Finds the spans of a revision that an anchor may belong to, and scores each by its context.
-import { getWordKey, splitWords } from "./words";
+import { getWordKey, splitWords } from "@/services/anchoring/words";
 
 /** The number of words that an anchor keeps on each side of its text. */
 export const CONTEXT_WORD_COUNT = 48;

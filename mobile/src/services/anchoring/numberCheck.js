@@ -1,6 +1,6 @@
 // Detects that a number changed in the line or sentence around text that is itself unchanged.
-import { listQuantities } from "./quantities";
-import { labelWords } from "./sentences";
+import { listQuantities } from "@/services/anchoring/quantities";
+import { labelWords } from "@/services/anchoring/sentences";
 
 /** Returns the quantities on each side of the text, nearest first: `all`, and the `related` ones. */
 function listSides(passage) {

@@ -1,5 +1,5 @@
 // Tells the words that state a value from the numbers that only point to other text.
-import { getWordKey } from "./words";
+import { getWordKey } from "@/services/anchoring/words";
 
 const matchAny = (alternatives) => new RegExp(`^(?:${alternatives.join("|")})$`);
 

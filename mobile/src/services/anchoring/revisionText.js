@@ -1,12 +1,11 @@
 // Loads the words of a stored revision for anchoring. The last revision used stays in memory,
 // because a user who makes one highlight usually makes another.
-import { listPageLines } from "@/db/pageText.repository";
 import { listPageHashes } from "@/db/anchoredItem.repository";
+import { listPageLines } from "@/db/pageText.repository";
+import { findMarginLines } from "@/services/anchoring/marginLines";
+import { mapInSlices } from "@/services/anchoring/timeSlicer";
+import { WordIndex } from "@/services/anchoring/WordIndex";
 import { ServiceError } from "@/services/serviceError";
-
-import { findMarginLines } from "./marginLines";
-import { mapInSlices } from "./timeSlicer";
-import { WordIndex } from "./WordIndex";
 
 const PAGES_PER_QUERY = 50;
 const NEARBY_PAGE_COUNT = 3;

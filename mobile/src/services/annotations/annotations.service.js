@@ -1,11 +1,15 @@
 // Highlights and notes, in one document and across the library.
 import { listDocumentIds } from "@/db/anchoredItem.repository";
+import {
+  createTarget,
+  listItems,
+  requireItem,
+  saveAnchoredItem,
+} from "@/services/annotations/items.service";
+import { queueItem } from "@/services/annotations/itemSync.service";
 import { listLibrary } from "@/services/library.service";
 import { ServiceError } from "@/services/serviceError";
 import { validateNoteBody } from "@/utils/annotationRules";
-
-import { createTarget, listItems, requireItem, saveAnchoredItem } from "./items.service";
-import { queueItem } from "./itemSync.service";
 
 function checkBody(body, isRequired) {
   const message = validateNoteBody(body, { isRequired });

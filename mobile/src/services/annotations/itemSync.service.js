@@ -34,7 +34,7 @@ async function applyServerRecord(transaction, record) {
   return saveItem(transaction, { kind: "tab", ...record });
 }
 
-/** @returns {import("../sync/outbox.service").OutboxKind} */
+/** @returns {import("@/services/sync/outbox.service").OutboxKind} */
 function createOutboxKind({ name, collection, post, remove }) {
   return {
     name,
@@ -96,7 +96,7 @@ export async function queueDeletion(context, transaction, item) {
   await dispatchItemMutation(context, transaction, item, { isDeleted: true });
 }
 
-/** @returns {import("../sync/pull.service").Collection} */
+/** @returns {import("@/services/sync/pull.service").Collection} */
 function createCollection({ name, fetchSnapshot, isTab }) {
   return {
     name,

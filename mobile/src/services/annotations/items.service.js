@@ -8,12 +8,11 @@ import {
 import { getRevision } from "@/db/document.repository";
 import { createAnchor } from "@/services/anchoring/anchor";
 import { loadRevisionText } from "@/services/anchoring/revisionText";
+import { queueDeletion, queueItem } from "@/services/annotations/itemSync.service";
+import { reanchorItems } from "@/services/annotations/reanchoring.service";
 import { ServiceError } from "@/services/serviceError";
 import { MAX_ANCHOR_TEXT_LENGTH } from "@/utils/annotationRules";
 import { formatPassage } from "@/utils/text/formatPassage";
-
-import { queueDeletion, queueItem } from "./itemSync.service";
-import { reanchorItems } from "./reanchoring.service";
 
 export async function requireItem(database, id) {
   const item = await getItem(database, id);

@@ -1,10 +1,14 @@
 // The binder tabs of a document.
 import { getItem, getNextTabOrder } from "@/db/anchoredItem.repository";
+import {
+  createTarget,
+  listItems,
+  requireItem,
+  saveAnchoredItem,
+} from "@/services/annotations/items.service";
+import { queueItem } from "@/services/annotations/itemSync.service";
 import { ServiceError } from "@/services/serviceError";
 import { TAB_COLORS, validateTabLabel } from "@/utils/annotationRules";
-
-import { createTarget, listItems, requireItem, saveAnchoredItem } from "./items.service";
-import { queueItem } from "./itemSync.service";
 
 function parseAppearance({ label, color }) {
   const message = validateTabLabel(label);

@@ -1,4 +1,4 @@
-import { shiftDates } from "./shiftDates";
+import { shiftDates } from "@/services/demo/shiftDates";
 
 const TIMES = { recordedAt: "2027-01-01T12:00:00.000Z", now: new Date("2028-03-01T00:30:00Z") };
 

@@ -1,11 +1,10 @@
 // Runs the download jobs of one account, one pass at a time, so that a removal never races a
 // download of the same files. It is separate from sync: a large manual must not delay the outbox.
 
+import { INCOMING_DIRECTORY } from "@/services/download/transfer.service";
 import { calculateRetryDelay } from "@/services/sync/retryPolicy";
 import { logError } from "@/utils/logError";
 import { createSingleFlight } from "@/utils/singleFlight";
-
-import { INCOMING_DIRECTORY } from "./transfer.service";
 
 /**
  * @typedef {object} DownloadJob

@@ -10,19 +10,18 @@ import {
   saveManifest,
 } from "@/db/manifest.repository";
 import { reanchorItems } from "@/services/annotations/reanchoring.service";
-import { listLibrary } from "@/services/library.service";
-import { indexTextRange } from "@/services/searchIndex.service";
-import { listRequiredRevisions } from "@/utils/revisions";
-
-import { listPageFiles, removeUnusedRevisions } from "./revisionStorage.service";
-import { isConnectionLost, runTrackedDownload } from "./trackedDownload.service";
+import { listPageFiles, removeUnusedRevisions } from "@/services/download/revisionStorage.service";
+import { isConnectionLost, runTrackedDownload } from "@/services/download/trackedDownload.service";
 import {
   DownloadError,
   downloadFile,
   downloadFiles,
   INCOMING_DIRECTORY,
   sumByteCounts,
-} from "./transfer.service";
+} from "@/services/download/transfer.service";
+import { listLibrary } from "@/services/library.service";
+import { indexTextRange } from "@/services/searchIndex.service";
+import { listRequiredRevisions } from "@/utils/revisions";
 
 const MANIFEST_FORMAT_VERSION = 1;
 
@@ -72,7 +71,7 @@ async function downloadContent(context, revisionId, { signal, onProgress }) {
   }
 }
 
-/** @type {import("./downloadWorker").DownloadJob["download"]} */
+/** @type {import("@/services/download/downloadWorker").DownloadJob["download"]} */
 export async function downloadRequiredRevisions(context, signal) {
   const revisions = listRequiredRevisions(await listLibrary(context));
   let isComplete = true;

@@ -17,11 +17,10 @@ import {
   resetIndexedTextRanges,
 } from "@/db/manifest.repository";
 import { carryReadingPositions } from "@/services/annotations/reanchoring.service";
+import { findMissingFiles } from "@/services/download/transfer.service";
 import { getPagePath, listLibrary } from "@/services/library.service";
 import { deleteRevisionIndex } from "@/services/searchIndex.service";
 import { listRetainedRevisionIds } from "@/utils/revisions";
-
-import { findMissingFiles } from "./transfer.service";
 
 function describePageFile(revisionId, image) {
   return {
@@ -31,7 +30,7 @@ function describePageFile(revisionId, image) {
   };
 }
 
-/** @returns {Promise<import("./transfer.service").RemoteFile[]>} */
+/** @returns {Promise<import("@/services/download/transfer.service").RemoteFile[]>} */
 export async function listPageFiles({ database }, revisionId) {
   const images = await listPageImages(database, revisionId);
   return images.map((image) => describePageFile(revisionId, image));

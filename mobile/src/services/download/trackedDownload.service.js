@@ -1,9 +1,8 @@
 // Runs the download of one revision or course, and records its state and progress for the screens.
 
 import { ApiError, ERROR_CATEGORY } from "@/api/apiError";
+import { describeDownloadFailure } from "@/services/download/transfer.service";
 import { logError } from "@/utils/logError";
-
-import { describeDownloadFailure } from "./transfer.service";
 
 /**
  * Returns null when the content is ready, or else the error that stopped it.

@@ -2,11 +2,14 @@
 // next as `{ id, status }`, or null if there is none.
 
 import { deleteStoredReport, getStoredReport, storeReport } from "@/db/report.repository";
+import { queueContent, queueWholeReport, reportKind } from "@/services/reports/reportMutations";
+import {
+  createStoredReport,
+  getPhotoPath,
+  mergeServerReport,
+} from "@/services/reports/reportRecords";
 import { ServiceError } from "@/services/serviceError";
 import { deleteMutations } from "@/services/sync/outbox.service";
-
-import { queueContent, queueWholeReport, reportKind } from "./reportMutations";
-import { createStoredReport, getPhotoPath, mergeServerReport } from "./reportRecords";
 
 const isStillDraft = ({ conflict }) => conflict.code === "version_conflict";
 

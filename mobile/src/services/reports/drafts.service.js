@@ -4,6 +4,16 @@ import { startOfMinute } from "date-fns";
 
 import { listEntityItems } from "@/db/outbox.repository";
 import { getStoredReport, storeReport } from "@/db/report.repository";
+import {
+  photoRemovalKind,
+  queueContent,
+  queueMutation,
+  queueWholeReport,
+  REPORT_SCOPE,
+  reportDeletionKind,
+  reportKind,
+} from "@/services/reports/reportMutations";
+import { createStoredReport } from "@/services/reports/reportRecords";
 import { ServiceError } from "@/services/serviceError";
 import { deleteMutations } from "@/services/sync/outbox.service";
 import {
@@ -13,17 +23,6 @@ import {
   REPORT_TYPES,
 } from "@/utils/reports/content";
 import { validateReport } from "@/utils/reports/validation";
-
-import {
-  photoRemovalKind,
-  queueContent,
-  queueMutation,
-  queueWholeReport,
-  REPORT_SCOPE,
-  reportDeletionKind,
-  reportKind,
-} from "./reportMutations";
-import { createStoredReport } from "./reportRecords";
 
 /**
  * What a form holds. `base` stays as `openDraft` returned it for as long as the form is open.

@@ -5,11 +5,6 @@ import { isRetryable } from "@/api/apiError";
 import { getAttachmentUrl } from "@/api/reports.api";
 import { getStoredReport, listStoredReports, storeReport } from "@/db/report.repository";
 import { downloadFile } from "@/services/download/transfer.service";
-import { ServiceError } from "@/services/serviceError";
-import { deleteMutations } from "@/services/sync/outbox.service";
-import { logError } from "@/utils/logError";
-import { MAX_PHOTO_COUNT } from "@/utils/reports/content";
-
 import {
   deleteStoredPhoto,
   photoKind,
@@ -18,8 +13,12 @@ import {
   queueMutation,
   queuePhoto,
   REPORT_SCOPE,
-} from "./reportMutations";
-import { getPhotoPath, PHOTO_DIRECTORY } from "./reportRecords";
+} from "@/services/reports/reportMutations";
+import { getPhotoPath, PHOTO_DIRECTORY } from "@/services/reports/reportRecords";
+import { ServiceError } from "@/services/serviceError";
+import { deleteMutations } from "@/services/sync/outbox.service";
+import { logError } from "@/utils/logError";
+import { MAX_PHOTO_COUNT } from "@/utils/reports/content";
 
 async function getDraftWithPhotoCapacity(database, reportId) {
   const report = await getStoredReport(database, reportId);

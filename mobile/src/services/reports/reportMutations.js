@@ -14,9 +14,8 @@ import {
   storeReport,
   updateStoredReport,
 } from "@/db/report.repository";
+import { getPhotoPath, mergeServerReport } from "@/services/reports/reportRecords";
 import { CONFLICT_OUTCOME } from "@/services/sync/outbox.service";
-
-import { getPhotoPath, mergeServerReport } from "./reportRecords";
 
 /** @import { OutboxKind } from "@/services/sync/outbox.service" */
 

@@ -8,14 +8,19 @@ import {
   updateStoredReport,
 } from "@/db/report.repository";
 import { t } from "@/i18n";
+import {
+  photoKind,
+  queueReply,
+  replyKind,
+  REPORT_SCOPE,
+  reportKind,
+} from "@/services/reports/reportMutations";
+import { getPhotoPath } from "@/services/reports/reportRecords";
 import { ServiceError } from "@/services/serviceError";
 import { deleteMutations } from "@/services/sync/outbox.service";
 import { CONTENT_FIELDS, removeUnstorableCodePoints } from "@/utils/reports/content";
 import { acceptsReplies, listReportUpdates } from "@/utils/reports/updates";
 import { validateReply } from "@/utils/reports/validation";
-
-import { photoKind, queueReply, replyKind, REPORT_SCOPE, reportKind } from "./reportMutations";
-import { getPhotoPath } from "./reportRecords";
 
 async function describePhoto({ durable }, { key }, failedItem) {
   const path = getPhotoPath(key);

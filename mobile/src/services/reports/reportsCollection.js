@@ -3,11 +3,14 @@
 import { getReports } from "@/api/reports.api";
 import { deleteStoredReport, listStoredReports, storeReport } from "@/db/report.repository";
 import { t } from "@/i18n";
+import { queueReply, queueWholeReport, REPORT_SCOPE } from "@/services/reports/reportMutations";
+import {
+  createStoredReport,
+  listMissingReplies,
+  mergeServerReport,
+} from "@/services/reports/reportRecords";
 import { mergeUserRecords } from "@/services/sync/pull.service";
 import { acceptsReplies, listReportUpdates } from "@/utils/reports/updates";
-
-import { queueReply, queueWholeReport, REPORT_SCOPE } from "./reportMutations";
-import { createStoredReport, listMissingReplies, mergeServerReport } from "./reportRecords";
 
 function convertServerReport(serverReport) {
   return mergeServerReport(createStoredReport({ id: serverReport.id }), serverReport);

@@ -5,12 +5,11 @@ import { ApiError } from "@/api/apiError";
 import { createApiClient } from "@/api/client";
 import { getProperty } from "@/db/property.repository";
 import { createDeviceStatusJob } from "@/services/deviceStatus.service";
+import { getTokenKey } from "@/services/session/deviceAccounts.service";
+import { openLocalContext } from "@/services/session/localContext";
+import { startPushSession } from "@/services/session/pushSession";
 import { enqueueMutation } from "@/services/sync/outbox.service";
 import { createSyncWorker, LAST_SYNCED_AT_KEY } from "@/services/sync/syncWorker";
-
-import { getTokenKey } from "./deviceAccounts.service";
-import { openLocalContext } from "./localContext";
-import { startPushSession } from "./pushSession";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 

@@ -13,7 +13,7 @@ import { DOWNLOAD_JOBS } from "@/services/sync/registry";
  * @param {object} options
  * @param {() => Promise<boolean>} options.canConnect
  * @param {() => Promise<boolean>} options.isWifiRequired
- * @param {import("../download/downloadWorker").DownloadJob[]} [options.finalJobs]
+ * @param {import("@/services/download/downloadWorker").DownloadJob[]} [options.finalJobs]
  */
 export async function openLocalContext(options) {
   const { adapters, clock, events, storageName, canConnect, isWifiRequired } = options;

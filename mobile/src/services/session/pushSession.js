@@ -1,8 +1,7 @@
 // Connects a visible app's account to the PushService: permission, token and the event socket.
 
+import { PUSH_TOKEN_STEP } from "@/services/sync/syncWorker";
 import { logError } from "@/utils/logError";
-
-import { PUSH_TOKEN_STEP } from "../sync/syncWorker";
 
 /** Returns the stop function at once, because the permission prompt waits for the user. */
 export function startPushSession({ context, appState, onPermission }) {

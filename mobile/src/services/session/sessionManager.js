@@ -6,21 +6,20 @@ import pLimit from "p-limit";
 import { getActiveAccount, markNeedsSignIn, updateProfile } from "@/db/account.repository";
 import { openDatabase } from "@/db/database";
 import { DEVICE_MIGRATIONS } from "@/db/migrations/device";
-import { readSettings } from "@/services/settings.service";
-import { createEmitter } from "@/utils/emitter";
-import { logError } from "@/utils/logError";
-
-import { openAccountSession } from "./accountSession";
-import { deleteDemoStorage, openDemoSession } from "./demoSession";
+import { openAccountSession } from "@/services/session/accountSession";
+import { deleteDemoStorage, openDemoSession } from "@/services/session/demoSession";
 import {
   deleteExpiredAccounts,
   getSignOutNotice,
   getTokenKey,
   storeSignIn,
   storeSignOut,
-} from "./deviceAccounts.service";
-import { requestToken, revokeToken } from "./login.service";
-import { countUnsentItems } from "./unsentItems.service";
+} from "@/services/session/deviceAccounts.service";
+import { requestToken, revokeToken } from "@/services/session/login.service";
+import { countUnsentItems } from "@/services/session/unsentItems.service";
+import { readSettings } from "@/services/settings.service";
+import { createEmitter } from "@/utils/emitter";
+import { logError } from "@/utils/logError";
 
 const SYSTEM_CLOCK = { now: () => new Date() };
 

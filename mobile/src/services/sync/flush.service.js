@@ -8,16 +8,15 @@ import {
   listEntityItems,
   updateItem,
 } from "@/db/outbox.repository";
-import { logError } from "@/utils/logError";
-
 import {
   coalescePayloads,
   completeItem,
   CONFLICT_OUTCOME,
   notifyAfterCommit,
-} from "./outbox.service";
-import { getOutboxKind } from "./registry";
-import { calculateRetryDelay, MAX_RETRY_DELAY_MS } from "./retryPolicy";
+} from "@/services/sync/outbox.service";
+import { getOutboxKind } from "@/services/sync/registry";
+import { calculateRetryDelay, MAX_RETRY_DELAY_MS } from "@/services/sync/retryPolicy";
+import { logError } from "@/utils/logError";
 
 // Each of these failures can take a whole timeout. One large upload must not block the others,
 // but after a few in a row the connection itself is down.

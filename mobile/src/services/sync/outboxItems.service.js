@@ -1,10 +1,9 @@
 // The outbox as the user sees it, and what they can do about an item.
 
 import { getItem, listItems, updateItem } from "@/db/outbox.repository";
-
-import { completeItem, notifyAfterCommit } from "./outbox.service";
-import { getOutboxKind } from "./registry";
-import { SYNC_ERROR_ATTEMPT_COUNT } from "./retryPolicy";
+import { completeItem, notifyAfterCommit } from "@/services/sync/outbox.service";
+import { getOutboxKind } from "@/services/sync/registry";
+import { SYNC_ERROR_ATTEMPT_COUNT } from "@/services/sync/retryPolicy";
 
 /** @returns {"queued" | "retrying" | "error" | "failed" | "conflict"} */
 function getDisplayState({ state, attemptCount }) {

@@ -3,8 +3,7 @@
 import { insertNotifications } from "@/db/notification.repository";
 import { listPendingEntityIds } from "@/db/outbox.repository";
 import { getProperty, setProperty } from "@/db/property.repository";
-
-import { getEtagKey } from "./outbox.service";
+import { getEtagKey } from "@/services/sync/outbox.service";
 
 /**
  * @typedef {object} Snapshot
@@ -19,7 +18,7 @@ import { getEtagKey } from "./outbox.service";
  * @property {string[]} tags The query tags to invalidate when the snapshot changed.
  * @property {(api: object, etag: string | null) => Promise<{items: object[], etag: string} | null>} fetchSnapshot
  * @property {(transaction: import("@/db/database").Transaction, snapshot: Snapshot, context: object) => Promise<void>} applySnapshot
- * @property {(items: object[], now: Date) => import("../notifications.service").Notification[]} [listNotifications]
+ * @property {(items: object[], now: Date) => import("@/services/notifications.service").Notification[]} [listNotifications]
  *   Describes every item. Those that this device has not seen before are raised.
  */
 

@@ -42,7 +42,7 @@ import {
 } from "@/services/training/media.service";
 import { progressCollection, progressKind } from "@/services/training/progressSync.service";
 
-/** @type {import("./outbox.service").OutboxKind[]} */
+/** @type {import("@/services/sync/outbox.service").OutboxKind[]} */
 export const OUTBOX_KINDS = [
   acknowledgementKind,
   bulletinProgressKind,
@@ -56,7 +56,7 @@ export const OUTBOX_KINDS = [
 /**
  * In pull order. Acknowledgements come first, so a new device never asks for one twice.
  * Change lists precede documents, whose pull starts the downloads.
- * @type {import("./pull.service").Collection[]}
+ * @type {import("@/services/sync/pull.service").Collection[]}
  */
 export const COLLECTIONS = [
   acknowledgementsCollection,
@@ -75,7 +75,7 @@ export const COLLECTIONS = [
 
 /**
  * In download order.
- * @type {import("../download/downloadWorker").DownloadJob[]}
+ * @type {import("@/services/download/downloadWorker").DownloadJob[]}
  */
 export const DOWNLOAD_JOBS = [
   currentChangeListsJob,

@@ -1,4 +1,4 @@
-import { calculateRetryDelay } from "./retryPolicy";
+import { calculateRetryDelay } from "@/services/sync/retryPolicy";
 
 test("calculateRetryDelay doubles from 30 seconds", () => {
   expect([1, 2, 3].map((count) => calculateRetryDelay(count))).toEqual([30_000, 60_000, 120_000]);

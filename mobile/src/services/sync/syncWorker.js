@@ -6,13 +6,16 @@ import { ApiError, ERROR_CATEGORY } from "@/api/apiError";
 import { clearRetryDelays, getEarliestAttemptTime } from "@/db/outbox.repository";
 import { setProperty } from "@/db/property.repository";
 import { presentPendingNotifications, sendPushToken } from "@/services/notifications.service";
+import { flushOutbox } from "@/services/sync/flush.service";
+import { pullCollection } from "@/services/sync/pull.service";
+import { COLLECTIONS } from "@/services/sync/registry";
+import {
+  calculateRetryDelay,
+  MAX_RETRY_DELAY_MS,
+  MIN_RETRY_DELAY_MS,
+} from "@/services/sync/retryPolicy";
 import { logError } from "@/utils/logError";
 import { createSingleFlight } from "@/utils/singleFlight";
-
-import { flushOutbox } from "./flush.service";
-import { pullCollection } from "./pull.service";
-import { COLLECTIONS } from "./registry";
-import { calculateRetryDelay, MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS } from "./retryPolicy";
 
 export const LAST_SYNCED_AT_KEY = "lastSyncedAt";
 

@@ -12,16 +12,15 @@ import { listItems } from "@/db/outbox.repository";
 import { getQuizSession } from "@/db/quizSession.repository";
 import { sumByteCounts } from "@/services/download/transfer.service";
 import { ServiceError } from "@/services/serviceError";
-import { describeCourse } from "@/utils/training/courses";
-
 import {
   completeCourseIfFinished,
   progressKind,
   queueLessons,
   TRAINING_TAGS,
-} from "./progressSync.service";
+} from "@/services/training/progressSync.service";
+import { describeCourse } from "@/utils/training/courses";
 
-/** @type {import("../sync/pull.service").Collection} */
+/** @type {import("@/services/sync/pull.service").Collection} */
 export const coursesCollection = {
   name: "courses",
   tags: [...TRAINING_TAGS, "CourseMedia"],

@@ -9,9 +9,8 @@ import {
   findMissingFiles,
   sumByteCounts,
 } from "@/services/download/transfer.service";
+import { TRAINING_TAGS } from "@/services/training/progressSync.service";
 import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
-
-import { TRAINING_TAGS } from "./progressSync.service";
 
 const MEDIA_DIRECTORY = "media";
 
@@ -27,7 +26,7 @@ function listMediaFiles(course) {
   return course.media.map((media) => ({ ...media, path: getMediaPath(media) }));
 }
 
-/** @returns {import("../download/transfer.service").RemoteFile[]} */
+/** @returns {import("@/services/download/transfer.service").RemoteFile[]} */
 function listPartFiles(course, media) {
   return media.parts.map((part, index) => ({
     ...part,
@@ -63,7 +62,7 @@ async function downloadMissingMedia(context, course, { signal, onProgress }) {
   for (const file of missingFiles) await joinParts(context, course, file);
 }
 
-/** @type {import("../download/downloadWorker").DownloadJob["download"]} */
+/** @type {import("@/services/download/downloadWorker").DownloadJob["download"]} */
 export async function downloadCourseMedia(context, signal) {
   const courses = await listStoredCourses(context.database);
   let isComplete = true;

@@ -28,7 +28,7 @@ async function mergeProgress(transaction, progress, { clock }) {
   if (completedAt) await saveCourseCompletion(transaction, { courseId, completedAt });
 }
 
-/** @type {import("../sync/outbox.service").OutboxKind} */
+/** @type {import("@/services/sync/outbox.service").OutboxKind} */
 export const progressKind = {
   name: "progress",
   collection: "progress",
@@ -107,7 +107,7 @@ async function requeueLostProgress(context, transaction, course, { items, pendin
   }
 }
 
-/** @type {import("../sync/pull.service").Collection} */
+/** @type {import("@/services/sync/pull.service").Collection} */
 export const progressCollection = {
   name: "progress",
   tags: TRAINING_TAGS,

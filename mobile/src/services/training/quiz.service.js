@@ -9,9 +9,12 @@ import {
   updateQuizSession,
 } from "@/db/quizSession.repository";
 import { ServiceError } from "@/services/serviceError";
+import {
+  completeCourseIfFinished,
+  queueAttempt,
+  TRAINING_TAGS,
+} from "@/services/training/progressSync.service";
 import { countCorrectAnswers, drawQuestions, scoreQuiz } from "@/utils/training/quiz";
-
-import { completeCourseIfFinished, queueAttempt, TRAINING_TAGS } from "./progressSync.service";
 
 /** Returns the unfinished session or else draws one. Returns null if the course is not assigned. */
 export function openQuiz(context, courseId) {

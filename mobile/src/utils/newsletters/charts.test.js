@@ -7,7 +7,7 @@ import {
   groupSeriesIntoCharts,
   listDateLabels,
   listTableRows,
-} from "./charts";
+} from "@/utils/newsletters/charts";
 
 test.each([
   [

@@ -2,7 +2,7 @@ import { crc32 } from "node:zlib";
 
 import * as fc from "fast-check";
 
-import { replacePalette } from "./replacePalette";
+import { replacePalette } from "@/utils/reader/replacePalette";
 
 const SIGNATURE = Buffer.from("89504e470d0a1a0a", "hex");
 

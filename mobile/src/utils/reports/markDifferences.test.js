@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { markDifferences } from "./markDifferences";
+import { markDifferences } from "@/utils/reports/markDifferences";
 
 test("markDifferences marks only the words that the other text lacks", () => {
   expect(markDifferences("Stopped at N4 today", "Stopped at N5 today")).toEqual([

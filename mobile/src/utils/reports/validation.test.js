@@ -1,8 +1,8 @@
 import { t } from "@/i18n";
+import { removeUnstorableCodePoints } from "@/utils/reports/content";
+import { parseDutyHours, validateReply, validateReport } from "@/utils/reports/validation";
 
 import cases from "../../../../backend/reports/tests/validation_cases.json";
-import { removeUnstorableCodePoints } from "./content";
-import { parseDutyHours, validateReply, validateReport } from "./validation";
 
 const expandValue = (value) => (value?.count ? value.repeat.repeat(value.count) : value);
 

@@ -1,9 +1,8 @@
 // Finds where a query occurs on one page, by the same rules as the FTS5 expression.
+import { parseQuery } from "@/utils/search/parseQuery";
+import { listSpellings } from "@/utils/search/spellings";
+import { tokenizeText } from "@/utils/search/tokenizeText";
 import { getLineBoxes, getWordsInRange, listPageWords } from "@/utils/text/pageWords";
-
-import { parseQuery } from "./parseQuery";
-import { listSpellings } from "./spellings";
-import { tokenizeText } from "./tokenizeText";
 
 function isPhraseAt(tokens, firstIndex, { terms, isPrefix }) {
   return terms.every((term, offset) => {

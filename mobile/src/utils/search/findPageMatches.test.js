@@ -1,7 +1,7 @@
 import { createPageText, getWordBox } from "@test/factories/pageText";
 
-import { findPageMatches } from "./findPageMatches";
-import { MATCH_MODE } from "./parseQuery";
+import { findPageMatches } from "@/utils/search/findPageMatches";
+import { MATCH_MODE } from "@/utils/search/parseQuery";
 
 function findBoxes(text, query, matchMode = MATCH_MODE.PHRASE) {
   return findPageMatches(createPageText(text), { query, matchMode }).map((match) => match.boxes);

@@ -1,6 +1,6 @@
 // Ranks a page by its headings, so that a checklist comes before the pages that mention it.
-import { formatTerms, listSpellings } from "./spellings";
-import { tokenizeText } from "./tokenizeText";
+import { formatTerms, listSpellings } from "@/utils/search/spellings";
+import { tokenizeText } from "@/utils/search/tokenizeText";
 
 const SECTION_NUMBER = /^(?:[\d.]+ )+/;
 // An outline entry is the author's own statement of a heading; a bold line is only an inference.

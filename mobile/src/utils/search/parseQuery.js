@@ -1,7 +1,7 @@
 // Turns what the user typed into phrases of normalized terms. No character of the input is an
 // operator: only terms from tokenizeText reach FTS5, each inside a quoted string.
-import { listSpellings } from "./spellings";
-import { JOINT, tokenizeText } from "./tokenizeText";
+import { listSpellings } from "@/utils/search/spellings";
+import { JOINT, tokenizeText } from "@/utils/search/tokenizeText";
 
 export const MAX_QUERY_LENGTH = 200;
 export const MATCH_MODE = { PHRASE: "phrase", ALL_WORDS: "allWords" };

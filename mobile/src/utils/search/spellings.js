@@ -1,6 +1,6 @@
 // A hyphen may or may not divide a word ("take-off", "in-\nspection"), so a text has up to three
 // spellings. Each is indexed, and a phrase matches when it occurs in any one of them.
-import { JOINT } from "./tokenizeText";
+import { JOINT } from "@/utils/search/tokenizeText";
 
 function joinTokens(tokens, joints) {
   const joinedTokens = [];

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { JOINT, tokenizeText } from "./tokenizeText";
+import { JOINT, tokenizeText } from "@/utils/search/tokenizeText";
 
 function getTerms(text) {
   return tokenizeText(text).map((token) => token.term);

@@ -1,4 +1,4 @@
-import { compareTexts } from "./compareTexts";
+import { compareTexts } from "@/utils/text/compareTexts";
 
 test("compareTexts marks the replaced word on each side", () => {
   const { oldParts, newParts } = compareTexts("Maximum 250 kt", "Maximum 230 kt");

@@ -1,7 +1,7 @@
 // Text selection on a page image. Points are fractions of the page, and a range is
 // `{ firstWord, lastWord }`: inclusive indexes into the result of listPageWords.
-import { formatPassage } from "./formatPassage";
-import { getLineBoxes } from "./pageWords";
+import { formatPassage } from "@/utils/text/formatPassage";
+import { getLineBoxes } from "@/utils/text/pageWords";
 
 function calculateDistance([left, top, right, bottom], { x, y }, aspectRatio) {
   const horizontalDistance = Math.max(left - x, 0, x - right);

@@ -1,13 +1,13 @@
 import { createPageText, getWordBox } from "@test/factories/pageText";
 
-import { listPageWords } from "./pageWords";
+import { listPageWords } from "@/utils/text/pageWords";
 import {
   createRange,
   findWordAtPoint,
   getBoxCenter,
   getRangeBoxes,
   getRangeText,
-} from "./selection";
+} from "@/utils/text/selection";
 
 const PAGE_TEXT = createPageText("Reject the take-\noff below V1\n火 災 時");
 const WORDS = listPageWords(PAGE_TEXT);

@@ -1,4 +1,4 @@
-import { getDueState } from "./courses";
+import { getDueState } from "@/utils/training/courses";
 
 test.each([
   ["2027-01-12T00:00:00Z", "due"],

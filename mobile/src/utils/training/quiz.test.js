@@ -1,7 +1,7 @@
 import { createQuiz } from "@test/factories/courses";
 
 import scoreCases from "../../../../backend/training/tests/quiz_score_cases.json";
-import { drawQuestions, scoreQuiz, shuffleItems } from "./quiz";
+import { drawQuestions, scoreQuiz, shuffleItems } from "@/utils/training/quiz";
 
 const createRandom = (values) => () => values.shift();
 
