@@ -1,6 +1,6 @@
 """Compares two rendered revisions and returns the change list that devices download.
 
-The package imports nothing from Django. docs/changes.md describes its rules and its output.
+The package imports nothing from Django. docs/text-matching.md describes its rules.
 """
 
 from .change_list import compare_revisions

@@ -1,6 +1,6 @@
 """Turns a PDF into the page images, text index and manifest that devices download.
 
-The package imports nothing from Django. docs/rendering.md describes its output.
+The package imports nothing from Django. docs/api.md describes its output.
 """
 
 from .errors import UnusablePdfError

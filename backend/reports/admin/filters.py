@@ -1,4 +1,4 @@
-"""The report queue's filters. None is finer than a day: see docs/confidentiality.md."""
+"""The report queue's filters. None is finer than a day: see docs/security.md."""
 
 from datetime import date
 from typing import Any

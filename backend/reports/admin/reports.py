@@ -1,7 +1,7 @@
 """The safety officer's queue, and one page a report.
 
 No column, filter, search field or ordering may involve the reporter or their crew role: see
-docs/confidentiality.md. The admin's own change form is never used, so it writes no LogEntry.
+docs/security.md. The admin's own change form is never used, so it writes no LogEntry.
 """
 
 from typing import Any
