@@ -4,6 +4,7 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 import { createAppRoot } from "@/createAppRoot";
+import { createAppStore } from "@/store/createAppStore";
 
 const DEV_SERVER_PORT = 8000;
 
@@ -16,15 +17,20 @@ function getServerUrl(metroHostname) {
   );
 }
 
-// Each branch is loaded only when it runs, because native modules throw in a browser on import.
-function createAdapters() {
-  if (Platform.OS === "web") {
-    const { createBrowserAdapters } = require("./browser/createBrowserAdapters");
-    return createBrowserAdapters({ serverUrl: getServerUrl(window.location.hostname) });
-  }
-  const { createDeviceAdapters } = require("@/adapters/createDeviceAdapters");
-  const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
-  return createDeviceAdapters({ serverUrl: getServerUrl(hostname) });
+// Each root loads its adapters only when it runs: native modules throw in a browser on import.
+function createPreviewRoot() {
+  const { createBrowserAdapters } = require("./browser/createBrowserAdapters");
+  const { createPreviewControls } = require("./browser/createPreviewControls");
+  const adapters = createBrowserAdapters({ serverUrl: getServerUrl(window.location.hostname) });
+  const store = createAppStore(adapters);
+  globalThis.crewbinder.controls = createPreviewControls(adapters, store);
+  return createAppRoot(adapters, store);
 }
 
-registerRootComponent(createAppRoot(createAdapters()));
+function createDeviceRoot() {
+  const { createDeviceAdapters } = require("@/adapters/createDeviceAdapters");
+  const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
+  return createAppRoot(createDeviceAdapters({ serverUrl: getServerUrl(hostname) }));
+}
+
+registerRootComponent(Platform.OS === "web" ? createPreviewRoot() : createDeviceRoot());

@@ -11,10 +11,9 @@ import { logError } from "@/utils/logError";
 
 const routes = require.context("../app", true, /\.js$/);
 
-export function createAppRoot(adapters) {
+export function createAppRoot(adapters, store = createAppStore(adapters)) {
   SplashScreen.preventAutoHideAsync();
   setLocale(getLocales()[0].languageTag);
-  const store = createAppStore(adapters);
   // Not in an effect: the system runs the task in a process that mounts no view.
   adapters.backgroundTask
     .register(getSessionManager(adapters).runBackgroundSync)

@@ -3,6 +3,7 @@
 
 export function createBrowserDatabases() {
   const worker = new Worker("/database-worker.js", { type: "module" });
+  let beforeRead;
 
   function callWorker(method, args) {
     return new Promise((resolve, reject) => {
@@ -21,10 +22,17 @@ export function createBrowserDatabases() {
       return {
         execute: (sql) => callWorker("execute", { name, sql }),
         run: (sql, params = []) => callWorker("run", { name, sql, params }),
-        getAll: (sql, params = []) => callWorker("getAll", { name, sql, params }),
+        async getAll(sql, params = []) {
+          await beforeRead?.();
+          return callWorker("getAll", { name, sql, params });
+        },
         close: () => callWorker("close", { name }),
       };
     },
     remove: (name) => callWorker("remove", { name }),
+    /** `hook` delays each read until it resolves, and fails the read if it rejects. */
+    setBeforeRead(hook) {
+      beforeRead = hook;
+    },
   };
 }

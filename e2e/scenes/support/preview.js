@@ -1,0 +1,62 @@
+// Drives the browser preview through mobile/dev/browser/createPreviewControls.js.
+
+import { expect } from "@playwright/test";
+
+import { signInToApp } from "../../support/signIn";
+
+const DOWNLOAD_TIMEOUT_MS = 90_000;
+
+/** Scenes are reached at "phone". "large-text" is that phone at 200% system text size. */
+export const SIZES = {
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  "large-text": { width: 390, height: 844, fontScale: 2 },
+  portrait: { width: 820, height: 1180 },
+  landscape: { width: 1180, height: 820 },
+};
+export const PHONE_SIZES = ["phone", "small", "large-text"];
+export const TABLET_SIZES = ["landscape", "portrait"];
+
+export const DEVICE_OPTIONS = { reducedMotion: "reduce" };
+
+export function callControl(page, name, ...args) {
+  return page.evaluate((call) => globalThis.crewbinder.controls[call.name](...call.args), {
+    name,
+    args,
+  });
+}
+
+/** Navigates as a link in the app does, with no relaunch. */
+export function openRoute(page, href) {
+  return callControl(page, "openRoute", href);
+}
+
+export function setSize(page, sizeName) {
+  const { width, height } = SIZES[sizeName];
+  return page.setViewportSize({ width, height });
+}
+
+/** A string `name` must be the button's whole name. */
+export function tapButton(page, name) {
+  return page.getByRole("button", { name, exact: true }).tap();
+}
+
+export function waitForText(page, text) {
+  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+export async function signInAndDownload(page, credentials) {
+  await signInToApp(page, credentials);
+  await expect(page.getByText("Manuals ready offline")).toBeVisible({
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
+}
+
+/** Captures the open screen as `<name>-loading` and `<name>-error`, then reloads its queries. */
+export async function captureQueryStates({ page, capture }, name) {
+  await callControl(page, "suspendQueries");
+  await capture(`${name}-loading`);
+  await callControl(page, "failQueries");
+  await capture(`${name}-error`);
+  await callControl(page, "restoreQueries");
+}

@@ -1,0 +1,76 @@
+// Saves every scene of e2e/scenes at every size, in both themes, under var/screenshots.
+// `npm run screenshots -- --grep reader` selects a feature. The variables SCENES, SIZES and THEMES
+// each take a regular expression: `SIZES="small|portrait" THEMES=dark npm run screenshots`.
+
+import path from "node:path";
+
+import { ROOT_DIRECTORY } from "../scripts/environment.mjs";
+import { FEATURES } from "./scenes/support/features";
+import {
+  callControl,
+  DEVICE_OPTIONS,
+  setSize,
+  signInAndDownload,
+  SIZES,
+} from "./scenes/support/preview";
+import { scaleText } from "./scenes/support/scaleText";
+import { test } from "./support/fixtures";
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "var", "screenshots");
+const THEMES = ["day", "dark"];
+// A layout that depends on measured sizes takes several frames.
+const SETTLE_DURATION_MS = 250;
+
+function isSelected(variableName, value) {
+  return new RegExp(process.env[variableName] ?? "").test(value);
+}
+
+async function waitForPaint(page) {
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await page.waitForFunction(() => [...globalThis.document.images].every((img) => img.complete));
+}
+
+async function setFontScale(page, fontScale) {
+  await callControl(page, "setFontScale", fontScale);
+  await waitForPaint(page);
+  await page.evaluate(scaleText, fontScale);
+}
+
+async function saveSize(page, sizeName, pathPrefix) {
+  const { fontScale } = SIZES[sizeName];
+  await setSize(page, sizeName);
+  for (const theme of THEMES.filter((name) => isSelected("THEMES", name))) {
+    await callControl(page, "setHighContrast", theme === "dark");
+    if (fontScale) await setFontScale(page, fontScale);
+    await waitForPaint(page);
+    await page.screenshot({ path: `${pathPrefix}.${sizeName}.${theme}.png` });
+  }
+  if (fontScale) await setFontScale(page, 1);
+}
+
+async function saveScene(featureName, sceneName, { page, sizes = Object.keys(SIZES) }) {
+  if (!isSelected("SCENES", sceneName)) return;
+  const viewport = page.viewportSize();
+  for (const sizeName of sizes.filter((name) => isSelected("SIZES", name))) {
+    await saveSize(page, sizeName, path.join(OUTPUT_DIRECTORY, featureName, sceneName));
+  }
+  await page.setViewportSize(viewport);
+  await callControl(page, "setHighContrast", false);
+  await waitForPaint(page);
+}
+
+for (const { name: featureName, tour, states } of FEATURES) {
+  async function runTour(context) {
+    await signInAndDownload(context.page);
+    await tour(context);
+  }
+
+  for (const [stepName, runStep] of Object.entries({ tour: runTour, ...states })) {
+    test(`${featureName}: ${stepName}`, async ({ browser, createDevice }) => {
+      const device = await createDevice(DEVICE_OPTIONS);
+      const { page } = device;
+      const capture = (name, options) => saveScene(featureName, name, { page, ...options });
+      await runStep({ page, device, capture, browser, createDevice });
+    });
+  }
+}
