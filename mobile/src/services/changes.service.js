@@ -3,7 +3,10 @@
 
 import { ApiError } from "@/api/apiError";
 import { getChangeLists, getChangeListUrl } from "@/api/changes.api";
+import { getOutline } from "@/db/manifest.repository";
 import { getProperty, setProperty } from "@/db/property.repository";
+import { loadRevisionText } from "@/services/anchoring/revisionText";
+import { findPassagePage } from "@/services/anchoring/textAnchor";
 import { isConnectionLost } from "@/services/download/trackedDownload.service";
 import {
   DownloadError,
@@ -14,6 +17,8 @@ import { listLibrary } from "@/services/library.service";
 
 const ENTRIES_KEY = "changeLists";
 const DIRECTORY = "changes";
+// The server replaces the middle of a long passage with this.
+const OMISSION_MARK = "[…]";
 
 /** @type {import("./sync/pull.service").Collection} */
 export const changeListsCollection = {
@@ -116,4 +121,20 @@ export async function getChangeList(context, revisionId) {
     changes: changes.map((change, index) => ({ ...change, id: `${sectionIndex}-${index}`, title })),
   }));
   return { ...changeList, state: "ready", sections };
+}
+
+/**
+ * Returns the page of the stored revision `revisionId` that holds the passage of an earlier
+ * revision's `change`, or else the first page of its section. Returns null if it has neither.
+ */
+export async function findChangePage({ database }, { revisionId, change: { title, segments } }) {
+  const [text] = segments
+    .filter(({ kind }) => kind !== "removed")
+    .map((segment) => segment.text)
+    .join("")
+    .split(OMISSION_MARK);
+  const { bodyIndex } = await loadRevisionText(database, revisionId);
+  const sections = (await getOutline(database, revisionId)).filter((item) => item.title === title);
+  const sectionPage = sections.length === 1 ? sections[0].page : null;
+  return findPassagePage(bodyIndex, { text, heading: title ?? "" }) ?? sectionPage;
 }

@@ -1,6 +1,6 @@
-import { getChangedPageCounts, getChangeList } from "@/services/changes.service";
+import { findChangePage, getChangedPageCounts, getChangeList } from "@/services/changes.service";
 import { getLibraryDocument, removeDocumentFiles } from "@/services/library.service";
-import { createSection } from "@test/factories/changes";
+import { createChange, createSection } from "@test/factories/changes";
 import { createSignedInDevice } from "@test/testDevice";
 
 let device, server, document, first, second;
@@ -94,4 +94,21 @@ test("removing a document deletes its lists", async () => {
   await device.waitForSync();
 
   expect(await listStoredFiles()).toEqual([]);
+});
+
+describe("findChangePage", () => {
+  const PASSAGE = "Maximum crosswind 15 kt";
+  const change = { ...createChange(), title: "Crosswind" };
+  const outline = [{ title: "Crosswind", level: 0, page: 2, top: 0 }];
+
+  test.each([
+    ["follows a passage that moved", { pages: ["Cover", "Fuel", PASSAGE], outline }, 3],
+    ["returns the section of an edited passage", { pages: ["Cover", "Limit 12 kt"], outline }, 2],
+    ["returns null without the passage or its section", { pages: ["Cover", "Fuel"] }, null],
+  ])("%s", async (_name, content, expectedPage) => {
+    const latest = server.publishRevision(document, { effectiveDate: "2026-04-01", ...content });
+    await device.sync();
+
+    expect(await device.call(findChangePage, { revisionId: latest.id, change })).toBe(expectedPage);
+  });
 });

@@ -1,9 +1,9 @@
-import { screen, within } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 
 import { createAnnotation } from "@/services/annotations/annotations.service";
 import { openDocument } from "@/services/reading.service";
 import { createSection } from "@test/factories/changes";
-import { renderApp, TABLET_WINDOW } from "@test/renderApp";
+import { getRouteParams, renderApp, TABLET_WINDOW } from "@test/renderApp";
 import { findCurrentPage, measureViewport, renderReader } from "@test/renderReader";
 import { createSignedInDevice } from "@test/testDevice";
 
@@ -95,6 +95,18 @@ test("the revision detail leads to the changes of a skipped revision", async () 
   await pressControl(/^You skipped Rev 2/);
 
   expect(await screen.findByLabelText(CROSSWIND_CHANGE)).toBeOnTheScreen();
+});
+
+test("a change of a superseded revision opens its page in the revision in force", async () => {
+  const { device, document, revision } = await createDeviceWithChanges();
+  const pages = ["Preface", ...createPages(15)];
+  const latest = device.server.publishRevision(document, { effectiveDate: "2026-07-01", pages });
+  await device.sync();
+  await renderApp(device, { path: `/changes/${revision.id}` });
+
+  await pressControl(CROSSWIND_CHANGE);
+
+  await waitFor(() => expect(getRouteParams()).toMatchObject({ revisionId: latest.id, page: "3" }));
 });
 
 test("the reader steps to the next change in page order", async () => {

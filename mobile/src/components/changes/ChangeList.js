@@ -11,7 +11,12 @@ import { CardList, EmptyState, QueryView, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { spacing } from "@/theme";
 
-/** Without `onOpen` the revision's pages are not on the device. */
+function describeMissingPages({ currentRevision }, { version }, canOpen) {
+  const key = canOpen ? "changes.opensInCurrent" : "changes.pagesNotStored";
+  return t(key, { version, currentVersion: currentRevision.version });
+}
+
+/** Without `onOpen` no pages that hold the changes are on the device. */
 export function ChangeList({
   document,
   revision,
@@ -62,7 +67,7 @@ export function ChangeList({
         {isRewritten && <RewrittenNotice />}
         <Text variant="secondary">
           {t("changes.since", { count: changedPageCount, version: baseRevision.version })}
-          {!onOpen && `. ${t("changes.pagesNotStored", { version: revision.version })}`}
+          {!revision.isReadable && `. ${describeMissingPages(document, revision, Boolean(onOpen))}`}
         </Text>
       </View>
     );

@@ -17,7 +17,7 @@ const PREVIEW_LINE_COUNT = 4;
 export function ChangesPreview({ document, revision }) {
   const router = useRouter();
   const { query, baseRevision, findAnnotation } = useChangeList(document, revision.id);
-  const openChange = useOpenChange(revision);
+  const openChange = useOpenChange(document, revision);
   const summarizeChanges = useChangeSummaries();
   if (!baseRevision) return null;
 

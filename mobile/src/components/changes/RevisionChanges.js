@@ -18,7 +18,7 @@ export function RevisionChanges({ document, revision }) {
       key={revision.id}
       document={document}
       revision={revision}
-      onOpen={useOpenChange(revision)}
+      onOpen={useOpenChange(document, revision)}
       contentStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}
     />
   );

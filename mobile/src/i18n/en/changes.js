@@ -27,6 +27,8 @@ export default {
   rewritten: "Largely rewritten",
   rewrittenHint: "Much of the text is new. Read the revision, and use the list by section.",
   pagesNotStored: "Rev %{version} is not on this device, so its pages do not open from here.",
+  opensInCurrent: "Each change opens in Rev %{currentVersion}, which is in force.",
+  notInCurrent: "This passage was not found in Rev %{version}",
   skipped: "You skipped Rev %{version}",
   empty: {
     first: {

@@ -1,4 +1,4 @@
-// Creates an anchor from a span of one revision, and locates it in another. docs/annotations.md
+// Creates an anchor from a span of one revision, and locates it in another. docs/text-matching.md
 // explains the rules.
 import { REVIEW_REASON } from "@/utils/annotationRules";
 
@@ -82,6 +82,14 @@ export function findContextPage(index, anchor) {
   );
   const position = Math.max(0, Math.min(best.start, index.wordCount - 1));
   return isAheadOf(best, runnerUp?.score ?? null) ? index.getLine(position).page : null;
+}
+
+/** Returns the page of `text`, or null if it is absent, or `heading` does not single it out. */
+export function findPassagePage(index, { text, heading }) {
+  const pattern = createPattern(index, { text, heading, before: "", after: "" });
+  if (pattern.text.length === 0) return null;
+  const [best, runnerUp] = findTextCandidates(index, pattern);
+  return best && isAheadOf(best, runnerUp?.score ?? null) ? index.getLine(best.start).page : null;
 }
 
 function isDistinct(index, anchor, pattern, candidate, runnerUp) {
