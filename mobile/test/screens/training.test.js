@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import { completeLesson } from "@/services/training/courses.service";
+import { openQuiz } from "@/services/training/quiz.service";
 import { createLesson, createQuiz, createSlide } from "@test/factories/courses";
 import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
 import { FakeVideoPlayer } from "@test/standIns/FakeVideoPlayer";
@@ -206,6 +207,25 @@ describe("the video slide", () => {
 
     expect(await screen.findByText("This video needs a connection")).toBeOnTheScreen();
   });
+
+  test("an unseen link disables Finish lesson offline", async () => {
+    const { device } = await renderLesson([createSlide("text"), createLinkedVideo()]);
+    await device.setOnline(false);
+
+    await pressControl("Next");
+
+    expect(await screen.findByRole("button", { name: "Finish lesson" })).toBeDisabled();
+  });
+
+  test("a link that was shown online leaves Finish lesson enabled offline", async () => {
+    const { device } = await renderLesson([createLinkedVideo()]);
+    await screen.findByText("Streamed: needs a connection");
+
+    await device.setOnline(false);
+
+    await screen.findByText("This video needs a connection");
+    expect(screen.getByRole("button", { name: "Finish lesson" })).toBeEnabled();
+  });
 });
 
 describe("the quiz", () => {
@@ -287,4 +307,14 @@ describe("the quiz", () => {
 
     expect(await screen.findByText("Leave the quiz?")).toBeOnTheScreen();
   });
+});
+
+test("the sign-out warning names an unfinished quiz", async () => {
+  const { device, course } = await createTrainee();
+  await device.call(openQuiz, course.id);
+  await renderApp(device, { path: "/settings" });
+
+  await pressControl("Sign out");
+
+  expect(await screen.findByText(/an unfinished quiz will be erased/)).toBeOnTheScreen();
 });

@@ -8,11 +8,15 @@ import { useSyncSummary } from "@/hooks/useSyncSummary";
 import { t } from "@/i18n";
 import { signOut } from "@/store/account.store";
 import { useCountUnsentItemsQuery } from "@/store/outbox.store";
+import { useListCoursesQuery } from "@/store/training.store";
 
 export function SignOutButton() {
   const dispatch = useDispatch();
   const { isOnline } = useSyncSummary();
   const { data: unsentCount } = useCountUnsentItemsQuery();
+  const { data: courses = [] } = useListCoursesQuery();
+  // Unsent items keep all of the account's data on the device, an open quiz included.
+  const discardedQuizCourses = unsentCount === 0 ? courses.filter((item) => item.hasOpenQuiz) : [];
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
   const closeDialog = () => setIsConfirming(false);
@@ -49,6 +53,14 @@ export function SignOutButton() {
             icon="cloud-upload"
             title={t("settings.signOutUnsent", { count: unsentCount })}
             subtitle={t("settings.signOutUnsentHint")}
+          />
+        )}
+        {discardedQuizCourses.length > 0 && (
+          <StatusCard
+            accent="amber"
+            icon="school"
+            title={t("settings.signOutOpenQuiz", { count: discardedQuizCourses.length })}
+            subtitle={discardedQuizCourses.map(({ title }) => title).join(", ")}
           />
         )}
         {!isOnline && (

@@ -1,18 +1,29 @@
 // Steps through one lesson's slides from the last one viewed, and records the lesson at its end.
 import { useState } from "react";
+import { useSelector } from "react-redux";
 
 import { reportFailure } from "@/components/notices/reportFailure";
 import { Slide } from "@/components/training/Slide";
 import { Stepper } from "@/components/training/Stepper";
 import { Header } from "@/components/ui";
 import { t } from "@/i18n";
+import { selectSyncStatus } from "@/store/sync.store";
 import {
   useCompleteLessonMutation,
   useGetMediaUrisQuery,
   useSaveSlidePositionMutation,
 } from "@/store/training.store";
 import { joinDetails } from "@/utils/format";
-import { listSlideMedia } from "@/utils/training/courses";
+import { isLinkedVideo, listSlideMedia } from "@/utils/training/courses";
+
+/** Whether the device is offline and a linked video of `slides` has not been shown online. */
+function useIsLinkedVideoUnavailable(slides, currentSlide) {
+  const { isOnline } = useSelector(selectSyncStatus);
+  const [shownIds, setShownIds] = useState([]);
+  const isUnseen = (slide) => isLinkedVideo(slide) && !shownIds.includes(slide.id);
+  if (isOnline && isUnseen(currentSlide)) setShownIds([...shownIds, currentSlide.id]);
+  return !isOnline && slides.some(isUnseen);
+}
 
 export function SlidePlayer({ course, lesson, onFinished, onClose }) {
   const { currentData: uriBySha256 } = useGetMediaUrisQuery(course.id);
@@ -25,6 +36,7 @@ export function SlidePlayer({ course, lesson, onFinished, onClose }) {
   const { slides } = lesson;
   const slide = slides.find(({ id }) => id === slideId) ?? slides[0];
   const index = slides.indexOf(slide);
+  const isVideoUnavailable = useIsLinkedVideoUnavailable(slides, slide);
   const lessonKey = { courseId: course.id, lessonId: lesson.id };
   const position = t("training.lesson.position", { number: index + 1, count: slides.length });
 
@@ -42,9 +54,11 @@ export function SlidePlayer({ course, lesson, onFinished, onClose }) {
     if (slide.kind === "check" && answerBySlideId[slide.id] === undefined) {
       return t("training.lesson.answerFirst");
     }
+    if (slide !== slides.at(-1)) return undefined;
+    if (isVideoUnavailable) return t("training.lesson.videoFirst");
     const isMediaMissing =
       uriBySha256 && slides.flatMap(listSlideMedia).some(({ sha256 }) => !uriBySha256[sha256]);
-    return slide === slides.at(-1) && isMediaMissing ? t("training.lesson.mediaFirst") : undefined;
+    return isMediaMissing ? t("training.lesson.mediaFirst") : undefined;
   }
 
   return (

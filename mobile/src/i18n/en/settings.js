@@ -26,6 +26,10 @@ export default {
   signOutUnsent: { one: "1 item is not sent yet", other: "%{count} items are not sent yet" },
   signOutUnsentHint:
     "Unsent items stay on this device, and reach your company only after you sign in here again.",
+  signOutOpenQuiz: {
+    one: "Your answers in an unfinished quiz will be erased",
+    other: "Your answers in %{count} unfinished quizzes will be erased",
+  },
   signOutOffline: "You are offline. Signing in again needs a connection.",
   signOutFailed: "You could not be signed out. Try again.",
   staySignedIn: "Stay signed in",

@@ -36,6 +36,7 @@ export default {
     finish: "Finish lesson",
     finished: "Lesson %{number} done",
     answerFirst: "Answer the question to go on",
+    videoFirst: "This lesson's video needs a connection. You can finish once you are online",
     mediaFirst: "You can finish once this lesson's pictures and video are on the device",
     missing: "This lesson is not available",
     missingHint: "The course has changed, or is no longer assigned to you.",

@@ -69,3 +69,7 @@ export function listSlideMedia({ kind, content }) {
   const entries = kind === "gallery" ? content.images : [content];
   return entries.flatMap(({ media }) => media ?? []);
 }
+
+export function isLinkedVideo({ kind, content }) {
+  return kind === "video" && !content.media;
+}
