@@ -117,6 +117,15 @@ describe("an update", () => {
     expect(await screen.findByLabelText("Report updates: 0")).toBeOnTheScreen();
   });
 
+  test("beside another one, makes Home's tile open their group", async () => {
+    server.replyToReport(server.saveDesktopDraft(SUBMITTED_FIELDS).id, "Which stand was it?");
+    await device.sync();
+
+    await pressControl("Report updates: 2");
+
+    expect(await screen.findByRole("tab", { name: "Submitted · 2" })).toBeSelected();
+  });
+
   test("opens from its notification", async () => {
     act(() => device.adapters.push.emitTap({ type: "report", id }));
 

@@ -1,8 +1,8 @@
-import { useRouter } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 
 import { NewReportButton } from "@/components/reports/NewReportButton";
-import { ReportList } from "@/components/reports/ReportList";
+import { GROUPS, ReportList } from "@/components/reports/ReportList";
 import { ReportPane } from "@/components/reports/ReportPane";
 import { getReportHref } from "@/components/reports/describeReport";
 import { SyncBanner } from "@/components/sync/SyncBanner";
@@ -13,9 +13,17 @@ import { t } from "@/i18n";
 export default function ReportsScreen() {
   const router = useRouter();
   const isTablet = useIsTablet();
+  // A route parameter, so that Home's tile opens the group that has updates.
+  const params = useLocalSearchParams();
+  const group = GROUPS.includes(params.group) ? params.group : "drafts";
   const [selectedId, setSelectedId] = useState(null);
   const openReport = (report) =>
     isTablet ? setSelectedId(report?.id) : router.push(getReportHref(report));
+  function changeGroup(name) {
+    setSelectedId(null);
+    router.setParams({ group: name });
+  }
+
   return (
     <Screen avoidsKeyboard={isTablet}>
       <Header title={t("reports.title")}>
@@ -25,9 +33,10 @@ export default function ReportsScreen() {
       <ListDetail
         list={
           <ReportList
+            group={group}
             selectedId={isTablet ? selectedId : null}
             onSelect={openReport}
-            onChangeGroup={() => setSelectedId(null)}
+            onChangeGroup={changeGroup}
           />
         }
         detail={<ReportPane reportId={selectedId} onSelect={openReport} />}

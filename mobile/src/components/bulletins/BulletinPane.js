@@ -10,6 +10,7 @@ export function BulletinPane({ bulletinId }) {
   const bulletin = bulletins.find(({ id }) => id === bulletinId);
   if (bulletin) return <BulletinDetail key={bulletin.id} bulletin={bulletin} isPublicationShown />;
 
+  if (bulletins.length === 0 && !bulletinId) return null;
   const textKey = bulletinId ? "bulletins.missing" : "bulletins.select";
   return <EmptyState icon="megaphone" accent="sky" title={t(textKey)} hint={t(`${textKey}Hint`)} />;
 }

@@ -1,6 +1,5 @@
 // The user's reports in three groups: drafts, submitted and closed.
-import { useState } from "react";
-
+import { GROUP_BY_STATUS } from "@/components/reports/describeReport";
 import { ReportRow } from "@/components/reports/ReportRow";
 import { EmptyCollection } from "@/components/sync/EmptyCollection";
 import { QueryView, SegmentedControl, VirtualCardList } from "@/components/ui";
@@ -10,27 +9,17 @@ import { t } from "@/i18n";
 import { useListReportsQuery } from "@/store/reports.store";
 import { joinDetails } from "@/utils/format";
 
-const STATUSES_BY_GROUP = {
-  drafts: ["draft"],
-  submitted: ["queued", "submitted", "under_review"],
-  closed: ["closed"],
-};
+export const GROUPS = ["drafts", "submitted", "closed"];
 
-export function ReportList({ selectedId, onSelect, onChangeGroup }) {
+export function ReportList({ group, selectedId, onSelect, onChangeGroup }) {
   const now = useNow();
   const reportsQuery = useListReportsQuery();
-  const [group, setGroup] = useState("drafts");
   const listGroup = (name) =>
-    (reportsQuery.data ?? []).filter(({ status }) => STATUSES_BY_GROUP[name].includes(status));
-  const options = Object.keys(STATUSES_BY_GROUP).map((value) => ({
+    (reportsQuery.data ?? []).filter(({ status }) => GROUP_BY_STATUS[status] === name);
+  const options = GROUPS.map((value) => ({
     value,
     label: joinDetails(t(`reports.groups.${value}`), listGroup(value).length),
   }));
-
-  function changeGroup(name) {
-    setGroup(name);
-    onChangeGroup();
-  }
 
   const renderRow = (report) => (
     <ReportRow
@@ -60,7 +49,7 @@ export function ReportList({ selectedId, onSelect, onChangeGroup }) {
           label={t("reports.title")}
           options={options}
           value={group}
-          onChange={changeGroup}
+          onChange={onChangeGroup}
         />
       }
       emptyState={<QueryView query={reportsQuery}>{renderEmptyState}</QueryView>}

@@ -5,6 +5,14 @@ import { OPTIONS_BY_FIELD } from "@/utils/reports/content";
 
 export const ICON_BY_TYPE = { safety: "airplane", hazard: "warning", confidential: "lock-closed" };
 
+export const GROUP_BY_STATUS = {
+  draft: "drafts",
+  queued: "submitted",
+  submitted: "submitted",
+  under_review: "submitted",
+  closed: "closed",
+};
+
 export function getTitle({ type }) {
   return t(`reports.types.${type}`);
 }

@@ -4,6 +4,7 @@ import {
   describeAttention,
   describeState,
   getReportHref,
+  GROUP_BY_STATUS,
 } from "@/components/reports/describeReport";
 import { t } from "@/i18n";
 import { useListReportsQuery } from "@/store/reports.store";
@@ -19,10 +20,16 @@ function createAttentionItem(report) {
   return {
     ...appearance,
     href: getReportHref(report),
+    listHref: `/reports?group=${GROUP_BY_STATUS[report.status]}`,
     title: label,
     subtitle: joinDetails(t("reports.yourReport"), !report.conflict && describeState(report)),
     rank: isUnsentEmergency ? ATTENTION_RANKS.critical : ATTENTION_RANKS.normal,
   };
+}
+
+function getTileHref([firstItem, secondItem]) {
+  if (!firstItem) return "/reports";
+  return secondItem ? firstItem.listHref : firstItem.href;
 }
 
 export function useReportSummary() {
@@ -35,7 +42,7 @@ export function useReportSummary() {
       value: attentionItems.length,
       icon: "chatbubble",
       accent: "teal",
-      href: attentionItems.length === 1 ? attentionItems[0].href : "/reports",
+      href: getTileHref(attentionItems),
     },
     attentionItems,
   };

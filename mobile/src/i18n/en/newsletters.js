@@ -11,7 +11,7 @@ export default {
   missing: "This newsletter is not available",
   missingHint: "It was withdrawn, or is no longer addressed to you.",
   featured: { one: "Featured alert", other: "Featured alerts" },
-  outboxItem: "That you read %{title}",
+  outboxItem: "Read receipt for %{title}",
   chart: {
     showTable: "Table",
     showChart: "Chart",

@@ -17,7 +17,7 @@ export default {
     closed: "No closed reports",
     closedHint: "Closed reports are kept here with their outcome.",
   },
-  select: "Select a report",
+  select: "Choose a report",
   selectHint: "Its status and the Safety Department's feedback appear here.",
   missing: "This report is not available",
   missingHint: "It may have been deleted on another device.",
