@@ -32,7 +32,9 @@ def api_client(user):
 def administrator(organization):
     """An account with every role but identity custodian."""
     roles = [role for role in Role.values if role != Role.IDENTITY_CUSTODIAN]
-    return UserFactory(organization=organization, crew_role=CrewRole.OTHER, roles=roles)
+    return UserFactory(
+        organization=organization, crew_role=CrewRole.OTHER, roles=roles, is_operator_verified=True
+    )
 
 
 @pytest.fixture

@@ -98,6 +98,9 @@ class User(OrganizationModel, AbstractBaseUser, PermissionsMixin):
         models.CharField(max_length=20, choices=Role.choices), default=list, blank=True
     )
     is_staff = models.BooleanField("console access", default=False)
+    # The server's operator confirmed who owns this account. An administrator controls invitations,
+    # so two accounts are known to be two people only if both have this.
+    is_operator_verified = models.BooleanField(default=False, db_default=False, editable=False)
     reset_requested_at = models.DateTimeField(null=True, editable=False)
     created_at = models.DateTimeField(auto_now_add=True)
 

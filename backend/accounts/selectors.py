@@ -28,6 +28,12 @@ def list_role_holders(*, organization_id: UUID, roles: Iterable[Role]) -> QueryS
     return scope_to_organization(users, organization_id)
 
 
+def list_verified_administrators(*, organization_id: UUID) -> QuerySet[User]:
+    """Return those who may request and approve an identity custodian."""
+    administrators = list_role_holders(organization_id=organization_id, roles=[Role.ADMINISTRATOR])
+    return administrators.filter(is_operator_verified=True)
+
+
 def get_stale_device_cutoff() -> date:
     return timezone.localdate() - timedelta(days=STALE_DEVICE_DAY_COUNT)
 

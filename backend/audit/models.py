@@ -14,6 +14,7 @@ class AuditAction(models.TextChoices):
     ROLE_REMOVED = "role_removed", "Role removed"
     ROLE_REQUESTED = "role_requested", "Role requested"
     ROLE_DECLINED = "role_declined", "Role request ended"
+    ADMINISTRATOR_VERIFIED = "administrator_verified", "Administrator verified"
     PASSWORD_LINK_SENT = "password_link_sent", "Password link sent"
     PASSWORD_SET = "password_set", "Password set"
     EMAIL_CHANGE_REQUESTED = "email_change_requested", "E-mail change requested"

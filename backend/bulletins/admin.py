@@ -10,8 +10,9 @@ from accounts.models import User
 from bulletins import services
 from bulletins.models import Block, Bulletin, ChecklistItem, Level
 from core.admin import ScopedStackedInline, ScopedTabularInline
+from core.admin.dialogs import dialog_action
 from core.admin.inlines import OrderedPartInlineMixin
-from core.admin.publications import PublicationAdmin, create_publish_action, create_withdraw_action
+from core.admin.publications import PublicationAdmin, StatusFilter
 
 LEVEL_VARIANTS = {"Caution": "warning", "Warning": "danger", "Critical": "danger"}
 
@@ -41,8 +42,14 @@ class BulletinAdmin(PublicationAdmin):
     navigation_icon = "campaign"
     navigation_order = 2
 
-    list_display = ["title", "get_level", "get_status", "published_at", "describe_audience"]
-    list_filter = ["level"]
+    list_display = [
+        "format_title_link",
+        "get_level",
+        "get_status",
+        "published_at",
+        "describe_audience",
+    ]
+    list_filter = [StatusFilter, "level"]
     fieldsets = [
         (None, {"fields": ["title", "level", "requires_ack"]}),
         ("Audience", {"fields": [("crew_roles", "crew_groups")]}),
@@ -50,12 +57,25 @@ class BulletinAdmin(PublicationAdmin):
     inlines = [BlockInline, ChecklistItemInline]
     preview_template = "bulletins/preview.html"
 
-    publish = create_publish_action(
-        "bulletin", "Its audience is notified at once. It cannot be changed afterwards."
+    @dialog_action(
+        permission="publish",
+        title="Publish this bulletin?",
+        text="Its audience is notified at once. It cannot be changed afterwards.",
+        submit_label="Publish now",
     )
-    withdraw = create_withdraw_action(
-        "bulletin", "Devices remove it at their next sync. Its acknowledgements are kept."
+    def publish(self, bulletin: Bulletin, actor: User) -> str:
+        services.publish_bulletin(bulletin=bulletin, published_by=actor)
+        return f"“{bulletin}” is published."
+
+    @dialog_action(
+        permission="publish",
+        title="Withdraw this bulletin?",
+        text="Devices remove it at their next sync. Its acknowledgements are kept.",
+        submit_label="Withdraw now",
     )
+    def withdraw(self, bulletin: Bulletin, actor: User) -> str:
+        services.withdraw_bulletin(bulletin=bulletin, withdrawn_by=actor)
+        return f"“{bulletin}” is withdrawn."
 
     @display(description="Level", ordering="level", label=LEVEL_VARIANTS)
     def get_level(self, bulletin: Bulletin) -> str:
@@ -63,9 +83,3 @@ class BulletinAdmin(PublicationAdmin):
 
     def has_change_permission(self, request: HttpRequest, obj: Bulletin | None = None) -> bool:
         return not (obj and obj.published_at) and super().has_change_permission(request, obj)
-
-    def publish_content(self, content: Bulletin, publisher: User) -> None:
-        services.publish_bulletin(bulletin=content, published_by=publisher)
-
-    def withdraw_content(self, content: Bulletin) -> None:
-        services.withdraw_bulletin(bulletin=content)

@@ -41,9 +41,9 @@ def publish_bulletin(*, bulletin: Bulletin, published_by: User) -> Bulletin:
 
 
 @transaction.atomic
-def withdraw_bulletin(*, bulletin: Bulletin) -> None:
+def withdraw_bulletin(*, bulletin: Bulletin, withdrawn_by: User) -> None:
     """Remove a bulletin from devices. Its acknowledgements stay in the compliance record."""
-    _propagate_change(mark_withdrawn(bulletin))
+    _propagate_change(mark_withdrawn(bulletin, withdrawn_by=withdrawn_by))
 
 
 def _propagate_change(bulletin: Bulletin) -> None:

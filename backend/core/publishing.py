@@ -45,21 +45,20 @@ def mark_published(content: PublicationModel, *, published_by: User) -> None:
     content.published_at = timezone.now()
     content.published_by = published_by
     content.save()
-    record_publication_entry(content, action=AuditAction.PUBLISHED, actor=published_by)
+    _record_entry(content, action=AuditAction.PUBLISHED, actor=published_by)
 
 
-def record_publication_entry(
-    content: PublicationModel, *, action: AuditAction, actor: User
-) -> None:
-    detail = str(content._meta.verbose_name).capitalize()
-    record_audit_entry(actor=actor, action=action, subject=str(content), detail=detail)
-
-
-def mark_withdrawn(content: PublicationT) -> PublicationT:
+def mark_withdrawn(content: PublicationT, *, withdrawn_by: User) -> PublicationT:
     content = lock_publication(content)
     if content.status != PublicationStatus.PUBLISHED:
         message = f"Only a published {content._meta.verbose_name} can be withdrawn."
         raise ApplicationError("not_published", message)
     content.withdrawn_at = timezone.now()
     content.save(update_fields=["withdrawn_at"])
+    _record_entry(content, action=AuditAction.WITHDRAWN, actor=withdrawn_by)
     return content
+
+
+def _record_entry(content: PublicationModel, *, action: AuditAction, actor: User) -> None:
+    detail = str(content._meta.verbose_name).capitalize()
+    record_audit_entry(actor=actor, action=action, subject=str(content), detail=detail)

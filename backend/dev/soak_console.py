@@ -82,7 +82,7 @@ class SoakConsole:
         )
 
     def withdraw_bulletin(self, bulletin_id: UUID) -> None:
-        withdraw_bulletin(bulletin=Bulletin.objects.get(id=bulletin_id))
+        withdraw_bulletin(bulletin=Bulletin.objects.get(id=bulletin_id), withdrawn_by=self.officer)
 
     def publish_newsletter(self) -> None:
         create_published_newsletter(self.organization)

@@ -12,8 +12,9 @@ from unfold.widgets import UnfoldAdminSelect2MultipleWidget, UnfoldAdminTextarea
 from accounts.models import User
 from bulletins.selectors import list_released_bulletins
 from core.admin import ScopedStackedInline, ScopedTabularInline, get_staff_user
+from core.admin.dialogs import dialog_action
 from core.admin.inlines import OrderedFormSet, OrderedPartInlineMixin
-from core.admin.publications import PublicationAdmin, create_publish_action, create_withdraw_action
+from core.admin.publications import PublicationAdmin
 from newsletters import services
 from newsletters.charts import build_charts
 from newsletters.models import Article, Metric, Newsletter, Series
@@ -71,7 +72,13 @@ class NewsletterAdmin(PublicationAdmin):
     navigation_icon = "newspaper"
     navigation_order = 3
 
-    list_display = ["title", "subtitle", "get_status", "published_at", "describe_audience"]
+    list_display = [
+        "format_title_link",
+        "subtitle",
+        "get_status",
+        "published_at",
+        "describe_audience",
+    ]
     fieldsets = [
         (None, {"fields": ["title", "subtitle", "featured_bulletins"]}),
         ("Audience", {"fields": [("crew_roles", "crew_groups")]}),
@@ -79,16 +86,25 @@ class NewsletterAdmin(PublicationAdmin):
     inlines = [ArticleInline, MetricInline, SeriesInline]
     preview_template = "newsletters/preview.html"
 
-    publish = create_publish_action(
-        "newsletter", "Its audience receives it at their next sync. You can still correct it."
+    @dialog_action(
+        permission="publish",
+        title="Publish this newsletter?",
+        text="Its audience receives it at their next sync. You can still correct it.",
+        submit_label="Publish now",
     )
-    withdraw = create_withdraw_action("newsletter", "Devices remove it at their next sync.")
+    def publish(self, newsletter: Newsletter, actor: User) -> str:
+        services.publish_newsletter(newsletter=newsletter, published_by=actor)
+        return f"“{newsletter}” is published."
 
-    def publish_content(self, content: Newsletter, publisher: User) -> None:
-        services.publish_newsletter(newsletter=content, published_by=publisher)
-
-    def withdraw_content(self, content: Newsletter) -> None:
-        services.withdraw_newsletter(newsletter=content)
+    @dialog_action(
+        permission="publish",
+        title="Withdraw this newsletter?",
+        text="Devices remove it at their next sync. It cannot be published again.",
+        submit_label="Withdraw now",
+    )
+    def withdraw(self, newsletter: Newsletter, actor: User) -> str:
+        services.withdraw_newsletter(newsletter=newsletter, withdrawn_by=actor)
+        return f"“{newsletter}” is withdrawn."
 
     def formfield_for_dbfield(self, db_field: Any, request: HttpRequest, **kwargs: Any) -> Any:
         if db_field.name != "featured_bulletins":

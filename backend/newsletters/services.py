@@ -25,8 +25,8 @@ def publish_newsletter(*, newsletter: Newsletter, published_by: User) -> Newslet
 
 
 @transaction.atomic
-def withdraw_newsletter(*, newsletter: Newsletter) -> None:
-    propagate_newsletter_change(newsletter=mark_withdrawn(newsletter))
+def withdraw_newsletter(*, newsletter: Newsletter, withdrawn_by: User) -> None:
+    propagate_newsletter_change(newsletter=mark_withdrawn(newsletter, withdrawn_by=withdrawn_by))
 
 
 def propagate_newsletter_change(*, newsletter: Newsletter) -> None:

@@ -3,16 +3,15 @@
 from typing import Any
 
 from django.contrib import admin
-from django.core.exceptions import PermissionDenied
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
-from unfold.decorators import action
 
-from accounts.models import CustodianRequest
+from accounts.models import CustodianRequest, User
+from accounts.selectors import list_verified_administrators
 from accounts.services.roles import approve_custodian_request, decline_custodian_request
 from core.admin import ScopedModelAdmin, get_staff_user
-from core.admin.dialogs import run_dialog_action
+from core.admin.dialogs import dialog_action
 from core.admin.read_only import ReadOnlyAdminMixin
 
 LIST_VIEW_NAME = "admin:accounts_custodianrequest_changelist"
@@ -31,49 +30,38 @@ class CustodianRequestAdmin(ReadOnlyAdminMixin, ScopedModelAdmin):
         return [("approve/", self.approve, "approve"), ("decline/", self.decline, "decline")]
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
-        if not self.has_view_permission(request):
-            raise PermissionDenied
+        self.require_view_permission(request)
+        organization_id = get_staff_user(request).organization_id
         requests = self.get_queryset(request).select_related("user", "requested_by")
         context = self.admin_site.each_context(request) | {
             "title": "Approvals",
             "custodian_requests": requests.order_by("requested_at"),
+            "verified_administrators": list_verified_administrators(
+                organization_id=organization_id
+            ),
         }
         return TemplateResponse(request, "accounts/console/approvals.html", context)
 
     def change_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
         return redirect(LIST_VIEW_NAME)
 
-    @action(
-        permissions=["decide"],
-        dialog={
-            "title": "Approve this identity custodian?",
-            "description": "They can then reveal who filed a confidential report. Administrators, "
-            "safety officers and custodians are told by e-mail.",
-            "form_submit_text": "Approve now",
-        },
+    @dialog_action(
+        permission="decide",
+        title="Approve this identity custodian?",
+        text="They can then reveal who filed a confidential report. Administrators, safety "
+        "officers and custodians are told by e-mail.",
+        submit_label="Approve now",
     )
-    def approve(self, request: HttpRequest, form: Any, object_id: str) -> HttpResponse:
-        user = self.get_object_or_404(request, object_id).user
-        return run_dialog_action(
-            request,
-            user,
-            lambda: approve_custodian_request(user=user, actor=get_staff_user(request)),
-            success_message=f"{user.name} is now an identity custodian.",
-        )
+    def approve(self, custodian_request: CustodianRequest, actor: User) -> str:
+        approve_custodian_request(user=custodian_request.user, actor=actor)
+        return f"{custodian_request.user} is now an identity custodian."
 
-    @action(
-        permissions=["decide"],
-        dialog={
-            "title": "End this request?",
-            "description": "The account keeps its other roles.",
-            "form_submit_text": "End request",
-        },
+    @dialog_action(
+        permission="decide",
+        title="End this request?",
+        text="The account keeps its other roles.",
+        submit_label="End request",
     )
-    def decline(self, request: HttpRequest, form: Any, object_id: str) -> HttpResponse:
-        user = self.get_object_or_404(request, object_id).user
-        return run_dialog_action(
-            request,
-            user,
-            lambda: decline_custodian_request(user=user, actor=get_staff_user(request)),
-            success_message=f"{user.name} does not become an identity custodian.",
-        )
+    def decline(self, custodian_request: CustodianRequest, actor: User) -> str:
+        decline_custodian_request(user=custodian_request.user, actor=actor)
+        return f"{custodian_request.user} does not become an identity custodian."

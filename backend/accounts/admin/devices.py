@@ -4,16 +4,16 @@ from typing import Any
 
 from django.contrib import admin
 from django.db.models import QuerySet
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest
 from django.template.loader import render_to_string
-from unfold.decorators import action, display
+from unfold.decorators import display
 
 from accounts.holdings import list_holdings
-from accounts.models import DeviceToken
+from accounts.models import DeviceToken, User
 from accounts.selectors import filter_stale_devices, get_stale_device_cutoff
 from accounts.services.devices import revoke_device
-from core.admin import ScopedModelAdmin, get_staff_user
-from core.admin.dialogs import run_dialog_action
+from core.admin import ScopedModelAdmin
+from core.admin.dialogs import dialog_action
 from core.admin.read_only import ReadOnlyAdminMixin
 
 STATUS_VARIANTS = {"Synced lately": "success", "Not synced lately": "warning", "Revoked": "danger"}
@@ -61,25 +61,18 @@ class DeviceAdmin(ReadOnlyAdminMixin, ScopedModelAdmin):
         is_revocable = device is not None and device.revoked_at is None
         return request.user.has_perm("accounts.revoke_device") and is_revocable
 
-    @action(
-        description="Revoke device",
+    @dialog_action(
+        permission="revoke",
+        label="Revoke device",
         icon="block",
-        permissions=["revoke"],
-        dialog={
-            "title": "Revoke this device?",
-            "description": "Its access ends now. When it next connects, the app signs out and "
-            "erases its data, including any report that it has not sent.",
-            "form_submit_text": "Revoke now",
-        },
+        title="Revoke this device?",
+        text="Its access ends now. When it next connects, the app signs out and erases its data, "
+        "including any report that it has not sent.",
+        submit_label="Revoke now",
     )
-    def revoke(self, request: HttpRequest, form: Any, object_id: str) -> HttpResponse:
-        device = self.get_object_or_404(request, object_id)
-        return run_dialog_action(
-            request,
-            device,
-            lambda: revoke_device(device=device, actor=get_staff_user(request)),
-            success_message=f"“{device}” is revoked.",
-        )
+    def revoke(self, device: DeviceToken, actor: User) -> str:
+        revoke_device(device=device, actor=actor)
+        return f"“{device}” is revoked."
 
     @display(description="Device", ordering="device_name")
     def get_name(self, device: DeviceToken) -> str:

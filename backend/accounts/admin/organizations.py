@@ -13,7 +13,7 @@ from unfold.decorators import display
 from accounts.models import CrewGroup, Organization, User
 from accounts.selectors import is_group_in_audience
 from core.admin import ScopedModelAdmin, get_staff_user
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 
 
 @admin.register(CrewGroup)

@@ -1,22 +1,23 @@
 """The dialogs at the top of an account's page."""
 
-from typing import Any
-
-from django.http import HttpRequest, HttpResponse
-from unfold.decorators import action
+from django.http import HttpRequest
 
 from accounts.admin.forms import EmailChangeForm, RolesForm
+from accounts.models import User
 from accounts.roles import Role
-from accounts.services import email_changes, passwords, roles, second_factor
-from core.admin import ScopedModelAdmin, get_staff_user
-from core.admin.dialogs import run_dialog_action
+from accounts.services import email_changes, passwords, second_factor
+from accounts.services.roles import change_roles
+from core.admin import ScopedModelAdmin
+from core.admin.dialogs import dialog_action
 
 
 class UserActionsAdmin(ScopedModelAdmin):
     actions_detail = ["change_roles", "change_email", "send_password_link", "reset_authenticator"]
 
     def has_password_link_permission(self, request: HttpRequest, object_id: str) -> bool:
-        return self.has_change_permission(request)
+        user = self.get_object(request, object_id)
+        is_disabled = user is not None and not user.is_active
+        return self.has_change_permission(request) and not is_disabled
 
     def has_email_permission(self, request: HttpRequest, object_id: str) -> bool:
         user = self.get_object(request, object_id)
@@ -31,89 +32,61 @@ class UserActionsAdmin(ScopedModelAdmin):
             user=self.get_object_or_404(request, object_id)
         )
 
-    @action(
-        description="Roles",
+    @dialog_action(
+        permission="roles",
+        label="Roles",
         icon="badge",
-        permissions=["roles"],
-        dialog={
-            "title": "Console roles",
-            "description": "An account with no role uses only the app.",
-            "form_class": RolesForm,
-            "form_submit_text": "Save roles",
-        },
+        title="Console roles",
+        text="An account with no role uses only the app.",
+        form_class=RolesForm,
+        submit_label="Save roles",
     )
-    def change_roles(self, request: HttpRequest, form: Any, object_id: str) -> HttpResponse:
-        user = self.get_object_or_404(request, object_id)
-        new_roles = form.cleaned_data["roles"]
+    def change_roles(self, user: User, actor: User, *, roles: list[str]) -> str:
+        change_roles(user=user, roles=roles, actor=actor)
         message = f"The roles of {user.name} are saved."
-        if Role.IDENTITY_CUSTODIAN in set(new_roles) - set(user.roles):
-            message += " Identity custodian waits for a second administrator, under Approvals."
-        return run_dialog_action(
-            request,
-            user,
-            lambda: roles.change_roles(user=user, roles=new_roles, actor=get_staff_user(request)),
-            success_message=message,
-        )
+        if Role.IDENTITY_CUSTODIAN in set(roles) - set(user.roles):
+            return (
+                f"{message} Identity custodian waits for a second administrator, under Approvals."
+            )
+        return message
 
-    @action(
-        description="Change e-mail",
+    @dialog_action(
+        permission="email",
+        label="Change e-mail",
         icon="alternate_email",
-        permissions=["email"],
-        dialog={
-            "title": "Change the e-mail address?",
-            "description": "A link goes to the new address. The change takes effect when the "
-            "account's owner opens it and enters their password.",
-            "form_class": EmailChangeForm,
-            "form_submit_text": "Send link",
-        },
+        title="Change the e-mail address?",
+        text="A link goes to the new address. The change takes effect when the account's owner "
+        "opens it and enters their password.",
+        form_class=EmailChangeForm,
+        submit_label="Send link",
     )
-    def change_email(self, request: HttpRequest, form: Any, object_id: str) -> HttpResponse:
-        user, actor = self.get_object_or_404(request, object_id), get_staff_user(request)
-        email = form.cleaned_data["email"]
-        return run_dialog_action(
-            request,
-            user,
-            lambda: email_changes.request_email_change(user=user, email=email, actor=actor),
-            success_message=f"The address stays {email}."
-            if email == user.email
-            else f"A confirmation link is on its way to {email}.",
-        )
+    def change_email(self, user: User, actor: User, *, email: str) -> str:
+        email_changes.request_email_change(user=user, email=email, actor=actor)
+        if email == user.email:
+            return f"The address stays {email}."
+        return f"A confirmation link is on its way to {email}."
 
-    @action(
-        description="Send password link",
+    @dialog_action(
+        permission="password_link",
+        label="Send password link",
         icon="mail",
-        permissions=["password_link"],
-        dialog={
-            "title": "Send a password link?",
-            "description": "It goes to the account's e-mail address and works once, for 7 days.",
-            "form_submit_text": "Send link",
-        },
+        title="Send a password link?",
+        text="It goes to the account's e-mail address and works once, for 7 days.",
+        submit_label="Send link",
     )
-    def send_password_link(self, request: HttpRequest, form: Any, object_id: str) -> HttpResponse:
-        user = self.get_object_or_404(request, object_id)
-        return run_dialog_action(
-            request,
-            user,
-            lambda: passwords.send_password_link(user=user, actor=get_staff_user(request)),
-            success_message=f"A password link is on its way to {user.email}.",
-        )
+    def send_password_link(self, user: User, actor: User) -> str:
+        passwords.send_password_link(user=user, actor=actor)
+        return f"A password link is on its way to {user.email}."
 
-    @action(
-        description="Reset authenticator",
+    @dialog_action(
+        permission="authenticator",
+        label="Reset authenticator",
         icon="lock_reset",
-        permissions=["authenticator"],
-        dialog={
-            "title": "Reset the authenticator?",
-            "description": "Do this only when you are sure who is asking. They set up a new one "
-            "after their password, and are told by e-mail.",
-            "form_submit_text": "Reset now",
-        },
+        title="Reset the authenticator?",
+        text="Do this only when you are sure who is asking. They set up a new one after their "
+        "password, and are told by e-mail.",
+        submit_label="Reset now",
     )
-    def reset_authenticator(self, request: HttpRequest, form: Any, object_id: str) -> HttpResponse:
-        user = self.get_object_or_404(request, object_id)
-        return run_dialog_action(
-            request,
-            user,
-            lambda: second_factor.reset_authenticator(user=user, actor=get_staff_user(request)),
-            success_message=f"{user.name} sets up a new authenticator at their next sign-in.",
-        )
+    def reset_authenticator(self, user: User, actor: User) -> str:
+        second_factor.reset_authenticator(user=user, actor=actor)
+        return f"{user.name} sets up a new authenticator at their next sign-in."

@@ -26,6 +26,7 @@ def create_organization(
         name=full_name,
         email=email,
         crew_role=CrewRole.OTHER,
+        is_operator_verified=True,
     )
     administrator.set_unusable_password()
     administrator.full_clean()

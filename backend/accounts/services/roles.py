@@ -12,10 +12,10 @@ from django.urls import reverse
 
 from accounts.models import CustodianRequest, User
 from accounts.roles import Role
-from accounts.selectors import list_role_holders
-from accounts.services.passwords import build_password_email
+from accounts.selectors import list_role_holders, list_verified_administrators
+from accounts.services.passwords import build_password_email, lock_user
 from audit.models import AuditAction
-from audit.services import record_account_entry
+from audit.services import OPERATOR, record_account_entry
 from core.errors import ApplicationError
 from core.mail import queue_email, queue_emails
 
@@ -28,6 +28,21 @@ def grant_role(*, user: User, role: Role, actor: User | str, note: str = "") -> 
         _save_roles(user, {*user.roles, role})
         detail = f"{role.label}{note}"
         record_account_entry(actor=actor, action=AuditAction.ROLE_GRANTED, user=user, detail=detail)
+
+
+@transaction.atomic
+def verify_administrator(*, user: User) -> None:
+    """Let `user` request and approve identity custodians. Only the server's operator calls this."""
+    user = lock_user(user)
+    if Role.ADMINISTRATOR not in user.roles:
+        message = f"{user.qualified_name} is not an account administrator."
+        raise ApplicationError("not_administrator", message)
+    _require_password(user)
+    user.is_operator_verified = True
+    user.save(update_fields=["is_operator_verified"])
+    record_account_entry(
+        actor=OPERATOR, action=AuditAction.ADMINISTRATOR_VERIFIED, user=user, detail=user.email
+    )
 
 
 @transaction.atomic
@@ -59,6 +74,8 @@ def approve_custodian_request(*, user: User, actor: User) -> None:
         raise ApplicationError("not_found", "This request was already decided.")
     if request.requested_by == actor:
         raise ApplicationError("own_request", "Another administrator must approve your request.")
+    _require_verification(request.requested_by)
+    _require_verification(actor)
     request.delete()
     note = f", requested by {request.requested_by.qualified_name}"
     grant_role(user=user, role=Role.IDENTITY_CUSTODIAN, actor=actor, note=note)
@@ -96,20 +113,31 @@ def _save_roles(user: User, roles: Collection[str]) -> None:
     user.save(update_fields=["roles", "is_staff"])
 
 
-def _request_custodian_role(user: User, actor: User) -> None:
+def _require_password(user: User) -> None:
+    """Until an account has a password, an administrator can send its invitation to any address."""
     if not user.has_usable_password():
-        # Until then an administrator can send the invitation to any address.
-        message = f"{user.name} must choose a password before becoming an identity custodian."
-        raise ApplicationError("invited_account", message)
-    request, is_new = CustodianRequest.objects.get_or_create(
-        user=user, defaults={"requested_by": actor}
-    )
-    if not is_new:
+        raise ApplicationError("invited_account", f"{user.name} must choose a password first.")
+
+
+def _require_verification(administrator: User) -> None:
+    if not administrator.is_operator_verified:
+        raise ApplicationError(
+            "unverified_administrator",
+            "An identity custodian takes two verified administrators. "
+            f"Ask your server's operator to verify {administrator.qualified_name}.",
+        )
+
+
+def _request_custodian_role(user: User, actor: User) -> None:
+    if user.has_custodian_request:
         return
+    _require_verification(actor)
+    _require_password(user)
+    request = CustodianRequest.objects.create(user=user, requested_by=actor)
     record_account_entry(
         actor=actor, action=AuditAction.ROLE_REQUESTED, user=user, detail=CUSTODIAN_LABEL
     )
-    approvers = list_role_holders(organization_id=user.organization_id, roles=[Role.ADMINISTRATOR])
+    approvers = list_verified_administrators(organization_id=user.organization_id)
     url = settings.PUBLIC_URL + reverse("admin:accounts_custodianrequest_changelist")
     queue_email(
         recipients=approvers.exclude(pk__in=[user.pk, actor.pk]).values_list("email", flat=True),

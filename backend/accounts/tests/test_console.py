@@ -6,7 +6,7 @@ from accounts.models import User
 from accounts.services.passwords import build_password_url
 from accounts.tests.factories import PASSWORD, CrewGroupFactory, UserFactory
 from accounts.tests.support import get_emailed_url
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from core.models import OutgoingEmail
 from core.tests.clients import confirm_dialog, create_staff_client
 

@@ -32,6 +32,12 @@ def test_first_administrator_can_publish_but_not_read_reports():
     assert User.objects.get().roles == ["administrator", "publisher", "line_manager"]
 
 
+def test_first_administrator_is_verified():
+    run_command()
+
+    assert User.objects.get().is_operator_verified
+
+
 def test_prints_a_working_password_link(capsys):
     run_command()
 

@@ -12,7 +12,7 @@ from accounts.services.devices import register_device
 from accounts.services.passwords import set_password
 from accounts.tests.factories import DeviceTokenFactory, UserFactory
 from accounts.tests.support import list_audit_entries
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from core.tests.clients import confirm_dialog, create_api_client, create_console_client
 from documents.tests.factories import DocumentFactory, RevisionFactory
 

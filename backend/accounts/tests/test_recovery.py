@@ -18,7 +18,7 @@ from accounts.tests.support import (
     run_user_action,
 )
 from audit.services import OPERATOR
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 
 OLD_EMAIL = "old@example.com"
 NEW_EMAIL = "new@example.com"

@@ -16,6 +16,18 @@ from core.errors import ApplicationError
 from core.tests.clients import confirm_dialog, create_console_client
 
 
+@pytest.fixture
+def unverified_administrator(console_client, organization):
+    """Appointed in the console, so it could be a second account of the one who appointed it."""
+    user = UserFactory(organization=organization)
+    run_user_action(console_client, "change_roles", user, roles=[Role.ADMINISTRATOR])
+    return user
+
+
+def run_verification(user):
+    call_command("verify_administrator", code=user.organization.code, username=user.username)
+
+
 def list_navigation(organization, role):
     client = create_console_client(UserFactory(organization=organization, roles=[role]))
     sections = client.get(reverse("admin:index")).context["sidebar_navigation"]
@@ -165,6 +177,56 @@ def test_candidate_cannot_approve_their_own_request(console_client, second_admin
     decide_request(second_administrator, second_administrator, "approve")
 
     assert second_administrator.roles == [Role.ADMINISTRATOR]
+
+
+def test_unverified_administrator_cannot_approve_a_custodian(
+    console_client, unverified_administrator, user
+):
+    request_custodian(console_client, user)
+
+    decide_request(unverified_administrator, user, "approve")
+
+    assert user.roles == []
+
+
+def test_unverified_administrator_cannot_request_a_custodian(unverified_administrator, user):
+    request_custodian(create_console_client(unverified_administrator), user)
+
+    assert not CustodianRequest.objects.exists()
+
+
+def test_stored_request_of_an_unverified_administrator_cannot_be_approved(
+    administrator, unverified_administrator, user
+):
+    CustodianRequest.objects.create(user=user, requested_by=unverified_administrator)
+
+    decide_request(administrator, user, "approve")
+
+    assert user.roles == []
+
+
+def test_verify_administrator_command_allows_an_approval(
+    console_client, unverified_administrator, user
+):
+    request_custodian(console_client, user)
+
+    run_verification(unverified_administrator)
+    decide_request(unverified_administrator, user, "approve")
+
+    assert user.roles == [Role.IDENTITY_CUSTODIAN]
+
+
+def test_verify_administrator_command_refuses_an_invited_account(unverified_administrator):
+    unverified_administrator.set_unusable_password()
+    unverified_administrator.save()
+
+    with pytest.raises(CommandError, match="must choose a password"):
+        run_verification(unverified_administrator)
+
+
+def test_verify_administrator_command_refuses_an_account_without_the_role(user):
+    with pytest.raises(CommandError, match="not an account administrator"):
+        run_verification(user)
 
 
 def test_declining_ends_the_request(console_client, second_administrator, user):

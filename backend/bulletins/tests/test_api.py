@@ -47,7 +47,8 @@ def test_get_bulletins_returns_blocks_and_checklist_in_order(api_client, bulleti
 
 def test_get_bulletins_omits_drafts_withdrawn_and_unassigned_ones(api_client, organization):
     BulletinFactory(organization=organization)
-    withdraw_bulletin(bulletin=create_published_bulletin(organization))
+    withdrawn = create_published_bulletin(organization)
+    withdraw_bulletin(bulletin=withdrawn, withdrawn_by=withdrawn.published_by)
     create_published_bulletin(organization, crew_roles=["cabin"])
     create_published_bulletin(OrganizationFactory())
 
@@ -81,7 +82,7 @@ def test_unchanged_collection_returns_304(api_client, bulletin, encoding):
 
 def test_changed_collection_returns_the_new_snapshot(api_client, bulletin):
     etag = api_client.get(BULLETINS_URL)["ETag"]
-    withdraw_bulletin(bulletin=bulletin)
+    withdraw_bulletin(bulletin=bulletin, withdrawn_by=bulletin.published_by)
 
     assert api_client.get(BULLETINS_URL, HTTP_IF_NONE_MATCH=etag).json() == {"items": []}
 
@@ -151,7 +152,7 @@ def test_put_progress_keeps_the_earliest_read_time(api_client, bulletin, first, 
 
 
 def test_put_progress_is_accepted_after_a_withdrawal(api_client, bulletin):
-    withdraw_bulletin(bulletin=bulletin)
+    withdraw_bulletin(bulletin=bulletin, withdrawn_by=bulletin.published_by)
 
     assert put_progress(api_client, bulletin, readAt=EARLY).status_code == 200
 

@@ -33,15 +33,17 @@ def test_publish_refuses_a_bulletin_without_blocks(organization):
 
 def test_publish_refuses_a_withdrawn_bulletin(organization, administrator):
     bulletin = create_published_bulletin(organization)
-    withdraw_bulletin(bulletin=bulletin)
+    withdraw_bulletin(bulletin=bulletin, withdrawn_by=bulletin.published_by)
 
     with pytest.raises(ApplicationError, match="cannot be published again"):
         publish_bulletin(bulletin=bulletin, published_by=administrator)
 
 
-def test_withdraw_refuses_a_draft(organization):
+def test_withdraw_refuses_a_draft(organization, administrator):
     with pytest.raises(ApplicationError, match="Only a published bulletin"):
-        withdraw_bulletin(bulletin=BulletinFactory(organization=organization))
+        withdraw_bulletin(
+            bulletin=BulletinFactory(organization=organization), withdrawn_by=administrator
+        )
 
 
 def test_content_hash_covers_the_checklist(organization):

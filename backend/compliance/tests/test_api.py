@@ -112,7 +112,7 @@ def test_post_ack_stores_the_checked_items_of_the_bulletin_only(api_client, orga
 
 
 def test_post_ack_is_accepted_after_a_withdrawal(api_client, bulletin):
-    withdraw_bulletin(bulletin=bulletin)
+    withdraw_bulletin(bulletin=bulletin, withdrawn_by=bulletin.published_by)
 
     assert post_ack(api_client, bulletin).status_code == 201
 

@@ -70,7 +70,7 @@ def test_account_change_ends_an_assignment_and_keeps_its_past(user, bulletin, mo
 def test_withdrawal_ends_an_assignment_and_keeps_its_past(user, bulletin, move_to_day):
     move_to_day(4)
 
-    withdraw_bulletin(bulletin=bulletin)
+    withdraw_bulletin(bulletin=bulletin, withdrawn_by=bulletin.published_by)
 
     assert list_outstanding(day=3) == [(user, bulletin.id)]
     assert list_outstanding() == []
@@ -161,7 +161,7 @@ def test_acknowledgement_dated_before_publication_counts_from_receipt(user, bull
 def test_acknowledged_row_outlives_a_withdrawal(user, bulletin):
     acknowledge(user, bulletin, device_day=2)
 
-    withdraw_bulletin(bulletin=bulletin)
+    withdraw_bulletin(bulletin=bulletin, withdrawn_by=bulletin.published_by)
 
     assert [row.acked_at for row in list_rows()] == [get_instant(2)]
 

@@ -10,7 +10,7 @@ from typing import Any, cast
 from django import forms
 from django.contrib import admin
 from django.core import checks
-from django.core.exceptions import ValidationError
+from django.core.exceptions import PermissionDenied, ValidationError
 from django.db.models import Field, QuerySet
 from django.http import Http404, HttpRequest
 from django.urls import URLPattern, path
@@ -19,6 +19,7 @@ from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from accounts.models import CrewGroup, User
 from core.admin.filters import DATE_HIERARCHY_LOOKUPS, list_filter_parameters, scope_list_filter
+from core.admin.urls import get_change_url
 from core.models import AudienceModel, CrewRole, OrganizationModel
 from core.rich_text import RichTextField, RichTextWidget
 from core.scoping import scope_to_organization
@@ -87,6 +88,18 @@ class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
             return self.get_queryset(request).get(pk=object_id)
         except (self.model.DoesNotExist, ValidationError, ValueError) as error:
             raise Http404 from error
+
+    def get_viewable_object(self, request: HttpRequest, object_id: str) -> Any:
+        self.require_view_permission(request)
+        return self.get_object_or_404(request, object_id)
+
+    def require_view_permission(self, request: HttpRequest) -> None:
+        if not self.has_view_permission(request):
+            raise PermissionDenied
+
+    def get_detail_url(self, row: Any) -> str:
+        """Return the page that shows `row` after an action."""
+        return get_change_url(row)
 
     def list_object_views(self) -> list[tuple[str, Callable[..., Any], str]]:
         """Return (route, view, name) for each extra page under a row's URL.

@@ -2,51 +2,54 @@
 
 from typing import Any
 
-from django import forms
-from django.core.exceptions import PermissionDenied
-from django.db import connection, transaction
-from django.db.models import QuerySet
+from django.contrib import admin
+from django.db import connection
+from django.db.models import Q, QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
-from django.urls import reverse
-from unfold.decorators import action, display
+from django.utils.html import format_html
+from unfold.decorators import display
 
-from accounts.models import User
-from audit.models import AuditAction
-from core.admin.base import AudienceModelAdmin, get_staff_user
-from core.admin.dialogs import run_dialog_action
+from core.admin.base import AudienceModelAdmin
+from core.admin.urls import get_preview_url
 from core.audience import list_audience_users
 from core.models import PublicationModel, PublicationStatus
-from core.publishing import lock_publication, record_publication_entry
+from core.publishing import lock_publication
 
 STATUS_VARIANTS = {"Draft": "info", "Published": "success"}
 
 
-def get_preview_url(content: PublicationModel) -> str:
-    options = content._meta
-    return reverse(f"admin:{options.app_label}_{options.model_name}_preview", args=[content.id])
+class StatusFilter(admin.SimpleListFilter):
+    title = "status"
+    parameter_name = "status"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> list[Any]:
+        return PublicationStatus.choices
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet[Any]) -> QuerySet[Any]:
+        conditions: dict[str | None, Q] = {
+            PublicationStatus.DRAFT: Q(published_at=None),
+            PublicationStatus.PUBLISHED: Q(published_at__isnull=False, withdrawn_at=None),
+            PublicationStatus.WITHDRAWN: Q(withdrawn_at__isnull=False),
+        }
+        return queryset.filter(conditions.get(self.value(), Q()))
 
 
 class PublicationAdmin(AudienceModelAdmin):
-    """A subclass sets the three attributes below, and implements the two `*_content` methods."""
+    """A subclass sets `preview_template`, and defines two dialog actions: publish and withdraw."""
 
     preview_template: str  # It extends core/preview.html.
-    publish: Any  # From create_publish_action.
-    withdraw: Any  # From create_withdraw_action.
+    publish: Any
+    withdraw: Any
 
+    list_display_links = None
+    list_filter: Any = [StatusFilter]
     search_fields = ["title"]
+    search_help_text = "Title"
 
-    def publish_content(self, content: Any, publisher: User) -> None:
-        raise NotImplementedError
-
-    def withdraw_content(self, content: Any) -> None:
-        raise NotImplementedError
-
-    @transaction.atomic
-    def withdraw_and_record(self, content: Any, actor: User) -> None:
-        self.withdraw_content(content)
-        record_publication_entry(content, action=AuditAction.WITHDRAWN, actor=actor)
+    def get_detail_url(self, row: Any) -> str:
+        return get_preview_url(row)
 
     def get_preview_context(self, content: Any) -> dict[str, Any]:
         return {"is_publishable": content.status == PublicationStatus.DRAFT}
@@ -58,6 +61,11 @@ class PublicationAdmin(AudienceModelAdmin):
         content = super().get_object(request, object_id, from_field)
         # Saving writes every column, which would undo a concurrent publication or withdrawal.
         return lock_publication(content) if content and connection.in_atomic_block else content
+
+    @display(description="Title", ordering="title")
+    def format_title_link(self, content: PublicationModel) -> str:
+        link = '<a class="font-medium text-important" href="{}">{}</a>'
+        return format_html(link, get_preview_url(content), content.title)
 
     @display(description="Status", label=STATUS_VARIANTS)
     def get_status(self, content: PublicationModel) -> str:
@@ -94,11 +102,6 @@ class PublicationAdmin(AudienceModelAdmin):
 
     response_post_save_change = response_post_save_add
 
-    def get_viewable_object(self, request: HttpRequest, object_id: str) -> Any:
-        if not self.has_view_permission(request):
-            raise PermissionDenied
-        return self.get_object_or_404(request, object_id)
-
     def show_preview(self, request: HttpRequest, object_id: str) -> HttpResponse:
         content = self.get_viewable_object(request, object_id)
         context = self.admin_site.each_context(request) | {
@@ -115,49 +118,3 @@ class PublicationAdmin(AudienceModelAdmin):
             **self.get_preview_context(content),
         }
         return TemplateResponse(request, self.preview_template, context)
-
-
-def create_publish_action(noun: str, description: str) -> Any:
-    dialog = {
-        "title": f"Publish this {noun}?",
-        "description": description,
-        "form_submit_text": "Publish now",
-    }
-
-    @action(permissions=["publish"], dialog=dialog)
-    def publish(
-        self: PublicationAdmin, request: HttpRequest, form: forms.Form, object_id: str
-    ) -> HttpResponse:
-        content = self.get_object_or_404(request, object_id)
-        return run_dialog_action(
-            request,
-            content,
-            lambda: self.publish_content(content, get_staff_user(request)),
-            success_message=f"“{content}” is published.",
-            next_url=get_preview_url(content),
-        )
-
-    return publish
-
-
-def create_withdraw_action(noun: str, description: str) -> Any:
-    dialog = {
-        "title": f"Withdraw this {noun}?",
-        "description": description,
-        "form_submit_text": "Withdraw now",
-    }
-
-    @action(permissions=["publish"], dialog=dialog)
-    def withdraw(
-        self: PublicationAdmin, request: HttpRequest, form: forms.Form, object_id: str
-    ) -> HttpResponse:
-        content = self.get_object_or_404(request, object_id)
-        return run_dialog_action(
-            request,
-            content,
-            lambda: self.withdraw_and_record(content, get_staff_user(request)),
-            success_message=f"“{content}” is withdrawn.",
-            next_url=get_preview_url(content),
-        )
-
-    return withdraw

@@ -57,6 +57,7 @@ def seed_accounts() -> dict[str, User]:
             crew_role=crew_role,
             is_active=key != "disabled",
             is_staff=key in ROLES,
+            is_operator_verified=key == "administrator",
             roles=ROLES.get(key, []),
         )
         users[key].crew_groups.set(groups[group_name] for group_name in group_names)

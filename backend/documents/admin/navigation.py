@@ -10,7 +10,7 @@ from django.shortcuts import redirect, render
 from django.urls import reverse
 
 from core.admin import ScopedModelAdmin
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from core.errors import ApplicationError
 from documents.admin.navigation_forms import LabelFormSet, OutlineFormSet
 from documents.models import Revision, RevisionStatus

@@ -2,14 +2,14 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib import admin
-from django.core.exceptions import PermissionDenied
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import redirect, render
-from unfold.decorators import action, display
+from unfold.decorators import display
 
-from core.admin import get_staff_user
-from core.admin.dialogs import get_change_url, run_dialog_action
+from accounts.models import User
+from core.admin.dialogs import dialog_action
+from core.admin.urls import get_change_url
 from core.files import stream_stored_file
 from documents import files
 from documents.admin.forms import (
@@ -105,63 +105,38 @@ class RevisionAdmin(NavigationReviewAdmin):
             ("withdraw/", self.withdraw, "withdraw"),
         ]
 
-    def get_viewable_revision(self, request: HttpRequest, object_id: UUID) -> Revision:
-        if not self.has_view_permission(request):
-            raise PermissionDenied
-        return self.get_object_or_404(request, str(object_id))
-
     def show_overview(self, request: HttpRequest, object_id: UUID) -> HttpResponse:
         """Return the status and the previews, which the revision's page polls and pages through."""
-        revision = self.get_viewable_revision(request, object_id)
+        revision = self.get_viewable_object(request, str(object_id))
         context = build_overview_context(revision, request.GET.get("previews"))
         return render(request, "admin/documents/revision/refresh.html", context)
 
     def show_page_image(
         self, request: HttpRequest, object_id: UUID, sha256: str
     ) -> HttpResponseBase:
-        revision = self.get_viewable_revision(request, object_id)
+        revision = self.get_viewable_object(request, str(object_id))
         key = files.get_page_image_key(revision.id, sha256)
         return stream_stored_file(key, content_type="image/png")
 
-    @action(
-        permissions=["publish"],
-        dialog={
-            "title": "Publish this revision?",
-            "description": "Devices download it at their next sync. You cannot change it later.",
-            "form_class": PublishDialogForm,
-            "form_submit_text": "Publish now",
-        },
+    @dialog_action(
+        permission="publish",
+        title="Publish this revision?",
+        text="Devices download it at their next sync. You cannot change it later.",
+        form_class=PublishDialogForm,
+        submit_label="Publish now",
     )
-    def publish(self, request: HttpRequest, form: Any, object_id: UUID) -> HttpResponse:
-        revision = self.get_viewable_revision(request, object_id)
+    def publish(self, revision: Revision, actor: User) -> str:
+        revisions.publish_revision(revision=revision, published_by=actor)
+        return f"{revision} is published."
 
-        def publish_and_log() -> None:
-            revisions.publish_revision(revision=revision, published_by=get_staff_user(request))
-            self.log_change(request, revision, "Published.")
-
-        return run_dialog_action(
-            request, revision, publish_and_log, success_message=f"{revision} is published."
-        )
-
-    @action(
-        permissions=["publish"],
-        dialog={
-            "title": "Withdraw this revision?",
-            "description": "Devices remove it at their next sync. Crew keep their notes, "
-            "highlights and tabs. You cannot undo this, or use its version again.",
-            "form_class": WithdrawDialogForm,
-            "form_submit_text": "Withdraw now",
-        },
+    @dialog_action(
+        permission="publish",
+        title="Withdraw this revision?",
+        text="Devices remove it at their next sync. Crew keep their notes, highlights and tabs. "
+        "You cannot undo this, or use its version again.",
+        form_class=WithdrawDialogForm,
+        submit_label="Withdraw now",
     )
-    def withdraw(self, request: HttpRequest, form: Any, object_id: UUID) -> HttpResponse:
-        revision = self.get_viewable_revision(request, object_id)
-        return run_dialog_action(
-            request,
-            revision,
-            lambda: withdraw_revision(
-                revision=revision,
-                withdrawn_by=get_staff_user(request),
-                reason=form.cleaned_data["reason"],
-            ),
-            success_message=f"{revision} is withdrawn.",
-        )
+    def withdraw(self, revision: Revision, actor: User, *, reason: str) -> str:
+        withdraw_revision(revision=revision, withdrawn_by=actor, reason=reason)
+        return f"{revision} is withdrawn."

@@ -3,7 +3,7 @@ from django.urls import reverse
 from pytest_django.asserts import assertContains, assertNotContains
 
 from accounts.tests.factories import CrewGroupFactory
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from core.tests.clients import confirm_dialog, create_staff_client
 from documents.models import Document, Revision, RevisionStatus
 from documents.services.page_ranges import process_page_range

@@ -3,7 +3,7 @@ from django.urls import reverse
 from pytest_django.asserts import assertContains, assertNotContains
 from reportlab.lib.pdfencrypt import StandardEncryption
 
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from core.tests.clients import confirm_dialog
 from documents.admin.presentation import format_page_numbers
 from documents.models import Revision, RevisionStatus

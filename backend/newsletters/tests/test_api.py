@@ -29,7 +29,8 @@ def test_collection_holds_only_published_newsletters_of_the_audience(
     NewsletterFactory(organization=organization)
     create_published_newsletter(organization, crew_roles=["cabin"])
     create_published_newsletter(OrganizationFactory())
-    withdraw_newsletter(newsletter=create_published_newsletter(organization))
+    withdrawn = create_published_newsletter(organization)
+    withdraw_newsletter(newsletter=withdrawn, withdrawn_by=withdrawn.published_by)
 
     assert [item["id"] for item in list_newsletters(api_client)] == [str(newsletter.id)]
 
@@ -39,7 +40,7 @@ def test_only_bulletins_that_the_user_has_are_featured(api_client, organization,
     for_cabin = create_published_bulletin(organization, crew_roles=["cabin"])
     withdrawn = create_published_bulletin(organization)
     newsletter.featured_bulletins.set([assigned, for_cabin, withdrawn])
-    withdraw_bulletin(bulletin=withdrawn)
+    withdraw_bulletin(bulletin=withdrawn, withdrawn_by=withdrawn.published_by)
 
     assert list_newsletters(api_client)[0]["featuredBulletinIds"] == [str(assigned.id)]
 
@@ -59,7 +60,7 @@ def test_earliest_read_time_is_kept(api_client, newsletter):
 
 
 def test_read_is_accepted_after_a_withdrawal(api_client, newsletter):
-    withdraw_newsletter(newsletter=newsletter)
+    withdraw_newsletter(newsletter=newsletter, withdrawn_by=newsletter.published_by)
 
     assert put_read(api_client, newsletter).status_code == 200
 

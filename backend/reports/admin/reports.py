@@ -19,8 +19,8 @@ from unfold.decorators import display
 
 from accounts.models import User
 from core.admin import get_staff_user
-from core.admin.dialogs import get_change_url
 from core.admin.exports import ExportAdmin
+from core.admin.urls import get_change_url
 from core.errors import ApplicationError
 from core.exports import Rows
 from core.files import stream_stored_file

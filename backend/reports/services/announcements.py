@@ -2,7 +2,7 @@
 
 from django.conf import settings
 
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from core.mail import queue_email
 from notifications.services import notify_user
 from reports.models import Report

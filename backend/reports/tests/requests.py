@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from reports.tests.factories import NARRATIVE, build_upload
 
 QUEUE_URL = "/console/reports/report/"

@@ -11,7 +11,7 @@ from django.urls import reverse
 from accounts.models import User
 from accounts.roles import Role
 from accounts.tests.factories import UserFactory
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from core.models import CrewRole
 from core.tests.clients import create_api_client, create_console_client
 from reports.models import IdentityReveal, Report, ReportType

@@ -5,7 +5,7 @@ from django.urls import reverse
 from django.utils import timezone
 
 from accounts.tests.factories import OrganizationFactory
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from core.tests.clients import create_staff_client, read_streaming_content
 from reports.models import Message, Report, ReportStatus
 from reports.tests.factories import ReportFactory, add_photo, set_status

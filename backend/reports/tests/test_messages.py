@@ -8,7 +8,7 @@ from channels.layers import get_channel_layer
 
 from accounts.roles import Role
 from accounts.tests.factories import OrganizationFactory
-from core.admin.dialogs import get_change_url
+from core.admin.urls import get_change_url
 from core.models import OutgoingEmail
 from notifications.services import get_user_group
 from reports.models import Message, Report, ReportStatus

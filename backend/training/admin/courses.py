@@ -5,18 +5,14 @@ from typing import Any
 from django.contrib import admin, messages
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import get_object_or_404
-from django.utils.html import format_html
-from unfold.decorators import action, display
+from unfold.decorators import action
 
 from accounts.models import User
 from core.admin import ScopedTabularInline
+from core.admin.dialogs import dialog_action, redirect_from_dialog
 from core.admin.inlines import OrderedPartInlineMixin
-from core.admin.publications import (
-    PublicationAdmin,
-    create_publish_action,
-    create_withdraw_action,
-    get_preview_url,
-)
+from core.admin.publications import PublicationAdmin
+from core.admin.urls import get_preview_url
 from core.models import PublicationStatus
 from core.scoping import scope_to_organization
 from training.admin.forms import SHORT_TEXT_WIDGETS, CopyForm, CourseForm
@@ -37,8 +33,7 @@ class CourseAdmin(PublicationAdmin):
     navigation_section = "Training"
     navigation_icon = "school"
 
-    list_display = ["get_title_link", "get_status", "due_date", "describe_audience"]
-    list_display_links = None
+    list_display = ["format_title_link", "get_status", "due_date", "describe_audience"]
     form = CourseForm
     formfield_overrides = SHORT_TEXT_WIDGETS
     fieldsets = [
@@ -55,23 +50,25 @@ class CourseAdmin(PublicationAdmin):
     inlines = [LessonInline]
     preview_template = "training/preview.html"
 
-    publish = create_publish_action(
-        "course", "Its audience receives it at their next sync. Everyone keeps their progress."
+    @dialog_action(
+        permission="publish",
+        title="Publish this course?",
+        text="Its audience receives it at their next sync. Everyone keeps their progress.",
+        submit_label="Publish now",
     )
-    withdraw = create_withdraw_action(
-        "course", "Devices remove it at their next sync. Attempts and completions are kept."
+    def publish(self, course: Course, actor: User) -> str:
+        services.publish_course(course=course, published_by=actor)
+        return f"“{course}” is published."
+
+    @dialog_action(
+        permission="publish",
+        title="Withdraw this course?",
+        text="Devices remove it at their next sync. Attempts and completions are kept.",
+        submit_label="Withdraw now",
     )
-
-    @display(description="Title", ordering="title")
-    def get_title_link(self, course: Course) -> str:
-        link = '<a class="font-medium text-important" href="{}">{}</a>'
-        return format_html(link, get_preview_url(course), course.title)
-
-    def publish_content(self, content: Course, publisher: User) -> None:
-        services.publish_course(course=content, published_by=publisher)
-
-    def withdraw_content(self, content: Course) -> None:
-        services.withdraw_course(course=content)
+    def withdraw(self, course: Course, actor: User) -> str:
+        services.withdraw_course(course=course, withdrawn_by=actor)
+        return f"“{course}” is withdrawn."
 
     def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:
         super().save_related(request, form, formsets, change)
@@ -118,4 +115,4 @@ class CourseAdmin(PublicationAdmin):
             due_date=form.cleaned_data["due_date"],
         )
         messages.success(request, f"“{copy}” is a new draft.")
-        return HttpResponse(headers={"HX-Redirect": get_preview_url(copy)})
+        return redirect_from_dialog(get_preview_url(copy))

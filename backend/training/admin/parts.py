@@ -11,7 +11,7 @@ from unfold.decorators import display
 
 from core.admin import ScopedModelAdmin, ScopedStackedInline, ScopedTabularInline
 from core.admin.inlines import OrderedPartInlineMixin
-from core.admin.publications import get_preview_url
+from core.admin.urls import get_preview_url
 from training.admin.forms import SHORT_TEXT_WIDGETS, SLIDE_FORMS, ImageForm, QuestionForm
 from training.models import Course, GalleryImage, Lesson, Question, Slide, SlideKind
 

@@ -92,9 +92,9 @@ def publish_course(*, course: Course, published_by: User) -> Course:
 
 
 @transaction.atomic
-def withdraw_course(*, course: Course) -> None:
+def withdraw_course(*, course: Course, withdrawn_by: User) -> None:
     """Remove a course from devices. Its attempts and completions stay in the record."""
-    propagate_course_change(course=mark_withdrawn(course))
+    propagate_course_change(course=mark_withdrawn(course, withdrawn_by=withdrawn_by))
 
 
 def propagate_course_change(*, course: Course) -> None:

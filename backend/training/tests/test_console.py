@@ -198,7 +198,7 @@ def test_adding_a_slide_needs_permission_to_change_the_course(organization, less
 
 
 def test_withdrawn_course_takes_no_question(console_client, course):
-    withdraw_course(course=course)
+    withdraw_course(course=course, withdrawn_by=course.published_by)
 
     assert post_question(console_client, course, ["No", "Yes"], 1).status_code == 404
 

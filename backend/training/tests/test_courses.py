@@ -42,7 +42,8 @@ def list_assignment_states(user):
 def test_collection_holds_only_published_courses_of_the_audience(api_client, course, draft):
     publish_edition(CourseFactory(organization=course.organization, crew_roles=["cabin"]))
     publish_edition(CourseFactory(organization=UserFactory().organization))
-    withdraw_course(course=publish_edition(CourseFactory(organization=course.organization)).course)
+    withdrawn = publish_edition(CourseFactory(organization=course.organization)).course
+    withdraw_course(course=withdrawn, withdrawn_by=withdrawn.published_by)
 
     assert [item["id"] for item in list_courses(api_client)] == [str(course.id)]
 
@@ -94,7 +95,7 @@ def test_lesson_without_a_slide_is_refused(draft):
 
 
 def test_record_keeps_the_assignment_and_its_end(user, course):
-    withdraw_course(course=course)
+    withdraw_course(course=course, withdrawn_by=course.published_by)
 
     assert list_assignment_states(user) == [True, False]
 

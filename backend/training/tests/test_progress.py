@@ -163,7 +163,7 @@ def test_removing_the_only_missing_lesson_completes_the_course(api_client, cours
 
 
 def test_progress_is_accepted_after_a_withdrawal(api_client, course, edition):
-    withdraw_course(course=course)
+    withdraw_course(course=course, withdrawn_by=course.published_by)
 
     assert complete_course(api_client, edition).json()["completedAt"] == MORNING
 

@@ -3,10 +3,19 @@
 {% block content %}
     <div class="page-heading">
         <h2>Identity custodians</h2>
-        <p>A custodian can reveal who filed a confidential report. One administrator asks, under an account's Roles, and another approves here.</p>
+        <p>A custodian can reveal who filed a confidential report. One verified administrator asks, under an account's Roles, and another approves here.</p>
     </div>
 
     <div class="panel-list">
+        <section class="panel">
+            <h3>Verified administrators</h3>
+            <p class="text-important">{{ verified_administrators|join:", "|default:"None yet" }}</p>
+            <p class="mt-2">
+                {% if verified_administrators|length < 2 %}Appointing a custodian takes two.{% endif %}
+                Only your server's operator can verify an administrator, so that nobody approves their own request from a second account.
+            </p>
+        </section>
+
         {% for entry in custodian_requests %}
             <section class="panel" aria-label="{{ entry.user.name }}">
                 <dl class="fact-list">
@@ -16,14 +25,14 @@
                 </dl>
                 {% url "admin:accounts_custodianrequest_approve" entry.pk as approve_url %}
                 {% url "admin:accounts_custodianrequest_decline" entry.pk as decline_url %}
-                {% if request.user == entry.user or request.user == entry.requested_by %}
-                    <p class="mt-4">This waits for an administrator who is neither the requester nor the account's owner.</p>
+                {% if request.user == entry.user or request.user == entry.requested_by or not request.user.is_operator_verified %}
+                    <p class="mt-4">This waits for a verified administrator who is neither the requester nor the account's owner.</p>
                 {% endif %}
                 <div class="button-row">
                     {% if request.user == entry.requested_by %}
                         {% include "core/dialog_button.html" with url=decline_url label="Cancel request" button_variant="default" %}
                     {% elif request.user != entry.user %}
-                        {% include "core/dialog_button.html" with url=approve_url label="Approve" %}
+                        {% if request.user.is_operator_verified %}{% include "core/dialog_button.html" with url=approve_url label="Approve" %}{% endif %}
                         {% include "core/dialog_button.html" with url=decline_url label="Decline" button_variant="default" %}
                     {% endif %}
                 </div>
