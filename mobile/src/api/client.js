@@ -5,7 +5,7 @@ import { create as createAxios, isCancel } from "axios";
 import { createResponseError, createTransportError, ERROR_CATEGORY } from "@/api/apiError";
 import { FILE_ERROR } from "@/utils/fileErrors";
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 const TRANSPORT_FILE_ERRORS = [FILE_ERROR.TIMEOUT, FILE_ERROR.UNREACHABLE, FILE_ERROR.ABORTED];
 

@@ -3,6 +3,7 @@
 import { putDeviceStatus } from "@/api/account.api";
 import { ApiError } from "@/api/apiError";
 import { listReadableRevisionIds } from "@/db/document.repository";
+import { getUtcDate } from "@/utils/revisions";
 
 /**
  * Returns the job that ends each download pass, and so each sync. The server keeps only the date,
@@ -14,7 +15,7 @@ export function createDeviceStatusJob() {
 
   async function sendDeviceStatus({ api, clock, database }) {
     const revisionIds = await listReadableRevisionIds(database);
-    const statusKey = [clock.now().toISOString().slice(0, 10), ...revisionIds].join();
+    const statusKey = [getUtcDate(clock.now()), ...revisionIds].join();
     if (statusKey === sentStatusKey) return true;
     // The server may store a status whose response is lost.
     sentStatusKey = null;
@@ -28,5 +29,5 @@ export function createDeviceStatusJob() {
     return true;
   }
 
-  return { recover: async () => {}, removeUnused: async () => {}, download: sendDeviceStatus };
+  return { download: sendDeviceStatus };
 }

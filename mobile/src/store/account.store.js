@@ -3,19 +3,15 @@
 import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
 
 import { SignInError } from "@/services/session/login.service";
+import { createLoggedThunk } from "@/store/createLoggedThunk";
 import { loadSettings } from "@/store/settings.store";
 import { logError } from "@/utils/logError";
 
-export const restoreSession = createAsyncThunk(
+export const restoreSession = createLoggedThunk(
   "account/restore",
   async (_, { dispatch, extra }) => {
-    try {
-      await dispatch(loadSettings()).unwrap();
-      await extra.sessionManager.restore();
-    } catch (error) {
-      logError("restoreSession", error);
-      throw error;
-    }
+    await dispatch(loadSettings()).unwrap();
+    await extra.sessionManager.restore();
   },
 );
 
@@ -28,7 +24,7 @@ export const signIn = createAsyncThunk(
       if (error instanceof SignInError) {
         return rejectWithValue({ code: error.code, retryAfterSeconds: error.retryAfterSeconds });
       }
-      logError("signIn", error);
+      logError("account/signIn", error);
       return rejectWithValue({ code: "unavailable" });
     }
   },
@@ -38,15 +34,15 @@ export const signIn = createAsyncThunk(
 export const getPasswordResetUrl = (organizationCode) => (_dispatch, _getState, extra) =>
   `${extra.adapters.serverUrl}/account/password/forgot/?organization=${encodeURIComponent(organizationCode.trim())}`;
 
-export const signOut = createAsyncThunk("account/signOut", (_, { extra }) =>
+export const signOut = createLoggedThunk("account/signOut", (_, { extra }) =>
   extra.sessionManager.signOut(),
 );
 
-export const startDemo = createAsyncThunk("account/startDemo", (_, { extra }) =>
+export const startDemo = createLoggedThunk("account/startDemo", (_, { extra }) =>
   extra.sessionManager.startDemo(),
 );
 
-export const exitDemo = createAsyncThunk("account/exitDemo", (_, { extra }) =>
+export const exitDemo = createLoggedThunk("account/exitDemo", (_, { extra }) =>
   extra.sessionManager.exitDemo(),
 );
 

@@ -1,6 +1,8 @@
 // The notification permission, and the taps on notifications.
 
-import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
+import { createSlice } from "@reduxjs/toolkit";
+
+import { createLoggedThunk } from "@/store/createLoggedThunk";
 
 export const notificationsSlice = createSlice({
   name: "notifications",
@@ -17,12 +19,12 @@ export const notificationsSlice = createSlice({
 
 export const selectNotificationPermission = (state) => state.notifications.permission;
 
-export const openNotificationSettings = createAsyncThunk(
+export const openNotificationSettings = createLoggedThunk(
   "notifications/openSettings",
   (_, { extra }) => extra.adapters.push.openSettings(),
 );
 
 /** Calls `listener` with the target of each tap. Dispatching it returns the unsubscribe function. */
 export function subscribeToNotificationTaps(listener) {
-  return (dispatch, getState, { adapters }) => adapters.push.onOpen(listener);
+  return (_dispatch, _getState, { adapters }) => adapters.push.onOpen(listener);
 }

@@ -1,7 +1,5 @@
 // Safety reports: drafts, photos, the conflict choice and replies.
 
-import { createAsyncThunk } from "@reduxjs/toolkit";
-
 import { acceptServerVersion, keepLocalVersion } from "@/services/reports/conflicts.service";
 import {
   createReportId,
@@ -20,6 +18,7 @@ import {
   saveReplyDraft,
   sendReply,
 } from "@/services/reports/reports.service";
+import { createLoggedThunk } from "@/store/createLoggedThunk";
 import { createQueryFn, serviceApi } from "@/store/serviceApi";
 
 function pickPhotosWithAdapter(argument, api) {
@@ -67,6 +66,6 @@ export const {
   }),
 });
 
-export const openCameraSettings = createAsyncThunk("reports/openCameraSettings", (_, { extra }) =>
+export const openCameraSettings = createLoggedThunk("reports/openCameraSettings", (_, { extra }) =>
   extra.adapters.photoPicker.openSettings(),
 );

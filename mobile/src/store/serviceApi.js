@@ -3,6 +3,8 @@
 
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 
+import { ServiceError } from "@/services/serviceError";
+import { FileError } from "@/utils/fileErrors";
 import { logError } from "@/utils/logError";
 
 export const serviceApi = createApi({
@@ -24,9 +26,14 @@ export const serviceApi = createApi({
   endpoints: () => ({}),
 });
 
+// The class decides, because every error of an Expo module has a `code` too.
+function isRefusal(error) {
+  return error instanceof ServiceError || error instanceof FileError;
+}
+
 /**
- * Returns a `queryFn` that calls `service(context, argument)` for the open account. An error with
- * a `code` is a refusal that the screen explains; any other is a fault, and is also logged.
+ * Returns a `queryFn` that calls `service(context, argument)` for the open account. A screen
+ * explains a refusal by its `code`. Any other error is logged, and gets the code "internal_error".
  */
 export function createQueryFn(service) {
   return async (argument, { extra: { sessionManager }, endpoint }) => {
@@ -35,10 +42,10 @@ export function createQueryFn(service) {
     try {
       return { data: (await service(context, argument)) ?? null };
     } catch (error) {
-      const { code, message, fields } = error;
+      if (isRefusal(error)) return { error: { code: error.code, message: error.message } };
       // A sign-out closes the database under the queries that are still running.
-      if (!code && context === sessionManager.getContext()) logError(endpoint, error);
-      return { error: { code: code ?? "internal_error", message, fields } };
+      if (context === sessionManager.getContext()) logError(endpoint, error);
+      return { error: { code: "internal_error", message: error.message } };
     }
   };
 }

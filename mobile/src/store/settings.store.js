@@ -3,13 +3,14 @@
 import { createAsyncThunk, createSlice, isAnyOf } from "@reduxjs/toolkit";
 
 import { DEFAULT_SETTINGS, readSettings, writeSettings } from "@/services/settings.service";
+import { createLoggedThunk } from "@/store/createLoggedThunk";
 
 export const loadSettings = createAsyncThunk("settings/load", async (_, { extra }) =>
   readSettings(await extra.sessionManager.getDeviceDatabase()),
 );
 
 /** Takes the settings that change. The state follows once they are stored. */
-export const updateSettings = createAsyncThunk("settings/update", async (changes, { extra }) => {
+export const updateSettings = createLoggedThunk("settings/update", async (changes, { extra }) => {
   await writeSettings(await extra.sessionManager.getDeviceDatabase(), changes);
   return changes;
 });

@@ -1,6 +1,8 @@
 // The sync status.
 
-import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
+import { createSlice } from "@reduxjs/toolkit";
+
+import { createLoggedThunk } from "@/store/createLoggedThunk";
 
 const INITIAL_STATUS = {
   isOnline: true,
@@ -12,7 +14,7 @@ const INITIAL_STATUS = {
 };
 
 /** A sync that the user asked for. It resolves after the pull; downloads go on. */
-export const syncNow = createAsyncThunk("sync/now", async (_, { extra }) => {
+export const syncNow = createLoggedThunk("sync/now", async (_, { extra }) => {
   await extra.sessionManager.getContext()?.requestSync({ clearDelays: true });
 });
 

@@ -3,7 +3,7 @@ import { t } from "@/i18n";
 import { countCodePoints } from "@/utils/text/countCodePoints";
 
 export const MAX_ANCHOR_TEXT_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 4000;
+const MAX_NOTE_LENGTH = 4000;
 export const MAX_TAB_LABEL_LENGTH = 24;
 
 /** Theme accents. Red and amber are reserved for warnings and cautions. */

@@ -48,6 +48,8 @@ async function expectNoDemoStorage({ adapters }) {
   expect(await adapters.files.open("demo").durable.list()).toEqual([]);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test("the bundled content is at most 12 MB", () => {
   const byteCount = readdirSync(getDemoDirectory(), { recursive: true })
     .map((name) => statSync(join(getDemoDirectory(), name)).size)
@@ -143,6 +145,7 @@ test("the launch after a termination deletes the demo's database and files", asy
 });
 
 test("a start that fails leaves the device signed out, with no demo storage", async () => {
+  jest.spyOn(console, "error").mockImplementation();
   const device = await createTestDevice();
   const recording = await device.adapters.demoContent.readRecording();
   device.adapters.demoContent = { readRecording: async () => ({ ...recording, bodyByUrl: {} }) };

@@ -1,11 +1,11 @@
+import { getActiveAccount } from "@/db/account.repository";
 import { listBulletins } from "@/services/bulletins.service";
 import { listLibrary } from "@/services/library.service";
 import { DISABLED_RETENTION_MS } from "@/services/session/deviceAccounts.service";
+import { getSessionManager } from "@/services/session/sessionManager";
 import { selectAccount, signIn } from "@/store/account.store";
 import { outboxApi } from "@/store/outbox.store";
 import { selectSettings, updateSettings } from "@/store/settings.store";
-import { getActiveAccount } from "@/db/account.repository";
-import { getSessionManager } from "@/services/session/sessionManager";
 import { createTestDevice } from "@test/testDevice";
 
 import { createDeviceWithBulletins, POST_ACK } from "./support/acknowledgements";
@@ -184,6 +184,7 @@ describe("a signed-in device", () => {
     });
 
     test("an interrupted deletion finishes at the next launch", async () => {
+      jest.spyOn(console, "error").mockImplementation();
       jest.spyOn(device.adapters.files, "remove").mockRejectedValueOnce(new Error("interrupted"));
       await expect(device.signOut()).rejects.toMatchObject({ message: "interrupted" });
 

@@ -29,7 +29,7 @@ describe("after a sign-out and a sign-in with no restart", () => {
     ["foreground", () => device.adapters.appState.enterForeground()],
     ["pull-to-refresh", () => device.sync()],
     ["the background task", runBackgroundSync],
-    ["a change message", () => device.getContext().requestSync({ collections: ["bulletins"] })],
+    ["a change message", () => device.adapters.push.emitMessage()],
   ])("%s pulls once", async (_trigger, fireTrigger) => {
     const requestCount = server.listRequests("GET /bulletins").length;
     server.publishBulletin();

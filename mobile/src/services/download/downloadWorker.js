@@ -8,8 +8,8 @@ import { createSingleFlight } from "@/utils/singleFlight";
 
 /**
  * @typedef {object} DownloadJob
- * @property {(context: object) => Promise<void>} recover Runs once, when the account opens.
- * @property {(context: object) => Promise<void>} removeUnused Runs on every pass, offline too.
+ * @property {(context: object) => Promise<void>} [recover] Runs once, when the account opens.
+ * @property {(context: object) => Promise<void>} [removeUnused] Runs on every pass, offline too.
  * @property {(context: object, signal: AbortSignal) => Promise<boolean>} download Records its own
  *   failures, and returns false if anything is still missing.
  */
@@ -24,11 +24,11 @@ export function createDownloadWorker({ context, jobs, canConnect }) {
 
   async function runJobs(signal) {
     if (!isRecovered) {
-      for (const job of jobs) await job.recover(context);
+      for (const job of jobs) await job.recover?.(context);
       isRecovered = true;
     }
     await context.files.durable.remove(INCOMING_DIRECTORY);
-    for (const job of jobs) await job.removeUnused(context);
+    for (const job of jobs) await job.removeUnused?.(context);
 
     let isComplete = true;
     for (const job of jobs) {

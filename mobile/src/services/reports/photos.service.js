@@ -1,10 +1,10 @@
 // A report's photos. Their files are in durable storage, because the system may purge its cache
 // before a queued photo is uploaded.
 
-import { isRetryable } from "@/api/apiError";
+import { ApiError, isRetryable } from "@/api/apiError";
 import { getAttachmentUrl } from "@/api/reports.api";
 import { getStoredReport, listStoredReports, storeReport } from "@/db/report.repository";
-import { downloadFile } from "@/services/download/transfer.service";
+import { DownloadError, downloadFile } from "@/services/download/transfer.service";
 import {
   deleteStoredPhoto,
   photoKind,
@@ -17,6 +17,7 @@ import {
 import { getPhotoPath, PHOTO_DIRECTORY } from "@/services/reports/reportRecords";
 import { ServiceError } from "@/services/serviceError";
 import { deleteMutations } from "@/services/sync/outbox.service";
+import { FileError } from "@/utils/fileErrors";
 import { logError } from "@/utils/logError";
 import { MAX_PHOTO_COUNT } from "@/utils/reports/content";
 
@@ -107,7 +108,8 @@ async function downloadMissingPhotos(context, signal) {
       context.notifyChanged(REPORT_SCOPE.tags);
     } catch (error) {
       if (signal.aborted || isRetryable(error)) return false;
-      if (!error.code) logError("downloadMissingPhotos", error);
+      const isExpected = [ApiError, DownloadError, FileError].some((type) => error instanceof type);
+      if (!isExpected) logError("downloadMissingPhotos", error);
       isComplete = false;
     }
   }
@@ -116,7 +118,6 @@ async function downloadMissingPhotos(context, signal) {
 
 /** @type {import("@/services/download/downloadWorker").DownloadJob} */
 export const photoDownloadJob = {
-  recover: removeUnusedPhotos,
   removeUnused: removeUnusedPhotos,
   download: downloadMissingPhotos,
 };

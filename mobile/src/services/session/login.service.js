@@ -35,14 +35,12 @@ export async function requestToken(adapters, { organizationCode, username, passw
   }
 }
 
-/** Returns whether the server revoked the token. Sign-out goes on either way: it works offline. */
+/** Makes one attempt, if there is a connection. A sign-out does not depend on it: it works offline. */
 export async function revokeToken({ serverUrl, network }, token) {
-  if (!(await network.isOnline())) return false;
+  if (!(await network.isOnline())) return;
   try {
     await postLogout(createApiClient({ serverUrl, getToken: async () => token }));
-    return true;
   } catch (error) {
-    if (error instanceof ApiError) return false;
-    throw error;
+    if (!(error instanceof ApiError)) throw error;
   }
 }

@@ -13,7 +13,7 @@ export function startPushSession({ context, appState, onPermission }) {
     onPermission(await push.hasPermission());
   }
 
-  async function register() {
+  async function registerPushToken() {
     context.unsentPushToken = await push.register();
     context.requestSync({ collections: [PUSH_TOKEN_STEP] });
     await refreshPermission();
@@ -25,10 +25,10 @@ export function startPushSession({ context, appState, onPermission }) {
   }
 
   function runSteps(...steps) {
-    steps.forEach((step) => step().catch((error) => logError(`push ${step.name}`, error)));
+    steps.forEach((step) => step().catch((error) => logError("pushSession", error)));
   }
 
-  runSteps(register, openSocket);
+  runSteps(registerPushToken, openSocket);
   // Meanwhile the user may have changed the permission, or unlocked the keychain.
   const unsubscribe = appState.onForeground(() => runSteps(refreshPermission, openSocket));
 

@@ -28,3 +28,11 @@ export async function openForm(device, id = randomUUID()) {
     getReport: () => device.call(getReport, id),
   };
 }
+
+/** Opens a form on a new draft whose first save, with the narrative "First", has been sent. */
+export async function openSyncedForm(device) {
+  const form = await openForm(device);
+  await form.save({ narrative: "First" });
+  await device.waitForSync();
+  return form;
+}
