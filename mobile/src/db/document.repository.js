@@ -1,5 +1,8 @@
 // Documents and their revisions: the server's metadata, and each revision's download state.
 
+const REVISION_ORDER = "effective_date DESC, published_at DESC";
+const HAS_MANIFEST = "EXISTS (SELECT 1 FROM pages WHERE revision_id = revisions.id)";
+
 function parseRevision(row) {
   return { ...row, requiresAck: row.requiresAck === 1, isReadable: row.isReadable === 1 };
 }
@@ -57,7 +60,7 @@ export function listDocuments(database) {
       `SELECT id, document_id, version, effective_date, summary, page_count, byte_count,
          requires_ack, published_at, content_hash, download_state, download_error,
          required_byte_count, is_readable, opened_at
-       FROM revisions WHERE is_assigned ORDER BY effective_date DESC, published_at DESC`,
+       FROM revisions WHERE is_assigned ORDER BY ${REVISION_ORDER}`,
     );
     return documents.map((document) => ({
       ...document,
@@ -65,6 +68,18 @@ export function listDocuments(database) {
       revisions: revisions.filter((row) => row.documentId === document.id).map(parseRevision),
     }));
   });
+}
+
+/** Returns only what describeDocument needs to choose each document's readable revision. */
+export async function listDocumentSummaries(database) {
+  const rows = await database.getAll(
+    `SELECT documents.id, title, type, json_group_array(
+       json_object('id', revisions.id, 'effectiveDate', effective_date, 'isReadable', is_readable)
+       ORDER BY ${REVISION_ORDER}) AS revisions
+     FROM documents JOIN revisions ON document_id = documents.id WHERE is_assigned
+     GROUP BY documents.id ORDER BY title COLLATE NOCASE`,
+  );
+  return rows.map((row) => ({ ...row, revisions: JSON.parse(row.revisions) }));
 }
 
 /** Returns a revision, assigned or not, with its document's title; or null. */
@@ -134,7 +149,7 @@ export async function listReadableRevisionIds(database) {
 /** Returns the ids of the revisions, assigned or not, for which a download has started. */
 export async function listStartedRevisionIds(database) {
   const rows = await database.getAll(
-    "SELECT id FROM revisions WHERE outline IS NOT NULL OR download_state <> 'none'",
+    `SELECT id FROM revisions WHERE ${HAS_MANIFEST} OR download_state <> 'none'`,
   );
   return rows.map((row) => row.id);
 }
@@ -142,7 +157,7 @@ export async function listStartedRevisionIds(database) {
 /** Deletes the unassigned rows whose content is gone. */
 export async function deleteUnassignedDocuments(database) {
   await database.execute(
-    `DELETE FROM revisions WHERE NOT is_assigned AND outline IS NULL;
+    `DELETE FROM revisions WHERE NOT is_assigned AND NOT ${HAS_MANIFEST};
      DELETE FROM documents WHERE id NOT IN (SELECT document_id FROM revisions);`,
   );
 }

@@ -18,10 +18,13 @@ export async function saveManifest(database, revisionId, { outline, pages, textR
        SELECT ?, value ->> 'firstPage', value ->> 'sha256', value ->> 'byteCount' FROM json_each(?)`,
       [revisionId, JSON.stringify(textRanges)],
     );
-    await transaction.run("UPDATE revisions SET outline = ? WHERE id = ?", [
-      JSON.stringify(outline),
-      revisionId,
-    ]);
+    await transaction.run(
+      `INSERT INTO outline_entries (revision_id, page, top, position, level, title)
+       SELECT ?, value ->> 'page', COALESCE(value ->> 'top', 0), key, value ->> 'level',
+         value ->> 'title'
+       FROM json_each(?)`,
+      [revisionId, JSON.stringify(outline)],
+    );
   });
 }
 
@@ -29,14 +32,30 @@ export async function deleteManifest(database, revisionId) {
   await database.transaction(async (transaction) => {
     await transaction.run("DELETE FROM pages WHERE revision_id = ?", [revisionId]);
     await transaction.run("DELETE FROM text_ranges WHERE revision_id = ?", [revisionId]);
-    await transaction.run("UPDATE revisions SET outline = NULL WHERE id = ?", [revisionId]);
+    await transaction.run("DELETE FROM outline_entries WHERE revision_id = ?", [revisionId]);
   });
 }
 
-/** Returns the outline, or null if the manifest is not stored. */
+export async function isManifestStored(database, revisionId) {
+  return (await getPageImage(database, revisionId, 1)) !== null;
+}
+
+/** Returns the outline's entries in document order. */
 export async function getOutline(database, revisionId) {
-  const row = await database.getFirst("SELECT outline FROM revisions WHERE id = ?", [revisionId]);
-  return row?.outline ? JSON.parse(row.outline) : null;
+  const row = await database.getFirst(
+    `SELECT json_group_array(
+       json_object('title', title, 'level', level, 'page', page, 'top', top) ORDER BY position
+     ) AS outline FROM outline_entries WHERE revision_id = ?`,
+    [revisionId],
+  );
+  return JSON.parse(row.outline);
+}
+
+export function listOutlineTitles(database, revisionId, firstPage, lastPage) {
+  return database.getAll(
+    "SELECT page, title FROM outline_entries WHERE revision_id = ? AND page BETWEEN ? AND ?",
+    [revisionId, firstPage, lastPage],
+  );
 }
 
 /** Reads one JSON value, because converting thousands of rows delays opening a long manual. */

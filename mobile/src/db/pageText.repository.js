@@ -10,30 +10,41 @@ function parsePageText({ page, text, boxes, headingLines, links }) {
   };
 }
 
-/** Stores one page and its up to three `spellings`. Call it inside a transaction. */
-export async function insertPageText(transaction, revisionId, indexedPage) {
-  const { page, outlineTerms, headingTerms, headingLines, text, links, boxes } = indexedPage;
-  const [firstSpelling, secondSpelling, thirdSpelling] = indexedPage.spellings;
+function formatPlaceholders(rows) {
+  return rows.map((row) => `(${row.map(() => "?").join(", ")})`).join(", ");
+}
+
+/** Stores at least one page, each with its up to three `spellings`. Call it inside a transaction. */
+export async function insertPageTexts(transaction, revisionId, indexedPages) {
+  const textRows = indexedPages.map((indexedPage) => [
+    revisionId,
+    indexedPage.page,
+    indexedPage.outlineTerms,
+    indexedPage.headingTerms,
+    JSON.stringify(indexedPage.headingLines),
+    JSON.stringify(indexedPage.edgeLines),
+    indexedPage.text,
+    JSON.stringify(indexedPage.links),
+    JSON.stringify(indexedPage.boxes),
+  ]);
   await transaction.run(
     `INSERT INTO page_texts
        (revision_id, page, outline_terms, heading_terms, heading_lines, edge_lines, text, links, boxes)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      revisionId,
-      page,
-      outlineTerms,
-      headingTerms,
-      JSON.stringify(headingLines),
-      JSON.stringify(indexedPage.edgeLines),
-      text,
-      JSON.stringify(links),
-      JSON.stringify(boxes),
-    ],
+     VALUES ${formatPlaceholders(textRows)}`,
+    textRows.flat(),
   );
+  const searchRows = indexedPages.map(({ page, spellings: [first, second, third] }) => [
+    page,
+    first,
+    second,
+    third,
+  ]);
   await transaction.run(
-    `INSERT INTO page_search (rowid, first_spelling, second_spelling, third_spelling)
-     VALUES (last_insert_rowid(), ?, ?, ?)`,
-    [firstSpelling, secondSpelling, thirdSpelling],
+    `WITH spellings (page, first, second, third) AS (VALUES ${formatPlaceholders(searchRows)})
+     INSERT INTO page_search (rowid, first_spelling, second_spelling, third_spelling)
+     SELECT id, first, second, third FROM spellings CROSS JOIN page_texts USING (page)
+     WHERE revision_id = ?`,
+    [...searchRows.flat(), revisionId],
   );
 }
 
@@ -56,34 +67,6 @@ export async function findPageText(database, revisionId, page) {
     [revisionId, page],
   );
   return row && parsePageText(row);
-}
-
-/** Returns the text and printed label of each of `pages`, in no particular order. */
-export async function listLabelledPageTexts(database, revisionId, pages) {
-  const rows = await database.getAll(
-    `SELECT page, label, text, boxes, heading_lines, links
-     FROM page_texts JOIN pages USING (revision_id, page)
-     WHERE revision_id = ? AND page IN (SELECT value FROM json_each(?))`,
-    [revisionId, JSON.stringify(pages)],
-  );
-  return rows.map((row) => ({ ...parsePageText(row), label: row.label }));
-}
-
-/**
- * Returns `{ revisionId, pages }` for each of `revisionIds` that matches an FTS5 expression. The
- * pages are one JSON value, because a common word matches thousands of rows.
- */
-export async function listMatchingPages(database, revisionIds, matchExpression) {
-  // CROSS JOIN keeps the FTS5 table as the outer loop, so that the expression is evaluated once.
-  const rows = await database.getAll(
-    `SELECT revision_id, json_group_array(
-       json_object('page', page, 'outlineTerms', outline_terms, 'headingTerms', heading_terms)) AS pages
-     FROM page_search CROSS JOIN page_texts ON page_texts.id = page_search.rowid
-     WHERE page_search MATCH ? AND revision_id IN (SELECT value FROM json_each(?))
-     GROUP BY revision_id`,
-    [matchExpression, JSON.stringify(revisionIds)],
-  );
-  return rows.map(({ revisionId, pages }) => ({ revisionId, pages: JSON.parse(pages) }));
 }
 
 export function listPagesWithoutText(database, revisionId) {

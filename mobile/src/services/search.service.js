@@ -1,90 +1,104 @@
 // Full-text search in one revision or across the library. A revision is searched for the query as
 // a phrase and, when it has no such page, for pages that hold all of the words.
-import { getOutline } from "@/db/manifest.repository";
-import {
-  listLabelledPageTexts,
-  listMatchingPages,
-  listPagesWithoutText,
-} from "@/db/pageText.repository";
-import { listLibrary } from "@/services/library.service";
+import { listDocumentSummaries } from "@/db/document.repository";
+import { listPagesWithoutText } from "@/db/pageText.repository";
+import { listEnclosingOutlineEntries, listHitTexts, listRankedPages } from "@/db/search.repository";
+import { describeDocument } from "@/utils/revisions";
 import { createSnippet } from "@/utils/search/createSnippet";
-import { findTextMatches } from "@/utils/search/findPageMatches";
-import { createHeadingScorer } from "@/utils/search/headings";
-import { buildMatchExpression, MATCH_MODE, parseQuery } from "@/utils/search/parseQuery";
-import { getWordBoxAtOffset, listLineRanges } from "@/utils/text/pageWords";
+import { createMatchFinder } from "@/utils/search/findPageMatches";
+import {
+  buildMatchExpression,
+  listHeadingPatterns,
+  MATCH_MODE,
+  parseQuery,
+} from "@/utils/search/parseQuery";
+import { getLineIndexAtOffset, getWordIndexAtOffset } from "@/utils/text/pageWords";
 import { findSectionTitle } from "@/utils/text/sections";
 
 export const LIBRARY_RESULTS_PER_DOCUMENT = 3;
 export const RESULT_BATCH_SIZE = 20;
 
-/** Returns `{ matchMode, hits }` for each of `revisionIds`. */
-async function findHits(database, revisionIds, query) {
-  const results = revisionIds.map(() => ({ matchMode: MATCH_MODE.PHRASE, hits: [] }));
+/** Returns `{ revisionId, matchMode, pages, bestScore }` for each of `revisionIds` that matches. */
+async function rankPages(database, revisionIds, query) {
+  const rankings = [];
   for (const matchMode of [MATCH_MODE.PHRASE, MATCH_MODE.ALL_WORDS]) {
     const clauses = parseQuery(query, matchMode);
     const minimumClauseCount = matchMode === MATCH_MODE.PHRASE ? 1 : 2;
-    const pendingIds = revisionIds.filter((_, index) => results[index].hits.length === 0);
+    const pendingIds = revisionIds.filter((id) => !rankings.some((row) => row.revisionId === id));
     if (clauses.length < minimumClauseCount || pendingIds.length === 0) break;
 
-    const scoreHeadings = createHeadingScorer(clauses.flat());
-    const rows = await listMatchingPages(database, pendingIds, buildMatchExpression(clauses));
-    for (const { revisionId, pages } of rows) {
-      const hits = pages.map((row) => ({ page: row.page, score: scoreHeadings(row) }));
-      results[revisionIds.indexOf(revisionId)] = { matchMode, hits };
-    }
+    const rows = await listRankedPages(database, {
+      revisionIds: pendingIds,
+      matchExpression: buildMatchExpression(clauses),
+      headingPatterns: listHeadingPatterns(clauses),
+    });
+    rankings.push(...rows.map((row) => ({ ...row, matchMode })));
   }
-  return results;
+  return rankings;
 }
 
-function rankHits(hits) {
-  return [...hits].sort((a, b) => b.score - a.score || a.page - b.page);
+async function rankRevisionPages(database, revisionId, query) {
+  const [ranking] = await rankPages(database, [revisionId], query);
+  return ranking ?? { revisionId, matchMode: MATCH_MODE.PHRASE, pages: [] };
 }
 
 /** Returns the first match that starts in a heading, or else the first match. */
 function findMainMatch({ text, headingLines }, matches) {
-  const headings = listLineRanges(text).filter((_, lineIndex) => headingLines.includes(lineIndex));
-  const headingMatch = matches.find((match) =>
-    headings.some(({ start, end }) => match.start >= start && match.start < end),
+  const headingMatch = matches.find(({ start }) =>
+    headingLines.includes(getLineIndexAtOffset(text, start)),
   );
   return headingMatch ? { ...headingMatch, isHeading: true } : matches[0];
 }
 
-function createResult(pageText, outline, search) {
-  const { page, label, text } = pageText;
-  const matches = findTextMatches(text, search);
-  const mainMatch = findMainMatch(pageText, matches);
-  const [, top] = getWordBoxAtOffset(pageText, mainMatch.start);
-  return {
-    page,
-    label,
-    section: findSectionTitle(outline, pageText, { offset: mainMatch.start, top }),
-    snippet: createSnippet(text, matches, mainMatch),
-  };
-}
+/** Returns, for each of `rankings`, the results of its pages from index `start` up to `end`. */
+async function loadResults(database, rankings, { query, start, end }) {
+  const hits = rankings.flatMap(({ revisionId, pages }) =>
+    pages.slice(start, end).map((page) => ({ revisionId, page })),
+  );
+  if (hits.length === 0) return rankings.map(() => []);
 
-async function loadResults(database, revisionId, hits, search) {
-  if (hits.length === 0) return [];
-  const pages = hits.map((hit) => hit.page);
-  const outline = await getOutline(database, revisionId);
-  const pageTexts = await listLabelledPageTexts(database, revisionId, pages);
-  return pageTexts
-    .sort((a, b) => pages.indexOf(a.page) - pages.indexOf(b.page))
-    .map((pageText) => createResult(pageText, outline, search));
+  const finderByMode = {};
+  const matchedPages = (await listHitTexts(database, hits)).map((pageText) => {
+    const { matchMode } = rankings.find(({ revisionId }) => revisionId === pageText.revisionId);
+    finderByMode[matchMode] ??= createMatchFinder({ query, matchMode });
+    const matches = finderByMode[matchMode](pageText.text);
+    return { pageText, matches, mainMatch: findMainMatch(pageText, matches) };
+  });
+  const outlineEntries = await listEnclosingOutlineEntries(
+    database,
+    matchedPages.map(({ pageText: { revisionId, page, text }, mainMatch }) => ({
+      revisionId,
+      page,
+      wordIndex: getWordIndexAtOffset(text, mainMatch.start),
+    })),
+  );
+
+  const resultsByRevisionId = new Map(rankings.map(({ revisionId }) => [revisionId, []]));
+  matchedPages.forEach(({ pageText, matches, mainMatch }, index) => {
+    resultsByRevisionId.get(pageText.revisionId).push({
+      page: pageText.page,
+      label: pageText.label,
+      section: findSectionTitle(outlineEntries[index], pageText, mainMatch.start),
+      snippet: createSnippet(pageText.text, matches, mainMatch),
+    });
+  });
+  return [...resultsByRevisionId.values()];
 }
 
 /** Returns the matching page numbers of a revision in ascending order, for stepping through them. */
 export async function findMatchingPages({ database }, { revisionId, query }) {
-  const [{ matchMode, hits }] = await findHits(database, [revisionId], query);
-  return { matchMode, pages: hits.map((hit) => hit.page).sort((a, b) => a - b) };
+  const { matchMode, pages } = await rankRevisionPages(database, revisionId, query);
+  return { matchMode, pages: pages.sort((a, b) => a - b) };
 }
 
 /** Returns one batch of a revision's results, best first, starting at `offset`. */
 export async function searchRevision({ database }, { revisionId, query, offset = 0 }) {
-  const [{ matchMode, hits }] = await findHits(database, [revisionId], query);
-  const batch = rankHits(hits).slice(offset, offset + RESULT_BATCH_SIZE);
-  const results = await loadResults(database, revisionId, batch, { query, matchMode });
-  const nextOffset = offset + RESULT_BATCH_SIZE < hits.length ? offset + RESULT_BATCH_SIZE : null;
-  return { query, revisionId, matchMode, pageCount: hits.length, results, nextOffset };
+  const ranking = await rankRevisionPages(database, revisionId, query);
+  const end = offset + RESULT_BATCH_SIZE;
+  const [results] = await loadResults(database, [ranking], { query, start: offset, end });
+  const pageCount = ranking.pages.length;
+  const nextOffset = end < pageCount ? end : null;
+  return { query, revisionId, matchMode: ranking.matchMode, pageCount, results, nextOffset };
 }
 
 function compareGroups(a, b) {
@@ -99,28 +113,24 @@ function compareGroups(a, b) {
 }
 
 /** Returns a group with the best results of each readable document that matches, best first. */
-export async function searchLibrary(context, { query }) {
-  const documents = (await listLibrary(context)).filter((document) => document.readableRevision);
+export async function searchLibrary({ database, clock }, { query }) {
+  const now = clock.now();
+  const documents = (await listDocumentSummaries(database))
+    .map((document) => describeDocument(document, now))
+    .filter((document) => document.readableRevision);
   const revisionIds = documents.map((document) => document.readableRevision.id);
-  const hitsByDocument = await findHits(context.database, revisionIds, query);
+  const rankings = await rankPages(database, revisionIds, query);
+  const range = { start: 0, end: LIBRARY_RESULTS_PER_DOCUMENT };
+  const resultLists = await loadResults(database, rankings, { query, ...range });
 
-  const groups = [];
-  for (const [index, { matchMode, hits }] of hitsByDocument.entries()) {
-    if (hits.length === 0) continue;
-    const { id: documentId, title, type } = documents[index];
-    const revisionId = revisionIds[index];
-    const bestHits = rankHits(hits).slice(0, LIBRARY_RESULTS_PER_DOCUMENT);
-    groups.push({
-      documentId,
-      revisionId,
-      title,
-      type,
-      matchMode,
-      score: bestHits[0].score,
-      pageCount: hits.length,
-      results: await loadResults(context.database, revisionId, bestHits, { query, matchMode }),
-    });
-  }
+  const groups = documents.flatMap(({ id: documentId, title, type, readableRevision }) => {
+    const index = rankings.findIndex(({ revisionId }) => revisionId === readableRevision.id);
+    if (index === -1) return [];
+    const { revisionId, matchMode, bestScore: score, pages } = rankings[index];
+    const results = resultLists[index];
+    const pageCount = pages.length;
+    return { documentId, revisionId, title, type, matchMode, score, pageCount, results };
+  });
   return { query, groups: groups.sort(compareGroups) };
 }
 

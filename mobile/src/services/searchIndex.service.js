@@ -1,18 +1,17 @@
 // Stores the text of a downloaded revision and adds it to the full-text index.
-import { getOutline } from "@/db/manifest.repository";
+import { listOutlineTitles } from "@/db/manifest.repository";
 import {
   deletePageTexts,
   findPageText,
-  insertPageText,
+  insertPageTexts,
   listIndexedPageNumbers,
 } from "@/db/pageText.repository";
 import { listEdgeLines } from "@/services/anchoring/marginLines";
-import { normalizeHeadings } from "@/utils/search/headings";
-import { formatTerms, listSpellings } from "@/utils/search/spellings";
-import { tokenizeText } from "@/utils/search/tokenizeText";
+import { mapInSlices } from "@/services/anchoring/timeSlicer";
+import { listIndexSpellings, normalizeHeadings } from "@/utils/search/indexText";
 
 // Screens share the database queue, so a transaction must stay short.
-const PAGES_PER_TRANSACTION = 10;
+const PAGES_PER_TRANSACTION = 25;
 
 function createIndexedPage(pageText, outline) {
   const lines = pageText.text.split("\n");
@@ -22,20 +21,20 @@ function createIndexedPage(pageText, outline) {
     outlineTerms: normalizeHeadings(outlineEntries.map((entry) => entry.title)),
     headingTerms: normalizeHeadings(pageText.headingLines.map((lineIndex) => lines[lineIndex])),
     edgeLines: listEdgeLines(pageText),
-    spellings: listSpellings(tokenizeText(pageText.text)).map(formatTerms),
+    spellings: listIndexSpellings(pageText.text),
   };
 }
 
-async function indexPages(transaction, revisionId, pages, outline) {
-  const indexedPageNumbers = await listIndexedPageNumbers(
-    transaction,
-    revisionId,
-    pages[0].page,
-    pages[pages.length - 1].page,
-  );
-  for (const pageText of pages.filter(({ page }) => !indexedPageNumbers.includes(page))) {
-    await insertPageText(transaction, revisionId, createIndexedPage(pageText, outline));
-  }
+async function indexPages(database, revisionId, pages) {
+  const firstPage = pages[0].page;
+  const lastPage = pages.at(-1).page;
+  const outline = await listOutlineTitles(database, revisionId, firstPage, lastPage);
+  const indexedPages = await mapInSlices(pages, (pageText) => createIndexedPage(pageText, outline));
+  await database.transaction(async (transaction) => {
+    const storedPages = await listIndexedPageNumbers(transaction, revisionId, firstPage, lastPage);
+    const newPages = indexedPages.filter(({ page }) => !storedPages.includes(page));
+    if (newPages.length > 0) await insertPageTexts(transaction, revisionId, newPages);
+  });
 }
 
 /**
@@ -43,15 +42,8 @@ async function indexPages(transaction, revisionId, pages, outline) {
  * immutable, so a resumed download skips the pages that are already indexed.
  */
 export async function indexTextRange({ database }, { revisionId, pages }) {
-  const pageNumbers = new Set(pages.map(({ page }) => page));
-  const outline = (await getOutline(database, revisionId)).filter(({ page }) =>
-    pageNumbers.has(page),
-  );
   for (let index = 0; index < pages.length; index += PAGES_PER_TRANSACTION) {
-    const batch = pages.slice(index, index + PAGES_PER_TRANSACTION);
-    await database.transaction((transaction) =>
-      indexPages(transaction, revisionId, batch, outline),
-    );
+    await indexPages(database, revisionId, pages.slice(index, index + PAGES_PER_TRANSACTION));
   }
 }
 

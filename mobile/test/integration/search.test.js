@@ -9,8 +9,8 @@ import {
   searchRevision,
 } from "@/services/search.service";
 import { getPageText, indexTextRange } from "@/services/searchIndex.service";
-import { findTextMatches } from "@/utils/search/findPageMatches";
-import { createPageText } from "@test/factories/pageText";
+import { createMatchFinder } from "@/utils/search/findPageMatches";
+import { createPageText, getWordBox } from "@test/factories/pageText";
 import { createSignedInDevice } from "@test/testDevice";
 
 async function storeManual(pages, fields) {
@@ -81,7 +81,7 @@ describe("findMatchingPages", () => {
     expect(result).toEqual({ pages: [2], matchMode: "allWords" });
   });
 
-  test("agrees with findTextMatches for arbitrary queries", async () => {
+  test("agrees with createMatchFinder for arbitrary queries", async () => {
     const fragment = fc.constantFrom(
       ...["take", "off", "AND", "NOT", "NEAR", "1", "000", "é", "ß", "火", "ｶﾞ", "ك", "½", "😀"],
       ...[" ", " ", " ", "-", "-\n", ".", ",", '"', "'", "*", ":", "(", ")", "^", "+", "{"],
@@ -98,7 +98,7 @@ describe("findMatchingPages", () => {
         async (query) => {
           const { pages, matchMode } = await device.call(findMatchingPages, { revisionId, query });
           const expectedPages = texts.flatMap((text, index) =>
-            findTextMatches(text, { query, matchMode }).length > 0 ? [index + 1] : [],
+            createMatchFinder({ query, matchMode })(text).length > 0 ? [index + 1] : [],
           );
           expect(pages).toEqual(expectedPages);
         },
@@ -151,6 +151,19 @@ describe("searchRevision", () => {
         ],
       },
     ]);
+  });
+
+  test("names the section that starts above the match on its page", async () => {
+    const [, secondLineTop] = getWordBox(1, 0);
+    const outline = [
+      { title: "Ditching", level: 0, page: 1, top: 0.8 },
+      { title: "Evacuation", level: 0, page: 1, top: secondLineTop },
+      { title: "General", level: 0, page: 1, top: 0 },
+    ];
+    const { search } = await storeManual(["Brief the crew\nOpen the doors"], { outline });
+
+    expect((await search("crew")).results[0].section).toBe("General");
+    expect((await search("doors")).results[0].section).toBe("Evacuation");
   });
 
   test("continues from nextOffset", async () => {

@@ -9,6 +9,7 @@ import notifications from "@/db/migrations/005-notifications";
 import annotations from "@/db/migrations/006-annotations";
 import reports from "@/db/migrations/007-reports";
 import training from "@/db/migrations/008-training";
+import searchRanking from "@/db/migrations/009-search-ranking";
 
 export const ACCOUNT_MIGRATIONS = [
   library,
@@ -19,4 +20,5 @@ export const ACCOUNT_MIGRATIONS = [
   annotations,
   reports,
   training,
+  searchRanking,
 ];

@@ -4,7 +4,7 @@
 import { getManifest, getTextRangeUrl } from "@/api/documents.api";
 import { setDownloadState } from "@/db/document.repository";
 import {
-  getOutline,
+  isManifestStored,
   listUnindexedTextRanges,
   markTextRangeIndexed,
   saveManifest,
@@ -34,7 +34,7 @@ async function updateDownloadState(context, revisionId, download) {
 }
 
 async function ensureManifest({ database, api }, revisionId) {
-  if (await getOutline(database, revisionId)) return;
+  if (await isManifestStored(database, revisionId)) return;
   const manifest = await getManifest(api, revisionId);
   if (manifest.formatVersion !== MANIFEST_FORMAT_VERSION) {
     const message = `formatVersion must be ${MANIFEST_FORMAT_VERSION}, got ${manifest.formatVersion}`;

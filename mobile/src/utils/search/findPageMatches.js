@@ -1,4 +1,5 @@
 // Finds where a query occurs on one page, by the same rules as the FTS5 expression.
+import { createCandidatePattern, findCandidates } from "@/utils/search/findCandidates";
 import { parseQuery } from "@/utils/search/parseQuery";
 import { listSpellings } from "@/utils/search/spellings";
 import { tokenizeText } from "@/utils/search/tokenizeText";
@@ -13,14 +14,17 @@ function isPhraseAt(tokens, firstIndex, { terms, isPrefix }) {
   });
 }
 
-function findPhraseRanges(tokens, phrase) {
+/** Returns the range of each occurrence of a phrase of `clause` in the range `words` of `text`. */
+function findClauseRanges(text, words, clause) {
   const ranges = [];
-  const lastOffset = phrase.terms.length - 1;
-  const firstCharacter = phrase.terms[0][0];
-  for (let index = 0; index + lastOffset < tokens.length; index += 1) {
-    // The first character rejects most tokens without a function call.
-    if (tokens[index].term[0] === firstCharacter && isPhraseAt(tokens, index, phrase)) {
-      ranges.push({ start: tokens[index].start, end: tokens[index + lastOffset].end });
+  for (const tokens of listSpellings(tokenizeText(text.slice(words.start, words.end)))) {
+    for (const phrase of clause) {
+      const lastOffset = phrase.terms.length - 1;
+      for (let index = 0; index + lastOffset < tokens.length; index += 1) {
+        if (!isPhraseAt(tokens, index, phrase)) continue;
+        const start = words.start + tokens[index].start;
+        ranges.push({ start, end: words.start + tokens[index + lastOffset].end });
+      }
     }
   }
   return ranges;
@@ -36,14 +40,17 @@ function removeOverlaps(ranges) {
   return distinctRanges;
 }
 
-/** Returns the `{ start, end }` offsets of each match in `text`, in order. */
-export function findTextMatches(text, { query, matchMode }) {
-  const spellings = listSpellings(tokenizeText(text));
-  const rangesByClause = parseQuery(query, matchMode).map((clause) =>
-    clause.flatMap((phrase) => spellings.flatMap((tokens) => findPhraseRanges(tokens, phrase))),
-  );
-  const isMatch = rangesByClause.every((ranges) => ranges.length > 0);
-  return isMatch ? removeOverlaps(rangesByClause.flat()) : [];
+/** Returns a function that gives the `{ start, end }` offsets of each match in a text, in order. */
+export function createMatchFinder({ query, matchMode }) {
+  const clauses = parseQuery(query, matchMode);
+  const patterns = clauses.map(createCandidatePattern);
+  return (text) => {
+    const rangesByClause = findCandidates(text, patterns).map((candidates, index) =>
+      candidates.flatMap((words) => findClauseRanges(text, words, clauses[index])),
+    );
+    const isMatch = rangesByClause.every((ranges) => ranges.length > 0);
+    return isMatch ? removeOverlaps(rangesByClause.flat()) : [];
+  };
 }
 
 /**
@@ -53,7 +60,8 @@ export function findTextMatches(text, { query, matchMode }) {
  */
 export function findPageMatches(pageText, { query, matchMode }) {
   const pageWords = listPageWords(pageText);
-  return findTextMatches(pageText.text, { query, matchMode }).map((range) => {
+  const findMatches = createMatchFinder({ query, matchMode });
+  return findMatches(pageText.text).map((range) => {
     const words = getWordsInRange(pageWords, range);
     const isHeading = pageText.headingLines.includes(words[0].lineIndex);
     return { ...range, isHeading, boxes: getLineBoxes(words) };

@@ -1,7 +1,11 @@
-import { createPageText, getWordBox } from "@test/factories/pageText";
+import * as fc from "fast-check";
 
-import { findPageMatches } from "@/utils/search/findPageMatches";
+import { createMatchFinder, findPageMatches } from "@/utils/search/findPageMatches";
 import { MATCH_MODE } from "@/utils/search/parseQuery";
+import { formatTerms } from "@/utils/search/spellings";
+import { tokenizeText } from "@/utils/search/tokenizeText";
+import { arbitraryPageText } from "@test/factories/arbitraryPageText";
+import { createPageText, getWordBox } from "@test/factories/pageText";
 
 function findBoxes(text, query, matchMode = MATCH_MODE.PHRASE) {
   return findPageMatches(createPageText(text), { query, matchMode }).map((match) => match.boxes);
@@ -41,6 +45,32 @@ describe("findPageMatches", () => {
       [getWordBox(0, 0)],
       [getWordBox(0, 2)],
     ]);
+  });
+
+  test("finds a word after characters that fold to another length", () => {
+    expect(findBoxes("Straße ﷺ de\u0301collage idle", "idle")).toEqual([[getWordBox(0, 3)]]);
+  });
+
+  test("finds a phrase that starts inside a near match", () => {
+    const findMatches = createMatchFinder({ query: "ab ab", matchMode: MATCH_MODE.PHRASE });
+
+    expect(findMatches("a b ab ab")).toEqual([{ start: 4, end: 9 }]);
+  });
+
+  test("finds any two consecutive tokens of any text", () => {
+    fc.assert(
+      fc.property(arbitraryPageText, fc.nat(), (text, seed) => {
+        const tokens = tokenizeText(text);
+        fc.pre(tokens.length >= 2);
+        const index = seed % (tokens.length - 1);
+        const query = formatTerms(tokens.slice(index, index + 2));
+
+        const matches = createMatchFinder({ query, matchMode: MATCH_MODE.PHRASE })(text);
+
+        expect(matches).not.toEqual([]);
+      }),
+      { seed: 1, numRuns: 500 },
+    );
   });
 
   test("marks a match on a heading line", () => {

@@ -72,3 +72,8 @@ function formatPhrase({ terms, isPrefix }) {
 export function buildMatchExpression(clauses) {
   return clauses.map((clause) => `(${clause.map(formatPhrase).join(" OR ")})`).join(" AND ");
 }
+
+/** Returns each phrase as it occurs in a heading's terms, which have a space at both ends. */
+export function listHeadingPatterns(clauses) {
+  return clauses.flat().map(({ terms, isPrefix }) => ` ${terms.join(" ")}${isPrefix ? "" : " "}`);
+}

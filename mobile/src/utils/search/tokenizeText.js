@@ -11,6 +11,9 @@ export const JOINT = {
   LINE_BREAK: "lineBreak",
 };
 
+/** The characters that join the last word of a line to the first of the next. */
+export const LINE_BREAK_HYPHENS = new Set("-\u2010\u2011\u2012\u2013\u2212\u00ad");
+
 const PIECE = /[A-Za-z0-9]+|[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff]/g;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const COMBINING_MARK = /\p{M}/u;
@@ -22,7 +25,10 @@ const UNSPACED_SCRIPT =
 const IGNORED_CHARACTER =
   /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\u0640|\u0670|[\u200c-\u200f]|[\ufe00-\ufe0f]/;
 const COMPOUND_SEPARATOR = /^[-'\u2010-\u2013\u2019\u2212]$/;
-const LINE_BREAK_SEPARATOR = /^(?:[-\u2010-\u2013\u2212]\n|\u00ad\n?)$/;
+const LINE_BREAK_SEPARATORS = new Set([
+  ...Array.from(LINE_BREAK_HYPHENS, (hyphen) => `${hyphen}\n`),
+  "\u00ad",
+]);
 const DIGIT_GROUP = /^\d{3}$/;
 
 // Letters that have no Unicode decomposition but are typed as their plain form.
@@ -69,6 +75,18 @@ function foldCharacter(character) {
   return foldedCharacters.get(character);
 }
 
+/** Returns `characters` as a term has them, without marks, and with a space where a token ends. */
+export function foldCharacters(characters) {
+  let foldedText = "";
+  for (const character of characters) {
+    for (const { kind, text } of foldCharacter(character)) {
+      if (kind === KIND.SEPARATOR || kind === KIND.SYMBOL) foldedText += " ";
+      if (kind !== KIND.MARK) foldedText += text;
+    }
+  }
+  return foldedText;
+}
+
 function isDigit(character) {
   return character >= "0" && character <= "9";
 }
@@ -82,7 +100,7 @@ function getJoint(previousTerm, separator, term) {
   if (isBetweenDigits(previousTerm, term)) {
     return separator === "," && DIGIT_GROUP.test(term) ? JOINT.COMPOUND : JOINT.NONE;
   }
-  if (LINE_BREAK_SEPARATOR.test(separator)) return JOINT.LINE_BREAK;
+  if (LINE_BREAK_SEPARATORS.has(separator)) return JOINT.LINE_BREAK;
   return separator === "" || COMPOUND_SEPARATOR.test(separator) ? JOINT.COMPOUND : JOINT.NONE;
 }
 

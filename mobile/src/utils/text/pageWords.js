@@ -17,20 +17,14 @@ export function listPageWords({ text, boxes }) {
   return words;
 }
 
-/** Returns the `{ start, end }` offsets of each line of `text`. */
-export function listLineRanges(text) {
-  let end = -1;
-  return text.split("\n").map((line) => {
-    const start = end + 1;
-    end = start + line.length;
-    return { start, end };
-  });
+/** Returns the index of the line at `offset`. */
+export function getLineIndexAtOffset(text, offset) {
+  return text.slice(0, offset).split("\n").length - 1;
 }
 
-/** Returns the box of the word at `offset`, without the cost of listing every word of the page. */
-export function getWordBoxAtOffset({ text, boxes }, offset) {
-  const wordIndex = text.slice(0, offset).replaceAll("\n", " ").split(" ").length - 1;
-  return boxes.slice(wordIndex * 4, wordIndex * 4 + 4);
+/** Returns the index of the word at `offset`, without the cost of listing every word of the page. */
+export function getWordIndexAtOffset(text, offset) {
+  return text.slice(0, offset).split(" ").length - 1 + getLineIndexAtOffset(text, offset);
 }
 
 /** Returns the words that overlap the offsets from `start` up to, but excluding, `end`. */
