@@ -3,20 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { Quote } from "@/components/annotations/Quote";
 import { ReviewDetails } from "@/components/annotations/ReviewDetails";
-import { useNoteEditing } from "@/components/annotations/useNoteEditing";
 import { Badge, Button, Card, Columns, IconButton, Text, Touchable } from "@/components/ui";
 import { t } from "@/i18n";
 import { useConfirmItemMutation } from "@/store/annotations.store";
 import { spacing, useTheme } from "@/theme";
 import { joinDetails } from "@/utils/format";
 
-/**
- * `source` names the manual where cards of several are mixed. Each callback receives `item`. The
- * card opens its own editor, unless a list that may unmount it meanwhile passes `onEdit`.
- */
+/** `source` names the manual where cards of several are mixed. Each callback receives `item`. */
 export function AnnotationCard({ item, source, onOpen, onEdit, onMove, onDelete }) {
   const { accents } = useTheme();
-  const { editNote, noteEditor } = useNoteEditing();
   const [confirmItem, confirmation] = useConfirmItemMutation();
   const { id, kind, review, anchorText } = item;
   const userText = kind === "tab" ? t("annotations.tabLabel", { label: item.label }) : item.body;
@@ -39,7 +34,7 @@ export function AnnotationCard({ item, source, onOpen, onEdit, onMove, onDelete 
             icon="create-outline"
             size={20}
             label={t(item.body ? "annotations.editNote" : "annotations.addNote")}
-            onPress={() => (onEdit ?? editNote)(item)}
+            onPress={() => onEdit(item)}
           />
         )}
         <IconButton
@@ -81,7 +76,6 @@ export function AnnotationCard({ item, source, onOpen, onEdit, onMove, onDelete 
           </Columns>
         </View>
       )}
-      {noteEditor}
     </Card>
   );
 }

@@ -39,7 +39,7 @@ export function NoteEditor({ quote, initialBody = "", onSave, onClose }) {
     else setIsConfirmingDiscard(true);
   }
 
-  // The question is inline, because iOS cannot present a second modal beside the sheet.
+  // The question is inline, because this sheet can already be the upper layer of an overlay.
   return (
     <BottomSheet
       isVisible
@@ -52,7 +52,7 @@ export function NoteEditor({ quote, initialBody = "", onSave, onClose }) {
         multiline
         label={t("annotations.noteLabel")}
         placeholder={t("annotations.notePlaceholder")}
-        value={body}
+        defaultValue={baseBody}
         onChangeText={handleChange}
         error={error}
       />

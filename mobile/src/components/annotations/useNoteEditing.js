@@ -15,5 +15,5 @@ export function useNoteEditing() {
       onClose={() => setItem(null)}
     />
   );
-  return { editNote: setItem, noteEditor };
+  return { editedItem: item, editNote: setItem, noteEditor };
 }

@@ -1,4 +1,5 @@
 // The annotations that the user tapped on a page.
+import { useNoteEditing } from "@/components/annotations/useNoteEditing";
 import { useAnnotations } from "@/components/reader/AnnotationContext";
 import { ReaderAnnotationCard } from "@/components/reader/ReaderAnnotationCard";
 import { BottomSheet } from "@/components/ui";
@@ -6,18 +7,22 @@ import { t } from "@/i18n";
 
 export function AnnotationSheet() {
   const { annotations, openedIds, setOpenedIds } = useAnnotations();
+  const { editedItem, editNote, noteEditor } = useNoteEditing();
   const opened = annotations.filter(({ id }) => openedIds.includes(id));
   const closeSheet = () => setOpenedIds([]);
-  if (opened.length === 0) return null;
+  // A sync can delete the annotation while its note is being typed.
+  const firstItem = opened[0] ?? editedItem;
+  if (!firstItem) return null;
   return (
     <BottomSheet
       isVisible
-      title={t("reader.page.name", { label: opened[0].pageLabel })}
+      title={t("reader.page.name", { label: firstItem.pageLabel })}
       onClose={closeSheet}
     >
       {opened.map((item) => (
-        <ReaderAnnotationCard key={item.id} item={item} onLeave={closeSheet} />
+        <ReaderAnnotationCard key={item.id} item={item} onEdit={editNote} onLeave={closeSheet} />
       ))}
+      {noteEditor}
     </BottomSheet>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { NoteEditor } from "@/components/annotations/NoteEditor";
+import { useNoteEditing } from "@/components/annotations/useNoteEditing";
 import { useAnnotations } from "@/components/reader/AnnotationContext";
 import { ReaderAnnotationCard } from "@/components/reader/ReaderAnnotationCard";
 import { SidePanel } from "@/components/reader/SidePanel";
@@ -15,6 +16,7 @@ export function NotesPanel({ panels, currentPage }) {
   const { scope, annotationsQuery, undoBar } = useAnnotations();
   const [createAnnotation] = useCreateAnnotationMutation();
   const [isWritingNote, setIsWritingNote] = useState(false);
+  const { editNote, noteEditor } = useNoteEditing();
   const header = (
     <SectionHeader
       title={t("reader.notes.title")}
@@ -35,7 +37,7 @@ export function NotesPanel({ panels, currentPage }) {
           <FlatList
             data={annotations}
             renderItem={({ item }) => (
-              <ReaderAnnotationCard item={item} onLeave={panels.closeDrawers} />
+              <ReaderAnnotationCard item={item} onEdit={editNote} onLeave={panels.closeDrawers} />
             )}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
@@ -50,6 +52,7 @@ export function NotesPanel({ panels, currentPage }) {
         )}
       </QueryView>
       {panels.hasOpenDrawer && undoBar}
+      {noteEditor}
       {isWritingNote && (
         <NoteEditor
           onSave={(body) => createAnnotation({ ...scope, page: currentPage, body }).unwrap()}

@@ -3,7 +3,7 @@ import { AnnotationCard } from "@/components/annotations/AnnotationCard";
 import { useAnnotations } from "@/components/reader/AnnotationContext";
 import { useShowAnnotation } from "@/components/reader/useShowAnnotation";
 
-export function ReaderAnnotationCard({ item, onLeave }) {
+export function ReaderAnnotationCard({ item, onEdit, onLeave }) {
   const { deleteItem, setMoveId } = useAnnotations();
   const showAnnotation = useShowAnnotation();
 
@@ -17,5 +17,13 @@ export function ReaderAnnotationCard({ item, onLeave }) {
     openItem();
   }
 
-  return <AnnotationCard item={item} onOpen={openItem} onMove={startMove} onDelete={deleteItem} />;
+  return (
+    <AnnotationCard
+      item={item}
+      onOpen={openItem}
+      onEdit={onEdit}
+      onMove={startMove}
+      onDelete={deleteItem}
+    />
+  );
 }

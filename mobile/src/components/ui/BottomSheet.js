@@ -14,6 +14,11 @@ export function BottomSheet({ isVisible, onClose, title, isScrollable = true, ch
   const { colors } = useTheme();
   const insets = useWindowInsets();
   const isTablet = useIsTablet();
+  const safeArea = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Overlay
       isVisible={isVisible}
@@ -24,7 +29,7 @@ export function BottomSheet({ isVisible, onClose, title, isScrollable = true, ch
         style={[
           styles.sheet,
           { backgroundColor: colors.surface, borderColor: colors.border },
-          isTablet ? styles.floating : { paddingBottom: insets.bottom },
+          isTablet ? styles.floating : safeArea,
           !isScrollable && styles.tall,
         ]}
       >

@@ -1,12 +1,12 @@
 // Surfaces in an accent's tint with one strong edge: the plain card, a status card and a count tile.
 import { StyleSheet, View } from "react-native";
 
+import { Announcement, needsAnnouncement } from "@/components/ui/Announcement";
 import { Icon } from "@/components/ui/Icon";
 import { IconSquare } from "@/components/ui/IconSquare";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useAlertAnnouncement } from "@/components/ui/useAlertAnnouncement";
 import { t } from "@/i18n";
 import { fonts, radii, spacing, useTheme } from "@/theme";
 import { joinDetails } from "@/utils/format";
@@ -27,7 +27,6 @@ export function TintedCard({ accent = "blue", edge = "left", onPress, style, ...
 }
 
 export function StatusCard({ title, subtitle, icon, accent = "blue", children, ...props }) {
-  useAlertAnnouncement(props.role, joinDetails(title, subtitle));
   return (
     <TintedCard accent={accent} {...props}>
       <View style={styles.row}>
@@ -45,6 +44,7 @@ export function StatusCard({ title, subtitle, icon, accent = "blue", children, .
         {props.onPress && <Icon name="chevron-forward" size={18} />}
       </View>
       {children}
+      {needsAnnouncement(props) && <Announcement message={joinDetails(title, subtitle)} />}
     </TintedCard>
   );
 }

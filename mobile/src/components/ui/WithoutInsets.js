@@ -4,15 +4,15 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 
 const WindowInsetsContext = createContext(null);
 
-/** The insets of the whole window, for a modal, which covers those neighbours. */
+/** The insets for an overlay, which covers every such neighbour except one at the top. */
 export function useWindowInsets() {
   const insets = useSafeAreaInsets();
-  return useContext(WindowInsetsContext) ?? insets;
+  return { ...(useContext(WindowInsetsContext) ?? insets), top: insets.top };
 }
 
 export function WithoutInsets({ top, right, bottom, left, children }) {
   const insets = useSafeAreaInsets();
-  const windowInsets = useWindowInsets();
+  const windowInsets = useContext(WindowInsetsContext) ?? insets;
   const remainingInsets = {
     top: top ? 0 : insets.top,
     right: right ? 0 : insets.right,

@@ -1,7 +1,16 @@
 import { fireEvent, render, renderAsync, screen } from "@testing-library/react-native";
+import { NavigationContext } from "expo-router/react-navigation";
 import { AccessibilityInfo, Platform } from "react-native";
 
-import { Button, ProgressBar, QueryView, StatusCard, Text, TextField } from "@/components/ui";
+import {
+  Button,
+  ProgressBar,
+  QueryView,
+  StatusCard,
+  Text,
+  TextField,
+  Touchable,
+} from "@/components/ui";
 import { ThemeProvider } from "@/theme";
 
 test("a Button with disabledReason shows the reason and ignores a press", () => {
@@ -35,12 +44,26 @@ test("a Text passes aria-live to the native prop", () => {
   expect(screen.getByText("2 of 5")).toHaveProp("accessibilityLiveRegion", "polite");
 });
 
+test("a tab states its role in words on iOS, which has no trait for it", () => {
+  render(<Touchable role="tab" aria-label="Home" />);
+
+  expect(screen.getByRole("tab").props.accessibilityValue.text).toBe(
+    Platform.select({ ios: "tab" }),
+  );
+});
+
 describe("announcements", () => {
   const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
   beforeEach(() => announce.mockClear());
 
   test.each([
     ["a field's error", <TextField key="field" label="Location" error="Required" />],
+    [
+      "live text",
+      <Text key="text" aria-live="polite">
+        Required
+      </Text>,
+    ],
     ["an alert card", <StatusCard key="card" role="alert" icon="key" title="Required" />],
   ])("%s is announced on iOS only", async (_name, element) => {
     await renderAsync(element);
@@ -49,7 +72,17 @@ describe("announcements", () => {
     expect(announce.mock.calls).toEqual(expectedCalls);
   });
 
-  test("a Text without the alert role is not announced", () => {
+  test("live text on a covered screen is not announced", () => {
+    render(
+      <NavigationContext value={{ isFocused: () => false }}>
+        <Text aria-live="polite">Required</Text>
+      </NavigationContext>,
+    );
+
+    expect(announce).not.toHaveBeenCalled();
+  });
+
+  test("plain text is not announced", () => {
     render(<Text>Location</Text>);
 
     expect(announce).not.toHaveBeenCalled();

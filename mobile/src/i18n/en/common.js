@@ -3,6 +3,7 @@ export default {
   back: "Back",
   cancel: "Cancel",
   clear: "Clear",
+  tab: "tab",
   close: "Close",
   delete: "Delete",
   dismiss: "Dismiss",
