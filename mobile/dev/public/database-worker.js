@@ -10,7 +10,10 @@ const databaseByName = new Map();
 async function createPool() {
   const { default: initializeSqlite } = await import(SQLITE_MODULE_URL);
   const sqlite = await initializeSqlite();
-  return sqlite.installOpfsSAHPoolVfs({ initialCapacity: POOL_FILE_COUNT });
+  const pool = await sqlite.installOpfsSAHPoolVfs();
+  // `initialCapacity` applies only to an empty pool, and a reload can interrupt its allocation.
+  await pool.reserveMinimumCapacity(POOL_FILE_COUNT);
+  return pool;
 }
 
 // Only one worker can hold the pool. After a reload, this waits for the previous one to end.
