@@ -45,8 +45,10 @@ export function pinchAround(page, center, fromDistance, toDistance) {
   );
 }
 
-/** Returns the screen point at fractions `x` and `y` of an element. */
+/** Returns the screen point at fractions `x` and `y` of an element, once it has stopped moving. */
 export async function getElementPoint(locator, { x, y } = { x: 0.5, y: 0.5 }) {
-  const box = await locator.boundingBox();
+  const element = await locator.elementHandle();
+  await element.waitForElementState("stable");
+  const box = await element.boundingBox();
   return { x: box.x + box.width * x, y: box.y + box.height * y };
 }

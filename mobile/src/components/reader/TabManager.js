@@ -49,6 +49,8 @@ export function TabManager({ currentPage, onNavigate, onLeave }) {
           rowGap={spacing.xs}
           customHandle
           dragActivationDelay={0}
+          // A drag activates a frame after the touch, and by default 5 pt of movement cancels it.
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.02}
           overDrag="vertical"
           scrollableRef={scrollRef}

@@ -57,5 +57,12 @@ const styles = StyleSheet.create({
   },
   swatch: { width: 12, height: 32, borderTopRightRadius: 6, borderBottomRightRadius: 6 },
   texts: { flex: 1 },
-  handle: { width: MIN_TOUCH_SIZE, height: 56, alignItems: "center", justifyContent: "center" },
+  handle: {
+    width: MIN_TOUCH_SIZE,
+    height: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    // Without this, the preview's browser turns a fast drag into a scroll.
+    touchAction: "none",
+  },
 });
