@@ -25,7 +25,7 @@ export const signIn = createAsyncThunk(
         return rejectWithValue({ code: error.code, retryAfterSeconds: error.retryAfterSeconds });
       }
       logError("account/signIn", error);
-      return rejectWithValue({ code: "unavailable" });
+      return rejectWithValue({ code: "device_failure" });
     }
   },
 );

@@ -80,6 +80,14 @@ describe("sign-in", () => {
       "Your company's server did not answer",
     ],
     [
+      "a failing keychain",
+      ({ adapters }) => {
+        jest.spyOn(console, "error").mockImplementationOnce(() => {});
+        jest.spyOn(adapters.secureStorage, "set").mockRejectedValue(new Error("keychain failed"));
+      },
+      "This device could not save your account",
+    ],
+    [
       "a lockout",
       ({ server }) =>
         server.fail("POST /auth/login", {

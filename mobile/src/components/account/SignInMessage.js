@@ -12,6 +12,7 @@ const ERROR_ICONS = {
   locked_out: "lock-closed",
   offline: "cloud-offline",
   unavailable: "server",
+  device_failure: "phone-portrait",
 };
 
 function getErrorKey({ code }, needsSignIn) {

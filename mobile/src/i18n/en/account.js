@@ -39,6 +39,10 @@ export default {
       title: "Your company's server did not answer",
       hint: "Check that this network has internet access, then try again.",
     },
+    device_failure: {
+      title: "This device could not save your account",
+      hint: "Check that it has free storage, then try again.",
+    },
   },
   reasons: {
     expired: {
