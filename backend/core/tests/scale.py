@@ -1,4 +1,4 @@
-"""A synthetic airline of any size, and its console pages. bench/console.py uses both too."""
+"""A synthetic airline of any size, and its console pages. The benchmarks use both too."""
 
 import random
 from datetime import timedelta
@@ -23,7 +23,7 @@ from documents.tests.factories import DocumentFactory, RevisionFactory
 from newsletters.tests.factories import NewsletterFactory
 from reports.models import Report, ReportType
 from reports.tests.factories import ReportFactory
-from training.models import Course, Edition, QuizAttempt
+from training.models import Course, Edition
 from training.serializers import CourseContentSerializer
 from training.tests.factories import CourseFactory
 
@@ -38,6 +38,11 @@ ACKNOWLEDGE = """
     SELECT gen_random_uuid(), unnest(%(user_ids)s), %(type)s, %(id)s,
         %(published_at)s + interval '5 hours', %(published_at)s + interval '9 hours',
         repeat('a', 64), '{}'
+"""
+PASS_QUIZ = """
+    INSERT INTO training_quizattempt
+        (id, user_id, course_id, edition_id, finished_at, received_at, answers, score, passed)
+    SELECT gen_random_uuid(), unnest(%s), %s, %s, now(), now(), '[]', 80, true
 """
 
 
@@ -132,19 +137,9 @@ def create_activity(publisher, users, report_count, generator):
         AuditEntry(organization=organization, action=AuditAction.PASSWORD_SET, subject=user.name)
         for user in users
     )
-    QuizAttempt.objects.bulk_create(
-        QuizAttempt(
-            user=user,
-            course_id=edition.course_id,
-            edition=edition,
-            finished_at=now,
-            answers=[],
-            score=80,
-            passed=True,
-        )
-        for edition in Edition.objects.filter(course__organization=organization)
-        for user in users
-    )
+    with connection.cursor() as cursor:
+        for edition in Edition.objects.filter(course__organization=organization):
+            cursor.execute(PASS_QUIZ, [[user.id for user in users], edition.course_id, edition.id])
 
 
 def list_console_pages():
