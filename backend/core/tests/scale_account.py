@@ -18,7 +18,7 @@ from reports.tests.factories import ReportFactory
 
 # The paths of a full sync under /api/v1, in the app's order.
 SYNC_PATHS = [
-    "assignments",
+    "assignments?omitIds=true",
     "acks",
     "change-lists",
     "documents",
