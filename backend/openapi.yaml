@@ -168,6 +168,13 @@ paths:
       operationId: assignments_retrieve
       description: Return the user, their organization and the ids of the content
         assigned to them.
+      parameters:
+      - in: query
+        name: omitIds
+        schema:
+          type: boolean
+          default: false
+        description: Leave out `assignments`, which grows with the content.
       tags:
       - assignments
       security:
@@ -1467,7 +1474,6 @@ components:
         assignments:
           $ref: '#/components/schemas/Assignments'
       required:
-      - assignments
       - organization
       - user
     AccountStatus:

@@ -37,10 +37,17 @@ class OrganizationSerializer(CamelCaseModelSerializer):
 class AccountSerializer(CamelCaseSerializer):
     user = UserSerializer()
     organization = OrganizationSerializer()
-    assignments = AssignmentsSerializer()
+    assignments = AssignmentsSerializer(required=False)
+
+
+class AccountQuerySerializer(CamelCaseSerializer):
+    omit_ids = serializers.BooleanField(
+        default=False, help_text="Leave out `assignments`, which grows with the content."
+    )
 
 
 class SessionSerializer(AccountSerializer):
+    assignments = AssignmentsSerializer()
     token = serializers.CharField()
 
 

@@ -11,6 +11,7 @@ from accounts.assignments import list_assignments
 from accounts.authentication import authenticate_user
 from accounts.models import User
 from accounts.serializers import (
+    AccountQuerySerializer,
     AccountSerializer,
     CredentialsSerializer,
     DeviceStatusSerializer,
@@ -20,12 +21,9 @@ from accounts.services.devices import record_device_status, register_device, sig
 from core.api.views import DeviceView
 
 
-def build_account(user: User) -> dict[str, Any]:
-    return {
-        "user": user,
-        "organization": user.organization,
-        "assignments": list_assignments(user=user),
-    }
+def build_account(user: User, *, omit_ids: bool = False) -> dict[str, Any]:
+    profile = {"user": user, "organization": user.organization}
+    return profile if omit_ids else profile | {"assignments": list_assignments(user=user)}
 
 
 class LoginView(APIView):
@@ -54,10 +52,12 @@ class LogoutView(DeviceView):
 
 @method_decorator(never_cache, name="dispatch")
 class AssignmentsView(DeviceView):
-    @extend_schema(responses=AccountSerializer)
+    @extend_schema(parameters=[AccountQuerySerializer], responses=AccountSerializer)
     def get(self, request: Request) -> Response:
         """Return the user, their organization and the ids of the content assigned to them."""
-        return Response(AccountSerializer(build_account(self.user)).data)
+        query = AccountQuerySerializer(data=request.query_params)
+        query.is_valid(raise_exception=True)
+        return Response(AccountSerializer(build_account(self.user, **query.validated_data)).data)
 
 
 class DeviceStatusView(DeviceView):

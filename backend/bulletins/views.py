@@ -15,16 +15,21 @@ from bulletins.serializers import (
     ProgressUpdateSerializer,
 )
 from bulletins.services import save_progress
-from core.api.views import CollectionView, DeviceView
+from core.api.views import CollectionView, DeviceView, SharedCollectionView
+from core.row_hashes import hash_rows
 
 
-class BulletinsView(CollectionView):
+class BulletinsView(SharedCollectionView):
     """The bulletins assigned to the user, newest first. A withdrawn one is absent."""
 
     item_serializer_class = BulletinSerializer
 
     def list_items(self, user: User) -> QuerySet[Bulletin]:
         return selectors.list_assigned_bulletins(user=user).prefetch_related("blocks", "checklist")
+
+    def hash_items(self, user: User) -> list[int]:
+        # A published bulletin and its parts are immutable.
+        return [hash_rows(selectors.list_assigned_bulletins(user=user), "id")]
 
 
 class ProgressCollectionView(CollectionView):

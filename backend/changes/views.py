@@ -12,16 +12,22 @@ from changes.comparison import ChangeList
 from changes.models import Comparison
 from changes.selectors import list_assigned_comparisons
 from changes.serializers import ChangeListSerializer
-from core.api.views import CollectionView, DeviceView
+from core.api.views import DeviceView, SharedCollectionView
+from core.row_hashes import hash_rows
 
 
-class ChangeListCollectionView(CollectionView):
+class ChangeListCollectionView(SharedCollectionView):
     """One entry for each of the user's revisions that has been compared with the one before it."""
 
     item_serializer_class = ChangeListSerializer
 
     def list_items(self, user: User) -> QuerySet[Comparison]:
         return list_assigned_comparisons(user=user).defer("content")
+
+    def hash_items(self, user: User) -> list[int]:
+        return [
+            hash_rows(list_assigned_comparisons(user=user), "revision", "base_revision", "sha256")
+        ]
 
 
 class ChangeListFileView(DeviceView):

@@ -10,6 +10,7 @@ from compliance.selectors import list_acknowledgements
 from compliance.services import acknowledge_target
 from core.api.serializers import CamelCaseSerializer, FailFastListField
 from core.api.views import CollectionView
+from core.row_hashes import hash_rows
 
 
 class AcknowledgementSerializer(CamelCaseSerializer):
@@ -29,6 +30,9 @@ class AcknowledgementsView(CollectionView):
 
     def list_items(self, user: User) -> QuerySet[Acknowledgement]:
         return list_acknowledgements(user=user)
+
+    def hash_items(self, user: User) -> list[int]:
+        return [hash_rows(self.list_items(user), "id")]  # The table is append-only.
 
     @extend_schema(
         request=AcknowledgementSerializer,

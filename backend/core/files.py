@@ -21,13 +21,16 @@ def stream_stored_file(name: str, *, content_type: str) -> StreamingHttpResponse
     if not connection.in_atomic_block:
         connection.close()
     return StreamingHttpResponse(
-        read_chunks(file),
+        read_chunks(file, file.size),
         content_type=content_type,
         headers={"Content-Length": str(file.size), "Cache-Control": "private, no-store"},
     )
 
 
-async def read_chunks(file: "File[bytes]") -> AsyncIterator[bytes]:
+async def read_chunks(file: "File[bytes]", byte_count: int) -> AsyncIterator[bytes]:
+    # Counting saves the thread switch of a last, empty read. A page image is then one read.
+    remaining_byte_count = byte_count
     with file:
-        while chunk := await sync_to_async(file.read)(CHUNK_BYTE_COUNT):
+        while remaining_byte_count and (chunk := await sync_to_async(file.read)(CHUNK_BYTE_COUNT)):
+            remaining_byte_count -= len(chunk)
             yield chunk

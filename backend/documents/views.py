@@ -3,16 +3,18 @@
 from typing import TypedDict
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.http import Http404, StreamingHttpResponse
+from django.utils import timezone
 from drf_spectacular.plumbing import resolve_type_hint
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 
 from accounts.models import User
-from core.api.views import CollectionView, DeviceView
+from core.api.views import DeviceView, SharedCollectionView
 from core.files import stream_stored_file
+from core.row_hashes import hash_rows
 from documents import files
 from documents.models import Document
 from documents.rendering.formats import Manifest, PageText
@@ -28,13 +30,20 @@ class TextIndex(TypedDict):
     pages: list[PageText]
 
 
-class DocumentListView(CollectionView):
+class DocumentListView(SharedCollectionView):
     """The user's documents, each with its published revisions, latest effective date first."""
 
     item_serializer_class = DocumentSerializer
 
     def list_items(self, user: User) -> QuerySet[Document]:
         return prefetch_published_revisions(list_assigned_documents(user=user))
+
+    def hash_items(self, user: User) -> list[int]:
+        # A published revision is immutable, so its id stands for all of its fields.
+        has_taken_effect = Q(effective_date__lte=timezone.now().date())
+        document_fields = ["document__title", "document__code", "document__type"]
+        revisions = list_assigned_revisions(user=user)
+        return [hash_rows(revisions, "id", has_taken_effect, *document_fields)]
 
 
 class RevisionFileView(DeviceView):

@@ -1,9 +1,10 @@
-from django.db.models import Prefetch, QuerySet
+from django.db.models import Prefetch, Q, QuerySet
 
 from accounts.models import User
 from bulletins.selectors import list_assigned_bulletins
 from core.publishing import list_assigned
-from newsletters.models import Newsletter, NewsletterRead
+from core.row_hashes import hash_rows
+from newsletters.models import Article, Metric, Newsletter, NewsletterRead, Series
 
 
 def list_assigned_newsletters(*, user: User) -> QuerySet[Newsletter]:
@@ -12,6 +13,23 @@ def list_assigned_newsletters(*, user: User) -> QuerySet[Newsletter]:
     return list_assigned(Newsletter, user).prefetch_related(
         "articles", "metrics", "series", featured_bulletins
     )
+
+
+def hash_assigned_newsletters(*, user: User) -> list[int]:
+    """Hash every table that `list_assigned_newsletters` reads.
+
+    The parts are those of any audience, which is cheaper to query and costs only a rare download.
+    """
+    is_released = Q(
+        newsletter__organization=user.organization_id, newsletter__published_at__isnull=False
+    )
+    parts = [
+        manager.filter(is_released) for manager in (Article.objects, Metric.objects, Series.objects)
+    ]
+    features = Newsletter.featured_bulletins.through.objects.filter(
+        is_released, bulletin__in=list_assigned_bulletins(user=user)
+    )
+    return [hash_rows(rows) for rows in [list_assigned(Newsletter, user), features, *parts]]
 
 
 def list_newsletter_reads(*, user: User) -> QuerySet[NewsletterRead]:

@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import User
-from core.api.views import CollectionView, DeviceView
+from core.api.views import CollectionView, DeviceView, SharedCollectionView
 from core.publishing import list_released
 from newsletters import selectors
 from newsletters.models import Newsletter, NewsletterRead
@@ -15,13 +15,16 @@ from newsletters.serializers import NewsletterReadSerializer, NewsletterSerializ
 from newsletters.services import mark_newsletter_read
 
 
-class NewslettersView(CollectionView):
+class NewslettersView(SharedCollectionView):
     """The newsletters assigned to the user, newest first. A withdrawn one is absent."""
 
     item_serializer_class = NewsletterSerializer
 
     def list_items(self, user: User) -> QuerySet[Newsletter]:
         return selectors.list_assigned_newsletters(user=user)
+
+    def hash_items(self, user: User) -> list[int]:
+        return selectors.hash_assigned_newsletters(user=user)
 
 
 class ReadCollectionView(CollectionView):

@@ -8,10 +8,12 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import User
-from core.api.views import CollectionView, DeviceView
+from compliance.selectors import list_course_completions
+from core.api.views import CollectionView, DeviceView, SharedCollectionView
 from core.files import stream_stored_file
+from core.row_hashes import hash_rows
 from training import selectors
-from training.models import Edition
+from training.models import Edition, LessonCompletion, QuizAttempt
 from training.selectors import CourseProgress
 from training.serializers import (
     CourseProgressSerializer,
@@ -22,13 +24,17 @@ from training.serializers import (
 from training.services.progress import record_progress
 
 
-class CoursesView(CollectionView):
+class CoursesView(SharedCollectionView):
     """The courses assigned to the user, by due date. A withdrawn one is absent."""
 
     item_serializer_class = CourseSerializer
 
     def list_items(self, user: User) -> QuerySet[Edition]:
         return selectors.list_assigned_editions(user=user).prefetch_related("media_files")
+
+    def hash_items(self, user: User) -> list[int]:
+        # An edition is immutable.
+        return [hash_rows(selectors.list_assigned_courses(user=user), "current_edition")]
 
 
 class MediaView(DeviceView):
@@ -55,6 +61,14 @@ class CourseProgressView(CollectionView):
 
     def list_items(self, user: User) -> list[CourseProgress]:
         return list(selectors.get_progress_by_course(user=user).values())
+
+    def hash_items(self, user: User) -> list[int]:
+        # These tables are append-only.
+        return [
+            hash_rows(LessonCompletion.objects.filter(user=user), "id"),
+            hash_rows(QuizAttempt.objects.filter(user=user), "id"),
+            hash_rows(list_course_completions().filter(user=user), "id"),
+        ]
 
     @extend_schema(request=CourseProgressUpdateSerializer, responses=CourseProgressSerializer)
     def post(self, request: Request) -> Response:

@@ -61,7 +61,7 @@ def test_get_bulletins_makes_a_constant_number_of_queries(
     for _ in range(5):
         create_published_bulletin(organization, checklist=[("Item", True)])
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(6):
         api_client.get(BULLETINS_URL)
 
 

@@ -1,22 +1,34 @@
 """Base views for the API."""
 
+import gzip
+from dataclasses import dataclass
+from hashlib import sha256
+from threading import Lock
 from typing import Any, ClassVar, cast
 
-from django.http import HttpRequest, HttpResponse, HttpResponseBase, JsonResponse
-from django.middleware.http import ConditionalGetMiddleware
-from django.utils.decorators import decorator_from_middleware, method_decorator
+from django.conf import settings
+from django.core.cache import cache
+from django.http import HttpRequest, HttpResponse, HttpResponseNotModified, JsonResponse
+from django.utils.crypto import salted_hmac
+from django.utils.decorators import method_decorator
+from django.utils.http import parse_etags
+from django.utils.text import compress_string
 from django.views import defaults
 from django.views.decorators.cache import cache_control
-from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import OpenApiParameter, OpenApiResponse, inline_serializer
 from rest_framework.exceptions import NotFound
+from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
 from accounts.models import DeviceToken, User
 from core.api.schema import ErrorAwareSchema
+from core.row_hashes import hash_rows
+
+# Part of every ETag, so that an upgrade that changes the API's shapes sends each collection again.
+API_SCHEMA_HASH = sha256((settings.BASE_DIR / "openapi.yaml").read_bytes()).hexdigest()
+ETAG_DIGIT_COUNT = 20
 
 
 class DeviceView(APIView):
@@ -55,24 +67,16 @@ class CollectionSchema(ErrorAwareSchema):
         ]
 
 
-class UncachedConditionalGetMiddleware(ConditionalGetMiddleware):
-    """Adds an ETag to a no-store response too: the app keeps the ETag in its own database."""
+@dataclass(frozen=True)
+class Snapshot:
+    gzipped_body: bytes
+    etag: str | None
 
-    def needs_etag(self, response: HttpResponseBase) -> bool:
-        return True
 
-
-@method_decorator(
-    [
-        gzip_page,
-        decorator_from_middleware(UncachedConditionalGetMiddleware),
-        # The phone's HTTP cache would keep a copy of notes and reports after a sign-out.
-        cache_control(private=True, no_store=True),
-    ],
-    name="dispatch",
-)
+# The phone's HTTP cache would keep a copy of notes and reports after a sign-out.
+@method_decorator(cache_control(private=True, no_store=True), name="dispatch")
 class CollectionView(DeviceView):
-    """GET returns `{items}`, a full snapshot. Its ETag is the body's hash, so it is never stale."""
+    """GET returns `{items}`, a full snapshot. A 304 reads only hashes of the rows behind it."""
 
     schema = CollectionSchema()
     item_serializer_class: ClassVar[type[Serializer[Any]]]
@@ -81,10 +85,52 @@ class CollectionView(DeviceView):
         """Return the items that `user` may see, in a stable order."""
         raise NotImplementedError
 
-    def get(self, request: Request) -> Response:
-        items = self.list_items(self.user)
-        serializer = self.item_serializer_class(items, many=True, context={"user": self.user})
-        return Response({"items": serializer.data})
+    def hash_items(self, user: User) -> list[int]:
+        """Return hashes that cover everything in the body. The default covers one table."""
+        return [hash_rows(self.list_items(user))]
+
+    def calculate_etag(self) -> str:
+        inputs = [API_SCHEMA_HASH, self.user.organization_id, *self.hash_items(self.user)]
+        # It is keyed because a hashed row can have columns that its user may not read.
+        digest = salted_hmac(type(self).__qualname__, repr(inputs), algorithm="sha256").hexdigest()
+        return f'W/"{digest[:ETAG_DIGIT_COUNT]}"'
+
+    def get_snapshot(self, etag: str) -> Snapshot:
+        serializer = self.item_serializer_class(self.list_items(self.user), many=True)
+        body = JSONRenderer().render({"items": serializer.data})
+        # After a concurrent write, the body may not be the one that `etag` stands for.
+        return Snapshot(compress_string(body), etag if self.calculate_etag() == etag else None)
+
+    def get(self, request: Request) -> HttpResponse:
+        etag = self.calculate_etag()
+        if etag in parse_etags(request.META.get("HTTP_IF_NONE_MATCH", "")):
+            return HttpResponseNotModified(headers={"ETag": etag})
+        snapshot = self.get_snapshot(etag)
+        body, headers = snapshot.gzipped_body, {"ETag": snapshot.etag} if snapshot.etag else {}
+        if "gzip" in request.META.get("HTTP_ACCEPT_ENCODING", ""):
+            headers["Content-Encoding"] = "gzip"
+        else:
+            body = gzip.decompress(body)
+        return HttpResponse(body, content_type="application/json", headers=headers)
+
+
+class SharedCollectionView(CollectionView):
+    """Published content, which a whole audience requests at once. A process builds it once."""
+
+    build_lock: ClassVar[Lock]
+
+    def __init_subclass__(cls) -> None:
+        super().__init_subclass__()
+        cls.build_lock = Lock()
+
+    def get_snapshot(self, etag: str) -> Snapshot:
+        with self.build_lock:
+            if snapshot := cache.get(etag):
+                return snapshot
+            snapshot = super().get_snapshot(etag)
+            if snapshot.etag:
+                cache.set(etag, snapshot)
+            return snapshot
 
 
 class UnknownPathView(APIView):

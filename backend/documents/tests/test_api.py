@@ -93,7 +93,7 @@ def test_list_documents_makes_a_constant_number_of_queries(
 ):
     RevisionFactory.create_batch(5, document__organization=organization)
 
-    with django_assert_max_num_queries(3):
+    with django_assert_max_num_queries(5):
         assert len(list_documents(api_client)) == 5
 
 

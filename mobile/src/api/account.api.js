@@ -31,11 +31,16 @@ export function postLogout(api) {
 }
 
 /**
+ * Omits the ids of the assigned content, because the collections carry them.
  * @param {ApiClient} api
  * @returns {Promise<components["schemas"]["Account"]>}
  */
 export function getAssignments(api) {
-  return api.request({ url: "/assignments", expectedFields: ["user", "organization"] });
+  return api.request({
+    url: "/assignments",
+    params: { omitIds: true },
+    expectedFields: ["user", "organization"],
+  });
 }
 
 /**

@@ -65,7 +65,9 @@ export function installAccounts(server) {
     device.revisionIds = body.revisionIds;
     return respondWithNoContent();
   });
-  server.addRoute("GET /assignments", ({ user }) => respondWithJson(describeProfile(user)));
+  server.addRoute("GET /assignments", ({ user, query }) =>
+    respondWithJson(query.omitIds ? { user, organization } : describeProfile(user)),
+  );
 
   const defaultUser = createUser({ name: "Alex Moreno", username: "amoreno", crewRole: "captain" });
 
