@@ -25,6 +25,9 @@ def create_manual(headers):
         ("Maintain 250", "Maintain 230", ["-250", "+230"]),
         ("Land within 60 min", "Land within 30 min", ["-60", "+30"]),
         ("Valid to ISA +15", "Valid to ISA -15", ["-+15", "+-15"]),
+        ("Autobrake 2", "Autobrake 3", ["-2", "+3"]),
+        ("Set trim 4.5 first", "Set trim 5.5 first", ["-4.5", "+5.5"]),
+        ("2 packs on", "1 packs on", ["-2", "+1"]),
         ("Do not reset", "Do reset", ["-not"]),
     ],
 )
@@ -43,6 +46,52 @@ def test_instruction_at_the_height_of_the_other_pages_headers_is_compared():
     )
 
     assert list_edits(old, new) == ["-25", "+15"]
+
+
+def test_bare_number_on_one_page_at_the_height_of_the_headers_is_compared():
+    old, new = (create_manual(["QRH", "QRH", "QRH", f"Autobrake {level}"]) for level in (2, 3))
+
+    assert list_edits(old, new) == ["-2", "+3"]
+
+
+@pytest.mark.parametrize(
+    "header",
+    ["Chapter {} Limits", "{} Limits", "8.{} Limits", "Manual OM-{}", "Doc No. {}", "© 202{} Air"],
+)
+def test_renumbered_header_is_not_a_change(header):
+    old, new = (create_manual([header.format(number)] * len(TOPICS)) for number in (2, 3))
+
+    assert list_changes(old, new) == []
+
+
+def test_page_total_in_the_header_is_not_a_change():
+    old, new = (
+        create_manual([f"Manual {number} of {total}" for number in range(1, len(TOPICS) + 1)])
+        for total in (40, 41)
+    )
+
+    assert list_changes(old, new) == []
+
+
+def test_numbered_headers_are_not_a_change_when_a_page_is_added():
+    pages = create_manual(["Leg 7", "Leg 7", "Leg 20", "Leg 20"])
+
+    assert list_changes(pages, [*pages, create_page("", header="Leg 20")]) == []
+
+
+def test_bare_number_that_becomes_the_number_of_its_page_is_compared():
+    def create_numbered_manual(levels):
+        return [
+            create_page(
+                f"{topic} first\n{topic} second", header=f"Autobrake {level}", footer=str(number)
+            )
+            for number, (topic, level) in enumerate(zip(TOPICS, levels, strict=True), 1)
+        ]
+
+    assert list_edits(create_numbered_manual("1111"), create_numbered_manual("1211")) == [
+        "-1",
+        "+2",
+    ]
 
 
 def test_table_row_in_a_header_position_is_compared():
