@@ -8,12 +8,15 @@ import resource
 import tracemalloc
 from contextlib import contextmanager
 from io import BytesIO
+from uuid import uuid4
 
 import pytest
 from django.core.files import File
 from django.core.files.uploadedfile import SimpleUploadedFile
+from rest_framework.test import APIClient
 
 from accounts.importing.table import MAX_BYTE_COUNT, UnreadableFileError, read_table
+from accounts.tests.factories import PASSWORD
 from bulletins.tests.factories import create_published_bulletin
 from core.errors import ApplicationError
 from core.images import encode_photo
@@ -21,7 +24,8 @@ from documents.isolation import RendererCrashError, run_isolated
 from documents.rendering import UnusablePdfError
 from documents.services.revisions import inspect_upload
 from documents.tests.pdfs import create_pdf, reserve_memory
-from reports.tests.factories import build_upload
+from reports.tests.factories import ReportFactory, build_upload
+from reports.tests.requests import SUBMITTED_AT, post_message, put_report
 from training.services.media import prepare_video
 
 MAX_CPU_SECONDS = 5
@@ -112,6 +116,59 @@ def test_large_json_request_is_refused(api_client):
         response = api_client.put("/api/v1/device-status", body, content_type="application/json")
 
     assert response.status_code == 413
+
+
+def test_locked_out_sign_in_is_refused_before_the_password_is_hashed(user, monkeypatch):
+    credentials = {"organizationCode": user.organization.code, "username": user.username}
+    for _ in range(5):
+        APIClient().post("/api/v1/auth/login", credentials | {"password": "incorrect"})
+    monkeypatch.delattr("django.contrib.auth.base_user.check_password")
+
+    with assert_within_caps():
+        response = APIClient().post("/api/v1/auth/login", credentials | {"password": PASSWORD})
+
+    assert response.status_code == 429
+    assert "15 min" in response.json()["message"]
+
+
+# Nearly the whole of a request.
+LONG_TEXT = "x" * 1_000_000
+
+
+@pytest.mark.parametrize(
+    ("path", "field", "limit"),
+    [
+        ("annotations", "body", "4000"),
+        ("annotations", "anchorText", "200"),
+        ("tabs", "label", "24"),
+        ("auth/login", "username", "150"),
+        ("auth/login", "password", "1000"),
+    ],
+)
+def test_long_text_is_refused(api_client, path, field, limit):
+    with assert_within_caps():
+        response = api_client.post(f"/api/v1/{path}", {field: LONG_TEXT})
+
+    assert f" {limit} characters" in response.json()["fields"][field][0]
+
+
+@pytest.mark.parametrize(
+    ("field", "limit"), [("narrative", "10,000"), ("location", "200"), ("tripNumber", "20")]
+)
+def test_report_with_long_text_is_refused(api_client, field, limit):
+    with assert_within_caps():
+        response = put_report(api_client, uuid4(), submittedAt=SUBMITTED_AT, **{field: LONG_TEXT})
+
+    assert response.json()["fields"] == {field: [f"Use at most {limit} characters"]}
+
+
+def test_long_reply_is_refused(api_client, user):
+    report = ReportFactory(reporter=user)
+
+    with assert_within_caps():
+        response = post_message(api_client, report.id, body=LONG_TEXT)
+
+    assert "4000 characters" in response.json()["fields"]["body"][0]
 
 
 INVALID_ITEMS = [{}] * 200_000
