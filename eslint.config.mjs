@@ -61,6 +61,16 @@ const REACT_MODULES = {
   message: "Services, repositories and API functions run without React or native modules.",
 };
 
+// Node and Chromium have these, so no test would show that the phone's JavaScript engine may not.
+const UNSUPPORTED_PROPERTIES = [
+  ...["DisplayNames", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+  ...["fromAsync", "groupBy", "throwIfAborted", "toSorted", "withResolvers"].map((property) => ({
+    property,
+  })),
+].map((restriction) => ({ ...restriction, message: "React Native on Hermes may lack it." }));
+
 export default defineConfig([
   globalIgnores([
     "**/.expo/",
@@ -102,6 +112,8 @@ export default defineConfig([
         "error",
         { basePath: import.meta.dirname, zones: LAYER_ZONES },
       ],
+      "no-restricted-globals": ["error", "crypto", "document", "localStorage", "Iterator"],
+      "no-restricted-properties": ["error", ...UNSUPPORTED_PROPERTIES],
     },
   },
   {

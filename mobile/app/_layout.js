@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import { useSelector } from "react-redux";
 
 import { DemoLayout } from "@/components/demo/DemoLayout";
+import { useStackOptions } from "@/components/navigation/useStackOptions";
 import { NoticeHost } from "@/components/notices/NoticeHost";
 import { NavigationTheme } from "@/components/root/NavigationTheme";
 import { RecoveryScreen } from "@/components/root/RecoveryScreen";
@@ -17,7 +18,7 @@ export default function RootLayout() {
     <NavigationTheme>
       <DemoLayout>
         <NoticeHost>
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack screenOptions={useStackOptions()}>
             <Stack.Protected guard={isSignedIn}>
               <Stack.Screen name="(app)" />
             </Stack.Protected>

@@ -2,6 +2,7 @@
 import { Stack } from "expo-router";
 
 import { RailLayout } from "@/components/navigation/RailLayout";
+import { useStackOptions } from "@/components/navigation/useStackOptions";
 import { useNotificationTaps } from "@/hooks/useNotificationTaps";
 import { SyncNotices } from "@/components/sync/SyncNotices";
 
@@ -11,7 +12,7 @@ export default function AccountLayout() {
   useNotificationTaps();
   return (
     <RailLayout>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={useStackOptions()} />
       <SyncNotices />
     </RailLayout>
   );

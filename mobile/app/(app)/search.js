@@ -49,7 +49,7 @@ export default function SearchScreen() {
         />
         <Button variant="link" label={t("common.cancel")} onPress={goBack} />
       </Header>
-      {isTablet ? <ListDetail list={scopeList} detail={results} /> : results}
+      <ListDetail phonePane="detail" list={scopeList} detail={results} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@
 // Android has no combined picker, so it opens a date dialog and then a time dialog.
 import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
-import { Appearance, Platform } from "react-native";
+import { Platform } from "react-native";
 
 const TIME_ZONE = "UTC";
 
@@ -36,10 +36,9 @@ function openAndroidDialog(mode, value) {
   });
 }
 
-function AndroidPicker({ value, isDark, onChange, onClose }) {
+// The dialogs have no theme option, and follow the colour scheme that AppTheme sets.
+function AndroidPicker({ value, onChange, onClose }) {
   const pickDateAndTime = useEffectEvent(async () => {
-    // The dialogs follow the activity's night mode, and have no theme option.
-    Appearance.setColorScheme(isDark ? "dark" : "light");
     try {
       const date = await openAndroidDialog("date", value);
       const dateTime = date && (await openAndroidDialog("time", date));

@@ -3,6 +3,7 @@ import { setStringAsync } from "expo-clipboard";
 import { ScrollView } from "react-native";
 
 import { createAnnotation } from "@/services/annotations/annotations.service";
+import { removeItem } from "@/services/annotations/items.service";
 import { createTab } from "@/services/annotations/tabs.service";
 import { getWordBox } from "@test/factories/pageText";
 import { TABLET_WINDOW } from "@test/renderApp";
@@ -123,6 +124,26 @@ describe("notes", () => {
     await pressButton("Save");
     await pressButton("Open note");
     expect(await screen.findByText("Below FL250 only")).toBeOnTheScreen();
+  });
+
+  test("the sheet keeps a typed note when its annotation is deleted meanwhile", async () => {
+    const { device, document } = await createDeviceWithDocument({ pages: createPages(TEXTS) });
+    const note = {
+      documentId: document.id,
+      revisionId: document.currentRevisionId,
+      page: 1,
+      body: "Old",
+    };
+    const { id } = await device.call(createAnnotation, note);
+    await renderReader({ device, document });
+    await pressButton("Open note");
+    await pressButton("Edit note");
+    fireEvent.changeText(await screen.findByLabelText("Note"), "Unsaved");
+
+    await device.call(removeItem, id);
+
+    await waitFor(() => expect(screen.queryByLabelText("Open note")).toBeNull());
+    expect(screen.getByDisplayValue("Unsaved")).toBeOnTheScreen();
   });
 
   test("the notes panel adds a note to the current page", async () => {

@@ -192,6 +192,15 @@ describe("the video slide", () => {
     expect(await screen.findByText("This could not be shown")).toBeOnTheScreen();
   });
 
+  test("shows an error that precedes the first event", async () => {
+    const initialStatus = jest.replaceProperty(FakeVideoPlayer, "initialStatus", "error");
+
+    await renderLesson([createSlide("video")]);
+
+    expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+    initialStatus.restore();
+  });
+
   test("opens a link in the web player", async () => {
     await renderLesson([createLinkedVideo()]);
 

@@ -1,6 +1,7 @@
 // The native player of expo-video. A test emits its events.
 export class FakeVideoPlayer extends globalThis.expo.SharedObject {
   static lastInstance = null;
+  static initialStatus = "loading";
 
   constructor(source) {
     super();
@@ -8,5 +9,6 @@ export class FakeVideoPlayer extends globalThis.expo.SharedObject {
     FakeVideoPlayer.lastInstance = this;
   }
 
+  status = FakeVideoPlayer.initialStatus;
   release = jest.fn();
 }

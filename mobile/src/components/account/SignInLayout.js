@@ -37,7 +37,7 @@ export function SignInLayout({ children }) {
       <View
         style={[
           styles.formArea,
-          isTablet ? styles.besidePanel : styles.belowPanel,
+          isTablet ? styles.besidePanel : [styles.belowPanel, { marginLeft: insets.left }],
           { paddingBottom: spacing.lg + insets.bottom, paddingRight: spacing.lg + insets.right },
         ]}
       >

@@ -7,12 +7,10 @@ import { useOpenChange } from "@/components/changes/useOpenChange";
 import { RevisionHistory } from "@/components/revisions/RevisionHistory";
 import { ListDetail, ScreenContent } from "@/components/ui";
 import { READABLE_WIDTH } from "@/components/ui/ScreenContent";
-import { useIsTablet } from "@/hooks/useIsTablet";
 import { spacing } from "@/theme";
 
 export function RevisionChanges({ document, revision }) {
   const insets = useSafeAreaInsets();
-  const isTablet = useIsTablet();
   const changeList = (
     <ChangeList
       key={revision.id}
@@ -22,13 +20,12 @@ export function RevisionChanges({ document, revision }) {
       contentStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}
     />
   );
-  if (!isTablet) return changeList;
   const history = (
     <ScreenContent>
       <RevisionHistory document={document} revision={revision} />
     </ScreenContent>
   );
-  return <ListDetail list={history} detail={changeList} />;
+  return <ListDetail phonePane="detail" list={history} detail={changeList} />;
 }
 
 const styles = StyleSheet.create({

@@ -56,15 +56,13 @@ export function NotebookContent({ groups, onEdit, onDelete }) {
       onDelete={onDelete}
     />
   );
-  if (!isTablet) return entries;
-
   const filters = (
     <ScreenContent>
       {searchField}
       <NotebookFilterList {...filterProps} />
     </ScreenContent>
   );
-  return <ListDetail list={filters} detail={entries} />;
+  return <ListDetail phonePane="detail" list={filters} detail={entries} />;
 }
 
 const styles = StyleSheet.create({

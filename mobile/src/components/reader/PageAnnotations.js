@@ -3,7 +3,7 @@
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { useAnnotations } from "@/components/reader/AnnotationContext";
-import { PageMarks, getBoxStyle } from "@/components/reader/PageMarks";
+import { PageMarks, getBoxStyle, getOutlineStyle } from "@/components/reader/PageMarks";
 import { Icon, Touchable } from "@/components/ui";
 import { t } from "@/i18n";
 import { MIN_TOUCH_SIZE, useTheme } from "@/theme";
@@ -39,7 +39,7 @@ export function PageAnnotations({ page, words, height }) {
   const { annotations, selection, setOpenedIds } = useAnnotations();
   const pageAnnotations = listPageAnnotations(annotations, page, words);
   const highlightStyle = { backgroundColor: colors.pageHighlight };
-  const flaggedStyle = { boxShadow: `0 0 0 2px ${accents.amber.edge}` };
+  const flaggedStyle = getOutlineStyle(accents.amber.edge);
 
   return (
     <>

@@ -12,6 +12,11 @@ export function getBoxStyle([left, top, right, bottom]) {
   };
 }
 
+/** An outline, because Android draws no `boxShadow` before version 9. */
+export function getOutlineStyle(color) {
+  return { outlineColor: color, outlineStyle: "solid", outlineWidth: 2 };
+}
+
 export function PageMarks({ boxes, style, testID }) {
   return boxes.map((box, index) => (
     <View key={index} testID={testID} style={[getBoxStyle(box), styles.mark, style]} />

@@ -1,7 +1,7 @@
 // Marks the search matches on a page, and outlines the active one.
 import { useMemo } from "react";
 
-import { PageMarks } from "@/components/reader/PageMarks";
+import { getOutlineStyle, PageMarks } from "@/components/reader/PageMarks";
 import { useTheme } from "@/theme";
 import { findPageMatches } from "@/utils/search/findPageMatches";
 
@@ -12,7 +12,11 @@ export function PageMatches({ pageText, query, matchMode, activeIndex }) {
     [matchMode, pageText, query],
   );
   // The inner ring keeps the outline visible on a coloured heading.
-  const outline = { boxShadow: `0 0 0 0.5px ${colors.page}, 0 0 0 2px ${colors.primary}` };
+  const outline = {
+    ...getOutlineStyle(colors.primary),
+    outlineOffset: 0.5,
+    boxShadow: `0 0 0 0.5px ${colors.page}`,
+  };
   return matches.map(({ start, boxes }, index) => (
     <PageMarks
       key={start}

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { DocumentView } from "@/components/reader/DocumentView";
 import { UnavailableDocument } from "@/components/reader/UnavailableDocument";
-import { ErrorState, Header, Skeleton } from "@/components/ui";
+import { ErrorState, Header, ScreenContent, Skeleton } from "@/components/ui";
 import { t } from "@/i18n";
 import { useGetDocumentQuery } from "@/store/library.store";
 import { useOpenDocumentQuery } from "@/store/reading.store";
-import { spacing, useTheme } from "@/theme";
+import { useTheme } from "@/theme";
 
 function RequestedDocument({ request, frame, onOpenRevision }) {
   const { documentId, revisionId } = request;
@@ -37,7 +37,7 @@ function RequestedDocument({ request, frame, onOpenRevision }) {
     if (isError) return <ErrorState onRetry={refetch} />;
     if (opened === undefined || document === undefined) {
       return (
-        <View role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+        <View accessible role="progressbar" aria-label={t("common.loading")}>
           <Skeleton width="100%" height={480} />
         </View>
       );
@@ -58,7 +58,7 @@ function RequestedDocument({ request, frame, onOpenRevision }) {
         onBack={frame.onBack}
         onClose={frame.onClose}
       />
-      {renderState()}
+      <ScreenContent>{renderState()}</ScreenContent>
     </View>
   );
 }
@@ -77,5 +77,4 @@ export function ReaderPane({ request: initialRequest, frame }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  skeleton: { padding: spacing.sm },
 });

@@ -1,6 +1,6 @@
 // The screen on which a draft is written. A tablet shows the event and its context side by side.
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
@@ -20,6 +20,8 @@ import { selectSyncStatus } from "@/store/sync.store";
 import { spacing } from "@/theme";
 
 const TWO_COLUMN_WIDTH = 1040;
+// In a shorter window, at normal text size, the header, footer and keyboard leave no room for a field.
+const STICKY_FOOTER_MIN_HEIGHT = 500;
 
 function describeFirstError(errors) {
   const [field, code] = Object.entries(errors)[0] ?? [];
@@ -34,6 +36,8 @@ export function ReportForm({ draft }) {
   const { isOnline } = useSelector(selectSyncStatus);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterSticky = height >= STICKY_FOOTER_MIN_HEIGHT * fontScale;
   const editor = useDraftEditor(draft);
   const { content, report, autosave } = editor;
   // A submitted report takes no photo, so one that is still being converted would be lost.
@@ -54,7 +58,7 @@ export function ReportForm({ draft }) {
       <ScreenContent
         maxWidth={TWO_COLUMN_WIDTH}
         ScrollComponent={KeyboardAwareScrollView}
-        bottomOffset={footerHeight + spacing.lg}
+        bottomOffset={(isFooterSticky ? footerHeight : 0) + spacing.lg}
       >
         <View style={styles.columns}>
           <View style={styles.column}>
@@ -73,6 +77,8 @@ export function ReportForm({ draft }) {
         </View>
       </ScreenContent>
       <KeyboardStickyView
+        testID="form-footer"
+        enabled={isFooterSticky}
         offset={{ opened: insets.bottom }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >

@@ -55,6 +55,11 @@ export function RevisionDetail({ document, revision }) {
     </>
   );
 
-  if (!isTablet) return detail;
-  return <ListDetail list={<ScreenContent>{history}</ScreenContent>} detail={detail} />;
+  return (
+    <ListDetail
+      phonePane="detail"
+      list={<ScreenContent>{history}</ScreenContent>}
+      detail={detail}
+    />
+  );
 }

@@ -1,18 +1,21 @@
-// Applies the chosen theme to the app's components, and to the window behind them, which shows
-// during a rotation.
+// Applies the chosen theme to the app's components, to the window behind them, which shows during a
+// rotation, and to the system's own menus and dialogs.
 import * as SystemUI from "expo-system-ui";
 import { useEffect } from "react";
+import { Appearance } from "react-native";
 import { useSelector } from "react-redux";
 
 import { selectAccount } from "@/store/account.store";
 import { selectSettings } from "@/store/settings.store";
 import { ThemeProvider, useTheme } from "@/theme";
 
-function WindowBackground() {
-  const { background } = useTheme().colors;
+function SystemTheme() {
+  const { colors, isHighContrast } = useTheme();
   useEffect(() => {
-    SystemUI.setBackgroundColorAsync(background);
-  }, [background]);
+    SystemUI.setBackgroundColorAsync(colors.background);
+    // A browser has no `setColorScheme`.
+    Appearance.setColorScheme?.(isHighContrast ? "dark" : "light");
+  }, [colors, isHighContrast]);
   return null;
 }
 
@@ -22,7 +25,7 @@ export function AppTheme({ children }) {
   return (
     <ThemeProvider isHighContrast={isHighContrast}>
       {/* Until the settings are restored, the theme is the light default. */}
-      {status !== "restoring" && <WindowBackground />}
+      {status !== "restoring" && <SystemTheme />}
       {children}
     </ThemeProvider>
   );

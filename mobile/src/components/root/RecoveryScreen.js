@@ -3,7 +3,7 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 
-import { EmptyState, Screen } from "@/components/ui";
+import { EmptyState, Screen, ScreenContent } from "@/components/ui";
 import { t } from "@/i18n";
 import { logError } from "@/utils/logError";
 
@@ -18,14 +18,16 @@ export function RecoveryScreen({ error, retry }) {
 
   return (
     <Screen>
-      <EmptyState
-        icon="alert-circle"
-        accent="red"
-        title={t("common.crashed")}
-        hint={t("common.crashedHint")}
-        actionLabel={t("common.returnHome")}
-        onAction={returnHome}
-      />
+      <ScreenContent>
+        <EmptyState
+          icon="alert-circle"
+          accent="red"
+          title={t("common.crashed")}
+          hint={t("common.crashedHint")}
+          actionLabel={t("common.returnHome")}
+          onAction={returnHome}
+        />
+      </ScreenContent>
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import { ErrorState, Screen } from "@/components/ui";
+import { ErrorState, Screen, ScreenContent } from "@/components/ui";
 import { t } from "@/i18n";
 import { restoreSession, selectAccount } from "@/store/account.store";
 import { logError } from "@/utils/logError";
@@ -48,11 +48,13 @@ export function StartupGate({ children }) {
   if (status !== "failed") return children;
   return (
     <Screen>
-      <ErrorState
-        title={t("account.restoreFailed")}
-        hint={t("account.restoreFailedHint")}
-        onRetry={() => dispatch(restoreSession())}
-      />
+      <ScreenContent>
+        <ErrorState
+          title={t("account.restoreFailed")}
+          hint={t("account.restoreFailedHint")}
+          onRetry={() => dispatch(restoreSession())}
+        />
+      </ScreenContent>
     </Screen>
   );
 }

@@ -55,7 +55,7 @@ export function Question({ question, answer, isRevealed = false, onAnswer }) {
 
   return (
     <>
-      <Text role="heading" variant="title" style={styles.prompt}>
+      <Text role="heading" aria-live="polite" variant="title" style={styles.prompt}>
         {prompt}
       </Text>
       <View role="radiogroup" aria-label={prompt} style={styles.options}>

@@ -1,8 +1,7 @@
 // An uploaded video plays from the device. A linked one plays in the company's own web player.
-import { useEventListener } from "expo";
 import { useIsFocused } from "expo-router";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -21,9 +20,15 @@ function StoredVideo({ uri, label, onError }) {
   const player = useVideoPlayer(uri, (createdPlayer) => {
     createdPlayer.keepScreenOnWhilePlaying = true;
   });
-  useEventListener(player, "statusChange", ({ status }) => {
+  const checkStatus = useEffectEvent(({ status }) => {
     if (status === "error") onError();
   });
+  useEffect(() => {
+    const subscription = player.addListener("statusChange", (event) => checkStatus(event));
+    // The player starts to load during the render, so it can fail before it has a listener.
+    checkStatus(player);
+    return () => subscription.remove();
+  }, [player]);
   return (
     <VideoView
       testID="slide-video"

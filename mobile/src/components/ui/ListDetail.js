@@ -1,19 +1,21 @@
-// A list beside its detail on a tablet. A phone shows only the list, and opens the detail's route.
-// With no `detail` the list takes the whole width.
+// A list beside its detail on a tablet. A phone shows only `phonePane`, which stays mounted through a
+// rotation and so keeps its scroll position. With no `detail` the list takes the whole width.
 import { StyleSheet, View } from "react-native";
 
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { useTheme } from "@/theme";
 
-export function ListDetail({ list, detail }) {
+export function ListDetail({ list, detail, phonePane = "list" }) {
   const { colors } = useTheme();
   const isSplit = useIsTablet() && Boolean(detail);
   return (
     <View style={[styles.container, { backgroundColor: colors.background }]}>
-      <View style={isSplit ? [styles.listPane, { borderColor: colors.border }] : styles.fill}>
-        {list}
-      </View>
-      {isSplit && <View style={styles.fill}>{detail}</View>}
+      {(isSplit || phonePane === "list") && (
+        <View style={isSplit ? [styles.listPane, { borderColor: colors.border }] : styles.fill}>
+          {list}
+        </View>
+      )}
+      {(isSplit || phonePane === "detail") && <View style={styles.fill}>{detail}</View>}
     </View>
   );
 }

@@ -1,9 +1,10 @@
-import { fireEvent, render, renderAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, renderAsync, screen } from "@testing-library/react-native";
 import { NavigationContext } from "expo-router/react-navigation";
-import { AccessibilityInfo, Platform } from "react-native";
+import { AccessibilityInfo, Dimensions, Platform } from "react-native";
 
 import {
   Button,
+  ListDetail,
   ProgressBar,
   QueryView,
   StatusCard,
@@ -50,6 +51,18 @@ test("a tab states its role in words on iOS, which has no trait for it", () => {
   expect(screen.getByRole("tab").props.accessibilityValue.text).toBe(
     Platform.select({ ios: "tab" }),
   );
+});
+
+test.each(["list", "detail"])("a ListDetail keeps its %s mounted through a rotation", (pane) => {
+  const resizeWindow = (width) => act(() => Dimensions.set({ window: { width, fontScale: 1 } }));
+  resizeWindow(390);
+  render(<ListDetail phonePane={pane} list={<Text>list</Text>} detail={<Text>detail</Text>} />);
+  const element = screen.getByText(/list|detail/);
+
+  resizeWindow(844);
+
+  expect(screen.getAllByText(/list|detail/)).toHaveLength(2);
+  expect(screen.getByText(pane)).toBe(element);
 });
 
 describe("announcements", () => {
