@@ -63,6 +63,11 @@ export function formatByteCount(byteCount) {
   return t(isGigabytes ? "common.gigabytes" : "common.megabytes", { size });
 }
 
+/** Keeps a short phrase, such as a date, on one line. */
+export function preventLineBreaks(text) {
+  return text.replaceAll(" ", "\u00A0");
+}
+
 /** Joins the parts of a subtitle, and omits the empty ones. */
 export function joinDetails(...details) {
   return details.filter(Boolean).join(" · ");

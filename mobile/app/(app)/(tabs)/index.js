@@ -18,37 +18,28 @@ export default function HomeScreen() {
   const summary = useHomeSummary();
   const refreshProps = useRefresh();
   const isTablet = useIsTablet();
-  const readinessCard = <ReadinessCard onPress={() => router.push("/readiness")} />;
   return (
     <Screen>
       <HomeHeader />
       <SyncBanner />
       <NotificationsBanner />
-      {isTablet ? (
-        <ScreenContent maxWidth={TABLET_CONTENT_WIDTH} {...refreshProps}>
-          <TabletColumns>
-            <>
-              {readinessCard}
-              <CountTiles summary={summary} />
-              <AttentionSection summary={summary} />
-            </>
+      <ScreenContent maxWidth={TABLET_CONTENT_WIDTH} {...refreshProps}>
+        <TabletColumns>
+          <>
+            <ReadinessCard onPress={() => router.push("/readiness")} />
+            <CountTiles summary={summary} />
+            <AttentionSection summary={summary} />
+          </>
+          {isTablet && (
             <>
               <ReadingShortcuts />
               <ManualsSection />
             </>
-          </TabletColumns>
-        </ScreenContent>
-      ) : (
-        <>
-          <ScreenContent {...refreshProps}>
-            {readinessCard}
-            <CountTiles summary={summary} />
-            <AttentionSection summary={summary} />
-          </ScreenContent>
-          {/* Outside the scroll view, so a long list never pushes the QRH off the screen. */}
-          <ReadingShortcuts isPinned />
-        </>
-      )}
+          )}
+        </TabletColumns>
+      </ScreenContent>
+      {/* Outside the scroll view, so a long list never pushes the QRH off the screen. */}
+      {!isTablet && <ReadingShortcuts isPinned />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 
 import { EmptyLibrary } from "@/components/library/EmptyLibrary";
 import { LibraryBrowser } from "@/components/library/LibraryBrowser";
+import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { Header, IconButton, Screen, ScreenContent } from "@/components/ui";
 import { useRefresh } from "@/hooks/useRefresh";
@@ -28,6 +29,7 @@ export default function LibraryScreen() {
   return (
     <Screen>
       <Header title={t("library.title")} subtitle={hasDocuments && describeLibrary(documents)}>
+        <SyncBadge />
         <IconButton
           icon="journal-outline"
           label={t("annotations.notebook")}

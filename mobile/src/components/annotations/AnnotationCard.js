@@ -27,7 +27,9 @@ export function AnnotationCard({ item, source, onOpen, onEdit, onMove, onDelete 
           ) : (
             <Badge label={t(`annotations.kind.${kind}`)} />
           )}
-          <Text variant="secondary">{joinDetails(source, item.pageLabel)}</Text>
+          <Text variant="secondary">
+            {joinDetails(source, t("reader.page.name", { label: item.pageLabel }))}
+          </Text>
         </View>
         {kind !== "tab" && (
           <IconButton

@@ -6,7 +6,7 @@ import { t } from "@/i18n";
 import { fonts, spacing, useTheme } from "@/theme";
 import { joinDetails } from "@/utils/format";
 
-// A whole paragraph in bold is hard to read.
+// A whole paragraph in bold blue is hard to read.
 const MAX_BOLD_LENGTH = 80;
 
 /** A screen reader announces neither strikethrough nor colour. */
@@ -25,10 +25,10 @@ function Passage({ segments, numberOfLines }) {
   function getMarkProps(kind, text) {
     if (kind === "removed")
       return { color: "textTertiary", style: [styles.passage, styles.removed] };
-    const weight = text.length <= MAX_BOLD_LENGTH && styles.bold;
+    const isBold = text.length <= MAX_BOLD_LENGTH;
     return {
-      accent: "blue",
-      style: [styles.passage, weight, { backgroundColor: colors.textMatch }],
+      accent: isBold ? "blue" : undefined,
+      style: [styles.passage, isBold && styles.bold, { backgroundColor: colors.textMatch }],
     };
   }
 

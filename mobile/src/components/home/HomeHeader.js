@@ -21,7 +21,8 @@ function getDayPeriod(localHour) {
 
 export function HomeHeader() {
   const { user, organization } = useSelector(selectAccount);
-  const isNarrow = useWindowDimensions().width < FULL_HEADER_MIN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < FULL_HEADER_MIN_WIDTH * fontScale;
   const now = useNow();
   const isTablet = useIsTablet();
   const greeting = t(`home.greetings.${getDayPeriod(now.getHours())}`);

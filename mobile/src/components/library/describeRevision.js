@@ -1,12 +1,13 @@
 // The wording of a revision's version, effective date and size.
 import { t } from "@/i18n";
-import { formatByteCount, formatDate, joinDetails } from "@/utils/format";
+import { formatByteCount, formatDate, joinDetails, preventLineBreaks } from "@/utils/format";
 
 /** "Rev 21 · effective 1 Oct 2026", or "Rev 22 · Effective on 15 Jan 2027" for a future one. */
 export function describeRevision({ version, effectiveDate, isFuture }) {
+  const date = preventLineBreaks(formatDate(effectiveDate));
   return joinDetails(
     t("library.revision", { version }),
-    t(isFuture ? "library.effectiveOn" : "library.effective", { date: formatDate(effectiveDate) }),
+    t(isFuture ? "library.effectiveOn" : "library.effective", { date }),
   );
 }
 

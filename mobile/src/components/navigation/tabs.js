@@ -1,13 +1,19 @@
 // The tabs in display order. `name` is the route file in app/(app)/(tabs). `stackRoutes` are the
 // first path segments of the screens for which the rail marks the tab as active.
 export const TABS = [
-  { name: "index", href: "/", labelKey: "home.title", icon: "home", stackRoutes: ["sync"] },
+  {
+    name: "index",
+    href: "/",
+    labelKey: "home.title",
+    icon: "home",
+    stackRoutes: ["sync", "readiness"],
+  },
   {
     name: "library",
     href: "/library",
     labelKey: "library.title",
     icon: "library",
-    stackRoutes: ["reader", "search", "revisions", "notebook"],
+    stackRoutes: ["reader", "search", "revisions", "changes", "notebook"],
   },
   {
     name: "safety",

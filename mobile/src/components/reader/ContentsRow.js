@@ -32,7 +32,7 @@ export function ContentsRow({ entry, label, isCurrent, onOpen, onToggle }) {
       )}
       <Touchable
         aria-label={t("reader.contents.entry", { title, label })}
-        aria-selected={isCurrent}
+        accessibilityState={{ selected: isCurrent }}
         onPress={onOpen}
         style={[styles.entry, !hasChildren && styles.withoutToggle]}
       >

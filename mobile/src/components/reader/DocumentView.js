@@ -114,5 +114,7 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row" },
-  canvas: { flex: 1, flexDirection: "row", paddingLeft: spacing.sm },
+  // While a window narrows, the rail and a sidebar remain for a frame. Without a minimum, the pages
+  // would shrink to nothing in that frame and lose their position.
+  canvas: { flex: 1, minWidth: 280, flexDirection: "row", paddingLeft: spacing.sm },
 });

@@ -19,7 +19,11 @@ export function JumpSheet({ currentPage, onClose }) {
   const [error, setError] = useState(null);
   const pageCount = pages.length;
   const candidates = findPages(pages, input);
-  const example = [pages[currentPage - 1], ...pages].find(({ label }) => !/^\d+$/.test(label));
+  const labelledPages = [pages[currentPage - 1], ...pages].filter(
+    ({ label }) => !/^\d+$/.test(label),
+  );
+  // "3-2" explains a printed label better than the "i" of a cover.
+  const example = labelledPages.find(({ label }) => /\d/.test(label)) ?? labelledPages[0];
 
   function openPage(page) {
     showLocation({ page });

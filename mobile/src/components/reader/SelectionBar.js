@@ -38,6 +38,8 @@ export function SelectionBar() {
       <Button
         variant="link"
         icon="brush-outline"
+        maxFontSizeMultiplier={1.3}
+        style={styles.action}
         label={t("reader.selection.highlight")}
         disabled={isLoading}
         onPress={highlightSelection}
@@ -45,12 +47,16 @@ export function SelectionBar() {
       <Button
         variant="link"
         icon="create-outline"
+        maxFontSizeMultiplier={1.3}
+        style={styles.action}
         label={t("reader.notes.add")}
         onPress={() => setIsWritingNote(true)}
       />
       <Button
         variant="link"
         icon="copy-outline"
+        maxFontSizeMultiplier={1.3}
+        style={styles.action}
         label={t("reader.selection.copy")}
         onPress={copySelection}
       />
@@ -70,7 +76,7 @@ const styles = StyleSheet.create({
   bar: {
     flexWrap: "wrap",
     justifyContent: "center",
-    columnGap: spacing.lg,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.sm,
   },
+  action: { flexGrow: 1, maxWidth: 220 },
 });

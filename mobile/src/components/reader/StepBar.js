@@ -6,13 +6,13 @@ import { IconButton, Text } from "@/components/ui";
 
 export function StepBar({ title, subtitle, labels, isDisabled = false, onStep, onClose }) {
   return (
-    <ReaderBar>
+    <ReaderBar style={styles.bar}>
       <IconButton icon="close" label={labels.close} onPress={onClose} />
       <View style={styles.texts}>
         <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
-        <Text variant="secondary" aria-live="polite" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text variant="secondary" aria-live="polite" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {subtitle}
         </Text>
       </View>
@@ -33,5 +33,6 @@ export function StepBar({ title, subtitle, labels, isDisabled = false, onStep, o
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
+  bar: { justifyContent: "center" },
+  texts: { flex: 1, maxWidth: 360 },
 });

@@ -29,7 +29,7 @@ function BinderTab({ tab, isCurrent, onPress, onLayout }) {
   return (
     <Touchable
       aria-label={describeTab(tab)}
-      aria-selected={isCurrent}
+      accessibilityState={{ selected: isCurrent }}
       onPress={onPress}
       onLayout={onLayout}
       style={styles.target}

@@ -14,7 +14,7 @@ export function TabRow({ tab, isCurrent, onOpen, onEdit }) {
     <View style={[styles.row, { backgroundColor: isCurrent ? accents.blue.tint : colors.surface }]}>
       <Touchable
         aria-label={describeTab(tab)}
-        aria-selected={isCurrent}
+        accessibilityState={{ selected: isCurrent }}
         onPress={onOpen}
         style={styles.main}
       >

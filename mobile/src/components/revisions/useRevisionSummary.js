@@ -3,7 +3,7 @@ import { useChangeSummaries } from "@/components/changes/useChangeSummaries";
 import { ATTENTION_RANKS } from "@/components/home/attentionRanks";
 import { t } from "@/i18n";
 import { useGetLibraryQuery } from "@/store/library.store";
-import { formatDate, joinDetails } from "@/utils/format";
+import { formatShortDate, joinDetails } from "@/utils/format";
 
 function createAttentionItem({ title }, { id, version, effectiveDate, isFuture }, changeSummary) {
   return {
@@ -11,7 +11,7 @@ function createAttentionItem({ title }, { id, version, effectiveDate, isFuture }
     title: t("revisions.itemTitle", { title, version }),
     subtitle: joinDetails(
       t(isFuture ? "library.effectiveOn" : "revisions.inForce", {
-        date: formatDate(effectiveDate),
+        date: formatShortDate(effectiveDate),
       }),
       changeSummary,
     ),

@@ -27,7 +27,7 @@ export function SyncBadge() {
       onPress={() => router.push("/sync")}
       style={styles.button}
     >
-      <Badge label={label} {...appearance} />
+      <Badge label={label} maxFontSizeMultiplier={1.3} {...appearance} />
     </Touchable>
   );
 }

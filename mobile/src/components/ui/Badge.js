@@ -5,7 +5,8 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing, useTheme } from "@/theme";
 
-export function Badge({ label, icon, accent = "slate", isSolid = false, style }) {
+/** Other props go to the label. */
+export function Badge({ label, icon, accent = "slate", isSolid = false, style, ...textProps }) {
   const { tint, solid, border } = useTheme().accents[accent];
   const surface = isSolid
     ? { backgroundColor: solid, borderColor: solid }
@@ -14,7 +15,7 @@ export function Badge({ label, icon, accent = "slate", isSolid = false, style })
   return (
     <View style={[styles.badge, surface, style]}>
       {icon && <Icon name={icon} size={13} {...foreground} />}
-      <Text variant="badge" style={styles.label} {...foreground}>
+      <Text variant="badge" style={styles.label} {...foreground} {...textProps}>
         {label}
       </Text>
     </View>

@@ -7,6 +7,9 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, spacing, useTheme } from "@/theme";
 
+// A banner does not scroll, so larger text would leave no room for the screen below it.
+const MAX_FONT_SCALE = 1.4;
+
 export function Banner({
   message,
   accent = "blue",
@@ -24,11 +27,19 @@ export function Banner({
         aria-live="polite"
         variant="action"
         accent={accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.message}
       >
         {message}
       </Text>
-      {actionLabel ? <Button variant="link" label={actionLabel} onPress={onAction} /> : null}
+      {actionLabel ? (
+        <Button
+          variant="link"
+          label={actionLabel}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onPress={onAction}
+        />
+      ) : null}
     </View>
   );
 }

@@ -34,7 +34,13 @@ export function BottomSheet({ isVisible, onClose, title, isScrollable = true, ch
         ]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} />

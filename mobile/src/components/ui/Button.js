@@ -25,6 +25,7 @@ export function Button({
   isLoading = false,
   disabled = false,
   disabledReason,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
@@ -62,6 +63,7 @@ export function Button({
           color={color}
           accent={accent}
           align="center"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}
         >
           {label}
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
   filled: {
     flexGrow: 1,
     minHeight: 50,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },

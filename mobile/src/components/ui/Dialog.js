@@ -13,7 +13,7 @@ export function Dialog({ isVisible, onClose, title, message, actions, children }
     <Overlay isVisible={isVisible} onClose={onClose} style={styles.overlay}>
       <Card role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           {message ? <Text color="textSecondary">{message}</Text> : null}

@@ -18,7 +18,7 @@ export function Footer({ hint, children }) {
     <View style={[styles.footer, frame]}>
       <View style={styles.content}>
         {hint ? (
-          <Text variant="secondary" align="center" aria-live="polite">
+          <Text variant="secondary" align="center" aria-live="polite" maxFontSizeMultiplier={1.5}>
             {hint}
           </Text>
         ) : null}

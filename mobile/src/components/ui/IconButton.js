@@ -10,7 +10,7 @@ export function IconButton({ icon, label, size = 24, isSelected, disabled, style
   return (
     <Touchable
       aria-label={label}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={disabled}
       style={[
         styles.button,

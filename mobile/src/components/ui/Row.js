@@ -25,7 +25,7 @@ export function Row({
   const chevron = onPress && <Icon name="chevron-forward" size={18} />;
   return (
     <Container
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.row, isSelected && { backgroundColor: accents.blue.tint }, style]}
       {...props}

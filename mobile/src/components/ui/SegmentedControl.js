@@ -12,7 +12,6 @@ export function SegmentedControl({ label, options, value, onChange, role = "tab"
     backgroundColor: isHighContrast ? colors.background : colors.surface,
     boxShadow: `0 1px 3px ${colors.shadow}`,
     borderColor: colors.border,
-    borderWidth: 1,
   };
   return (
     <View
@@ -32,7 +31,12 @@ export function SegmentedControl({ label, options, value, onChange, role = "tab"
             {...state}
           >
             <View style={[styles.thumb, isSelected && selected]}>
-              <Text variant="label" color={isSelected ? "text" : "textSecondary"} align="center">
+              <Text
+                variant="label"
+                color={isSelected ? "text" : "textSecondary"}
+                align="center"
+                maxFontSizeMultiplier={1.5}
+              >
                 {option.label}
               </Text>
             </View>
@@ -44,12 +48,15 @@ export function SegmentedControl({ label, options, value, onChange, role = "tab"
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderRadius: radii.input },
-  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radii.input },
+  // Sized by its label, so that a narrow panel never breaks a word.
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   thumb: {
     flexGrow: 1,
     justifyContent: "center",
     paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: "transparent",
     borderRadius: radii.badge,
   },
 });

@@ -12,8 +12,10 @@ export function TabletColumns({ children }) {
   const isTablet = useIsTablet();
   return (
     <View style={isTablet ? styles.sideBySide : styles.group}>
-      {Children.map(children, (child) => (
-        <View style={[styles.group, isTablet && styles.column]}>{child}</View>
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={[styles.group, isTablet && styles.column]}>
+          {child}
+        </View>
       ))}
     </View>
   );

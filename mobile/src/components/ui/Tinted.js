@@ -1,5 +1,5 @@
 // Surfaces in an accent's tint with one strong edge: the plain card, a status card and a count tile.
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Announcement, needsAnnouncement } from "@/components/ui/Announcement";
 import { Icon } from "@/components/ui/Icon";
@@ -12,6 +12,8 @@ import { fonts, radii, spacing, useTheme } from "@/theme";
 import { joinDetails } from "@/utils/format";
 
 const EDGE_WIDTH = 3;
+// From this text size a tile takes a whole row, where one line is enough.
+const SINGLE_LINE_FONT_SCALE = 1.35;
 
 export function TintedCard({ accent = "blue", edge = "left", onPress, style, ...props }) {
   const colors = useTheme().accents[accent];
@@ -51,6 +53,13 @@ export function StatusCard({ title, subtitle, icon, accent = "blue", children, .
 
 /** A `value` of null is not known yet. */
 export function Tile({ label, value, icon, accent = "blue", onPress }) {
+  const { fontScale } = useWindowDimensions();
+  const isSingleLine = Boolean(icon) && fontScale >= SINGLE_LINE_FONT_SCALE;
+  const labelText = (
+    <Text variant="label" color="textSecondary" style={isSingleLine && styles.texts}>
+      {label}
+    </Text>
+  );
   return (
     <TintedCard
       accessible
@@ -62,6 +71,7 @@ export function Tile({ label, value, icon, accent = "blue", onPress }) {
     >
       <View style={styles.tileFigure}>
         {icon && <IconSquare icon={icon} accent={accent} />}
+        {isSingleLine && labelText}
         {value === null ? (
           <Skeleton width={24} height={22} />
         ) : (
@@ -70,9 +80,7 @@ export function Tile({ label, value, icon, accent = "blue", onPress }) {
           </Text>
         )}
       </View>
-      <Text variant="label" color="textSecondary">
-        {label}
-      </Text>
+      {!isSingleLine && labelText}
     </TintedCard>
   );
 }
@@ -89,5 +97,10 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   title: { fontFamily: fonts.bold },
   tile: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.md, paddingVertical: 10 },
-  tileFigure: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  tileFigure: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.md,
+  },
 });

@@ -1,7 +1,7 @@
 export default {
   notebook: "Notebook",
   entryCount: { one: "1 entry", other: "%{count} entries" },
-  searchNotebook: "Search notes and highlights",
+  searchNotebook: "Search Notebook",
   filter: "Show entries of",
   all: "All",
   allManuals: "All manuals",
