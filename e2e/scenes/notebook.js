@@ -1,0 +1,71 @@
+// The Notebook, and the review of a note after a revision.
+
+import { getElementPoint } from "../support/touch";
+import {
+  captureQueryStates,
+  openRoute,
+  signInAndDownload,
+  tapButton,
+  waitForText,
+} from "./support/preview";
+import { openEngineFire, saveNote, selectEngineFireWord, selectWordAt } from "./support/reading";
+
+const WEEK_MS = 7 * 24 * 3_600_000;
+const LONG_NOTE =
+  "Came up in the last simulator check. Brief it before each winter departure, and ask dispatch " +
+  "for the runway condition report if the last one is more than thirty minutes old. ";
+
+async function addPageNote(page, text) {
+  await tapButton(page, "Notes");
+  await tapButton(page, "Add note");
+  await saveNote(page, text);
+  await tapButton(page, "Close");
+}
+
+export async function tour({ page, capture }) {
+  await tapButton(page, "QRH");
+  await addPageNote(page, "Came up in the last simulator check.");
+  await openRoute(page, "/notebook");
+  await waitForText(page, "1 entry");
+  await capture("notebook");
+}
+
+export const states = {
+  async review({ page, device, capture }) {
+    await signInAndDownload(page);
+    await openRoute(page, "/notebook");
+    await waitForText(page, "No notes or highlights yet");
+    await capture("notebook-empty");
+    await captureQueryStates({ page, capture }, "notebook");
+
+    await tapButton(page, "Back");
+    await openEngineFire(page);
+    await selectEngineFireWord(page);
+    await tapButton(page, "Highlight");
+    await addPageNote(page, LONG_NOTE.repeat(2));
+    await openRoute(page, "/search");
+    await page.getByRole("searchbox").fill("compacted snow is 20");
+    await tapButton(page, /^Crosswind Limits/);
+    const match = page.getByTestId("active-match").first();
+    await selectWordAt(page, await getElementPoint(match, { x: 0.95, y: 0.5 }));
+    await tapButton(page, "Add note");
+    await saveNote(page, "Our usual limit at Oslo.");
+
+    // The next revision comes into force, with another crosswind limit.
+    await device.goOffline();
+    await page.clock.setSystemTime(Date.now() + WEEK_MS);
+    await device.relaunch();
+    await waitForText(page, "In force since");
+    await capture("home-after-a-week");
+    await openRoute(page, "/notebook");
+    await waitForText(page, "Needs review");
+    await capture("notebook-review");
+    await page.getByRole("button", { name: "Delete" }).last().tap();
+    await page.getByRole("searchbox").fill("volcanic ash");
+    await capture("notebook-no-match", { sizes: ["phone", "landscape"] });
+    await tapButton(page, "Show all entries");
+    await tapButton(page, "Move");
+    await waitForText(page, "Move here");
+    await capture("move");
+  },
+};
