@@ -5,17 +5,18 @@ function afterwards, in the same transaction. Each appends only the difference, 
 again adds nothing.
 """
 
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
+from django.contrib.postgres.aggregates import ArrayAgg
 from django.db import IntegrityError, transaction
-from django.db.models import QuerySet
-from django.utils import timezone
 
 from accounts.models import Organization, User
 from bulletins.models import Bulletin
-from compliance.models import Acknowledgement, AssignmentEvent, TargetType
+from compliance.assignment_events import append_difference
+from compliance.models import Acknowledgement, TargetType
 from compliance.selectors import list_current_assignments, precedes_assignment, was_ever_assigned
 from compliance.targets import (
     Target,
@@ -40,16 +41,17 @@ def record_user_assignments(*, users: Sequence[User]) -> None:
     lock_organization(users[0].organization_id)
     accounts = User.objects.filter(id__in=[user.id for user in users])
     # Users with the same crew role and groups receive the same content.
-    targets_by_profile: dict[object, list[Target]] = {}
-    expected: list[tuple[UUID, Target]] = []
-    for user in accounts.filter(is_active=True).prefetch_related("crew_groups"):
-        profile = (user.crew_role, frozenset(user.crew_groups.all()))
-        if profile not in targets_by_profile:
-            targets_by_profile[profile] = list_user_targets(user=user)
-        expected += [
-            (user.id, target) for target in targets_by_profile[profile] if target.requires_ack
-        ]
-    _append_difference(
+    users_by_profile = defaultdict(list)
+    group_ids = ArrayAgg("crew_groups", order_by="crew_groups__id")
+    for user in accounts.filter(is_active=True).annotate(group_ids=group_ids):
+        users_by_profile[user.crew_role, *user.group_ids].append(user)
+    expected: dict[Target, set[UUID]] = defaultdict(set)
+    for similar_users in users_by_profile.values():
+        user_ids = {user.id for user in similar_users}
+        for target in list_user_targets(user=similar_users[0]):
+            if target.requires_ack:
+                expected[target] |= user_ids
+    append_difference(
         current=list_current_assignments().filter(user__in=accounts), expected=expected
     )
 
@@ -100,44 +102,10 @@ def _record_audiences(targets: Iterable[Target]) -> None:
         if not target.requires_ack:
             continue
         user_ids = list_audience_users(target.audience).values_list("id", flat=True)
-        _append_difference(
+        append_difference(
             current=list_current_assignments().filter(target_id=target.id),
-            expected=[] if target.is_withdrawn else [(user_id, target) for user_id in user_ids],
+            expected={} if target.is_withdrawn else {target: set(user_ids)},
         )
-
-
-def _append_difference(
-    *, current: QuerySet[AssignmentEvent], expected: list[tuple[UUID, Target]]
-) -> None:
-    """Append the events that turn `current` into the `expected` pairs of user id and target."""
-    now = timezone.now()
-    current_keys = {(event.user_id, event.target_id) for event in current}
-    expected_keys = {(user_id, target.id) for user_id, target in expected}
-    additions = [
-        AssignmentEvent(
-            user_id=user_id,
-            target_type=target.type,
-            target_id=target.id,
-            target_title=target.title,
-            is_assigned=True,
-            recorded_at=now,
-        )
-        for user_id, target in expected
-        if (user_id, target.id) not in current_keys and not target.is_superseded
-    ]
-    removals = [
-        AssignmentEvent(
-            user_id=event.user_id,
-            target_type=event.target_type,
-            target_id=event.target_id,
-            target_title=event.target_title,
-            is_assigned=False,
-            recorded_at=now,
-        )
-        for event in current
-        if (event.user_id, event.target_id) not in expected_keys
-    ]
-    AssignmentEvent.objects.bulk_create(additions + removals, batch_size=2000)
 
 
 def acknowledge_target(

@@ -4,7 +4,9 @@ from collections.abc import Iterable, Mapping
 from typing import Any
 
 from django.template.loader import render_to_string
+from django.utils import timezone
 
+from core.bulk import copy_rows
 from core.models import OutgoingEmail
 from core.queue import enqueue_on_commit
 from core.tasks import send_pending_emails
@@ -19,8 +21,7 @@ def build_email(
 
 def queue_emails(emails: Iterable[OutgoingEmail]) -> None:
     """Queue plain-text messages in the caller's transaction."""
-    OutgoingEmail.objects.bulk_create(emails, batch_size=1000)
-    enqueue_on_commit(send_pending_emails)
+    _queue_messages([(email.recipient, email.subject, email.body) for email in emails])
 
 
 def queue_email(
@@ -28,7 +29,14 @@ def queue_email(
 ) -> None:
     """Queue a copy of one message for each recipient."""
     email = build_email(recipient="", subject=subject, template_name=template_name, context=context)
-    queue_emails(
-        OutgoingEmail(recipient=recipient, subject=email.subject, body=email.body)
-        for recipient in recipients
+    _queue_messages([(recipient, email.subject, email.body) for recipient in recipients])
+
+
+def _queue_messages(messages: list[tuple[str, str, str]]) -> None:
+    now = timezone.now()
+    copy_rows(
+        OutgoingEmail,
+        ["recipient", "subject", "body", "attempt_count", "next_attempt_at"],
+        ((*message, 0, now) for message in messages),
     )
+    enqueue_on_commit(send_pending_emails)

@@ -1,0 +1,21 @@
+"""Inserts rows with PostgreSQL's COPY, which needs no model instance and no SQL for each."""
+
+from collections.abc import Iterable, Sequence
+
+from django.db import connection
+from django.db.models import Model
+from psycopg import sql
+
+
+def copy_rows(model: type[Model], columns: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
+    """Insert `rows` in order. Django's defaults do not apply, and `rows` must make no query."""
+    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
+        sql.Identifier(model._meta.db_table), sql.SQL(", ").join(map(sql.Identifier, columns))
+    )
+    with (
+        connection.cursor() as cursor,
+        connection.wrap_database_errors,
+        cursor.copy(statement.as_string()) as copy,
+    ):
+        for row in rows:
+            copy.write_row(row)
