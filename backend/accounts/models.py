@@ -101,6 +101,8 @@ class User(OrganizationModel, AbstractBaseUser, PermissionsMixin):
     # The server's operator confirmed who owns this account. An administrator controls invitations,
     # so two accounts are known to be two people only if both have this.
     is_operator_verified = models.BooleanField(default=False, db_default=False, editable=False)
+    # An imported account waits for `accounts.services.invitations`.
+    is_invitation_pending = models.BooleanField(default=False, db_default=False, editable=False)
     reset_requested_at = models.DateTimeField(null=True, editable=False)
     created_at = models.DateTimeField(auto_now_add=True)
 

@@ -16,7 +16,7 @@ from annotations.serializers import (
     TabUpdateSerializer,
 )
 from core.api.views import CollectionView, DeviceView
-from core.row_hashes import hash_rows
+from core.row_hashes import RowHashes, hash_fields
 
 
 class AnnotationsView(CollectionView):
@@ -27,9 +27,9 @@ class AnnotationsView(CollectionView):
     def list_items(self, user: User) -> QuerySet[Annotation]:
         return selectors.list_annotations(user=user)
 
-    def hash_items(self, user: User) -> list[int]:
+    def hash_items(self, user: User) -> list[RowHashes]:
         # Every write sets `updated_at`, and hashing the anchors would take five times as long.
-        return [hash_rows(self.list_items(user), "id", "updated_at")]
+        return [hash_fields(self.list_items(user), "id", "updated_at")]
 
     @extend_schema(request=AnnotationUpdateSerializer, responses=AnnotationSerializer)
     def post(self, request: Request) -> Response:

@@ -16,7 +16,7 @@ from bulletins.serializers import (
 )
 from bulletins.services import save_progress
 from core.api.views import CollectionView, DeviceView, SharedCollectionView
-from core.row_hashes import hash_rows
+from core.row_hashes import RowHashes, hash_fields
 
 
 class BulletinsView(SharedCollectionView):
@@ -27,9 +27,9 @@ class BulletinsView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Bulletin]:
         return selectors.list_assigned_bulletins(user=user).prefetch_related("blocks", "checklist")
 
-    def hash_items(self, user: User) -> list[int]:
+    def hash_items(self, user: User) -> list[RowHashes]:
         # A published bulletin and its parts are immutable.
-        return [hash_rows(selectors.list_assigned_bulletins(user=user), "id")]
+        return [hash_fields(selectors.list_assigned_bulletins(user=user), "id")]
 
 
 class ProgressCollectionView(CollectionView):

@@ -13,7 +13,7 @@ from changes.models import Comparison
 from changes.selectors import list_assigned_comparisons
 from changes.serializers import ChangeListSerializer
 from core.api.views import DeviceView, SharedCollectionView
-from core.row_hashes import hash_rows
+from core.row_hashes import RowHashes, hash_fields
 
 
 class ChangeListCollectionView(SharedCollectionView):
@@ -24,9 +24,9 @@ class ChangeListCollectionView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Comparison]:
         return list_assigned_comparisons(user=user).defer("content")
 
-    def hash_items(self, user: User) -> list[int]:
+    def hash_items(self, user: User) -> list[RowHashes]:
         return [
-            hash_rows(list_assigned_comparisons(user=user), "revision", "base_revision", "sha256")
+            hash_fields(list_assigned_comparisons(user=user), "revision", "base_revision", "sha256")
         ]
 
 

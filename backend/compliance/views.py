@@ -10,7 +10,7 @@ from compliance.selectors import list_acknowledgements
 from compliance.services import acknowledge_target
 from core.api.serializers import CamelCaseSerializer, FailFastListField
 from core.api.views import CollectionView
-from core.row_hashes import hash_rows
+from core.row_hashes import RowHashes, hash_fields
 
 
 class AcknowledgementSerializer(CamelCaseSerializer):
@@ -31,8 +31,8 @@ class AcknowledgementsView(CollectionView):
     def list_items(self, user: User) -> QuerySet[Acknowledgement]:
         return list_acknowledgements(user=user)
 
-    def hash_items(self, user: User) -> list[int]:
-        return [hash_rows(self.list_items(user), "id")]  # The table is append-only.
+    def hash_items(self, user: User) -> list[RowHashes]:
+        return [hash_fields(self.list_items(user), "id")]  # The table is append-only.
 
     @extend_schema(
         request=AcknowledgementSerializer,

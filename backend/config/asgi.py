@@ -3,12 +3,15 @@
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 from django.core.management import call_command
 
+from core.api.queueing import ReadQueueMiddleware
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-http_application = get_asgi_application()
+http_application = ReadQueueMiddleware(get_asgi_application(), settings.DATABASE_POOL_SIZE)
 
 # An ASGI server runs no system checks, and a missing variable must stop it at startup.
 call_command("check", tags=["environment"])

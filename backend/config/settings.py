@@ -110,12 +110,13 @@ CSRF_COOKIE_SECURE = True
 # Database
 
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=10)
 DATABASES: dict[str, Any] = {}
 if DATABASE_URL:
     DATABASES["default"] = env.db_url_config(DATABASE_URL) | {"CONN_HEALTH_CHECKS": True}
     DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
         "min_size": 1,
-        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "max_size": DATABASE_POOL_SIZE,
         "timeout": 10,
     }
     # Compiling a query of the compliance record takes longer than running it.
@@ -247,6 +248,7 @@ CELERY_BEAT_SCHEDULE = {
     },
     "resume-rendering": {"task": "documents.tasks.resume_rendering", "schedule": 60},
     "resume-comparisons": {"task": "changes.tasks.resume_comparisons", "schedule": 60},
+    "invite-pending-accounts": {"task": "accounts.tasks.invite_pending_accounts", "schedule": 60},
     "send-pending-emails": {"task": "core.tasks.send_pending_emails", "schedule": 60},
 }
 

@@ -17,8 +17,9 @@ from django.utils.http import content_disposition_header
 DELIMITER_PARAMETER = "delimiter"
 CHUNK_ROW_COUNT = 2000
 
+FORMULA_START = re.compile(r"[\t\r\n]|\s*[=+\-@\uff1d\uff0b\uff0d\uff20]")
 # Excel with the other regional setting starts a new cell after a semicolon, even inside quotes.
-FORMULA_START = re.compile(r"\A(?=[\t\r\n]|\s*[=+\-@\uff1d\uff0b\uff0d\uff20])|(?<=;)(?=[=+\-@])")
+FORMULA_AFTER_SEMICOLON = re.compile(r";(?=[=+\-@])")
 
 Rows = Generator[Sequence[object], None, None]
 
@@ -57,7 +58,8 @@ def encode_rows(rows: Iterable[Sequence[object]], delimiter: str) -> bytes:
 
 def format_cell(value: object, delimiter: str) -> object:
     if isinstance(value, str):
-        return FORMULA_START.sub("'", value)
+        text = FORMULA_AFTER_SEMICOLON.sub(";'", value) if ";" in value else value
+        return f"'{text}" if FORMULA_START.match(text) else text
     if isinstance(value, datetime):
         return value.replace(tzinfo=None).isoformat(" ", "seconds")
     if isinstance(value, Decimal) and delimiter == ";":

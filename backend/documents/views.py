@@ -14,7 +14,7 @@ from rest_framework.request import Request
 from accounts.models import User
 from core.api.views import DeviceView, SharedCollectionView
 from core.files import stream_stored_file
-from core.row_hashes import hash_rows
+from core.row_hashes import RowHashes, hash_fields
 from documents import files
 from documents.models import Document
 from documents.rendering.formats import Manifest, PageText
@@ -38,12 +38,12 @@ class DocumentListView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Document]:
         return prefetch_published_revisions(list_assigned_documents(user=user))
 
-    def hash_items(self, user: User) -> list[int]:
+    def hash_items(self, user: User) -> list[RowHashes]:
         # A published revision is immutable, so its id stands for all of its fields.
         has_taken_effect = Q(effective_date__lte=timezone.now().date())
         document_fields = ["document__title", "document__code", "document__type"]
         revisions = list_assigned_revisions(user=user)
-        return [hash_rows(revisions, "id", has_taken_effect, *document_fields)]
+        return [hash_fields(revisions, "id", has_taken_effect, *document_fields)]
 
 
 class RevisionFileView(DeviceView):

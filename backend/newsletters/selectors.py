@@ -3,7 +3,7 @@ from django.db.models import Prefetch, Q, QuerySet
 from accounts.models import User
 from bulletins.selectors import list_assigned_bulletins
 from core.publishing import list_assigned
-from core.row_hashes import hash_rows
+from core.row_hashes import RowHashes, hash_rows
 from newsletters.models import Article, Metric, Newsletter, NewsletterRead, Series
 
 
@@ -15,7 +15,7 @@ def list_assigned_newsletters(*, user: User) -> QuerySet[Newsletter]:
     )
 
 
-def hash_assigned_newsletters(*, user: User) -> list[int]:
+def hash_assigned_newsletters(*, user: User) -> list[RowHashes]:
     """Hash every table that `list_assigned_newsletters` reads.
 
     The parts are those of any audience, which is cheaper to query and costs only a rare download.

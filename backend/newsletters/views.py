@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from accounts.models import User
 from core.api.views import CollectionView, DeviceView, SharedCollectionView
 from core.publishing import list_released
+from core.row_hashes import RowHashes
 from newsletters import selectors
 from newsletters.models import Newsletter, NewsletterRead
 from newsletters.serializers import NewsletterReadSerializer, NewsletterSerializer
@@ -23,7 +24,7 @@ class NewslettersView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Newsletter]:
         return selectors.list_assigned_newsletters(user=user)
 
-    def hash_items(self, user: User) -> list[int]:
+    def hash_items(self, user: User) -> list[RowHashes]:
         return selectors.hash_assigned_newsletters(user=user)
 
 

@@ -11,7 +11,7 @@ from accounts.models import User
 from compliance.selectors import list_course_completions
 from core.api.views import CollectionView, DeviceView, SharedCollectionView
 from core.files import stream_stored_file
-from core.row_hashes import hash_rows
+from core.row_hashes import RowHashes, hash_fields
 from training import selectors
 from training.models import Edition, LessonCompletion, QuizAttempt
 from training.selectors import CourseProgress
@@ -32,9 +32,9 @@ class CoursesView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Edition]:
         return selectors.list_assigned_editions(user=user).prefetch_related("media_files")
 
-    def hash_items(self, user: User) -> list[int]:
+    def hash_items(self, user: User) -> list[RowHashes]:
         # An edition is immutable.
-        return [hash_rows(selectors.list_assigned_courses(user=user), "current_edition")]
+        return [hash_fields(selectors.list_assigned_courses(user=user), "current_edition")]
 
 
 class MediaView(DeviceView):
@@ -62,12 +62,12 @@ class CourseProgressView(CollectionView):
     def list_items(self, user: User) -> list[CourseProgress]:
         return list(selectors.get_progress_by_course(user=user).values())
 
-    def hash_items(self, user: User) -> list[int]:
+    def hash_items(self, user: User) -> list[RowHashes]:
         # These tables are append-only.
         return [
-            hash_rows(LessonCompletion.objects.filter(user=user), "id"),
-            hash_rows(QuizAttempt.objects.filter(user=user), "id"),
-            hash_rows(list_course_completions().filter(user=user), "id"),
+            hash_fields(LessonCompletion.objects.filter(user=user), "id"),
+            hash_fields(QuizAttempt.objects.filter(user=user), "id"),
+            hash_fields(list_course_completions().filter(user=user), "id"),
         ]
 
     @extend_schema(request=CourseProgressUpdateSerializer, responses=CourseProgressSerializer)

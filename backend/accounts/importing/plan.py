@@ -1,7 +1,13 @@
 """Compares a crew list with the organization's accounts. It writes nothing."""
 
+import secrets
 import unicodedata
+from collections import defaultdict
 from dataclasses import dataclass, field
+from uuid import UUID
+
+from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
+from django.contrib.postgres.aggregates import ArrayAgg
 
 from accounts.importing.records import CrewRecord, parse_records, split_group_names
 from accounts.importing.table import Problem, UnreadableFileError, read_table
@@ -51,9 +57,14 @@ class GroupIndex:
 
     def __init__(self, actor: User) -> None:
         self.organization = actor.organization
-        groups = scope_to_organization(CrewGroup.objects.all(), actor.organization_id)
+        all_groups = CrewGroup.objects.annotate(member_ids=ArrayAgg("members"))
+        groups = scope_to_organization(all_groups, actor.organization_id)
         self.groups_by_name = {normalize_group_name(group.name): group for group in groups}
         self.new_groups: list[CrewGroup] = []
+        self.groups_by_user_id: dict[UUID, list[CrewGroup]] = defaultdict(list)
+        for group in groups:
+            for user_id in group.member_ids:
+                self.groups_by_user_id[user_id].append(group)
 
     def get_group(self, name: str, kind: str) -> CrewGroup:
         key = normalize_group_name(name)
@@ -86,9 +97,7 @@ def plan_import(*, content: bytes, actor: User) -> ImportPlan:
         problems, new_groups=groups.new_groups, ignored_headings=table.ignored_headings
     )
     users = scope_to_organization(User.objects.all(), actor.organization_id)
-    users_by_username = {
-        user.username.upper(): user for user in users.prefetch_related("crew_groups")
-    }
+    users_by_username = {user.username.upper(): user for user in users}
     users_by_email = {user.email.upper(): user for user in users_by_username.values()}
     for record in records:
         user = users_by_username.get(record.username.upper())
@@ -126,8 +135,10 @@ def plan_addition(record: CrewRecord, groups: GroupIndex) -> AccountChange:
         email=record.email,
         crew_role=record.crew_role,
         is_active=record.is_active is not False,
+        is_invitation_pending=record.is_active is not False,
+        # `set_unusable_password` reads the system's random source 40 times.
+        password=UNUSABLE_PASSWORD_PREFIX + secrets.token_hex(20),
     )
-    user.set_unusable_password()
     new_groups = groups.resolve_groups(record, current=[])
     return AccountChange(
         record.line, user, new_groups, is_new=True, differences=[], has_new_email=True
@@ -135,7 +146,9 @@ def plan_addition(record: CrewRecord, groups: GroupIndex) -> AccountChange:
 
 
 def plan_update(record: CrewRecord, user: User, groups: GroupIndex) -> AccountChange | None:
-    old_groups = sorted(user.crew_groups.all(), key=lambda group: (group.kind, group.name))
+    old_groups = sorted(
+        groups.groups_by_user_id[user.id], key=lambda group: (group.kind, group.name)
+    )
     old_email, old_values = user.email, describe_account(user, old_groups)
     user.organization = groups.organization  # Saves a query for each e-mail.
     user.name, user.crew_role = record.name, record.crew_role

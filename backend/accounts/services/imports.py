@@ -7,11 +7,14 @@ from accounts.models import CrewGroup, CrewImport, User
 from accounts.services.accounts import ASSIGNED_COLLECTIONS
 from accounts.services.email_changes import announce_email_changes, announce_email_proposals
 from accounts.services.passwords import build_password_email
+from accounts.tasks import invite_pending_accounts
 from audit.models import AuditAction
 from audit.services import record_audit_entry
 from compliance.services import record_user_assignments
+from core.bulk import copy_instances, copy_rows
 from core.errors import ApplicationError
 from core.mail import queue_emails
+from core.queue import enqueue_on_commit
 from core.scoping import scope_to_organization
 from notifications.services import notify_organization
 
@@ -41,12 +44,13 @@ def apply_import(*, crew_import: CrewImport) -> ImportPlan:
         return plan
     try:
         CrewGroup.objects.bulk_create(plan.new_groups, batch_size=BATCH_SIZE)
-        _save_accounts(plan.changes)
+        _save_accounts(plan)
     except IntegrityError as error:
         message = "Nothing was imported, because accounts changed meanwhile. Try again."
         raise ApplicationError("concurrent_change", message) from error
-    record_user_assignments(users=[change.user for change in plan.changes])
-    _email_new_addresses([change for change in plan.changes if change.has_new_email], actor)
+    record_user_assignments(users=[change.user for change in plan.updates])
+    _email_new_addresses([change for change in plan.updates if change.has_new_email], actor)
+    enqueue_on_commit(invite_pending_accounts)
     notify_organization(organization_id=actor.organization_id, collections=ASSIGNED_COLLECTIONS)
     record_audit_entry(
         actor=actor,
@@ -57,23 +61,21 @@ def apply_import(*, crew_import: CrewImport) -> ImportPlan:
     return plan
 
 
-def _save_accounts(changes: list[AccountChange]) -> None:
-    users = User.objects.bulk_create(
-        [change.user for change in changes],
+def _save_accounts(plan: ImportPlan) -> None:
+    copy_instances(User, [change.user for change in plan.additions])
+    updated_users = User.objects.bulk_create(
+        [change.user for change in plan.updates],
         batch_size=BATCH_SIZE,
         update_conflicts=True,
         unique_fields=["id"],
         update_fields=["name", "email", "pending_email", "crew_role", "is_active"],
     )
     membership_model = User.crew_groups.through
-    membership_model.objects.filter(user__in=users).delete()
-    membership_model.objects.bulk_create(
-        (
-            membership_model(user_id=change.user.id, crewgroup_id=group.id)
-            for change in changes
-            for group in change.groups
-        ),
-        batch_size=BATCH_SIZE,
+    membership_model.objects.filter(user__in=updated_users).delete()
+    copy_rows(
+        membership_model,
+        ["user_id", "crewgroup_id"],
+        ((change.user.id, group.id) for change in plan.changes for group in change.groups),
     )
 
 
@@ -83,9 +85,7 @@ def _email_new_addresses(changes: list[AccountChange], actor: User) -> None:
         build_password_email(user=change.user) for change in invited if change.user.is_active
     )
     announce_email_changes(
-        old_emails_by_user={
-            change.user: change.old_email for change in invited if not change.is_new
-        },
+        old_emails_by_user={change.user: change.old_email for change in invited},
         actor=actor,
     )
     announce_email_proposals(

@@ -5,7 +5,8 @@ from django.test.utils import CaptureQueriesContext
 
 from accounts.models import CrewGroup, User
 from accounts.roles import Role
-from accounts.tests.factories import CrewGroupFactory, UserFactory
+from accounts.tasks import invite_pending_accounts
+from accounts.tests.factories import CrewGroupFactory, OrganizationFactory, UserFactory
 from accounts.tests.support import list_audit_entries, list_recipients
 from bulletins.tests.factories import create_published_bulletin
 from compliance.selectors import list_current_assignments
@@ -21,8 +22,14 @@ def preview(client, *rows):
     return client.post(IMPORT_URL, {"file": file})
 
 
-def confirm(client, response):
+def confirm_without_worker(client, response):
     return client.post(IMPORT_URL, {"import_id": response.context["crew_import"].pk}, follow=True)
+
+
+def confirm(client, response):
+    confirmation = confirm_without_worker(client, response)
+    invite_pending_accounts()
+    return confirmation
 
 
 def import_rows(client, *rows):
@@ -59,6 +66,50 @@ def test_import_assigns_published_content(console_client, organization):
     import_rows(console_client, ANA)
 
     assert list_current_assignments().get(user__username="a.ruiz").target_id == bulletin.id
+
+
+def test_import_enqueues_the_invitations(
+    console_client, django_capture_on_commit_callbacks, mailoutbox
+):
+    with django_capture_on_commit_callbacks(execute=True):
+        confirm_without_worker(console_client, preview(console_client, ANA))
+
+    assert [message.to for message in mailoutbox] == [["ana@example.com"]]
+
+
+def test_import_request_leaves_new_assignments_to_the_worker(console_client, organization):
+    create_published_bulletin(organization)
+
+    confirm_without_worker(console_client, preview(console_client, ANA))
+
+    assert not list_current_assignments().filter(user__username="a.ruiz").exists()
+
+
+def test_worker_assigns_each_organization_in_batches(organization, monkeypatch):
+    monkeypatch.setattr("accounts.services.invitations.INVITATION_BATCH_SIZE", 2)
+    bulletins = [
+        create_published_bulletin(owner) for owner in (organization, OrganizationFactory())
+    ]
+    expected = {
+        (
+            UserFactory(organization=bulletin.organization, is_invitation_pending=True).id,
+            bulletin.id,
+        )
+        for bulletin in bulletins * 3
+    }
+
+    invite_pending_accounts()
+
+    assert set(list_current_assignments().values_list("user", "target_id")) == expected
+
+
+def test_account_disabled_before_its_invitation_is_not_invited(console_client):
+    confirm_without_worker(console_client, preview(console_client, ANA))
+    User.objects.filter(username="a.ruiz").update(is_active=False)
+
+    invite_pending_accounts()
+
+    assert list_recipients() == []
 
 
 def test_import_is_logged(console_client):

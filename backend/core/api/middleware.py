@@ -15,6 +15,8 @@ from django.urls import resolve
 from django.utils.deprecation import MiddlewareMixin
 
 API_PATH_PREFIX = "/api/"
+# These govern only an HTML document, and would be a fifth of each 304 response.
+DOCUMENT_HEADERS = ("Cross-Origin-Opener-Policy", "Referrer-Policy")
 
 
 def call_view(request: HttpRequest) -> HttpResponseBase:
@@ -30,5 +32,9 @@ class ApiMiddleware(MiddlewareMixin):
         self.get_api_response: Any = SecurityMiddleware(get_common_response)
 
     def process_request(self, request: HttpRequest) -> HttpResponseBase | None:
-        is_api_request = request.path_info.startswith(API_PATH_PREFIX)
-        return self.get_api_response(request) if is_api_request else None
+        if not request.path_info.startswith(API_PATH_PREFIX):
+            return None
+        response = self.get_api_response(request)
+        for name in DOCUMENT_HEADERS:
+            del response[name]
+        return response

@@ -24,7 +24,7 @@ from rest_framework.views import APIView
 
 from accounts.models import DeviceToken, User
 from core.api.schema import ErrorAwareSchema
-from core.row_hashes import hash_rows
+from core.row_hashes import RowHashes, hash_rows, sum_hashes
 
 # Part of every ETag, so that an upgrade that changes the API's shapes sends each collection again.
 API_SCHEMA_HASH = sha256((settings.BASE_DIR / "openapi.yaml").read_bytes()).hexdigest()
@@ -85,12 +85,13 @@ class CollectionView(DeviceView):
         """Return the items that `user` may see, in a stable order."""
         raise NotImplementedError
 
-    def hash_items(self, user: User) -> list[int]:
-        """Return hashes that cover everything in the body. The default covers one table."""
+    def hash_items(self, user: User) -> list[RowHashes]:
+        """Return queries that cover everything in the body. The default covers one table."""
         return [hash_rows(self.list_items(user))]
 
     def calculate_etag(self) -> str:
-        inputs = [API_SCHEMA_HASH, self.user.organization_id, *self.hash_items(self.user)]
+        hash_sums = sum_hashes(self.hash_items(self.user))
+        inputs = [API_SCHEMA_HASH, self.user.organization_id, *hash_sums]
         # It is keyed because a hashed row can have columns that its user may not read.
         digest = salted_hmac(type(self).__qualname__, repr(inputs), algorithm="sha256").hexdigest()
         return f'W/"{digest[:ETAG_DIGIT_COUNT]}"'

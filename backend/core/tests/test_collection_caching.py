@@ -9,7 +9,6 @@ from django.utils import timezone
 
 from accounts.tests.factories import CrewGroupFactory, UserFactory
 from annotations.models import Annotation, Tab
-from annotations.views import TabsView
 from bulletins.models import Bulletin, BulletinProgress
 from bulletins.tests.factories import create_published_bulletin
 from changes.models import Comparison
@@ -163,7 +162,7 @@ def test_collection_is_sent_again_after_the_api_schema_changes(api_client):
 
 
 def test_collection_that_changes_during_the_request_has_no_etag(api_client):
-    with patch.object(TabsView, "hash_items", side_effect=[[1], [2]]):
+    with patch("core.api.views.sum_hashes", side_effect=[[1], [2]]):
         response = get_collection(api_client, "tabs")
 
     assert (response.status_code, response.get("ETag")) == (200, None)
