@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { publishNewsletter } from "./support/newsletters";
+import { saveForm } from "./support/publications";
 import { signInToApp } from "./support/signIn";
 
 const FEATURED_TITLE = "Icy stands at Oslo";
@@ -39,4 +40,15 @@ test("a newsletter from the console is read offline", async ({ consolePage, devi
   await page.getByRole("button", { name: "Back" }).click();
   await page.getByRole("button", { name: "Back" }).click();
   await expect(row).not.toContainText("Unread");
+});
+
+test("editing a newsletter keeps its paragraphs apart", async ({ consolePage }) => {
+  await consolePage.goto("/console/newsletters/newsletter/");
+  await consolePage.getByRole("link", { name: "Safety Matters" }).click();
+  await consolePage.getByRole("link", { name: "Edit" }).click();
+  await expect(consolePage.locator("trix-editor").first()).toContainText("More of you reported");
+
+  await saveForm(consolePage);
+
+  await expect(consolePage.locator(".rich-text").first().locator("p")).toHaveCount(2);
 });

@@ -16,5 +16,7 @@ class AuditEntryAdmin(ReadOnlyAdminMixin, ScopedModelAdmin):
     list_display_links = None
     list_filter = ["action", "recorded_at"]
     search_fields = ["actor_name", "subject", "detail"]
+    search_help_text = "Person, subject or detail"
+    empty_list_text = "Role changes, imports, publications and exports appear here."
     ordering = ["-recorded_at"]
     exclude = ["actor"]

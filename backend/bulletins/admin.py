@@ -50,6 +50,7 @@ class BulletinAdmin(PublicationAdmin):
         "describe_audience",
     ]
     list_filter = [StatusFilter, "level"]
+    empty_list_text = "A bulletin tells crew of a hazard, and can ask them to acknowledge it."
     fieldsets = [
         (None, {"fields": ["title", "level", "requires_ack"]}),
         ("Audience", {"fields": [("crew_roles", "crew_groups")]}),

@@ -5,7 +5,7 @@ from datetime import date, datetime
 from typing import Any
 
 from django.contrib import admin, messages
-from django.core.exceptions import BadRequest, PermissionDenied, ValidationError
+from django.core.exceptions import BadRequest, ValidationError
 from django.core.paginator import Paginator
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
@@ -23,6 +23,7 @@ from compliance.models import AssignmentEvent
 from compliance.reminders import send_requested_reminders
 from compliance.statuses import describe_status
 from core.admin import get_staff_user
+from core.admin.dialogs import redirect_from_dialog
 from core.admin.exports import ExportAdmin
 from core.admin.records import RecordAdmin
 from core.exports import Rows
@@ -60,6 +61,7 @@ class AssignmentAdmin(ExportAdmin, RecordAdmin):
     allowed_lookups = ("target_id", "user_id")
     search_fields = ["user__name", "user__username"]
     search_help_text = "Name or username"
+    empty_list_text = "Publishing a revision, bulletin or course assigns it to its audience."
     show_facets = admin.ShowFacets.NEVER
 
     export_title = "Compliance record"
@@ -118,7 +120,7 @@ class AssignmentAdmin(ExportAdmin, RecordAdmin):
     def get_due_date(self, row: Any) -> date:
         return row.due_date
 
-    @display(description="Time on device", ordering="acked_at")
+    @display(description="Done on device", ordering="acked_at")
     def get_acked_at(self, row: Any) -> datetime | None:
         return row.acked_at
 
@@ -145,8 +147,7 @@ class AssignmentAdmin(ExportAdmin, RecordAdmin):
         return [*patterns, *super().get_urls()]
 
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
-        if not self.has_view_permission(request):
-            raise PermissionDenied
+        self.require_view_permission(request)
         try:
             selection = parse_selection(request)
         except ValidationError as error:
@@ -171,8 +172,7 @@ class AssignmentAdmin(ExportAdmin, RecordAdmin):
         template_name: str,
         build_context: Callable[[HttpRequest], dict[str, Any]],
     ) -> HttpResponse:
-        if not self.has_view_permission(request):
-            raise PermissionDenied
+        self.require_view_permission(request)
         try:
             day = parse_day(request)
         except ValidationError as error:
@@ -203,6 +203,4 @@ class AssignmentAdmin(ExportAdmin, RecordAdmin):
             messages.success(request, f"A reminder is on its way to {user_count:,} {noun}.")
         else:
             messages.info(request, "Nobody in this list needs a reminder today.")
-        return HttpResponse(
-            headers={"HX-Redirect": f"{build_record_url()}?{request.GET.urlencode()}"}
-        )
+        return redirect_from_dialog(f"{build_record_url()}?{request.GET.urlencode()}")

@@ -13,10 +13,7 @@ UNFOLD = {
     ],
     "SHOW_VIEW_ON_SITE": False,
     "BORDER_RADIUS": "10px",
-    "STYLES": [
-        lambda request: static("core/console.css"),
-        lambda request: static("accounts/people.css"),
-    ],
+    "STYLES": [lambda request: static("core/console.css")],
     "DASHBOARD_CALLBACK": "dashboard.context.add_dashboard_context",
     "LOGIN": {"form": "accounts.forms.ConsoleSignInForm"},
     "SIDEBAR": {"navigation": "core.admin.navigation.build_navigation"},

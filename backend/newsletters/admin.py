@@ -85,6 +85,7 @@ class NewsletterAdmin(PublicationAdmin):
     ]
     inlines = [ArticleInline, MetricInline, SeriesInline]
     preview_template = "newsletters/preview.html"
+    empty_list_text = "A newsletter brings crew articles, safety figures and trends."
 
     @dialog_action(
         permission="publish",

@@ -49,6 +49,8 @@ class DeviceAdmin(ReadOnlyAdminMixin, ScopedModelAdmin):
     list_select_related = ["user"]
     allowed_lookups = ("user__id__exact",)
     search_fields = ["user__name", "user__username", "device_name"]
+    search_help_text = "Crew member or device"
+    empty_list_text = "A phone or tablet appears here once someone signs in to the app on it."
     ordering = ["user__name"]
     actions_detail = ["revoke"]
     fieldsets = [

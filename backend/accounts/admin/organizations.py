@@ -10,7 +10,7 @@ from django.urls import reverse
 from django.utils.html import format_html
 from unfold.decorators import display
 
-from accounts.models import CrewGroup, Organization, User
+from accounts.models import CrewGroup, Organization
 from accounts.selectors import is_group_in_audience
 from core.admin import ScopedModelAdmin, get_staff_user
 from core.admin.urls import get_change_url
@@ -25,6 +25,8 @@ class CrewGroupAdmin(ScopedModelAdmin):
     list_display = ["name", "kind", "format_member_link"]
     list_filter = ["kind"]
     search_fields = ["name"]
+    search_help_text = "Name"
+    empty_list_text = "A group is a fleet or a base. It limits who receives a manual or a bulletin."
     ordering = ["name"]
     fields = ["name", "kind"]
 
@@ -34,11 +36,10 @@ class CrewGroupAdmin(ScopedModelAdmin):
 
     def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple[Any, Any, Any, Any]:
         """Protect a group that narrows an audience: without it, the content reaches everyone."""
-        names, _, missing_permissions, protected = super().get_deleted_objects(objs, request)
+        names, counts, missing_permissions, protected = super().get_deleted_objects(objs, request)
         if any(is_group_in_audience(group=group) for group in objs):
             protected = ["Content is assigned to this group. Change its audience first."]
-        memberships = User.crew_groups.through.objects.filter(crewgroup__in=objs)
-        return names, {"memberships": memberships.count()}, missing_permissions, protected
+        return names, counts, missing_permissions, protected
 
     @display(description="Active members", ordering="member_count")
     def format_member_link(self, group: Any) -> str:

@@ -3,8 +3,8 @@
 from django.http import HttpRequest
 
 from accounts.admin.forms import EmailChangeForm, RolesForm
+from accounts.admin.presentation import describe_roles
 from accounts.models import User
-from accounts.roles import Role
 from accounts.services import email_changes, passwords, second_factor
 from accounts.services.roles import change_roles
 from core.admin import ScopedModelAdmin
@@ -43,12 +43,8 @@ class UserActionsAdmin(ScopedModelAdmin):
     )
     def change_roles(self, user: User, actor: User, *, roles: list[str]) -> str:
         change_roles(user=user, roles=roles, actor=actor)
-        message = f"The roles of {user.name} are saved."
-        if Role.IDENTITY_CUSTODIAN in set(roles) - set(user.roles):
-            return (
-                f"{message} Identity custodian waits for a second administrator, under Approvals."
-            )
-        return message
+        user.refresh_from_db()
+        return f"Console roles of {user.name}: {describe_roles(user) or 'none'}."
 
     @dialog_action(
         permission="email",

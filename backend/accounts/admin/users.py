@@ -11,6 +11,7 @@ from django.utils.formats import date_format
 from django.utils.html import format_html
 from unfold.decorators import display
 
+from accounts.admin.presentation import describe_roles
 from accounts.admin.user_actions import UserActionsAdmin
 from accounts.admin.user_import import UserImportAdmin
 from accounts.models import User
@@ -46,6 +47,7 @@ class UserAdmin(UserActionsAdmin, UserImportAdmin):
     ]
     list_filter = ["crew_role", "crew_groups", RoleFilter, "is_active"]
     search_fields = ["name", "username", "email"]
+    search_help_text = "Name, username or e-mail address"
     ordering = ["name"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[User]:
@@ -95,10 +97,7 @@ class UserAdmin(UserActionsAdmin, UserImportAdmin):
 
     @display(description="Console roles")
     def describe_roles(self, user: User) -> str:
-        labels = [str(Role(role).label) for role in user.roles]
-        if user.has_custodian_request:
-            labels.append(f"{Role.IDENTITY_CUSTODIAN.label} (awaiting approval)")
-        return ", ".join(labels) or self.get_empty_value_display()
+        return describe_roles(user) or self.get_empty_value_display()
 
     @display(description="Status", label={"Active": "success", "Invited": "info"})
     def describe_status(self, user: User) -> str:

@@ -3,10 +3,12 @@ from django.urls import reverse
 
 from accounts.tests.factories import CrewGroupFactory
 from bulletins.models import Bulletin
+from bulletins.services import withdraw_bulletin
 from bulletins.tests.factories import BulletinFactory, create_published_bulletin
 from core.tests.clients import build_formset_data, confirm_dialog, create_staff_client
 
-ADD_URL = "/console/bulletins/bulletin/add/"
+LIST_URL = "/console/bulletins/bulletin/"
+ADD_URL = f"{LIST_URL}add/"
 
 
 @pytest.fixture
@@ -116,6 +118,20 @@ def test_view_needs_its_permission(organization, draft, view_name):
 @pytest.mark.parametrize("view_name", ["preview", "publish", "withdraw"])
 def test_view_returns_404_for_another_organization(console_client, view_name):
     assert confirm_dialog(console_client, get_url(view_name, BulletinFactory())).status_code == 404
+
+
+def test_list_opens_a_draft_on_the_page_that_publishes_it(console_client, draft):
+    assert get_url("preview", draft) in console_client.get(LIST_URL).text
+
+
+@pytest.mark.parametrize("status", ["draft", "published", "withdrawn"])
+def test_list_is_filtered_by_status(console_client, administrator, organization, draft, status):
+    create_published_bulletin(organization)
+    withdraw_bulletin(bulletin=create_published_bulletin(organization), withdrawn_by=administrator)
+
+    bulletins = console_client.get(LIST_URL, {"status": status}).context["cl"].result_list
+
+    assert [bulletin.status for bulletin in bulletins] == [status]
 
 
 def test_published_bulletin_opens_as_its_preview(console_client, organization):

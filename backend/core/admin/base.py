@@ -11,9 +11,10 @@ from django import forms
 from django.contrib import admin
 from django.core import checks
 from django.core.exceptions import PermissionDenied, ValidationError
-from django.db.models import Field, QuerySet
-from django.http import Http404, HttpRequest
+from django.db.models import DateField, Field, QuerySet
+from django.http import Http404, HttpRequest, HttpResponse
 from django.urls import URLPattern, path
+from django.utils.text import capfirst
 from unfold.admin import ModelAdmin, StackedInline, TabularInline
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
@@ -40,6 +41,8 @@ class ScopedAdminMixin(admin.options.BaseModelAdmin[Any]):
         organization_id = get_staff_user(request).organization_id
         if isinstance(db_field, RichTextField):
             kwargs["widget"] = RichTextWidget
+        if isinstance(db_field, DateField):
+            kwargs["error_messages"] = {"invalid": "Enter a date as 2027-03-31 or 31 Mar 2027."}
         if db_field.name == "crew_groups":
             # This bypasses the admin's popup for adding a row, which cannot add a checkbox.
             return db_field.formfield(
@@ -50,6 +53,13 @@ class ScopedAdminMixin(admin.options.BaseModelAdmin[Any]):
         if isinstance(field, forms.ModelChoiceField) and field.queryset is not None:
             field.queryset = scope_to_organization(field.queryset, organization_id)
         return field
+
+    def formfield_for_choice_field(
+        self, db_field: Field[Any, Any], request: HttpRequest, **kwargs: Any
+    ) -> Any:
+        """Offer an empty choice. django-unfold would preselect the first, such as Captain."""
+        kwargs.setdefault("choices", db_field.get_choices(blank_choice=[("", "Choose")]))
+        return super().formfield_for_choice_field(db_field, request, **kwargs)
 
     def check(self, **kwargs: Any) -> list[checks.CheckMessage]:
         errors = super().check(**kwargs)
@@ -75,12 +85,29 @@ class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
     navigation_order = 0
     navigation_view = "changelist"  # The last part of the URL name that the link opens.
 
+    # What the list says while it has no rows at all.
+    empty_list_text = ""
+
     # Query parameters that links may use, besides those of `list_filter`.
     allowed_lookups: tuple[str, ...] = ()
 
     actions: Any = None
     list_per_page = 50
     warn_unsaved_form = True
+
+    def get_navigation_title(self) -> str:
+        return self.navigation_title or capfirst(str(self.opts.verbose_name_plural))
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
+        context = {"title": self.get_navigation_title()} | (extra_context or {})
+        return super().changelist_view(request, context)
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        context["show_save_and_continue"] = False
+        context.setdefault("show_save_and_add_another", context["original"] is None)
+        return super().render_change_form(request, context, *args, **kwargs)
 
     def get_object_or_404(self, request: HttpRequest, object_id: str) -> Any:
         """Load a row for a custom view or action."""

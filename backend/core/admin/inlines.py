@@ -10,6 +10,14 @@ from unfold.forms import PaginationInlineFormSet
 class OrderedFormSet(PaginationInlineFormSet):
     """Numbers the rows as the page showed them: saved rows as dragged, then new rows."""
 
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        noun = self.model._meta.verbose_name
+        error_messages = {
+            "too_few_forms": f"Add at least one {noun}.",
+            "too_many_forms": "Use at most %(num)d.",
+        }
+        super().__init__(*args, error_messages=error_messages, **kwargs)
+
     def save(self, commit: bool = True) -> Any:
         saved_forms = sorted(self.initial_forms, key=lambda form: form.instance.position or 0)
         new_forms = [form for form in self.extra_forms if form.has_changed()]

@@ -5,7 +5,6 @@ from typing import Any
 from django.contrib import admin
 from django.http import HttpRequest
 from django.urls import reverse
-from django.utils.text import capfirst
 
 from core.admin.base import ScopedModelAdmin, get_staff_user
 
@@ -44,7 +43,7 @@ def build_link(request: HttpRequest, model_admin: ScopedModelAdmin) -> dict[str,
     options = model_admin.opts
     prefix = f"admin:{options.app_label}_{options.model_name}"
     return {
-        "title": model_admin.navigation_title or capfirst(options.verbose_name_plural),
+        "title": model_admin.get_navigation_title(),
         "icon": model_admin.navigation_icon,
         "link": reverse(f"{prefix}_{model_admin.navigation_view}"),
         "active": request.path.startswith(reverse(f"{prefix}_changelist")),

@@ -1,5 +1,7 @@
 """Each way in which Django's admin reaches rows without `get_queryset`."""
 
+from datetime import date
+
 import pytest
 from django.contrib import admin
 from django.core.exceptions import ImproperlyConfigured
@@ -138,3 +140,45 @@ def test_sidebar_lists_only_permitted_pages(organization):
         "Home",
         "Groups",
     ]
+
+
+@pytest.mark.parametrize(
+    ("url", "field_name"),
+    [
+        ("/console/accounts/user/add/", "crew_role"),
+        ("/console/bulletins/bulletin/add/", "level"),
+        ("/console/documents/document/add/", "type"),
+    ],
+)
+def test_required_choice_starts_empty(console_client, url, field_name):
+    field = console_client.get(url).context["adminform"].form.fields[field_name]
+
+    first_value, _ = field.choices[0]
+    assert (first_value, field.required) == ("", True)
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"), [({}, "No devices yet"), ({"q": "iPad"}, "Nothing matches")]
+)
+def test_empty_list_tells_a_search_from_no_rows(console_client, query, expected):
+    assert expected in console_client.get("/console/accounts/devicetoken/", query).text
+
+
+def test_history_lists_a_dialog_action(console_client, user):
+    url = reverse("admin:accounts_user_change_roles", args=[user.pk])
+    confirm_dialog(console_client, url, roles=["publisher"])
+
+    response = console_client.get(reverse("admin:accounts_user_history", args=[user.pk]))
+
+    [entry] = response.context["action_list"]
+    assert entry.get_change_message() == f"Console roles of {user.name}: Publisher."
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("2027-04-03", date(2027, 4, 3)), ("3 Apr 2027", date(2027, 4, 3)), ("03/04/2027", None)],
+)
+def test_date_field_accepts_only_unambiguous_dates(console_client, text, expected):
+    response = console_client.post("/console/documents/revision/add/", {"effective_date": text})
+
+    assert response.context["adminform"].form.cleaned_data.get("effective_date") == expected

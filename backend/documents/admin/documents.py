@@ -37,9 +37,11 @@ class DocumentAdmin(AudienceModelAdmin):
     list_filter = ("type",)
     ordering = ("title",)
     search_fields = ("title", "code")
+    search_help_text = "Title or code"
+    empty_list_text = "Add a manual, SOP or QRH, then upload its PDF as the first revision."
     fieldsets = (
         (None, {"fields": ("title", "code", "type")}),
-        ("Audience", {"fields": ("crew_roles", "crew_groups")}),
+        ("Audience", {"fields": [("crew_roles", "crew_groups")]}),
     )
     actions_detail = ("upload_revision",)
     change_form_outer_before_template = "admin/documents/revision_history.html"
@@ -80,6 +82,10 @@ class DocumentAdmin(AudienceModelAdmin):
         if self.has_upload_permission(request):
             return self.upload_revision(request, object_id=str(obj.id))
         return super().response_post_save_add(request, obj)
+
+    def has_delete_permission(self, request: HttpRequest, obj: Document | None = None) -> bool:
+        has_revisions = obj is not None and obj.revisions.exists()
+        return not has_revisions and super().has_delete_permission(request, obj)
 
     def has_upload_permission(self, request: HttpRequest, object_id: str | None = None) -> bool:
         return request.user.has_perm("documents.add_revision")

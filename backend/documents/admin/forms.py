@@ -41,7 +41,7 @@ class RevisionForm(forms.ModelForm[Revision]):
 class RevisionUploadForm(RevisionForm):
     pdf = forms.FileField(
         label="PDF",
-        help_text=f"Up to {MAX_PDF_BYTE_COUNT // 10**6} MB and {MAX_PAGE_COUNT:,} pages.",
+        help_text=f"Up to {MAX_PDF_BYTE_COUNT // 2**20} MB and {MAX_PAGE_COUNT:,} pages.",
         widget=UnfoldAdminFileFieldWidget(attrs={"accept": "application/pdf,.pdf"}),
     )
 

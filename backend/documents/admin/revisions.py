@@ -37,6 +37,8 @@ class RevisionAdmin(NavigationReviewAdmin):
     list_filter = ("status", "document")
     ordering = ("-uploaded_at",)
     search_fields = ("document__title", "document__code", "version")
+    search_help_text = "Document or version"
+    empty_list_text = "Each PDF that you upload for a document is one revision."
     change_form_outer_before_template = OVERVIEW_TEMPLATE
     change_form_outer_after_template = "admin/documents/revision/previews.html"
 
@@ -64,6 +66,8 @@ class RevisionAdmin(NavigationReviewAdmin):
         return request.user.has_perm("documents.publish_revision")
 
     def get_fields(self, request: HttpRequest, obj: Revision | None = None) -> list[Any]:
+        if obj and obj.is_published:
+            return ["summary", "requires_ack"]  # The overview has the version and the date.
         upload_fields = [] if obj else ["document", "pdf"]
         return [*upload_fields, *revisions.EDITABLE_FIELDS]
 
@@ -76,7 +80,7 @@ class RevisionAdmin(NavigationReviewAdmin):
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
     ) -> HttpResponse:
-        context |= {"show_save_and_add_another": False, "show_save_and_continue": False}
+        context["show_save_and_add_another"] = False
         if revision := context["original"]:
             context |= build_overview_context(revision, request.GET.get("previews"))
         return super().render_change_form(request, context, *args, **kwargs)

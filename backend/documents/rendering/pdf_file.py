@@ -14,7 +14,7 @@ from .errors import UnusablePdfError
 
 PdfFile = Path | IO[bytes]
 
-MAX_PDF_BYTE_COUNT = 500_000_000
+MAX_PDF_BYTE_COUNT = 500 * 2**20
 MAX_PAGE_COUNT = 5_000
 
 # Unrelated data is accepted before the header and after the trailer, up to these sizes.
@@ -59,7 +59,7 @@ def validate_pdf_stream(stream: IO[bytes]) -> None:
     byte_count = stream.seek(0, io.SEEK_END)
     if byte_count > MAX_PDF_BYTE_COUNT:
         raise UnusablePdfError(
-            "file_too_large", f"The file is over the limit of {MAX_PDF_BYTE_COUNT // 10**6} MB."
+            "file_too_large", f"The file is over the limit of {MAX_PDF_BYTE_COUNT // 2**20} MB."
         )
     stream.seek(0)
     if b"%PDF-" not in stream.read(HEADER_SEARCH_BYTE_COUNT):

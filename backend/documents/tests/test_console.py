@@ -40,6 +40,12 @@ def test_document_list_shows_the_revision_in_force(console_client, document):
     assertContains(console_client.get(reverse("admin:documents_document_changelist")), "Rev 21")
 
 
+def test_document_with_a_revision_offers_no_deletion(console_client, document):
+    RevisionFactory(document=document)
+
+    assertNotContains(console_client.get(get_change_url(document)), "Delete document")
+
+
 def test_overview_shows_rendering_progress(console_client, create_pending_revision):
     revision = create_pending_revision(create_numbered_pdf(27))
     process_page_range(page_range_id=revision.page_ranges.last().id)

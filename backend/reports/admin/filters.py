@@ -10,7 +10,7 @@ from django.http import HttpRequest
 from django.utils.formats import date_format
 
 from reports.models import Report, ReportStatus
-from reports.statistics import AGE_BANDS, build_month_condition, list_trend_months
+from reports.statistics import AGE_BANDS, IS_OPEN, build_month_condition, list_trend_months
 
 
 class StatusFilter(admin.SimpleListFilter):
@@ -23,7 +23,7 @@ class StatusFilter(admin.SimpleListFilter):
 
     def queryset(self, request: HttpRequest, queryset: QuerySet[Report]) -> QuerySet[Report]:
         if self.value() == "open":
-            return queryset.exclude(status=ReportStatus.CLOSED)
+            return queryset.filter(IS_OPEN)
         return queryset.filter(status=self.value()) if self.value() else queryset
 
 

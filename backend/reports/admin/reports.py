@@ -57,6 +57,7 @@ class ReportAdmin(ExportAdmin):
     ]
     search_fields = ["reference", "location", "narrative", "trip_number"]
     search_help_text = "Reference, place, trip or text"
+    empty_list_text = "A report appears here when crew submit it. Drafts stay with their authors."
     list_before_template = "reports/console/export_bar.html"
 
     export_title = "Safety reports"
@@ -124,17 +125,14 @@ class ReportAdmin(ExportAdmin):
     def stream_photo(
         self, request: HttpRequest, object_id: UUID, key: UUID
     ) -> StreamingHttpResponse:
-        if not self.has_view_permission(request):
-            raise PermissionDenied
+        self.require_view_permission(request)
         photo = get_photo_or_404(reports=self.get_queryset(request), report_id=object_id, key=key)
         return stream_stored_file(photo.file_name, content_type="image/jpeg")
 
     def change_view(
         self, request: HttpRequest, object_id: str, form_url: str = "", extra_context: Any = None
     ) -> HttpResponse:
-        if not self.has_view_permission(request):
-            raise PermissionDenied
-        report = self.get_object_or_404(request, object_id)
+        report = self.get_viewable_object(request, object_id)
         if request.method != "POST":
             return self.render_report(request, report)
         action = request.POST.get("action", "")

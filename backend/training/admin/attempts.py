@@ -17,7 +17,7 @@ class QuizAttemptAdmin(RecordAdmin):
 
     list_display = [
         "get_user_name",
-        "edition",
+        "get_course_title",
         "get_score",
         "get_result",
         "finished_at",
@@ -27,6 +27,8 @@ class QuizAttemptAdmin(RecordAdmin):
     allowed_lookups = ("course",)
     fields = [*list_display]
     search_fields = ["user__name", "user__username", "edition__title"]
+    search_help_text = "Crew member or course"
+    empty_list_text = "Each score appears here once the crew member's device has synced."
     ordering = ["-received_at"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[QuizAttempt]:
@@ -36,6 +38,10 @@ class QuizAttemptAdmin(RecordAdmin):
     @display(description="Crew member", ordering="user__name")
     def get_user_name(self, attempt: QuizAttempt) -> str:
         return attempt.user.name
+
+    @display(description="Course", ordering="edition__title")
+    def get_course_title(self, attempt: QuizAttempt) -> str:
+        return str(attempt.edition)
 
     @display(description="Score", ordering="score")
     def get_score(self, attempt: QuizAttempt) -> str:

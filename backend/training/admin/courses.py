@@ -34,6 +34,7 @@ class CourseAdmin(PublicationAdmin):
     navigation_icon = "school"
 
     list_display = ["format_title_link", "get_status", "due_date", "describe_audience"]
+    empty_list_text = "A course has lessons and a quiz, which crew complete by a due date."
     form = CourseForm
     formfield_overrides = SHORT_TEXT_WIDGETS
     fieldsets = [

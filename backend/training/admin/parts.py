@@ -23,7 +23,6 @@ class CoursePartAdmin(ScopedModelAdmin):
 
     parent_field_name = "course"
     change_form_before_template = "training/course_link.html"
-    show_add_link = False  # That link would name no parent.
     formfield_overrides = SHORT_TEXT_WIDGETS
 
     class Media:
@@ -60,11 +59,8 @@ class CoursePartAdmin(ScopedModelAdmin):
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
     ) -> HttpResponse:
-        part = context["original"]
-        owner = part or self.get_parent(request)
+        owner = context["original"] or self.get_parent(request)
         context["course"] = owner if isinstance(owner, Course) else owner.course
-        context["show_save_and_continue"] = False
-        context["show_save_and_add_another"] = part is None
         return super().render_change_form(request, context, *args, **kwargs)
 
     def response_post_save_add(self, request: HttpRequest, obj: Any) -> HttpResponse:

@@ -80,6 +80,10 @@
   overflow-wrap: anywhere;
 }
 
+#result_list .field-get_due_date {
+  white-space: nowrap;
+}
+
 .record-detail {
   display: block;
   font-size: 13px;

@@ -81,6 +81,95 @@
   padding: 8px;
 }
 
+.panel-list {
+  display: grid;
+  gap: 16px;
+  grid-template-columns: minmax(0, 960px);
+  margin-top: 24px;
+}
+
+.panel {
+  background: var(--surface);
+  border: 1px solid var(--border);
+  border-radius: 14px;
+  overflow-x: auto;
+  padding: 20px;
+}
+
+.panel h3 {
+  color: var(--text);
+  font-size: 16px;
+  font-weight: 600;
+  margin-bottom: 8px;
+}
+
+.plain-table {
+  text-align: left;
+  width: 100%;
+}
+
+.plain-table th {
+  color: var(--text);
+  font-weight: 600;
+}
+
+.plain-table :is(th, td) {
+  overflow-wrap: break-word;
+  padding: 8px 16px 8px 0;
+  vertical-align: baseline;
+}
+
+.plain-table td {
+  border-top: 1px solid var(--border);
+}
+
+.role-choice {
+  display: grid;
+  margin-bottom: 4px;
+  white-space: normal;
+}
+
+.role-choice b {
+  color: var(--text);
+  font-weight: 600;
+}
+
+.empty-list {
+  background: var(--surface);
+  border: 1px solid var(--border);
+  border-radius: 0 0 10px 10px;
+  display: grid;
+  gap: 6px;
+  justify-items: center;
+  padding: 72px 24px;
+  text-align: center;
+}
+
+.empty-list .material-symbols-outlined {
+  color: var(--color-base-400);
+  font-size: 44px;
+}
+
+.empty-list h2 {
+  color: var(--text);
+  font-size: 18px;
+  font-weight: 600;
+}
+
+/* Two sets of checkboxes side by side start at the same height. */
+.field-crew_groups {
+  align-items: start;
+}
+
+/* With every role, the sidebar then fits a laptop's screen. */
+#nav-sidebar-apps li a {
+  height: 30px;
+}
+
+#nav-sidebar-apps h2 {
+  margin-bottom: 0;
+}
+
 .stack {
   display: grid;
   gap: 12px;

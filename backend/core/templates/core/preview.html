@@ -6,6 +6,11 @@
     <link rel="stylesheet" href="{% static 'core/preview.css' %}">
 {% endblock %}
 
+{% block nav-global %}
+    {% url opts|admin_urlname:"history" original.pk as history_url %}
+    {% include "unfold/helpers/tab_action.html" with title="History" link=history_url icon="history" %}
+{% endblock %}
+
 {% block content %}
     <div class="preview-layout">
         <article class="phone-preview" aria-label="Preview">

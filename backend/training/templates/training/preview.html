@@ -29,7 +29,7 @@
 {% endblock %}
 
 {% block buttons %}
-    {% if can_add %}
+    {% if can_add and course.published_at %}
         {% url "admin:training_course_copy" course.id as url %}
         {% include "core/dialog_button.html" with label="Copy for the next cycle" button_variant="default" %}
     {% endif %}
