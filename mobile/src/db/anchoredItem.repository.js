@@ -70,22 +70,45 @@ export async function listUnpositionedItems(database, { documentId, revisionId, 
   return rows.map(parseItem);
 }
 
-/** Returns a document's items without their anchors. One with no position keeps its own page. */
-export async function listPositionedItems(database, { documentId, revisionId }) {
+/** Returns those `{ documentId, revisionId }` of `locations` in which an item has no position. */
+export async function filterUnpositionedLocations(database, locations) {
   const rows = await database.getAll(
-    `SELECT id, kind, document_id, anchor_text, body, item.label, color, sort_order AS "order",
-       COALESCE(position.page, item.page) AS page, pages.label AS page_label, ranges, review
-     FROM anchored_items AS item
-     LEFT JOIN item_positions AS position ON position.item_id = id AND position.revision_id = ?
-     LEFT JOIN pages ON pages.revision_id = position.revision_id AND pages.page = position.page
-     WHERE document_id = ?`,
-    [revisionId, documentId],
+    `SELECT key FROM json_each(?) WHERE value ->> 'revisionId' IS NOT NULL AND EXISTS (
+       SELECT 1 FROM anchored_items AS item WHERE document_id = value ->> 'documentId'
+         AND NOT EXISTS (SELECT 1 FROM item_positions
+           WHERE revision_id = value ->> 'revisionId' AND item_id = item.id))`,
+    [JSON.stringify(locations)],
   );
-  return rows.map((row) => ({
-    ...row,
-    ranges: JSON.parse(row.ranges) ?? [],
-    review: JSON.parse(row.review),
-  }));
+  return rows.map((row) => locations[row.key]);
+}
+
+/**
+ * Returns, for each `{ documentId, revisionId }` of `locations`, the document's items without their
+ * anchors. One with no position keeps its own page. Each list is one JSON value in its final form,
+ * because the Notebook reads thousands of items.
+ */
+export async function listPositionedItems(database, locations) {
+  const rows = await database.getAll(
+    `SELECT (
+       SELECT json_group_array(json_object('id', item.id, 'kind', kind,
+         'documentId', item.document_id, 'revisionId', location.value ->> 'revisionId',
+         'anchorText', anchor_text, 'body', body, 'label', item.label, 'color', color,
+         'order', sort_order, 'page', COALESCE(position.page, item.page),
+         'pageLabel', COALESCE(pages.label, CAST(COALESCE(position.page, item.page) AS TEXT)),
+         'ranges', json(COALESCE(ranges, '[]')),
+         'needsReview', json(iif(review IS NULL, 'false', 'true')),
+         'review', json_set(review, '$.revisionId', revisions.id, '$.version', version,
+           '$.page', position.page)))
+       FROM anchored_items AS item
+       LEFT JOIN item_positions AS position
+         ON position.item_id = item.id AND position.revision_id = location.value ->> 'revisionId'
+       LEFT JOIN revisions ON revisions.id = position.revision_id
+       LEFT JOIN pages ON pages.revision_id = position.revision_id AND pages.page = position.page
+       WHERE item.document_id = location.value ->> 'documentId') AS items
+     FROM json_each(?) AS location ORDER BY location.key`,
+    [JSON.stringify(locations)],
+  );
+  return rows.map((row) => JSON.parse(row.items));
 }
 
 /**

@@ -22,8 +22,11 @@ export function filterGroups(groups, { documentId, query }) {
     spellings.some((tokens) =>
       tokens.every(({ term }) => getSearchText(entry).includes(` ${term}`)),
     );
-  return groups
-    .filter((group) => documentId === null || group.documentId === documentId)
+  const chosenGroups = groups.filter(
+    (group) => documentId === null || group.documentId === documentId,
+  );
+  if (spellings[0].length === 0) return chosenGroups;
+  return chosenGroups
     .map((group) => ({ ...group, entries: group.entries.filter(isMatch) }))
     .filter((group) => group.entries.length > 0);
 }

@@ -11,6 +11,7 @@ import { openDocument } from "@/services/reading.service";
 import { getPageText } from "@/services/searchIndex.service";
 import { signIn } from "@/store/account.store";
 import { selectDownloadProgress } from "@/store/downloads.store";
+import { yieldToEventLoop } from "@/utils/yieldToEventLoop";
 import { createTestDevice } from "@test/testDevice";
 
 const PAGE_REQUEST = /\/pages\//;
@@ -32,6 +33,12 @@ const getPageRequest = (page) => new RegExp(getPage(page).sha256);
 const listStoredPaths = async () => (await getFileStore().list()).map(({ path }) => path).sort();
 const listPagePaths = (...pages) => pages.map((page) => getPagePath(getPage(page).sha256)).sort();
 
+async function waitForStoredPaths(paths) {
+  for (const path of paths) {
+    while ((await getFileStore().getSize(path)) === null) await yieldToEventLoop();
+  }
+}
+
 describe("automatic download", () => {
   test("stores every page after sign-in and marks the document ready", async () => {
     await device.signIn();
@@ -48,6 +55,23 @@ describe("automatic download", () => {
       page: 3,
     });
     expect(pageText.text).toBe("Ditching");
+  });
+
+  test("indexes the text while a page is still in transfer", async () => {
+    const pageHold = server.holdResponse(getPageRequest(1));
+    const lastRangeHold = server.holdResponse(/firstPage=3/);
+    await device.store.dispatch(signIn(server.getCredentials()));
+    await Promise.all([pageHold.received, lastRangeHold.received]);
+
+    const pageText = await device.call(getPageText, {
+      revisionId: manual.currentRevisionId,
+      page: 1,
+    });
+
+    expect(pageText.text).toBe("Limits");
+    pageHold.release();
+    lastRangeHold.release();
+    await device.waitForSync();
   });
 
   test("downloads the QRH before a smaller manual", async () => {
@@ -150,6 +174,7 @@ describe("interrupted download", () => {
     const hold = server.holdResponse(/firstPage=3/);
     await device.store.dispatch(signIn(server.getCredentials()));
     await hold.received;
+    await waitForStoredPaths(listPagePaths(1, 2, 3));
 
     await device.relaunch();
 

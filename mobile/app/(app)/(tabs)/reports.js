@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { NewReportButton } from "@/components/reports/NewReportButton";
 import { GROUPS, ReportList } from "@/components/reports/ReportList";
@@ -17,8 +17,10 @@ export default function ReportsScreen() {
   const params = useLocalSearchParams();
   const group = GROUPS.includes(params.group) ? params.group : "drafts";
   const [selectedId, setSelectedId] = useState(null);
-  const openReport = (report) =>
-    isTablet ? setSelectedId(report?.id) : router.push(getReportHref(report));
+  const openReport = useCallback(
+    (report) => (isTablet ? setSelectedId(report?.id) : router.push(getReportHref(report))),
+    [isTablet, router],
+  );
   function changeGroup(name) {
     setSelectedId(null);
     router.setParams({ group: name });

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { BulletinPane } from "@/components/bulletins/BulletinPane";
 import { NewsletterPane } from "@/components/newsletters/NewsletterPane";
@@ -45,10 +45,13 @@ export default function SafetyScreen() {
   const selectedId = selectedIdBySection[section];
   const isBulletins = section === "bulletins";
 
-  function openItem(id) {
-    if (isTablet) setSelectedIdBySection({ ...selectedIdBySection, [section]: id });
-    else router.push(`/${section}/${id}`);
-  }
+  const openItem = useCallback(
+    (id) => {
+      if (isTablet) setSelectedIdBySection((selectedIds) => ({ ...selectedIds, [section]: id }));
+      else router.push(`/${section}/${id}`);
+    },
+    [isTablet, router, section],
+  );
 
   return (
     <Screen>

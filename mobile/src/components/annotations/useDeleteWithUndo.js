@@ -1,5 +1,5 @@
 // Deletes a highlight, note or tab at once, and offers to bring it back.
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
 import { Banner } from "@/components/ui";
 import { t } from "@/i18n";
@@ -19,13 +19,16 @@ export function useDeleteWithUndo() {
     return () => clearTimeout(timer);
   }, [notice]);
 
-  async function deleteItem(item) {
-    const { data: deletion, error } = await removeItem(item.id);
-    // A second tap finds the item gone, and must not replace the first tap's offer to undo.
-    if (error?.code === "not_found") return;
-    const key = error ? "annotations.deleteFailed" : `annotations.deleted.${item.kind}`;
-    setNotice({ message: t(key), deletion, isError: Boolean(error) });
-  }
+  const deleteItem = useCallback(
+    async (item) => {
+      const { data: deletion, error } = await removeItem(item.id);
+      // A second tap finds the item gone, and must not replace the first tap's offer to undo.
+      if (error?.code === "not_found") return;
+      const key = error ? "annotations.deleteFailed" : `annotations.deleted.${item.kind}`;
+      setNotice({ message: t(key), deletion, isError: Boolean(error) });
+    },
+    [removeItem],
+  );
 
   async function undoDeletion() {
     setNotice(null);

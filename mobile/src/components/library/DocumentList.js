@@ -1,6 +1,6 @@
 // The library's search entry, type filter and documents.
 import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { DocumentRow } from "@/components/library/DocumentRow";
 import { Chips, SearchButton, VirtualCardList } from "@/components/ui";
@@ -35,13 +35,16 @@ export function DocumentList({ documents, selectedId, onPressDocument, onOpenOpt
     </>
   );
 
-  const renderRow = (document) => (
-    <DocumentRow
-      document={document}
-      isSelected={document.id === selectedId}
-      onPress={() => onPressDocument(document)}
-      onOpenOptions={onOpenOptions && (() => onOpenOptions(document))}
-    />
+  const renderRow = useCallback(
+    (document) => (
+      <DocumentRow
+        document={document}
+        isSelected={document.id === selectedId}
+        onPress={() => onPressDocument(document)}
+        onOpenOptions={onOpenOptions && (() => onOpenOptions(document))}
+      />
+    ),
+    [selectedId, onPressDocument, onOpenOptions],
   );
 
   return (

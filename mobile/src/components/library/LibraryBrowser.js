@@ -1,6 +1,6 @@
 // The documents with their detail. On a phone a tap opens the reader; on a tablet it selects.
 import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { DocumentDetail } from "@/components/library/DocumentDetail";
 import { DocumentList } from "@/components/library/DocumentList";
@@ -15,21 +15,27 @@ export function LibraryBrowser({ documents }) {
   const chosenDocument = documents.find((document) => document.id === selectedId);
   const selectedDocument = chosenDocument ?? documents[0];
 
-  function openSheet(document) {
+  const openSheet = useCallback((document) => {
     setSelectedId(document.id);
     setIsSheetOpen(true);
-  }
+  }, []);
 
-  function navigate(href) {
-    setIsSheetOpen(false);
-    router.push(href);
-  }
+  const navigate = useCallback(
+    (href) => {
+      setIsSheetOpen(false);
+      router.push(href);
+    },
+    [router],
+  );
 
-  function pressDocument(document) {
-    if (isTablet) setSelectedId(document.id);
-    else if (document.readableRevision) navigate(`/reader/${document.id}`);
-    else openSheet(document);
-  }
+  const pressDocument = useCallback(
+    (document) => {
+      if (isTablet) setSelectedId(document.id);
+      else if (document.readableRevision) navigate(`/reader/${document.id}`);
+      else openSheet(document);
+    },
+    [isTablet, navigate, openSheet],
+  );
 
   return (
     <>

@@ -1,9 +1,11 @@
 // Chooses one manual or all: a row of chips on a phone, and a list with counts on a tablet.
-import { ScrollView, StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
-import { Badge, CardList, Chips, Row } from "@/components/ui";
+import { Badge, CardList, Chip, Row } from "@/components/ui";
 import { t } from "@/i18n";
 import { spacing } from "@/theme";
+
+const CHIP_WINDOW_SIZE = 5;
 
 export function getGroupTitle(group) {
   return group.title ?? t("annotations.unassigned");
@@ -19,20 +21,21 @@ export function NotebookFilterChips({ groups, documentId, onChange }) {
     })),
   ];
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      role="radiogroup"
+      aria-label={t("annotations.filter")}
+      data={options}
+      keyExtractor={(option) => String(option.value)}
+      renderItem={({ item }) => (
+        <Chip option={item} isSelected={item.value === documentId} onChange={onChange} />
+      )}
+      windowSize={CHIP_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.chips}
       contentContainerStyle={styles.chipContent}
-    >
-      <Chips
-        label={t("annotations.filter")}
-        options={options}
-        value={documentId}
-        onChange={onChange}
-      />
-    </ScrollView>
+    />
   );
 }
 
@@ -66,5 +69,5 @@ export function NotebookFilterList({ groups, documentId, onChange }) {
 
 const styles = StyleSheet.create({
   chips: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  chipContent: { paddingHorizontal: spacing.lg },
+  chipContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
 });

@@ -1,30 +1,44 @@
 // The Notebook's cards under their headings. It is virtualized, because a device holds thousands.
 import { useRouter } from "expo-router";
+import { memo } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AnnotationCard } from "@/components/annotations/AnnotationCard";
 import { getGroupTitle } from "@/components/notebook/NotebookFilter";
 import { SectionHeader } from "@/components/ui";
-import { LIST_WINDOW_SIZE, READABLE_WIDTH } from "@/components/ui/ScreenContent";
+import { READABLE_WIDTH } from "@/components/ui/ScreenContent";
+import { useListWindow } from "@/components/ui/useListWindow";
 import { t } from "@/i18n";
 import { spacing } from "@/theme";
 import { createNotebookRows } from "@/utils/notebook";
 
-export function NotebookList({ groups, header, emptyState, onEdit, onDelete }) {
+const NotebookCard = memo(function NotebookCard({ entry, source, onEdit, onDelete }) {
   const router = useRouter();
-  const insets = useSafeAreaInsets();
 
-  function openReader(entry, { revisionId, page }, params) {
+  function openReader({ revisionId, page }, params) {
     router.push({
       pathname: "/reader/[documentId]",
       params: { documentId: entry.documentId, revisionId, page, ...params },
     });
   }
 
-  const openEntry = (entry) =>
-    openReader(entry, entry, entry.kind === "tab" ? {} : { annotationId: entry.id });
-  const moveEntry = (entry) => openReader(entry, entry.review, { moveId: entry.id });
+  const openEntry = () => openReader(entry, entry.kind === "tab" ? {} : { annotationId: entry.id });
+  return (
+    <AnnotationCard
+      item={entry}
+      source={source}
+      onOpen={entry.revisionId === null ? undefined : openEntry}
+      onEdit={onEdit}
+      onMove={() => openReader(entry.review, { moveId: entry.id })}
+      onDelete={onDelete}
+    />
+  );
+});
+
+export function NotebookList({ groups, header, emptyState, onEdit, onDelete }) {
+  const insets = useSafeAreaInsets();
+  const windowProps = useListWindow();
 
   function renderRow({ item: { type, group, entry, count } }) {
     if (type === "heading") {
@@ -37,23 +51,15 @@ export function NotebookList({ groups, header, emptyState, onEdit, onDelete }) {
     }
     const isStored = entry.revisionId !== null;
     const storageNotice = group.title && !isStored ? t("annotations.notStored") : undefined;
-    return (
-      <AnnotationCard
-        item={entry}
-        source={entry.needsReview ? group.code || group.title : storageNotice}
-        onOpen={isStored ? openEntry : undefined}
-        onEdit={onEdit}
-        onMove={moveEntry}
-        onDelete={onDelete}
-      />
-    );
+    const source = entry.needsReview ? group.code || group.title : storageNotice;
+    return <NotebookCard entry={entry} source={source} onEdit={onEdit} onDelete={onDelete} />;
   }
 
   return (
     <FlatList
       data={createNotebookRows(groups)}
       renderItem={renderRow}
-      windowSize={LIST_WINDOW_SIZE}
+      {...windowProps}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,6 @@
 // The user's reports in three groups: drafts, submitted and closed.
+import { useCallback } from "react";
+
 import { GROUP_BY_STATUS } from "@/components/reports/describeReport";
 import { ReportRow } from "@/components/reports/ReportRow";
 import { EmptyCollection } from "@/components/sync/EmptyCollection";
@@ -21,13 +23,16 @@ export function ReportList({ group, selectedId, onSelect, onChangeGroup }) {
     label: joinDetails(t(`reports.groups.${value}`), listGroup(value).length),
   }));
 
-  const renderRow = (report) => (
-    <ReportRow
-      report={report}
-      now={now}
-      isSelected={report.id === selectedId}
-      onPress={() => onSelect(report)}
-    />
+  const renderRow = useCallback(
+    (report) => (
+      <ReportRow
+        report={report}
+        now={now}
+        isSelected={report.id === selectedId}
+        onPress={() => onSelect(report)}
+      />
+    ),
+    [now, selectedId, onSelect],
   );
 
   const renderEmptyState = () => (

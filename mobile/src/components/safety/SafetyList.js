@@ -1,5 +1,7 @@
 // The user's bulletins or newsletters, newest first. One list serves both sections, so that the
 // control in its header keeps a screen reader's focus when the section changes.
+import { useCallback } from "react";
+
 import { BulletinRow } from "@/components/bulletins/BulletinRow";
 import { NewsletterRow } from "@/components/newsletters/NewsletterRow";
 import { EmptyCollection } from "@/components/sync/EmptyCollection";
@@ -16,14 +18,17 @@ const APPEARANCE_BY_SECTION = {
 export function SafetyList({ section, query, header, selectedId, onSelect }) {
   const now = useNow();
 
-  function renderRow(item) {
-    const props = { now, isSelected: item.id === selectedId, onPress: () => onSelect(item.id) };
-    return section === "bulletins" ? (
-      <BulletinRow bulletin={item} {...props} />
-    ) : (
-      <NewsletterRow newsletter={item} {...props} />
-    );
-  }
+  const renderRow = useCallback(
+    (item) => {
+      const props = { now, isSelected: item.id === selectedId, onPress: () => onSelect(item.id) };
+      return section === "bulletins" ? (
+        <BulletinRow bulletin={item} {...props} />
+      ) : (
+        <NewsletterRow newsletter={item} {...props} />
+      );
+    },
+    [section, now, selectedId, onSelect],
+  );
 
   const renderEmptyState = () => (
     <EmptyCollection

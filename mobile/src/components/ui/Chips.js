@@ -5,28 +5,37 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from "@/theme";
 
-export function Chips({ label, options, value, onChange, accent = "blue" }) {
+export function Chip({ option, isSelected, onChange, accent = "blue" }) {
   const { colors, accents } = useTheme();
-  const selected = { backgroundColor: accents[accent].tint, borderColor: accents[accent].edge };
-  const unselected = { backgroundColor: colors.surface, borderColor: colors.border };
+  const surface = isSelected
+    ? { backgroundColor: accents[accent].tint, borderColor: accents[accent].edge }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onChange(option.value)}
+      style={[styles.chip, surface]}
+    >
+      <Text variant="action" color="textSecondary" accent={isSelected ? accent : undefined}>
+        {option.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Chips({ label, options, value, onChange, accent }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected ? selected : unselected]}
-          >
-            <Text variant="action" color="textSecondary" accent={isSelected ? accent : undefined}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          option={option}
+          isSelected={option.value === value}
+          onChange={onChange}
+          accent={accent}
+        />
+      ))}
     </View>
   );
 }

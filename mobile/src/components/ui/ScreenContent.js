@@ -6,9 +6,6 @@ import { spacing, useTheme } from "@/theme";
 
 export const READABLE_WIDTH = 720;
 
-/** The number of viewport heights that a FlatList keeps mounted. Its default is 21. */
-export const LIST_WINDOW_SIZE = 7;
-
 export function ScreenContent({
   maxWidth = READABLE_WIDTH,
   onRefresh,

@@ -1,33 +1,43 @@
 // A screen's scrolling body for a list of any length. It looks like a CardList in ScreenContent, and
 // mounts only the rows near the viewport, so each row draws its own part of the card's border.
+import { memo } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { LIST_WINDOW_SIZE, ScreenContent } from "@/components/ui/ScreenContent";
+import { ScreenContent } from "@/components/ui/ScreenContent";
+import { useListWindow } from "@/components/ui/useListWindow";
 import { radii, spacing, useTheme } from "@/theme";
 
-/** Each of `items` has an `id`. Other props go to ScreenContent. */
-export function VirtualCardList({ items, renderRow, header, emptyState, ...props }) {
+const CardRow = memo(function CardRow({ item, renderRow, isFirst, isLast }) {
   const { colors } = useTheme();
   const surface = { backgroundColor: colors.surface, borderColor: colors.border };
   const lastRow = [styles.lastRow, { boxShadow: `0 1px 2px ${colors.shadow}` }];
-  const renderItem = ({ item, index }) => (
-    <View
-      style={[
-        styles.row,
-        surface,
-        index === 0 && styles.firstRow,
-        index === items.length - 1 && lastRow,
-      ]}
-    >
+  return (
+    <View style={[styles.row, surface, isFirst && styles.firstRow, isLast && lastRow]}>
       {renderRow(item)}
     </View>
+  );
+});
+
+/**
+ * Each of `items` has an `id`. A row renders again when its item or `renderRow` changes, so a long
+ * list passes `renderRow` through useCallback. Other props go to ScreenContent.
+ */
+export function VirtualCardList({ items, renderRow, header, emptyState, ...props }) {
+  const windowProps = useListWindow();
+  const renderItem = ({ item, index }) => (
+    <CardRow
+      item={item}
+      renderRow={renderRow}
+      isFirst={index === 0}
+      isLast={index === items.length - 1}
+    />
   );
   return (
     <ScreenContent
       ScrollComponent={FlatList}
       data={items}
       renderItem={renderItem}
-      windowSize={LIST_WINDOW_SIZE}
+      {...windowProps}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}

@@ -3,7 +3,7 @@ export { Banner } from "@/components/ui/Banner";
 export { BottomSheet } from "@/components/ui/BottomSheet";
 export { Button } from "@/components/ui/Button";
 export { Card, CardList } from "@/components/ui/Card";
-export { Chips } from "@/components/ui/Chips";
+export { Chip, Chips } from "@/components/ui/Chips";
 export { Columns } from "@/components/ui/Columns";
 export { ConfirmButton } from "@/components/ui/ConfirmButton";
 export { Dialog } from "@/components/ui/Dialog";

@@ -3,6 +3,7 @@ import { listDocumentIds } from "@/db/anchoredItem.repository";
 import {
   createTarget,
   listItems,
+  listItemsByLocation,
   requireItem,
   saveAnchoredItem,
 } from "@/services/annotations/items.service";
@@ -16,8 +17,9 @@ function checkBody(body, isRequired) {
   if (message) throw new ServiceError("invalid", message);
 }
 
+const getFirstWord = (item) => item.ranges[0]?.firstWord ?? -1;
+
 function compareItems(a, b) {
-  const getFirstWord = (item) => item.ranges[0]?.firstWord ?? -1;
   return b.needsReview - a.needsReview || a.page - b.page || getFirstWord(a) - getFirstWord(b);
 }
 
@@ -45,21 +47,27 @@ export function updateNote(context, { id, body, baseBody }) {
 }
 
 /** An item that is in order today may need review in the revision that is about to take effect. */
-async function listDocumentEntries(context, documentId, document) {
-  const revisionId = document?.readableRevision?.id ?? null;
-  const items = await listItems(context, { documentId, revisionId });
-  const upcomingId = document?.upcomingRevision?.id;
-  const upcomingItems = upcomingId
-    ? await listItems(context, { documentId, revisionId: upcomingId })
-    : [];
+function createEntries(items, upcomingItems = []) {
   const upcomingReviewById = new Map(upcomingItems.map((item) => [item.id, item.review]));
   return items
     .map((item) => {
-      const review = item.review ?? upcomingReviewById.get(item.id) ?? null;
-      return { ...item, review, needsReview: review !== null };
+      const upcomingReview = !item.needsReview && upcomingReviewById.get(item.id);
+      return upcomingReview ? { ...item, review: upcomingReview, needsReview: true } : item;
     })
     .filter((item) => item.kind !== "tab" || item.needsReview)
     .sort(compareItems);
+}
+
+/** Returns each document's items in the revision that `getRevision(document)` returns, by its id. */
+async function getItemsByDocumentId(context, documents, getRevision) {
+  const itemLists = await listItemsByLocation(
+    context,
+    documents.map((document) => ({
+      documentId: document.id,
+      revisionId: getRevision(document)?.id,
+    })),
+  );
+  return new Map(documents.map(({ id }, index) => [id, itemLists[index]]));
 }
 
 /**
@@ -69,12 +77,27 @@ async function listDocumentEntries(context, documentId, document) {
 export async function listNotebook(context) {
   const library = await listLibrary(context);
   const annotatedIds = await listDocumentIds(context.database);
-  const assignedIds = library.map(({ id }) => id).filter((id) => annotatedIds.includes(id));
-  const groups = [];
-  for (const documentId of new Set([...assignedIds, ...annotatedIds])) {
-    const document = library.find(({ id }) => id === documentId);
-    const entries = await listDocumentEntries(context, documentId, document);
-    groups.push({ documentId, title: document?.title ?? null, code: document?.code, entries });
-  }
-  return groups.filter((group) => group.entries.length > 0);
+  const unassignedIds = annotatedIds.filter(
+    (id) => !library.some((document) => document.id === id),
+  );
+  const documents = [
+    ...library.filter(({ id }) => annotatedIds.includes(id)),
+    ...unassignedIds.map((id) => ({ id, title: null })),
+  ];
+  const itemsById = await getItemsByDocumentId(
+    context,
+    documents,
+    (document) => document.readableRevision,
+  );
+  const upcomingItemsById = await getItemsByDocumentId(
+    context,
+    documents.filter((document) => document.upcomingRevision),
+    (document) => document.upcomingRevision,
+  );
+  return documents
+    .map(({ id, title, code }) => {
+      const entries = createEntries(itemsById.get(id), upcomingItemsById.get(id));
+      return { documentId: id, title, code, entries };
+    })
+    .filter((group) => group.entries.length > 0);
 }

@@ -1,5 +1,6 @@
 // What highlights, notes and tabs have in common: an anchor, a review, and deletion with undo.
 import {
+  filterUnpositionedLocations,
   getItem,
   listPositionedItems,
   listPositions,
@@ -20,24 +21,18 @@ export async function requireItem(database, id) {
   return item;
 }
 
+/** Returns the items of each `{ documentId, revisionId }` of `locations`, as listItems does. */
+export async function listItemsByLocation(context, locations) {
+  for (const location of await filterUnpositionedLocations(context.database, locations)) {
+    await reanchorItems(context, location);
+  }
+  return listPositionedItems(context.database, locations);
+}
+
 /** Returns a document's items at their positions in `revisionId`, which may be null. */
 export async function listItems(context, { documentId, revisionId }) {
-  const { database } = context;
-  const revision = await getRevision(database, revisionId);
-  if (revision) await reanchorItems(context, { documentId, revisionId });
-  const items = await listPositionedItems(database, { documentId, revisionId });
-  return items.map((item) => ({
-    ...item,
-    revisionId,
-    pageLabel: item.pageLabel ?? String(item.page),
-    needsReview: item.review !== null,
-    review: item.review && {
-      ...item.review,
-      revisionId,
-      version: revision.version,
-      page: item.page,
-    },
-  }));
+  const [items] = await listItemsByLocation(context, [{ documentId, revisionId }]);
+  return items;
 }
 
 /** Only a selection is quoted to the user, so a note that moves to a page keeps its old quote. */

@@ -1,4 +1,4 @@
-// Downloads the revisions that the device must hold: manifest, page images, then the text index.
+// Downloads the revisions that the device must hold: the manifest, then page images and text.
 // Each step records what it finished, so an interrupted download resumes.
 
 import { getManifest, getTextRangeUrl } from "@/api/documents.api";
@@ -13,11 +13,13 @@ import { reanchorItems } from "@/services/annotations/reanchoring.service";
 import { listPageFiles, removeUnusedRevisions } from "@/services/download/revisionStorage.service";
 import { isConnectionLost, runTrackedDownload } from "@/services/download/trackedDownload.service";
 import {
+  checkFreeSpace,
   DownloadError,
   downloadFile,
-  downloadFiles,
+  findMissingFiles,
   INCOMING_DIRECTORY,
   sumByteCounts,
+  transferFiles,
 } from "@/services/download/transfer.service";
 import { listLibrary } from "@/services/library.service";
 import { indexTextRange } from "@/services/searchIndex.service";
@@ -54,21 +56,37 @@ async function downloadTextRange(context, revisionId, textRange, signal) {
   await markTextRangeIndexed(context.database, revisionId, textRange.firstPage);
 }
 
+async function downloadTextRanges(context, revisionId, textRanges, { signal, onByteCountChange }) {
+  for (const textRange of textRanges) {
+    await downloadTextRange(context, revisionId, textRange, signal);
+    onByteCountChange(textRange.byteCount);
+  }
+}
+
 async function downloadContent(context, revisionId, { signal, onProgress }) {
   await ensureManifest(context, revisionId);
   const pageFiles = await listPageFiles(context, revisionId);
+  const missingPageFiles = await findMissingFiles(context, pageFiles);
   const textRanges = await listUnindexedTextRanges(context.database, revisionId);
-  const totalByteCount = sumByteCounts(pageFiles) + sumByteCounts(textRanges);
+  const textByteCount = sumByteCounts(textRanges);
+  const imageByteCount = sumByteCounts(missingPageFiles);
+  await checkFreeSpace(context, imageByteCount + textByteCount * INDEX_SIZE_FACTOR);
 
-  await downloadFiles(context, pageFiles, {
-    signal,
-    extraByteCount: sumByteCounts(textRanges) * INDEX_SIZE_FACTOR,
-    onProgress: (storedByteCount) => onProgress(storedByteCount / totalByteCount),
-  });
-  for (const [index, textRange] of textRanges.entries()) {
-    await downloadTextRange(context, revisionId, textRange, signal);
-    onProgress(1 - sumByteCounts(textRanges.slice(index + 1)) / totalByteCount);
+  const totalByteCount = sumByteCounts(pageFiles) + textByteCount;
+  let remainingByteCount = imageByteCount + textByteCount;
+  function onByteCountChange(difference) {
+    remainingByteCount -= difference;
+    onProgress(1 - remainingByteCount / totalByteCount);
   }
+  onByteCountChange(0);
+
+  // Indexing runs while images arrive. Both must end before a failure lets another pass start.
+  const results = await Promise.allSettled([
+    transferFiles(context, missingPageFiles, { signal, onByteCountChange }),
+    downloadTextRanges(context, revisionId, textRanges, { signal, onByteCountChange }),
+  ]);
+  const failure = results.find(({ status }) => status === "rejected");
+  if (failure) throw failure.reason;
 }
 
 /** @type {import("@/services/download/downloadWorker").DownloadJob["download"]} */

@@ -29,8 +29,8 @@ export function sumByteCounts(files) {
   return files.reduce((total, file) => total + file.byteCount, 0);
 }
 
-async function isFileIntact(fileStore, file, checkHashes) {
-  if ((await fileStore.getSize(file.path)) !== file.byteCount) return false;
+async function isFileIntact(fileStore, file, { byteCount, checkHashes }) {
+  if (byteCount !== file.byteCount) return false;
   return !checkHashes || (await fileStore.getSha256(file.path)) === file.sha256;
 }
 
@@ -41,8 +41,9 @@ async function isFileIntact(fileStore, file, checkHashes) {
 export async function findMissingFiles({ files }, expectedFiles, { checkHashes = false } = {}) {
   const missingFiles = [];
   for (const [index, file] of expectedFiles.entries()) {
-    if (!(await isFileIntact(files.durable, file, checkHashes))) {
-      await files.durable.remove(file.path);
+    const byteCount = await files.durable.getSize(file.path);
+    if (!(await isFileIntact(files.durable, file, { byteCount, checkHashes }))) {
+      if (byteCount !== null) await files.durable.remove(file.path);
       missingFiles.push(file);
     }
     if ((index + 1) % FILE_CHECKS_PER_SLICE === 0) await yieldToEventLoop();
@@ -110,15 +111,31 @@ async function downloadUntilFailure(context, files, { signal, onByteCountChange 
 }
 
 /**
- * Downloads the files that are not stored yet, a few at a time. A connection that drops some
- * requests is used for as long as files still arrive; any other failure is thrown.
+ * Downloads `files`, a few at a time. A connection that drops some requests is used for as long as
+ * files still arrive; any other failure is thrown.
+ * @param {RemoteFile[]} files
+ * @param {{signal?: AbortSignal, onByteCountChange: (difference: number) => void}} options
+ */
+export async function transferFiles(context, files, options) {
+  let missingFiles = files;
+  while (missingFiles.length > 0) {
+    const result = await downloadUntilFailure(context, missingFiles, options);
+    const hasProgressed = result.remainingFiles.length < missingFiles.length;
+    const canContinue = hasProgressed && result.error?.category === ERROR_CATEGORY.CONNECTION;
+    if (result.error && !canContinue) throw result.error;
+    missingFiles = result.remainingFiles;
+  }
+}
+
+/**
+ * Downloads the files that are not stored yet, if they fit.
  * @param {RemoteFile[]} files Each with its own path.
  * @param {{signal?: AbortSignal, onProgress?: (storedByteCount: number) => void, extraByteCount?: number}} options
  *   `extraByteCount` is space that the caller needs besides the files.
  */
 export async function downloadFiles(context, files, options = {}) {
   const { signal, onProgress, extraByteCount = 0 } = options;
-  let missingFiles = await findMissingFiles(context, files);
+  const missingFiles = await findMissingFiles(context, files);
   await checkFreeSpace(context, sumByteCounts(missingFiles) + extraByteCount);
 
   let storedByteCount = sumByteCounts(files) - sumByteCounts(missingFiles);
@@ -127,14 +144,7 @@ export async function downloadFiles(context, files, options = {}) {
     onProgress?.(storedByteCount);
   }
   onProgress?.(storedByteCount);
-
-  while (missingFiles.length > 0) {
-    const result = await downloadUntilFailure(context, missingFiles, { signal, onByteCountChange });
-    const hasProgressed = result.remainingFiles.length < missingFiles.length;
-    const canContinue = hasProgressed && result.error?.category === ERROR_CATEGORY.CONNECTION;
-    if (result.error && !canContinue) throw result.error;
-    missingFiles = result.remainingFiles;
-  }
+  await transferFiles(context, missingFiles, { signal, onByteCountChange });
 }
 
 function isStorageFull(error) {
