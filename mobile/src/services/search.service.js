@@ -12,7 +12,7 @@ import {
   MATCH_MODE,
   parseQuery,
 } from "@/utils/search/parseQuery";
-import { getLineIndexAtOffset, getWordIndexAtOffset } from "@/utils/text/pageWords";
+import { getWordIndexAtOffset, listLineRanges } from "@/utils/text/pageWords";
 import { findSectionTitle } from "@/utils/text/sections";
 
 export const LIBRARY_RESULTS_PER_DOCUMENT = 3;
@@ -44,8 +44,10 @@ async function rankRevisionPages(database, revisionId, query) {
 
 /** Returns the first match that starts in a heading, or else the first match. */
 function findMainMatch({ text, headingLines }, matches) {
-  const headingMatch = matches.find(({ start }) =>
-    headingLines.includes(getLineIndexAtOffset(text, start)),
+  const lineRanges = listLineRanges(text);
+  const headings = headingLines.map((lineIndex) => lineRanges[lineIndex]);
+  const headingMatch = matches.find((match) =>
+    headings.some(({ start, end }) => match.start >= start && match.start < end),
   );
   return headingMatch ? { ...headingMatch, isHeading: true } : matches[0];
 }

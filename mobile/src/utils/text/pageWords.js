@@ -17,6 +17,16 @@ export function listPageWords({ text, boxes }) {
   return words;
 }
 
+/** Returns the `{ start, end }` offsets of each line of `text`. */
+export function listLineRanges(text) {
+  let end = -1;
+  return text.split("\n").map((line) => {
+    const start = end + 1;
+    end = start + line.length;
+    return { start, end };
+  });
+}
+
 /** Returns the index of the line at `offset`. */
 export function getLineIndexAtOffset(text, offset) {
   return text.slice(0, offset).split("\n").length - 1;
