@@ -25,9 +25,16 @@ function isSelected(variableName, value) {
   return new RegExp(process.env[variableName] ?? "").test(value);
 }
 
+/** Runs in the page. A reader's page is empty while its dark image is being prepared. */
+function areImagesLoaded() {
+  const { document } = globalThis;
+  const hasEmptyPage = document.querySelector("[data-testid^=page-frame] [role=img]:empty");
+  return !hasEmptyPage && [...document.images].every((image) => image.complete);
+}
+
 async function waitForPaint(page) {
   await page.waitForTimeout(SETTLE_DURATION_MS);
-  await page.waitForFunction(() => [...globalThis.document.images].every((img) => img.complete));
+  await page.waitForFunction(areImagesLoaded);
 }
 
 async function setFontScale(page, fontScale) {

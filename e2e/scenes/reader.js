@@ -1,6 +1,6 @@
 // The reader, with its panels, bars and sheets.
 
-import { getPageIndicator, jumpToPage } from "../support/reader";
+import { expectCurrentPage, getPageIndicator, jumpToPage } from "../support/reader";
 import {
   captureQueryStates,
   openRoute,
@@ -102,6 +102,7 @@ export const states = {
     await tapButton(page, "Split view");
     await capture("split-choice", { sizes: TABLET_SIZES });
     await page.getByRole("dialog").getByText("Operations Manual Part A").tap();
+    await expectCurrentPage(page.getByTestId("second-pane"), 1);
     await capture("split", { sizes: TABLET_SIZES });
   },
 };

@@ -45,9 +45,15 @@ export default function SearchScreen() {
           value={text}
           onChangeText={setText}
           maxLength={MAX_QUERY_LENGTH}
+          maxFontSizeMultiplier={1.5}
           style={styles.field}
         />
-        <Button variant="link" label={t("common.cancel")} onPress={goBack} />
+        <Button
+          variant="link"
+          label={t("common.cancel")}
+          maxFontSizeMultiplier={1.3}
+          onPress={goBack}
+        />
       </Header>
       <ListDetail phonePane="detail" list={scopeList} detail={results} />
     </Screen>

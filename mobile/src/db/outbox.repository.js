@@ -7,7 +7,8 @@
  * @property {string} kind
  * @property {string} collection
  * @property {string} entityId
- * @property {{key: string, values?: object}} description An i18n key and its values.
+ * @property {{key: string, values?: object, excerpt?: string}} description An i18n key, its values,
+ *   and text by which the user recognizes the item.
  * @property {object} payload
  * @property {"queued" | "failed" | "conflict"} state
  * @property {boolean} isFrozen

@@ -10,20 +10,20 @@ export function hasSendError(outboxItem) {
 }
 
 // In order of precedence. "synced" needs an empty outbox and a successful last pull.
-function getSyncState({ errorCount, unsentCount, needsSignIn, status }) {
+function getSyncState({ errorCount, unsentCount, needsSignIn, isOutboxUnreadable, status }) {
   if (errorCount > 0) return "error";
   if (unsentCount > 0) return "queued";
   if (!status.isOnline) return "offline";
-  if (needsSignIn || status.hasPullError) return "stale";
+  if (needsSignIn || isOutboxUnreadable || status.hasPullError) return "stale";
   return status.lastSyncedAt ? "synced" : "syncing";
 }
 
 export function useSyncSummary() {
   const status = useSelector(selectSyncStatus);
   const { needsSignIn } = useSelector(selectAccount);
-  const { data: outboxItems = [], isLoading } = useListOutboxQuery();
+  const { data: outboxItems = [], isLoading, isError: isOutboxUnreadable } = useListOutboxQuery();
   const unsentCount = outboxItems.length;
   const errorCount = outboxItems.filter(hasSendError).length;
-  const state = getSyncState({ errorCount, unsentCount, needsSignIn, status });
+  const state = getSyncState({ errorCount, unsentCount, needsSignIn, isOutboxUnreadable, status });
   return { ...status, state, unsentCount, errorCount, needsSignIn, isLoading };
 }

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { acknowledgeTarget } from "@/services/acknowledgements.service";
+import { createAnnotatedManual } from "@test/factories/annotations";
 import { renderApp } from "@test/renderApp";
 import { createSignedInDevice } from "@test/testDevice";
 
@@ -57,6 +58,15 @@ test("the badge opens the unsent items with their reasons", async () => {
 
   expect(await screen.findByText(ITEM_TITLE)).toBeOnTheScreen();
   expect(screen.getByText("Sends when you are online.")).toBeOnTheScreen();
+});
+
+test("an unsent note is listed with its text", async () => {
+  const manual = await createAnnotatedManual(["Taxi"], { device });
+  await device.setOnline(false);
+  await manual.annotate(1, null, "Ask for the long runway");
+  await renderApp(device, { path: "/sync" });
+
+  expect(await screen.findByText("Ask for the long runway")).toBeOnTheScreen();
 });
 
 test("a reconnect announces that the queued items were sent", async () => {

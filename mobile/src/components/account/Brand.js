@@ -33,17 +33,24 @@ export function BrandBackdrop({ ringScale = 1 }) {
   );
 }
 
-export function BrandTitle() {
+/** A compact title has the name beside the mark, and no tagline. */
+export function BrandTitle({ isCompact }) {
   const { colors, accents } = useTheme();
   return (
-    <View style={styles.title}>
-      <View style={[styles.mark, { backgroundColor: colors.brandMark }]}>
+    <View style={isCompact ? styles.compactTitle : styles.title}>
+      <View
+        style={[
+          styles.mark,
+          !isCompact && styles.spacedMark,
+          { backgroundColor: colors.brandMark },
+        ]}
+      >
         <BrandMark size={44} color={accents.blue.text} />
       </View>
-      <Text role="heading" variant="display" color="onSolid">
+      <Text role="heading" variant="display" color="onSolid" maxFontSizeMultiplier={1.2}>
         {t("common.appName")}
       </Text>
-      <Text color="onSolid">{t("account.tagline")}</Text>
+      {!isCompact && <Text color="onSolid">{t("account.tagline")}</Text>}
     </View>
   );
 }
@@ -52,10 +59,11 @@ const styles = StyleSheet.create({
   backdrop: { overflow: "hidden" },
   ring: { position: "absolute", borderWidth: 1 },
   title: { gap: spacing.xs },
+  compactTitle: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  spacedMark: { marginBottom: spacing.md },
   mark: {
     width: 64,
     height: 64,
-    marginBottom: spacing.md,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: 18,

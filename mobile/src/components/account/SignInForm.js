@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { SignInMessage } from "@/components/account/SignInMessage";
+import { SignInError, SignOutReason } from "@/components/account/SignInMessage";
 import { openLink } from "@/components/notices/openLink";
 import { Button, Card, FormTextField, IconButton } from "@/components/ui";
 import { t } from "@/i18n";
@@ -39,7 +39,7 @@ export function SignInForm() {
 
   return (
     <Card style={styles.card}>
-      <SignInMessage error={signInError} />
+      <SignOutReason />
       <FormTextField
         control={control}
         name="organizationCode"
@@ -85,6 +85,8 @@ export function SignInForm() {
           />
         }
       />
+      {/* Beside the button, because the top of the form can be scrolled out of view. */}
+      {signInError && <SignInError error={signInError} />}
       <Button
         label={t("account.signIn")}
         isLoading={formState.isSubmitting}

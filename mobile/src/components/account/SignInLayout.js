@@ -1,7 +1,7 @@
 // The brand above the sign-in form on a phone, and beside it on a tablet. Both keep the form
 // at one position in the tree, so a rotation loses no typed text.
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,14 +12,21 @@ import { spacing, useTheme } from "@/theme";
 const FORM_OVERLAP = 52;
 // Leaves the Sign in button visible below the focused field.
 const KEYBOARD_CLEARANCE = 110;
+// In a shorter window, the full brand would push the Sign in button out of view.
+const FULL_BRAND_MIN_HEIGHT = 700;
 
 export function SignInLayout({ children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = !isTablet && height < FULL_BRAND_MIN_HEIGHT * fontScale;
   const panelStyle = isTablet
     ? [styles.sidePanel, { paddingLeft: spacing.xl + insets.left }]
-    : [styles.topPanel, { paddingTop: 64 + insets.top }];
+    : [
+        isCompact ? styles.compactPanel : styles.topPanel,
+        { paddingTop: (isCompact ? spacing.xl : 64) + insets.top },
+      ];
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -32,7 +39,7 @@ export function SignInLayout({ children }) {
       {isTablet && <BrandBackdrop ringScale={2.4} />}
       <View style={panelStyle}>
         {!isTablet && <BrandBackdrop />}
-        <BrandTitle />
+        <BrandTitle isCompact={isCompact} />
       </View>
       <View
         style={[
@@ -51,6 +58,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   sideBySide: { flexDirection: "row" },
   topPanel: { minHeight: 300, paddingHorizontal: 28, paddingBottom: FORM_OVERLAP + 40 },
+  compactPanel: { paddingHorizontal: spacing.lg, paddingBottom: FORM_OVERLAP + spacing.xl },
   sidePanel: { width: "44%", alignItems: "center", justifyContent: "center" },
   formArea: { alignItems: "center", paddingLeft: spacing.lg },
   belowPanel: { marginTop: -FORM_OVERLAP },

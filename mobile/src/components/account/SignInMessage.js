@@ -1,4 +1,4 @@
-// Why the last attempt failed, or else why the user was brought to the sign-in screen.
+// Why the last attempt failed, and why the user was brought to the sign-in screen.
 import { useSelector } from "react-redux";
 
 import { StatusCard } from "@/components/ui";
@@ -20,24 +20,25 @@ function getErrorKey({ code }, needsSignIn) {
   return code in ERROR_ICONS ? code : "unavailable";
 }
 
-export function SignInMessage({ error }) {
-  const { needsSignIn, signOutReason, retainedUntil } = useSelector(selectAccount);
-  if (error) {
-    const key = `account.errors.${getErrorKey(error, needsSignIn)}`;
-    const minuteCount = Math.max(1, Math.ceil((error.retryAfterSeconds ?? 0) / 60));
-    return (
-      <StatusCard
-        accessible
-        role="alert"
-        aria-live="assertive"
-        accent="red"
-        icon={ERROR_ICONS[error.code] ?? ERROR_ICONS.unavailable}
-        title={t(`${key}.title`)}
-        subtitle={t(`${key}.hint`, { count: minuteCount })}
-      />
-    );
-  }
+export function SignInError({ error }) {
+  const { needsSignIn } = useSelector(selectAccount);
+  const key = `account.errors.${getErrorKey(error, needsSignIn)}`;
+  const minuteCount = Math.max(1, Math.ceil((error.retryAfterSeconds ?? 0) / 60));
+  return (
+    <StatusCard
+      accessible
+      role="alert"
+      aria-live="assertive"
+      accent="red"
+      icon={ERROR_ICONS[error.code] ?? ERROR_ICONS.unavailable}
+      title={t(`${key}.title`)}
+      subtitle={t(`${key}.hint`, { count: minuteCount })}
+    />
+  );
+}
 
+export function SignOutReason() {
+  const { needsSignIn, signOutReason, retainedUntil } = useSelector(selectAccount);
   const reason = needsSignIn ? "expired" : signOutReason;
   if (!reason) return null;
   return (

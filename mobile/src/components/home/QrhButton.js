@@ -21,6 +21,7 @@ export function QrhButton({ handbooks, style }) {
       <Button
         icon="flash"
         label={t("home.qrh")}
+        maxFontSizeMultiplier={1.5}
         onPress={() => (handbooks.length === 1 ? openHandbook(handbooks[0]) : setIsChoosing(true))}
         style={style}
       />

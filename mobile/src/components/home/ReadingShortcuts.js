@@ -27,8 +27,10 @@ export function ReadingShortcuts({ isPinned = false }) {
       {lastRead && (
         <CardList style={styles.fill}>
           <Row onPress={() => router.push(`/reader/${lastRead.id}`)} style={styles.row}>
-            <Text variant="secondary">{t("home.continueReading")}</Text>
-            <Text variant="rowTitle">
+            <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+              {t("home.continueReading")}
+            </Text>
+            <Text variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {t("home.readingPosition", {
                 code: lastRead.code || lastRead.title,
                 page: lastRead.lastPageLabel,

@@ -29,15 +29,16 @@ export function MoveBar({ item, currentPage }) {
     <ReaderBar style={styles.bar}>
       <IconButton icon="close" label={t("reader.move.cancel")} onPress={endMove} />
       <View style={styles.texts}>
-        <Text variant="label" aria-live="polite">
+        <Text variant="label" aria-live="polite" maxFontSizeMultiplier={1.3}>
           {t(`reader.move.${item.kind}`)}
         </Text>
-        <Text variant="secondary" numberOfLines={1}>
+        <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {item.label || item.body || item.anchorText}
         </Text>
       </View>
       <Button
         isCompact
+        maxFontSizeMultiplier={1.3}
         label={t("reader.move.confirm")}
         disabled={item.kind === "highlight" && !range}
         isLoading={isLoading}

@@ -4,11 +4,24 @@ import { StyleSheet, View } from "react-native";
 
 import { DocumentView } from "@/components/reader/DocumentView";
 import { UnavailableDocument } from "@/components/reader/UnavailableDocument";
-import { ErrorState, Header, ScreenContent, Skeleton } from "@/components/ui";
+import { Card, ErrorState, Header, ScreenContent, Skeleton } from "@/components/ui";
 import { t } from "@/i18n";
 import { useGetDocumentQuery } from "@/store/library.store";
 import { useOpenDocumentQuery } from "@/store/reading.store";
-import { useTheme } from "@/theme";
+import { spacing, useTheme } from "@/theme";
+
+const SKELETON_LINE_WIDTHS = ["100%", "92%", "96%", "60%", "100%", "88%", "72%"];
+
+function PageSkeleton() {
+  return (
+    <Card accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+      <Skeleton width="50%" height={20} />
+      {SKELETON_LINE_WIDTHS.map((width, index) => (
+        <Skeleton key={index} width={width} />
+      ))}
+    </Card>
+  );
+}
 
 function RequestedDocument({ request, frame, onOpenRevision }) {
   const { documentId, revisionId } = request;
@@ -36,11 +49,7 @@ function RequestedDocument({ request, frame, onOpenRevision }) {
   function renderState() {
     if (isError) return <ErrorState onRetry={refetch} />;
     if (opened === undefined || document === undefined) {
-      return (
-        <View accessible role="progressbar" aria-label={t("common.loading")}>
-          <Skeleton width="100%" height={480} />
-        </View>
-      );
+      return <PageSkeleton />;
     }
     return (
       <UnavailableDocument
@@ -77,4 +86,5 @@ export function ReaderPane({ request: initialRequest, frame }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  skeleton: { flexGrow: 1, padding: spacing.xl, gap: spacing.lg },
 });

@@ -33,6 +33,11 @@ export function OutboxRow({ item, syncSummary }) {
   const title = t(item.description.key, item.description.values);
   return (
     <Row title={title} subtitle={formatDateTime(item.createdAt)}>
+      {item.description.excerpt ? (
+        <Text variant="compact" numberOfLines={2}>
+          {item.description.excerpt}
+        </Text>
+      ) : null}
       <View style={styles.state}>
         <Badge label={t(`sync.itemStates.${item.state}`)} {...STATE_STYLES[item.state]} />
         <Text variant="secondary">{describeReason(item, syncSummary)}</Text>

@@ -35,7 +35,7 @@ export function SyncBadge() {
 const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: "36%",
+    maxWidth: "42%",
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: spacing.xs,

@@ -41,7 +41,7 @@ export function Button({
   return (
     <View style={[styles.container, style]}>
       {disabledReason ? (
-        <Text variant="secondary" align="center" aria-live="polite">
+        <Text variant="secondary" align="center" aria-live="polite" maxFontSizeMultiplier={1.5}>
           {disabledReason}
         </Text>
       ) : null}

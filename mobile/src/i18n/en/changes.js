@@ -33,7 +33,7 @@ export default {
   empty: {
     first: {
       title: "Nothing to compare",
-      hint: "This is the first revision of this document.",
+      hint: "Crewbinder has no earlier revision of this document.",
     },
     notCompared: {
       title: "The changes are not listed yet",

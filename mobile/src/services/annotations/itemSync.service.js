@@ -74,6 +74,7 @@ function dispatchItemMutation(context, transaction, item, payload) {
     description: {
       key: `annotations.outbox.${change}.${item.kind}`,
       values: { label: item.label },
+      excerpt: item.kind === "tab" ? undefined : item.body || item.anchorText,
     },
     payload,
   });
