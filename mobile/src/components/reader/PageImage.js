@@ -70,6 +70,7 @@ export function PageImage({ pageInfo, text, isHighContrast, children }) {
             key={uri}
             testID={`page-image-${page}`}
             source={{ uri }}
+            accessibilityLabel=""
             // With "fill", Android would decode the full image whatever the size of the view.
             contentFit="contain"
             cachePolicy="none"

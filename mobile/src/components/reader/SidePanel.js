@@ -36,7 +36,12 @@ export function SidePanel({ side, isDocked, header, onClose, children }) {
     paddingRight: isLeft ? 0 : insets.right,
   };
   return (
-    <Overlay isVisible onClose={onClose} style={{ alignItems: isLeft ? "flex-start" : "flex-end" }}>
+    <Overlay
+      isVisible
+      label={t(isLeft ? "reader.panels" : "reader.notes.title")}
+      onClose={onClose}
+      style={{ alignItems: isLeft ? "flex-start" : "flex-end" }}
+    >
       <Animated.View
         entering={(isLeft ? SlideInLeft : SlideInRight).duration(SLIDE_DURATION_MS)}
         style={[styles.drawer, surface, safeArea]}

@@ -22,6 +22,7 @@ export function BottomSheet({ isVisible, onClose, title, isScrollable = true, ch
   return (
     <Overlay
       isVisible={isVisible}
+      label={title}
       onClose={onClose}
       style={isTablet ? styles.centered : styles.bottomAligned}
     >

@@ -6,11 +6,17 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Overlay } from "@/components/ui/Overlay";
 import { Text } from "@/components/ui/Text";
+import { t } from "@/i18n";
 import { radii, spacing } from "@/theme";
 
 export function Dialog({ isVisible, onClose, title, message, actions, children }) {
   return (
-    <Overlay isVisible={isVisible} onClose={onClose} style={styles.overlay}>
+    <Overlay
+      isVisible={isVisible}
+      label={t("common.question")}
+      onClose={onClose}
+      style={styles.overlay}
+    >
       <Card role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>

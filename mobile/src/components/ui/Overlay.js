@@ -50,6 +50,7 @@ function ModalOverlay(layer) {
   const hasWindowFocus = useDebouncedValue(isShown, WINDOW_FOCUS_DELAY_MS);
   return (
     <Modal
+      aria-label={(upperLayer ?? layer).label}
       onShow={() => setIsShown(true)}
       onRequestClose={(upperLayer ?? layer).onClose}
       animationType={isMotionReduced ? "none" : "fade"}
@@ -81,6 +82,7 @@ function NestedOverlay({ setUpperLayer, layer }) {
   return null;
 }
 
+/** `label` names the overlay for screen readers. */
 export function Overlay({ isVisible, ...layer }) {
   const setUpperLayer = useContext(SetUpperLayerContext);
   if (!isVisible) return null;

@@ -9,6 +9,7 @@ export default {
   dismiss: "Dismiss",
   done: "Done",
   loading: "Loading",
+  question: "Question",
   retry: "Retry",
   save: "Save",
   loadFailed: "This could not be loaded",
