@@ -32,9 +32,12 @@ class DraftEditorView(CrewView, ConsoleThemeMixin, TemplateView):
     def get(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
         report = self.find_report()
         if report is None:
-            report_type = request.GET.get("type", ReportType.SAFETY)
-            form = DraftForm(initial={"type": report_type, "crew_role": self.user.crew_role})
-            return self.render_form(form, base_version=0)
+            initial = {
+                "type": request.GET.get("type", ReportType.SAFETY),
+                "event_at": timezone.now(),
+                "crew_role": self.user.crew_role,
+            }
+            return self.render_form(DraftForm(initial=initial), base_version=0)
         if report.is_editable:
             form = DraftForm(initial=report.get_content())
             return self.render_form(form, base_version=report.version)

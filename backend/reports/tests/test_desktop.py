@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.test import Client
+from django.utils import timezone
 
 from accounts.models import User
 from accounts.services.passwords import set_password
@@ -51,6 +52,15 @@ def test_sign_in_does_not_write_last_login(user):
 
 def test_sign_in_does_not_open_the_console(administrator):
     assert sign_in(administrator).get("/console/").status_code == 302
+
+
+def test_new_draft_starts_at_the_current_minute(desktop_client, time_machine):
+    now = timezone.now()
+    time_machine.move_to(now, tick=False)
+
+    response = desktop_client.get("/drafts/new/", follow=True)
+
+    assert f'value="{now:%Y-%m-%dT%H:%M}"' in response.text
 
 
 def test_sign_out_ends_the_session(desktop_client):

@@ -171,6 +171,7 @@
   cursor: pointer;
   display: flex;
   gap: 16px;
+  margin-bottom: 20px;
   padding: 12px 16px;
 }
 .emergency-option:has(:checked) {

@@ -43,15 +43,6 @@
                 {% include "unfold/helpers/field.html" with field=form.location %}
             </div>
             {% include "unfold/helpers/field.html" with field=form.narrative %}
-            <div class="field-pair">
-                {% include "unfold/helpers/field.html" with field=form.duty_hours_text %}
-                {% include "unfold/helpers/field.html" with field=form.trip_number %}
-            </div>
-            {% include "reports/desktop/chips.html" with field=form.weather_category %}
-            {% include "reports/desktop/chips.html" with field=form.flight_role %}
-            {% include "reports/desktop/chips.html" with field=form.crew_role %}
-            {% include "reports/desktop/photos.html" %}
-
             <label class="emergency-option">
                 {{ form.emergency }}
                 <span>
@@ -60,6 +51,14 @@
                     {% with phone=view.user.organization.duty_phone %}{% if phone %}If it cannot wait, call <span class="whitespace-nowrap">{{ phone }}</span>.{% endif %}{% endwith %}
                 </span>
             </label>
+            <div class="field-pair">
+                {% include "unfold/helpers/field.html" with field=form.duty_hours_text %}
+                {% include "unfold/helpers/field.html" with field=form.trip_number %}
+            </div>
+            {% include "reports/desktop/chips.html" with field=form.weather_category %}
+            {% include "reports/desktop/chips.html" with field=form.flight_role %}
+            {% include "reports/desktop/chips.html" with field=form.crew_role %}
+            {% include "reports/desktop/photos.html" %}
         {% endcomponent %}
 
         {% if not conflict %}
