@@ -29,14 +29,14 @@ export default function SettingsScreen() {
       <ScreenContent maxWidth={TABLET_CONTENT_WIDTH}>
         <TabletColumns>
           <>
+            <SectionHeader title={t("settings.account")} />
+            <AccountSection />
             <DisplaySection />
             <NotificationsSection />
             <DownloadsSection />
           </>
           <>
             <StorageSection />
-            <SectionHeader title={t("settings.account")} />
-            <AccountSection />
             {isDemo ? (
               <ExitDemoButton variant="secondary" icon="log-out-outline" />
             ) : (

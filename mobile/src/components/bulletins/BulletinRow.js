@@ -1,15 +1,19 @@
 // One bulletin of the list, with its level, unread state and acknowledgement state.
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AcknowledgementBadge } from "@/components/acknowledgements/AcknowledgementBadge";
 import { HAZARD_LEVELS } from "@/components/content/hazardLevels";
 import { Badge, BadgeGroup, Row } from "@/components/ui";
 import { t } from "@/i18n";
-import { useTheme } from "@/theme";
+import { spacing, typography, useTheme } from "@/theme";
 import { formatTimeAgo, joinDetails } from "@/utils/format";
+
+const DOT_SIZE = 8;
 
 export function BulletinRow({ bulletin, now, isSelected, onPress }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const dotTop = spacing.md + (typography.rowTitle.lineHeight * fontScale - DOT_SIZE) / 2;
   const isUnread = !bulletin.readAt;
   return (
     <View>
@@ -31,7 +35,9 @@ export function BulletinRow({ bulletin, now, isSelected, onPress }) {
           <AcknowledgementBadge target={bulletin} />
         </BadgeGroup>
       </Row>
-      {isUnread && <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />}
+      {isUnread && (
+        <View style={[styles.unreadDot, { top: dotTop, backgroundColor: colors.primary }]} />
+      )}
     </View>
   );
 }
@@ -40,11 +46,10 @@ const styles = StyleSheet.create({
   row: { paddingLeft: 26 },
   unreadDot: {
     position: "absolute",
-    top: 18,
     left: 10,
-    width: 8,
-    height: 8,
-    borderRadius: 4,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE / 2,
     pointerEvents: "none",
   },
 });

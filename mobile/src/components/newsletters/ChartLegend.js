@@ -5,12 +5,12 @@ import Svg, { Line } from "react-native-svg";
 import { SERIES_STYLES } from "@/components/newsletters/seriesStyles";
 import { Text } from "@/components/ui";
 import { spacing, useTheme } from "@/theme";
-import { formatDate } from "@/utils/format";
+import { formatDate, joinDetails } from "@/utils/format";
 import { formatValue } from "@/utils/newsletters/charts";
 
 const SAMPLE_WIDTH = 24;
 
-export function ChartLegend({ series }) {
+export function ChartLegend({ title, series }) {
   const { accents } = useTheme();
   return series.map(({ id, name, points }, index) => {
     const { accent, dashes } = SERIES_STYLES[index];
@@ -27,10 +27,9 @@ export function ChartLegend({ series }) {
             strokeDasharray={dashes}
           />
         </Svg>
-        <Text variant="secondary" color="text" style={styles.name}>
-          {name}
+        <Text variant="secondary" style={styles.name}>
+          {joinDetails(name !== title && name, formatDate(date))}
         </Text>
-        <Text variant="secondary">{formatDate(date)}</Text>
         <Text variant="rowTitle" accent={accent}>
           {formatValue(value)}
         </Text>
@@ -40,6 +39,6 @@ export function ChartLegend({ series }) {
 }
 
 const styles = StyleSheet.create({
-  entry: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
-  name: { flex: 1, minWidth: 100 },
+  entry: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
+  name: { flex: 1 },
 });

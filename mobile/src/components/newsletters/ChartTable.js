@@ -26,7 +26,7 @@ function TableRow({ cells, label, isHeader = false }) {
           variant={isHeader ? "label" : "compact"}
           color={isHeader || index === 0 ? "textSecondary" : "text"}
           align={index === 0 ? "left" : "right"}
-          style={styles.cell}
+          style={[styles.cell, index === 0 && cells.length === 2 && styles.wideCell]}
         >
           {text}
         </Text>
@@ -67,5 +67,6 @@ export function ChartTable({ title, series, width }) {
 const styles = StyleSheet.create({
   table: { marginTop: spacing.sm },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs, paddingVertical: 7 },
+  wideCell: { flex: 1.2 },
   cell: { flex: 1, fontVariant: ["tabular-nums"] },
 });

@@ -12,8 +12,17 @@ import { spacing } from "@/theme";
 import { formatDate } from "@/utils/format";
 import { formatMetric, groupSeriesIntoCharts } from "@/utils/newsletters/charts";
 
+const MIN_TILE_WIDTH = 130;
+const FIGURE_CHARACTER_WIDTH = 13;
+
 export function describeIssue({ subtitle, publishedAt }) {
   return subtitle || formatDate(publishedAt);
+}
+
+/** Wide enough that the longest value stays on one line. */
+function measureTileWidth(metrics) {
+  const characterCount = Math.max(...metrics.map((metric) => formatMetric(metric).length));
+  return Math.max(MIN_TILE_WIDTH, characterCount * FIGURE_CHARACTER_WIDTH + 2 * spacing.md);
 }
 
 export function NewsletterDetail({ newsletter, isTitleShown = false }) {
@@ -28,14 +37,14 @@ export function NewsletterDetail({ newsletter, isTitleShown = false }) {
     <ScreenContent>
       {isTitleShown && (
         <View>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant="figure">
             {newsletter.title}
           </Text>
           <Text color="textSecondary">{describeIssue(newsletter)}</Text>
         </View>
       )}
       {metrics.length > 0 && (
-        <Columns>
+        <Columns minWidth={measureTileWidth(metrics)}>
           {metrics.map((metric) => (
             <Tile
               key={metric.id}

@@ -53,7 +53,7 @@ export function TrendChart({ title, series }) {
             {width > 0 && (
               <LinePlot key={JSON.stringify([width, series])} series={series} width={width} />
             )}
-            <ChartLegend series={series} />
+            <ChartLegend title={title} series={series} />
           </View>
         )}
       </View>

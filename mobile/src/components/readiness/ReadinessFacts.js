@@ -3,14 +3,16 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { Card, Text } from "@/components/ui";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { t } from "@/i18n";
 import { selectAccount } from "@/store/account.store";
 import { spacing } from "@/theme";
 import { formatDateTime, joinDetails } from "@/utils/format";
 
 function Fact({ label, value }) {
+  const isNarrow = useIsNarrow();
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={!isNarrow && styles.fact}>
       <Text variant="secondary">{label}</Text>
       <Text variant="label">{value}</Text>
     </View>

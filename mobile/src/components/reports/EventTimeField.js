@@ -1,7 +1,7 @@
 // The event's date and time. It is chosen in UTC, with the device's local time beside it.
 import { startOfMinute } from "date-fns";
 import { useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Field, Icon, Text, Touchable } from "@/components/ui";
 import { useDeviceViews } from "@/hooks/useDeviceViews";
@@ -40,14 +40,14 @@ export function EventTimeField({ value, onChange, error }) {
         style={[styles.frame, { backgroundColor: colors.surface, borderColor }]}
       >
         <Icon name="time-outline" size={18} />
-        <Text color={value ? "text" : "textTertiary"} style={styles.value}>
-          {text}
-        </Text>
-        {value && (
-          <Text variant="secondary">
-            {t("reports.form.localTime", { time: formatLocalTime(value) })}
-          </Text>
-        )}
+        <View style={styles.texts}>
+          <Text color={value ? "text" : "textTertiary"}>{text}</Text>
+          {value && (
+            <Text variant="secondary">
+              {t("reports.form.localTime", { time: formatLocalTime(value) })}
+            </Text>
+          )}
+        </View>
       </Touchable>
       {isPicking && (
         <DateTimePicker
@@ -71,5 +71,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.input,
   },
-  value: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -4,15 +4,19 @@ import { useState } from "react";
 
 import { showErrorNotice } from "@/components/notices/showNotice";
 import { getTitle, ICON_BY_TYPE } from "@/components/reports/describeReport";
-import { BottomSheet, Button, CardList, Row } from "@/components/ui";
+import { BottomSheet, Button, CardList, IconSquare, Row, Touchable } from "@/components/ui";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { t } from "@/i18n";
 import { useCreateReportIdMutation } from "@/store/reports.store";
+import { MIN_TOUCH_SIZE } from "@/theme";
 import { REPORT_TYPES } from "@/utils/reports/content";
 
 export function NewReportButton() {
   const router = useRouter();
   const [createReportId] = useCreateReportIdMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useIsNarrow();
+  const openSheet = () => setIsSheetOpen(true);
 
   async function startReport(type) {
     setIsSheetOpen(false);
@@ -23,12 +27,13 @@ export function NewReportButton() {
 
   return (
     <>
-      <Button
-        isCompact
-        icon="add"
-        label={t("reports.newReport")}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      {isNarrow ? (
+        <Touchable aria-label={t("reports.newReport")} onPress={openSheet}>
+          <IconSquare icon="add" size={MIN_TOUCH_SIZE} />
+        </Touchable>
+      ) : (
+        <Button isCompact icon="add" label={t("reports.newReport")} onPress={openSheet} />
+      )}
       <BottomSheet
         isVisible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -6,7 +6,7 @@ import { EventTimeField } from "@/components/reports/EventTimeField";
 import { CardList, Chips, Columns, Field, FormTextField, SwitchRow } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { t } from "@/i18n";
-import { OPTIONS_BY_FIELD } from "@/utils/reports/content";
+import { OPTIONS_BY_FIELD, REPORT_TYPES } from "@/utils/reports/content";
 
 // Text passes through these errors while it is being typed, so they wait for the field's blur.
 const INCOMPLETE_TEXT_ERRORS = ["narrative_too_short", "duty_hours_format"];
@@ -55,6 +55,19 @@ function OptionField({ control, name }) {
   return (
     <Field label={label}>
       <Controller control={control} name={name} render={renderChips} />
+    </Field>
+  );
+}
+
+function TypeField({ editor: { form, content } }) {
+  const label = t("reports.fields.type");
+  const options = REPORT_TYPES.map((value) => ({ value, label: t(`reports.shortTypes.${value}`) }));
+  const renderChips = ({ field: { value, onChange } }) => (
+    <Chips accent="teal" label={label} options={options} value={value} onChange={onChange} />
+  );
+  return (
+    <Field label={label} hint={t(`reports.typeHints.${content.type}`)}>
+      <Controller control={form.control} name="type" render={renderChips} />
     </Field>
   );
 }
@@ -133,6 +146,7 @@ export function ContextFields({ editor }) {
       {Object.keys(OPTIONS_BY_FIELD).map((name) => (
         <OptionField key={name} control={editor.form.control} name={name} />
       ))}
+      <TypeField editor={editor} />
     </>
   );
 }

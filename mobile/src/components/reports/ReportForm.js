@@ -13,11 +13,14 @@ import { LeaveGuard } from "@/components/reports/LeaveGuard";
 import { PhotoField } from "@/components/reports/PhotoField";
 import { ContextFields, EventFields } from "@/components/reports/ReportFields";
 import { useDraftEditor } from "@/components/reports/useDraftEditor";
-import { Badge, Button, Columns, Footer, Header, Screen, ScreenContent } from "@/components/ui";
+import { Badge, Footer, Header, Screen, ScreenContent } from "@/components/ui";
+import { FooterActions } from "@/components/ui/FooterActions";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { t } from "@/i18n";
 import { selectSyncStatus } from "@/store/sync.store";
 import { spacing } from "@/theme";
+import { joinDetails } from "@/utils/format";
 
 const TWO_COLUMN_WIDTH = 1040;
 // In a shorter window, at normal text size, the header, footer and keyboard leave no room for a field.
@@ -34,6 +37,7 @@ function describeFirstError(errors) {
 
 export function ReportForm({ draft }) {
   const { isOnline } = useSelector(selectSyncStatus);
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const { height, fontScale } = useWindowDimensions();
@@ -44,14 +48,28 @@ export function ReportForm({ draft }) {
   const blockedReason = editor.photoRequest.isLoading
     ? t("reports.form.addingPhotos")
     : describeFirstError(editor.errors);
+  const offlineLabel = !isOnline && t("reports.form.offline");
+  const actions = [
+    { variant: "secondary", label: t("reports.form.saveDraft"), onPress: editor.save },
+    {
+      label: t("reports.form.submit"),
+      accessibilityHint: blockedReason,
+      disabled: Boolean(blockedReason),
+      isLoading: editor.isSubmitting,
+      onPress: editor.submit,
+    },
+  ];
   return (
     <Screen>
       <Header
         title={getTitle(content)}
-        subtitle={report ? describeState(report) : t("reports.form.notSaved")}
+        subtitle={joinDetails(
+          report ? describeState(report) : t("reports.form.notSaved"),
+          isNarrow && offlineLabel,
+        )}
         onBack={useGoBack()}
       >
-        {!isOnline && <Badge label={t("reports.form.offline")} icon="cloud-offline-outline" />}
+        {offlineLabel && !isNarrow && <Badge label={offlineLabel} icon="cloud-offline-outline" />}
         <DeleteDraftButton onDelete={editor.remove} />
       </Header>
       <FormBanner editor={editor} />
@@ -83,16 +101,7 @@ export function ReportForm({ draft }) {
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         <Footer hint={blockedReason}>
-          <Columns>
-            <Button variant="secondary" label={t("reports.form.saveDraft")} onPress={editor.save} />
-            <Button
-              label={t("reports.form.submit")}
-              accessibilityHint={blockedReason}
-              disabled={Boolean(blockedReason)}
-              isLoading={editor.isSubmitting}
-              onPress={editor.submit}
-            />
-          </Columns>
+          <FooterActions actions={actions} />
         </Footer>
       </KeyboardStickyView>
       <LeaveGuard autosave={autosave} />

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
 import { reportFailure } from "@/components/notices/reportFailure";
-import { ProgressBar, Row } from "@/components/ui";
+import { Icon, ProgressBar, Row } from "@/components/ui";
 import { t } from "@/i18n";
 import { selectAllDownloadProgress } from "@/store/downloads.store";
 import { useDownloadAllMutation, useListAssignedDownloadsQuery } from "@/store/storage.store";
@@ -54,6 +54,7 @@ export function DownloadAllRow() {
       {...rowProps}
       aria-label={rowProps.title}
       subtitle={t(isOnline ? "settings.missingSize" : "settings.missingSizeOffline", { size })}
+      trailing={<Icon name="download-outline" size={22} color="primary" />}
       onPress={() => reportFailure(downloadAll())}
     />
   );

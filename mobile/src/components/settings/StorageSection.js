@@ -9,6 +9,9 @@ import { useDownloadDocumentMutation, useGetLibraryQuery } from "@/store/library
 import { useGetStorageUsageQuery } from "@/store/storage.store";
 import { formatByteCount } from "@/utils/format";
 
+// A larger action would leave the title beside it no room.
+const MAX_ACTION_FONT_SCALE = 1.3;
+
 function DocumentStorageRow({ document, byteCount = 0 }) {
   const [downloadDocument] = useDownloadDocumentMutation();
   const isAbsent = document.isRemoved || (document.downloadState === "none" && byteCount === 0);
@@ -16,6 +19,7 @@ function DocumentStorageRow({ document, byteCount = 0 }) {
     <Button
       variant="link"
       label={t("library.download")}
+      maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
       aria-label={t("settings.downloadDocument", { title: document.title })}
       onPress={() => reportFailure(downloadDocument(document.id))}
     />
@@ -23,6 +27,7 @@ function DocumentStorageRow({ document, byteCount = 0 }) {
     <RemoveDocumentButton
       document={document}
       icon={null}
+      maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
       label={t("library.removeConfirm")}
       aria-label={t("library.removeDocument", { title: document.title })}
     />

@@ -28,11 +28,7 @@ function CourseFooter({ course }) {
   const { label, href } = getNextStep(course);
   return (
     <Footer>
-      {course.completedAt ? (
-        <CompletionReceipt course={course} />
-      ) : (
-        <Button label={label} onPress={() => router.push(href)} />
-      )}
+      <Button label={label} onPress={() => router.push(href)} />
     </Footer>
   );
 }
@@ -41,13 +37,14 @@ export function CourseDetail({ course }) {
   const router = useRouter();
   return (
     <>
-      <WithoutInsets bottom>
+      <WithoutInsets bottom={!course.completedAt}>
         <ScreenContent>
           <CourseBadges course={course} />
           <Text role="heading" variant="figure">
             {course.title}
           </Text>
           {course.description ? <Text color="textSecondary">{course.description}</Text> : null}
+          {course.completedAt && <CompletionReceipt course={course} />}
           <DownloadCourseButton course={course} />
           <SectionHeader title={t("training.lesson.heading")} detail={describeProgress(course)} />
           <CourseProgressBar course={course} />
@@ -60,7 +57,7 @@ export function CourseDetail({ course }) {
           <AttemptList attempts={course.attempts} />
         </ScreenContent>
       </WithoutInsets>
-      <CourseFooter course={course} />
+      {!course.completedAt && <CourseFooter course={course} />}
     </>
   );
 }

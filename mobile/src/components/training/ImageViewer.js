@@ -107,7 +107,12 @@ export function ImageViewer({ pictures, index, onChange, onClose }) {
             <View style={styles.controls}>
               {renderStepButton("previous", "chevron-back", index - 1)}
               <ScrollView style={styles.caption}>
-                <Text variant="compact" align="center" aria-live="polite">
+                <Text
+                  variant="compact"
+                  align="center"
+                  aria-live="polite"
+                  maxFontSizeMultiplier={1.4}
+                >
                   {pictures[index].caption}
                 </Text>
               </ScrollView>
@@ -124,5 +129,5 @@ const styles = StyleSheet.create({
   screen: { alignSelf: "stretch" },
   viewport: { flex: 1, overflow: "hidden" },
   controls: { flexDirection: "row", alignItems: "center" },
-  caption: { flex: 1, maxHeight: 110 },
+  caption: { flex: 1, maxHeight: 132 },
 });

@@ -6,15 +6,8 @@ import { CompletionReceipt } from "@/components/training/CompletionReceipt";
 import { getQuizHref } from "@/components/training/describeCourse";
 import { ScoreCard } from "@/components/training/ScoreCard";
 import { useCourse } from "@/components/training/useCourse";
-import {
-  Button,
-  Columns,
-  Footer,
-  ListDetail,
-  ScreenContent,
-  SectionHeader,
-  WithoutInsets,
-} from "@/components/ui";
+import { Footer, ListDetail, ScreenContent, SectionHeader, WithoutInsets } from "@/components/ui";
+import { FooterActions } from "@/components/ui/FooterActions";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { t } from "@/i18n";
@@ -25,6 +18,11 @@ export function QuizResult({ attempt }) {
   const isTablet = useIsTablet();
   const { course } = useCourse(attempt.courseId);
   const canRetry = Boolean(course) && !course.passed && !attempt.passed;
+  const doneAction = { label: t("common.done"), onPress: goBack };
+  const retryAction = {
+    label: t("training.quiz.retry"),
+    onPress: () => router.replace(getQuizHref(attempt.courseId)),
+  };
   const review = (
     <>
       <SectionHeader title={t("training.result.review")} />
@@ -46,19 +44,9 @@ export function QuizResult({ attempt }) {
         />
       </WithoutInsets>
       <Footer>
-        <Columns>
-          <Button
-            variant={canRetry ? "secondary" : "primary"}
-            label={t("common.done")}
-            onPress={goBack}
-          />
-          {canRetry && (
-            <Button
-              label={t("training.quiz.retry")}
-              onPress={() => router.replace(getQuizHref(course.id))}
-            />
-          )}
-        </Columns>
+        <FooterActions
+          actions={canRetry ? [{ ...doneAction, variant: "secondary" }, retryAction] : [doneAction]}
+        />
       </Footer>
     </>
   );

@@ -81,6 +81,7 @@ export function SlidePlayer({ course, lesson, onFinished, onClose }) {
         finishLabel={t("training.lesson.finish")}
         disabledReason={getDisabledReason()}
         isFinishing={isFinishing}
+        isEndShown={slide.id in answerBySlideId}
         onChange={showSlide}
         onFinish={finishLesson}
       >

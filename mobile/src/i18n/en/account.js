@@ -62,7 +62,7 @@ export default {
     captain: "Captain",
     first_officer: "First officer",
     cabin: "Cabin crew",
-    dispatch: "Dispatch",
+    dispatch: "Dispatcher",
     other: "Crew",
   },
 };

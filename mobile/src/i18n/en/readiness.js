@@ -19,7 +19,7 @@ export default {
   lastContact: "Server last reached",
   noContact: "Not yet",
   staleHint: "Your company may have published a revision since. Go online and check.",
-  shownAt: "Shown at",
+  shownAt: "Time now",
   crewMember: "Crew member",
   inForce: "Revisions in force",
   future: "Taking effect later",

@@ -3,6 +3,7 @@ export default {
   newReport: "New report",
   chooseType: "What do you want to report?",
   types: { safety: "Safety report", hazard: "Hazard report", confidential: "Confidential report" },
+  shortTypes: { safety: "Safety", hazard: "Hazard", confidential: "Confidential" },
   typeHints: {
     safety: "Something happened that affected safety, or could have.",
     hazard: "A condition that could lead to an incident.",
@@ -72,7 +73,7 @@ export default {
     captain: "Captain",
     first_officer: "First officer",
     cabin: "Cabin crew",
-    dispatch: "Dispatch",
+    dispatch: "Dispatcher",
     other: "Other",
     true: "Yes",
     false: "No",
@@ -228,7 +229,7 @@ export default {
 
   outbox: {
     report: "Report draft",
-    submission: "Submitted report",
+    submission: "Report to the Safety Department",
     reportDeletion: "Deletion of a report draft",
     reportPhoto: "Report photo",
     reportPhotoRemoval: "Removal of a report photo",

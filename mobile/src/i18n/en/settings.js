@@ -12,7 +12,7 @@ export default {
   missingSize: "%{size} to download",
   missingSizeOffline: "%{size} to download when you are online",
   wifiOnly: "Wi-Fi only",
-  wifiOnlyHint: "Automatic downloads wait for Wi-Fi",
+  wifiOnlyHint: "No automatic downloads on mobile data",
   readinessHint: "Verify your manuals before a trip",
   storage: "Storage",
   storageUsed: "%{size} used",
@@ -22,7 +22,8 @@ export default {
   version: "Crewbinder %{version}",
   signOut: "Sign out",
   signOutQuestion: "Sign out of this device?",
-  signOutRemovesData: "Your downloaded manuals will be removed from this device.",
+  signOutRemovesData:
+    "Your downloaded manuals will be removed from this device. Your notes and reports stay in your account.",
   signOutUnsent: { one: "1 item is not sent yet", other: "%{count} items are not sent yet" },
   signOutUnsentHint:
     "Unsent items stay on this device, and reach your company only after you sign in here again.",

@@ -36,7 +36,7 @@ export default {
     finish: "Finish lesson",
     finished: "Lesson %{number} done",
     answerFirst: "Answer the question to go on",
-    videoFirst: "This lesson's video needs a connection. You can finish once you are online",
+    videoFirst: "Go online to watch this lesson's video, then finish",
     mediaFirst: "You can finish once this lesson's pictures and video are on the device",
     missing: "This lesson is not available",
     missingHint: "The course has changed, or is no longer assigned to you.",
@@ -96,7 +96,7 @@ export default {
     failed: "Not passed",
     summary: "%{correctCount} of %{count} correct",
     otherDevice: "taken on another device",
-    retryHint: "Try again as often as you need. Each try draws its questions again.",
+    retryHint: "Try again as often as you need. The questions are drawn anew each time.",
     earlierPass: "Your earlier pass still stands.",
     lessonsLeft: {
       one: "Finish 1 more lesson to complete the course.",
