@@ -57,6 +57,7 @@ function createPlatformProject(platform) {
 module.exports = {
   // The default leaves a core idle, which on two cores is half of them.
   maxWorkers: "100%",
+  testSequencer: "<rootDir>/test/setup/WarmUpSequencer.js",
   testTimeout: 120_000,
   projects: [
     {

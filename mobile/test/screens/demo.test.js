@@ -12,6 +12,8 @@ async function renderDemo(options) {
   await renderApp(device, options);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test("Try demo opens a ready Home under the banner, offline", async () => {
   const device = await createTestDevice();
   await device.setOnline(false);
@@ -24,6 +26,7 @@ test("Try demo opens a ready Home under the banner, offline", async () => {
 });
 
 test("a demo that cannot open says so", async () => {
+  jest.spyOn(console, "error").mockImplementation();
   const device = await createTestDevice();
   device.adapters.demoContent = { readRecording: () => Promise.reject(new Error("unreadable")) };
   await renderApp(device);

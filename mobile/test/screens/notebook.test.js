@@ -4,6 +4,8 @@ import { createAnnotatedManual } from "@test/factories/annotations";
 import { getRouteParams, renderApp, setWindowSize, TABLET_WINDOW } from "@test/renderApp";
 import { createSignedInDevice } from "@test/testDevice";
 
+import { waitForTextRemoval } from "./support";
+
 const COVER = "Quick reference handbook for the flight crew.";
 const ENGINE_FIRE = "ENGINE FIRE\nThrust lever IDLE\nAirspeed Maximum 250 kt\nTransponder TA ONLY";
 
@@ -24,8 +26,6 @@ async function renderNotebook(options) {
 function pressButton(name, index = 0) {
   fireEvent.press(screen.getAllByRole("button", { name })[index]);
 }
-
-const waitUntilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
 describe("Notebook", () => {
   test("explains how to make the first highlight", async () => {
@@ -73,7 +73,7 @@ describe("Notebook", () => {
   test("Undo brings back a deleted entry", async () => {
     await renderNotebook();
     pressButton("Delete");
-    await waitUntilGone("Set it early");
+    await waitForTextRemoval("Set it early");
 
     fireEvent.press(await screen.findByRole("button", { name: "Undo" }));
 
@@ -85,7 +85,7 @@ describe("Notebook", () => {
 
     fireEvent.changeText(screen.getByRole("searchbox"), "decoll");
 
-    await waitUntilGone("Set it early");
+    await waitForTextRemoval("Set it early");
     expect(screen.getByText("Décollage briefing")).toBeOnTheScreen();
   });
 
@@ -97,7 +97,7 @@ describe("Notebook", () => {
 
     fireEvent.press(screen.getByRole(role, { name }));
 
-    await waitUntilGone("Set it early");
+    await waitForTextRemoval("Set it early");
     expect(screen.getByText("Décollage briefing")).toBeOnTheScreen();
   });
 });

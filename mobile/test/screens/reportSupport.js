@@ -1,6 +1,5 @@
 // Steps that the report screens' tests share.
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { renderApp } from "@test/renderApp";
 
@@ -8,11 +7,6 @@ import { pressControl } from "./support";
 
 export const typeText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
-
-export function changeAppState(state) {
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  return act(async () => listeners.forEach((listener) => listener(state)));
-}
 
 export async function openNewReport(device, type = "Hazard report") {
   await renderApp(device, { path: "/reports" });

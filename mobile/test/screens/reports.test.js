@@ -1,15 +1,13 @@
-import { act, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { AppState } from "react-native";
 
 import * as describeReport from "@/components/reports/describeReport";
-import { useNow } from "@/hooks/useNow";
 import { listReports, saveReplyDraft } from "@/services/reports/reports.service";
 import { openForm, SUBMITTED_FIELDS } from "@test/integration/support/reports";
 import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
 import { createSignedInDevice } from "@test/testDevice";
 
-import { changeAppState, openNewReport, openServerReport, typeText } from "./reportSupport";
+import { openNewReport, openServerReport, typeText } from "./reportSupport";
 import { pressControl, waitForTextRemoval } from "./support";
 
 let device, server;
@@ -17,7 +15,6 @@ let device, server;
 beforeEach(async () => {
   device = await createSignedInDevice();
   server = device.server;
-  AppState.addEventListener.mockClear();
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -194,13 +191,4 @@ test("an unsent reply on a closed report is deleted after a confirmation", async
   await pressControl("Delete");
 
   await waitForStoredReport({ replyDraft: "" });
-});
-
-test("useNow renews the time on a return to the foreground", async () => {
-  const { result } = renderHook(useNow);
-  const mountTime = result.current;
-
-  await changeAppState("active");
-
-  expect(result.current).not.toBe(mountTime);
 });

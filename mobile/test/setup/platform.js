@@ -17,3 +17,9 @@ jest.mock(
 jest.mock("expo-video/build/NativeVideoModule", () => ({
   VideoPlayer: require("../standIns/FakeVideoPlayer").FakeVideoPlayer,
 }));
+// A notice hides after a few seconds, which a slow machine can spend before the test looks for it.
+jest.mock("react-native-flash-message", () => {
+  const library = jest.requireActual("react-native-flash-message");
+  const showMessage = (message) => library.showMessage({ ...message, autoHide: false });
+  return { ...library, __esModule: true, showMessage };
+});
