@@ -35,6 +35,19 @@ describe("revisions", () => {
     expect(await screen.findByText("Rev 15 · effective 1 Feb 2026")).toBeOnTheScreen();
   });
 
+  test("an open revision that is withdrawn is not called superseded by an earlier one", async () => {
+    const library = await createDeviceWithDocument(QRH);
+    const { device, document } = library;
+    const { id } = device.server.publishRevision(document, { effectiveDate: "2026-02-01" });
+    await device.sync();
+    await renderReader(library);
+
+    device.server.withdrawRevision(document, id);
+    await device.sync();
+
+    expect(await screen.findByText(/^This revision was withdrawn/)).toBeOnTheScreen();
+  });
+
   test("a future revision is labelled as not yet in force", async () => {
     const library = await createDeviceWithDocument(QRH);
     const { device, document } = library;

@@ -5,6 +5,13 @@ import { Banner } from "@/components/ui";
 import { t } from "@/i18n";
 import { useGetDocumentQuery } from "@/store/library.store";
 
+/** `revision` is undefined once the library no longer lists it. */
+function describeState(revision, currentRevision) {
+  if (!revision) return t("revisions.withdrawn");
+  if (revision.isFuture) return t("reader.revision.future");
+  return t("reader.revision.superseded", { version: currentRevision.version });
+}
+
 export function RevisionBanner({ onOpenRevision }) {
   const { document: openedDocument, revision: openedRevision } = useReader();
   const { data: document = openedDocument } = useGetDocumentQuery(openedDocument.id);
@@ -17,14 +24,11 @@ export function RevisionBanner({ onOpenRevision }) {
 
   const { currentRevision } = document;
   const canSwitch = currentRevision.isInForce && currentRevision.isReadable;
-  const message = revision?.isFuture
-    ? t("reader.revision.future")
-    : t("reader.revision.superseded", { version: currentRevision.version });
   return (
     <Banner
       accent="amber"
       icon={revision?.isFuture ? "calendar" : "warning"}
-      message={message}
+      message={describeState(revision, currentRevision)}
       actionLabel={canSwitch && t("reader.revision.open", { version: currentRevision.version })}
       onAction={() => onOpenRevision(currentRevision.id)}
     />

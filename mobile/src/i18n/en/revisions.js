@@ -18,6 +18,7 @@ export default {
   downloadFirst: "This revision must download before you can open it",
   awaitsAcknowledgement: "Rev %{version} awaits your acknowledgement",
   review: "Review",
+  withdrawn: "This revision was withdrawn. Do not use it",
   missing: "This revision is not available",
   missingHint: "Its document is no longer assigned to you.",
 };
