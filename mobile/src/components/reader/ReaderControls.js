@@ -3,6 +3,7 @@ import { useRouter } from "expo-router";
 import { useWindowDimensions } from "react-native";
 import { useDispatch } from "react-redux";
 
+import { reportFailure } from "@/components/notices/reportFailure";
 import { PageIndicator } from "@/components/reader/PageIndicator";
 import { ReaderBar } from "@/components/reader/ReaderBar";
 import { useReader } from "@/components/reader/ReaderContext";
@@ -48,7 +49,7 @@ function DisplayButtons({ display }) {
         role="switch"
         aria-checked={isHighContrast}
         label={t("reader.display.highContrast")}
-        onPress={() => dispatch(updateSettings({ isHighContrast: !isHighContrast }))}
+        onPress={() => reportFailure(dispatch(updateSettings({ isHighContrast: !isHighContrast })))}
       />
     </>
   );

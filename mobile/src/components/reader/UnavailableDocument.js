@@ -3,6 +3,7 @@ import { useRouter } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
+import { reportFailure } from "@/components/notices/reportFailure";
 import { EmptyState, ProgressBar } from "@/components/ui";
 import { t } from "@/i18n";
 import { selectDownloadProgress } from "@/store/downloads.store";
@@ -69,7 +70,7 @@ export function UnavailableDocument({ document, revisionId, onOpenRevision }) {
       title={t("reader.unavailable.title")}
       hint={getDownloadHint(revision, isOnline)}
       actionLabel={isOnline && t("reader.unavailable.download")}
-      onAction={() => downloadDocument(document.id)}
+      onAction={() => reportFailure(downloadDocument(document.id))}
     />
   );
 }

@@ -1,11 +1,10 @@
 // A reply that will not be sent. Its text stays until the reporter deletes it.
 import { setStringAsync } from "expo-clipboard";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { reportFailure } from "@/components/notices/reportFailure";
-import { showNotice } from "@/components/notices/showNotice";
-import { Button, Card, Dialog, Text } from "@/components/ui";
+import { showErrorNotice, showNotice } from "@/components/notices/showNotice";
+import { Button, Card, ConfirmButton, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { useDiscardReplyMutation } from "@/store/reports.store";
 import { spacing, useTheme } from "@/theme";
@@ -14,17 +13,10 @@ import { spacing, useTheme } from "@/theme";
 export function UnsentReply({ reportId, messageId, body, isClosed, bubbleStyle }) {
   const { tint, border } = useTheme().accents.amber;
   const [discardReply] = useDiscardReplyMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = () => setIsConfirming(false);
 
   async function copyText() {
-    await setStringAsync(body);
-    showNotice(t("reports.thread.copied"));
-  }
-
-  function confirmDeletion() {
-    closeDialog();
-    reportFailure(discardReply({ reportId, messageId }));
+    if (await setStringAsync(body)) showNotice(t("reports.thread.copied"));
+    else showErrorNotice(t("reader.selection.copyFailed"));
   }
 
   return (
@@ -42,23 +34,15 @@ export function UnsentReply({ reportId, messageId, body, isClosed, bubbleStyle }
           label={t("reports.thread.copy")}
           onPress={copyText}
         />
-        <Button
-          variant="link"
+        <ConfirmButton
           icon="trash-outline"
           label={t("reports.thread.delete")}
-          onPress={() => setIsConfirming(true)}
+          question={t("reports.thread.deleteQuestion")}
+          hint={t("reports.thread.deleteHint")}
+          confirmLabel={t("common.delete")}
+          onConfirm={() => reportFailure(discardReply({ reportId, messageId }))}
         />
       </View>
-      <Dialog
-        isVisible={isConfirming}
-        onClose={closeDialog}
-        title={t("reports.thread.deleteQuestion")}
-        message={t("reports.thread.deleteHint")}
-        actions={[
-          { variant: "danger", label: t("common.delete"), onPress: confirmDeletion },
-          { variant: "secondary", label: t("common.cancel"), onPress: closeDialog },
-        ]}
-      />
     </View>
   );
 }

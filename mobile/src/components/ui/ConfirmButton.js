@@ -1,11 +1,22 @@
-// A button for a destructive action, which asks first. Other props go to the Button.
+// A button for a destructive action, which asks first. Other props go to `ButtonComponent`.
 import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Dialog } from "@/components/ui/Dialog";
 import { t } from "@/i18n";
 
-export function ConfirmButton({ question, hint, confirmLabel, onConfirm, ...props }) {
+function LinkButton(props) {
+  return <Button variant="link" {...props} />;
+}
+
+export function ConfirmButton({
+  question,
+  hint,
+  confirmLabel,
+  onConfirm,
+  ButtonComponent = LinkButton,
+  ...props
+}) {
   const [isConfirming, setIsConfirming] = useState(false);
   const closeDialog = () => setIsConfirming(false);
 
@@ -16,7 +27,7 @@ export function ConfirmButton({ question, hint, confirmLabel, onConfirm, ...prop
 
   return (
     <>
-      <Button variant="link" onPress={() => setIsConfirming(true)} {...props} />
+      <ButtonComponent onPress={() => setIsConfirming(true)} {...props} />
       <Dialog
         isVisible={isConfirming}
         onClose={closeDialog}
