@@ -34,7 +34,7 @@ const LAYER_ZONES = [
   ),
   defineZone(["src/store"], ["src/db", "src/api"], "The store reaches data through src/services."),
   defineZone(
-    ["src/utils", "src/config", "src/i18n", "src/adapters"],
+    ["src/utils", "src/i18n", "src/theme", "src/adapters"],
     LAYERS.flat(),
     "Shared modules and adapters cannot import a layer.",
   ),

@@ -13,7 +13,7 @@ import { AppProviders } from "@/components/root/AppProviders";
 
 import { addTeardown } from "./setup/teardown";
 
-export const PHONE_WINDOW = { width: 390, height: 844 };
+const PHONE_WINDOW = { width: 390, height: 844 };
 export const TABLET_WINDOW = { width: 1180, height: 820 };
 
 const routes = requireContext(join(__dirname, "../app"));

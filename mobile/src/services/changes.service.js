@@ -7,6 +7,7 @@ import { getOutline } from "@/db/manifest.repository";
 import { getProperty, setProperty } from "@/db/property.repository";
 import { loadRevisionText } from "@/services/anchoring/revisionText";
 import { findPassagePage } from "@/services/anchoring/textAnchor";
+import { removeUnusedFiles } from "@/services/download/removeUnusedFiles";
 import { isConnectionLost } from "@/services/download/trackedDownload.service";
 import {
   DownloadError,
@@ -20,7 +21,7 @@ const DIRECTORY = "changes";
 // The server replaces the middle of a long passage with this.
 const OMISSION_MARK = "[…]";
 
-/** @type {import("./sync/pull.service").Collection} */
+/** @type {import("@/services/sync/pull.service").Collection} */
 export const changeListsCollection = {
   name: "change-lists",
   tags: ["Changes"],
@@ -55,10 +56,8 @@ async function listRequiredLists(context) {
 }
 
 async function removeUnusedLists(context) {
-  const usedPaths = new Set((await listRequiredLists(context)).map(({ file }) => file.path));
-  for (const { path } of await context.files.durable.list(DIRECTORY)) {
-    if (!usedPaths.has(path)) await context.files.durable.remove(path);
-  }
+  const usedFiles = (await listRequiredLists(context)).map(({ file }) => file);
+  await removeUnusedFiles(context.files.durable, DIRECTORY, usedFiles);
 }
 
 async function downloadLists(context, signal, isSelected) {
@@ -80,10 +79,9 @@ async function downloadLists(context, signal, isSelected) {
   return isComplete;
 }
 
-/** @returns {import("./download/downloadWorker").DownloadJob} */
+/** @returns {import("@/services/download/downloadWorker").DownloadJob} */
 function createDownloadJob(isSelected) {
   return {
-    recover: removeUnusedLists,
     removeUnused: removeUnusedLists,
     download: (context, signal) => downloadLists(context, signal, isSelected),
   };

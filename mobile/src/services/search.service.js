@@ -15,7 +15,7 @@ import {
 import { getWordIndexAtOffset, listLineRanges } from "@/utils/text/pageWords";
 import { findSectionTitle } from "@/utils/text/sections";
 
-export const LIBRARY_RESULTS_PER_DOCUMENT = 3;
+const LIBRARY_RESULTS_PER_DOCUMENT = 3;
 export const RESULT_BATCH_SIZE = 20;
 
 /** Returns `{ revisionId, matchMode, pages, bestScore }` for each of `revisionIds` that matches. */

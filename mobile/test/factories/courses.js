@@ -10,7 +10,7 @@ const partsBySha256 = new Map();
 
 export const getMediaParts = (sha256) => partsBySha256.get(sha256);
 
-export function createMedia({ contentType = "image/png", byteCount = 600 } = {}) {
+function createMedia({ contentType = "image/png", byteCount = 600 } = {}) {
   const bytes = randomBytes(byteCount);
   const parts = Array.from({ length: Math.ceil(byteCount / PART_BYTE_COUNT) }, (_, index) =>
     bytes.subarray(index * PART_BYTE_COUNT, (index + 1) * PART_BYTE_COUNT),

@@ -1,6 +1,6 @@
 // A photoPicker whose next selection, permission and conversion a test sets.
 
-export const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
 export const createJpegBytes = (marker = 1) => Uint8Array.of(...JPEG_SIGNATURE, marker);
 

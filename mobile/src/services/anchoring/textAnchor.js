@@ -1,17 +1,16 @@
 // Creates an anchor from a span of one revision, and locates it in another. docs/text-matching.md
 // explains the rules.
-import { REVIEW_REASON } from "@/utils/annotationRules";
-
 import {
   CONTEXT_WORD_COUNT,
   createPattern,
   findContextCandidates,
   findTextCandidates,
   listDifferences,
-} from "./candidates";
-import { findEditedSpan } from "./findEditedSpan";
-import { hasNumberChanged } from "./numberCheck";
-import { splitWords } from "./words";
+} from "@/services/anchoring/candidates";
+import { findEditedSpan } from "@/services/anchoring/findEditedSpan";
+import { hasNumberChanged } from "@/services/anchoring/numberCheck";
+import { splitWords } from "@/services/anchoring/words";
+import { REVIEW_REASON } from "@/utils/annotationRules";
 
 // A match must close this fraction of the gap between its best rival and a perfect score.
 const MIN_LEAD = 0.2;

@@ -4,6 +4,7 @@
 import { ApiError, isRetryable } from "@/api/apiError";
 import { getAttachmentUrl } from "@/api/reports.api";
 import { getStoredReport, listStoredReports, storeReport } from "@/db/report.repository";
+import { removeUnusedFiles } from "@/services/download/removeUnusedFiles";
 import { DownloadError, downloadFile } from "@/services/download/transfer.service";
 import {
   deleteStoredPhoto,
@@ -91,10 +92,7 @@ async function listPhotos(database) {
 
 function removeUnusedPhotos({ database, files }) {
   return database.transaction(async (transaction) => {
-    const usedPaths = new Set((await listPhotos(transaction)).map(({ path }) => path));
-    for (const { path } of await files.durable.list(PHOTO_DIRECTORY)) {
-      if (!usedPaths.has(path)) await files.durable.remove(path);
-    }
+    await removeUnusedFiles(files.durable, PHOTO_DIRECTORY, await listPhotos(transaction));
   });
 }
 

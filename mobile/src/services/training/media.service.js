@@ -3,6 +3,7 @@
 
 import { getMediaPartUrl } from "@/api/training.api";
 import { getStoredCourse, listStoredCourses, setCourseDownloadState } from "@/db/course.repository";
+import { removeUnusedFiles } from "@/services/download/removeUnusedFiles";
 import { isConnectionLost, runTrackedDownload } from "@/services/download/trackedDownload.service";
 import {
   downloadFiles,
@@ -89,10 +90,7 @@ export async function removeUnusedMedia({ database, files }) {
     .filter(({ downloadState }) => downloadState !== "ready")
     .flatMap((course) => course.media.flatMap((media) => listPartFiles(course, media)));
   const usedFiles = [...courses.flatMap(listMediaFiles), ...partFiles];
-  const usedPaths = new Set(usedFiles.map(({ path }) => path));
-  for (const { path } of await files.durable.list(MEDIA_DIRECTORY)) {
-    if (!usedPaths.has(path)) await files.durable.remove(path);
-  }
+  await removeUnusedFiles(files.durable, MEDIA_DIRECTORY, usedFiles);
 }
 
 /** Hashes a part at a time, because a whole video does not fit in memory. */

@@ -90,17 +90,6 @@ function findPageAtOffset({ tops }, offset) {
   return low + 1;
 }
 
-/** Returns the location under a viewport point. */
-export function getLocationAtPoint(layout, view, point) {
-  const offset = (view.y + point.y) / view.pageWidth;
-  const page = findPageAtOffset(layout, offset);
-  return {
-    page,
-    left: (view.x + point.x) / view.pageWidth,
-    top: (offset - layout.tops[page - 1]) / layout.heights[page - 1],
-  };
-}
-
 /** Returns the first and last visible page, and the page that the user is reading. */
 export function getVisiblePages(layout, viewport, { pageWidth, y }) {
   const top = y / pageWidth;

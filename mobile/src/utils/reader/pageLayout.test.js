@@ -4,7 +4,6 @@ import {
   MAX_ZOOM,
   createPageLayout,
   denormalizeView,
-  getLocationAtPoint,
   getViewOfLocation,
   getVisiblePages,
   normalizeView,
@@ -20,6 +19,16 @@ const FITTED_VIEW = { pageWidth: PHONE.width, x: 0, y: 0 };
 
 const layout = createPageLayout(Array.from({ length: 2000 }, () => PORTRAIT));
 const viewOfPage40 = getViewOfLocation(layout, PHONE, FITTED_VIEW, { page: 40 });
+
+function getLocationAtPoint(view, point) {
+  const offset = (view.y + point.y) / view.pageWidth;
+  const pageIndex = layout.tops.findLastIndex((top) => top <= offset);
+  return {
+    page: pageIndex + 1,
+    left: (view.x + point.x) / view.pageWidth,
+    top: (offset - layout.tops[pageIndex]) / layout.heights[pageIndex],
+  };
+}
 
 function expectSameLocation(actual, expected) {
   expect(actual).toEqual({
@@ -54,7 +63,7 @@ test("getViewOfLocation scrolls to a location that the top of a zoomed page woul
   const location = { page: 7, left: 0.7, top: 0.8 };
   const view = getViewOfLocation(layout, PHONE, { pageWidth: 1200, x: 0, y: 0 }, location);
   const point = { x: PHONE.width / 3, y: PHONE.height / 3 };
-  expectSameLocation(getLocationAtPoint(layout, view, point), location);
+  expectSameLocation(getLocationAtPoint(view, point), location);
 });
 
 test("getVisiblePages spans only the pages in the viewport", () => {
@@ -69,10 +78,7 @@ test("scaleView moves the content under the start focal point to the end focal p
   const from = { x: 200, y: 300 };
   const to = { x: 170, y: 340 };
   const view = scaleView(layout.extent, PHONE, viewOfPage40, { scale: 2.5, from, to });
-  expectSameLocation(
-    getLocationAtPoint(layout, view, to),
-    getLocationAtPoint(layout, viewOfPage40, from),
-  );
+  expectSameLocation(getLocationAtPoint(view, to), getLocationAtPoint(viewOfPage40, from));
 });
 
 test("scaleView caps the zoom", () => {
@@ -95,10 +101,7 @@ test("resizeView keeps the location at the top of the viewport", () => {
   const origin = { x: 0, y: 0 };
   const rotatedView = resizeView(layout.extent, PHONE, ROTATED_PHONE, view);
   expect(rotatedView.pageWidth).toBe(ROTATED_PHONE.width);
-  expectSameLocation(
-    getLocationAtPoint(layout, rotatedView, origin),
-    getLocationAtPoint(layout, view, origin),
-  );
+  expectSameLocation(getLocationAtPoint(rotatedView, origin), getLocationAtPoint(view, origin));
 });
 
 test("denormalizeView restores the zoom and offset of a saved view", () => {

@@ -5,7 +5,7 @@ import { listReports } from "@/services/reports/reports.service";
 
 import { assertDevicesAgree, assertSameMembers, fetchItems } from "../assertions";
 
-export class ReportModel {
+class ReportModel {
   /** The narratives that no writer has seen and then replaced, deleted or chosen against. */
   texts = new Set();
   submittedTexts = new Set();
