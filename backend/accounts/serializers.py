@@ -1,6 +1,5 @@
 from rest_framework import serializers
 
-from accounts.assignments import AssignmentsSerializer
 from accounts.models import AccountStatus, Organization, User
 from core.api.serializers import CamelCaseModelSerializer, CamelCaseSerializer, FailFastListField
 
@@ -32,6 +31,13 @@ class OrganizationSerializer(CamelCaseModelSerializer):
         model = Organization
         fields = ["id", "name", "code", "duty_phone"]
         read_only_fields = fields
+
+
+class AssignmentsSerializer(CamelCaseSerializer):
+    document_ids = serializers.ListField(child=serializers.UUIDField())
+    bulletin_ids = serializers.ListField(child=serializers.UUIDField())
+    course_ids = serializers.ListField(child=serializers.UUIDField())
+    newsletter_ids = serializers.ListField(child=serializers.UUIDField())
 
 
 class AccountSerializer(CamelCaseSerializer):

@@ -18,7 +18,7 @@ from accounts.serializers import (
     SessionSerializer,
 )
 from accounts.services.devices import record_device_status, register_device, sign_out_device
-from core.api.views import DeviceView
+from core.api.views import DeviceView, validate_data
 
 
 def build_account(user: User, *, omit_ids: bool = False) -> dict[str, Any]:
@@ -33,9 +33,7 @@ class LoginView(APIView):
     @extend_schema(request=CredentialsSerializer, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
         """Sign a device in. Errors: 401 `invalid_credentials`, 403 `disabled`, 429 `locked_out`."""
-        serializer = CredentialsSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        credentials = serializer.validated_data
+        credentials = validate_data(CredentialsSerializer, request.data)
         device_name = credentials.pop("device_name")
         user = authenticate_user(request._request, **credentials)
         device = register_device(user=user, device_name=device_name)

@@ -1,5 +1,4 @@
 import math
-from typing import Any
 
 from rest_framework import serializers
 
@@ -12,7 +11,12 @@ from annotations.models import (
     Tab,
     TabColor,
 )
-from core.api.serializers import CamelCaseModelSerializer, CamelCaseSerializer, FailFastListField
+from core.api.serializers import (
+    CamelCaseModelSerializer,
+    CamelCaseSerializer,
+    FailFastListField,
+    create_text_field,
+)
 
 MAX_INTEGER = 2**31 - 1
 ITEM_FIELDS = (
@@ -25,10 +29,6 @@ ITEM_FIELDS = (
     "anchor_text",
     "anchor",
 )
-
-
-def create_text_field(**options: Any) -> serializers.CharField:
-    return serializers.CharField(allow_blank=True, trim_whitespace=False, **options)
 
 
 class WordRangeSerializer(CamelCaseSerializer):

@@ -23,7 +23,7 @@ def save_annotation(
 ) -> Annotation:
     """Store an annotation. If its body changed since `base_body`, keep both texts."""
     annotation, is_new = _lock_item(Annotation, user, item_id)
-    if _is_settled(annotation, mutation_id):
+    if _is_deleted_or_replayed(annotation, mutation_id):
         return annotation
     merged_body = body if is_new else merge_bodies(annotation.body, base_body, body)
     if len(merged_body) > MAX_BODY_LENGTH:
@@ -36,7 +36,7 @@ def save_annotation(
 @transaction.atomic
 def save_tab(*, user: User, item_id: UUID, mutation_id: UUID, **fields: Any) -> Tab:
     tab, _ = _lock_item(Tab, user, item_id)
-    if not _is_settled(tab, mutation_id):
+    if not _is_deleted_or_replayed(tab, mutation_id):
         _apply_mutation(tab, mutation_id, fields)
     return tab
 
@@ -68,7 +68,7 @@ def _lock_item(model: type[Item], user: User, item_id: UUID) -> tuple[Item, bool
     return item, is_new
 
 
-def _is_settled(item: AnchoredItem, mutation_id: UUID) -> bool:
+def _is_deleted_or_replayed(item: AnchoredItem, mutation_id: UUID) -> bool:
     return item.is_deleted or mutation_id in item.recent_mutation_ids
 
 

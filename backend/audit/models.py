@@ -2,11 +2,10 @@
 
 from typing import Any
 
-import pgtrigger
 from django.db import models
 from django.utils import timezone
 
-from core.models import OrganizationModel
+from core.models import APPEND_ONLY, OrganizationModel
 
 
 class AuditAction(models.TextChoices):
@@ -48,9 +47,7 @@ class AuditEntry(OrganizationModel):
         verbose_name_plural = "audit log entries"
         default_permissions = ["view"]
         indexes = [models.Index(fields=["organization", "-recorded_at"])]
-        triggers = [
-            pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete),
-        ]
+        triggers = [APPEND_ONLY]
 
     def __str__(self) -> str:
         return f"{self.get_action_display()}: {self.subject}"

@@ -2,12 +2,11 @@
 
 from typing import ClassVar
 
-import pgtrigger
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
-from core.models import UuidModel
+from core.models import APPEND_ONLY, UuidModel
 
 
 class TargetType(models.TextChoices):
@@ -31,9 +30,7 @@ class RecordEntry(models.Model):
 
     class Meta:
         abstract = True
-        triggers = [
-            pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete),
-        ]
+        triggers = [APPEND_ONLY]
 
 
 class AssignmentEvent(RecordEntry):

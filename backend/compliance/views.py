@@ -1,26 +1,15 @@
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.models import User
-from compliance.models import ACKNOWLEDGEABLE_TYPES, Acknowledgement
+from compliance.models import Acknowledgement
 from compliance.selectors import list_acknowledgements
+from compliance.serializers import AcknowledgementSerializer
 from compliance.services import acknowledge_target
-from core.api.serializers import CamelCaseSerializer, FailFastListField
 from core.api.views import CollectionView
 from core.row_hashes import RowHashes, hash_fields
-
-
-class AcknowledgementSerializer(CamelCaseSerializer):
-    id = serializers.UUIDField()
-    target_type = serializers.ChoiceField(ACKNOWLEDGEABLE_TYPES)
-    target_id = serializers.UUIDField()
-    acked_at = serializers.DateTimeField(help_text="The device's time when the user acknowledged.")
-    synced_at = serializers.DateTimeField(read_only=True, help_text="The server's receipt time.")
-    content_hash = serializers.CharField(read_only=True)
-    checked_item_ids = FailFastListField(child=serializers.UUIDField(), default=list)
 
 
 class AcknowledgementsView(CollectionView):

@@ -67,9 +67,8 @@ class TextIndexView(RevisionFileView):
     )
     def get(self, request: Request, revision_id: UUID) -> StreamingHttpResponse:
         """Return the words, boxes and links of one text range."""
-        query = TextIndexQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        key = files.get_text_index_key(revision_id, query.validated_data["first_page"])
+        query = self.validate_query(TextIndexQuerySerializer)
+        key = files.get_text_index_key(revision_id, query["first_page"])
         return self.stream_file(revision_id, key, "application/json")
 
 

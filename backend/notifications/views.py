@@ -1,15 +1,10 @@
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from core.api.serializers import CamelCaseSerializer
 from core.api.views import DeviceView
+from notifications.serializers import PushTokenSerializer
 from notifications.services import save_push_token
-
-
-class PushTokenSerializer(CamelCaseSerializer):
-    push_token = serializers.CharField(max_length=200)
 
 
 class PushTokenView(DeviceView):

@@ -3,13 +3,12 @@
 from decimal import Decimal
 from typing import Any, ClassVar
 
-import pgtrigger
 from django.core.exceptions import ValidationError
 from django.db import models
 from django.utils import timezone
 
 from accounts.models import User
-from core.models import CrewRole, OrganizationModel, UuidModel
+from core.models import APPEND_ONLY, CrewRole, OrganizationModel, UuidModel
 from reports.risk import RISK_RATING_CHOICES
 from reports.validation import parse_duty_hours
 
@@ -228,6 +227,4 @@ class IdentityReveal(ReportPart):
 
     class Meta(ReportPart.Meta):
         ordering = ["revealed_at", "id"]
-        triggers = [
-            pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)
-        ]
+        triggers = [APPEND_ONLY]

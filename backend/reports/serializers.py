@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from core.api.serializers import CamelCaseSerializer
+from core.api.serializers import CamelCaseSerializer, create_text_field
 from core.models import CrewRole
 from reports.models import (
     FlightRole,
@@ -13,11 +13,6 @@ from reports.models import (
 from reports.validation import MAX_MESSAGE_LENGTH, WHITESPACE
 
 MAX_BASE_VERSION = 2**31
-
-
-def create_text_field() -> serializers.CharField:
-    """A draft's text is stored exactly as typed."""
-    return serializers.CharField(allow_blank=True, trim_whitespace=False)
 
 
 class ContentSerializer(CamelCaseSerializer):

@@ -87,11 +87,8 @@ class ReportView(ReportWriteView):
     @extend_schema(parameters=[BaseVersionSerializer], responses={204: None, **CONFLICT_RESPONSE})
     def delete(self, request: Request, report_id: UUID) -> Response:
         """Replace a draft with a tombstone. Conflicts: `version_conflict`, `report_submitted`."""
-        query = BaseVersionSerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        delete_draft(
-            user=self.user, report_id=report_id, source=UpdateSource.MOBILE, **query.validated_data
-        )
+        query = self.validate_query(BaseVersionSerializer)
+        delete_draft(user=self.user, report_id=report_id, source=UpdateSource.MOBILE, **query)
         return Response(status=204)
 
 

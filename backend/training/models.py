@@ -7,16 +7,13 @@ copy that each publication makes. Progress refers to an edition, so no edit can 
 from typing import Any, ClassVar
 from uuid import UUID
 
-import pgtrigger
 from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator, MinValueValidator, URLValidator
 from django.db import models
 from django.utils import timezone
 
-from core.models import OrderedPart, OrganizationModel, PublicationModel, UuidModel
+from core.models import APPEND_ONLY, OrderedPart, OrganizationModel, PublicationModel, UuidModel
 from core.rich_text import RichTextField
-
-APPEND_ONLY = pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)
 
 
 class SlideKind(models.TextChoices):

@@ -44,9 +44,8 @@ class MediaView(DeviceView):
     )
     def get(self, request: Request, course_id: UUID, sha256: str) -> StreamingHttpResponse:
         """Return one part of an image or video of a course that is assigned to the user."""
-        query = MediaQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        part_index = query.validated_data["part"]
+        query = self.validate_query(MediaQuerySerializer)
+        part_index = query["part"]
         media = selectors.find_assigned_media(user=self.user, course_id=course_id, sha256=sha256)
         if media is None or part_index >= len(media.parts):
             raise Http404

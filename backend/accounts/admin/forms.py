@@ -14,6 +14,7 @@ from unfold.widgets import (
 
 from accounts.models import User
 from accounts.roles import ROLE_SUMMARIES, Role
+from core.scoping import scope_to_organization
 
 ROLE_CHOICES = [
     (
@@ -33,8 +34,8 @@ class RolesForm(BaseDialogForm):
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
-        organization_id = self.request.user.organization_id
-        user = get_object_or_404(User, pk=self.object_id, organization=organization_id)
+        users = scope_to_organization(User.objects.all(), self.request.user.organization_id)
+        user = get_object_or_404(users, pk=self.object_id)
         requested_roles = [Role.IDENTITY_CUSTODIAN] if user.has_custodian_request else []
         self.initial["roles"] = [*user.roles, *requested_roles]
 

@@ -18,6 +18,7 @@ from audit.models import AuditAction
 from audit.services import OPERATOR, record_account_entry
 from core.errors import ApplicationError
 from core.mail import queue_email, queue_emails
+from core.scoping import scope_to_organization
 
 CUSTODIAN_LABEL = str(Role.IDENTITY_CUSTODIAN.label)
 
@@ -100,7 +101,8 @@ def _lock_for_decision(user: User, actor: User) -> User:
     """Lock both accounts, so that two administrators cannot remove each other at once."""
     if user == actor:
         raise ApplicationError("own_roles", "Only another administrator can change your roles.")
-    users = User.objects.filter(pk__in=[user.pk, actor.pk], organization=actor.organization_id)
+    users = User.objects.filter(pk__in=[user.pk, actor.pk])
+    users = scope_to_organization(users, actor.organization_id)
     users_by_id = users.select_for_update(no_key=True).order_by("pk").in_bulk()
     if user.pk not in users_by_id or not users_by_id[actor.pk].has_perm("accounts.manage_roles"):
         raise PermissionDenied

@@ -5,7 +5,7 @@ from django.utils import timezone
 from rest_framework.test import APIClient
 
 from accounts.tests.factories import PASSWORD, UserFactory
-from core.tests.clients import create_api_client
+from core.tests.clients import create_api_client, get_error
 
 FAILURE_LIMIT = 5
 
@@ -25,13 +25,9 @@ def fail_logins(user, count=FAILURE_LIMIT, **overrides):
         log_in(user, password="incorrect", **overrides)
 
 
-def disable(user):
+def disable_account(user):
     user.is_active = False
     user.save()
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_login_returns_the_user_and_organization(user, organization):
@@ -70,9 +66,9 @@ def test_login_ignores_case_and_outer_spaces(organization):
 
 
 def test_login_selects_the_account_of_the_named_organization(user):
-    namesake = UserFactory(username=user.username)
+    foreign_user = UserFactory(username=user.username)
 
-    assert log_in(namesake).json()["user"]["id"] == str(namesake.id)
+    assert log_in(foreign_user).json()["user"]["id"] == str(foreign_user.id)
 
 
 def test_login_truncates_a_long_device_name(user):
@@ -93,13 +89,13 @@ def test_login_returns_401_for_a_username_that_grows_when_normalized(user):
 
 
 def test_login_returns_403_for_a_disabled_account(user):
-    disable(user)
+    disable_account(user)
 
     assert get_error(log_in(user)) == (403, "disabled")
 
 
 def test_login_hides_that_an_account_is_disabled_without_its_password(user):
-    disable(user)
+    disable_account(user)
 
     assert get_error(log_in(user, password="incorrect")) == (401, "invalid_credentials")
 
@@ -183,7 +179,7 @@ def test_invalid_authorization_header_returns_401(db, header):
 
 
 def test_token_of_a_disabled_account_returns_403(user, api_client):
-    disable(user)
+    disable_account(user)
 
     assert get_error(api_client.get("/api/v1/assignments")) == (403, "disabled")
 

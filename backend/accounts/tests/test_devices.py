@@ -25,7 +25,7 @@ def device(api_client, user):
     return user.devices.get()
 
 
-def revoke(client, device):
+def post_revocation(client, device):
     return confirm_dialog(client, reverse("admin:accounts_devicetoken_revoke", args=[device.pk]))
 
 
@@ -92,7 +92,7 @@ def test_stale_devices_are_those_in_use_without_a_sync_for_a_week(organization, 
 
 
 def test_revoked_device_is_refused(console_client, api_client, device):
-    revoke(console_client, device)
+    post_revocation(console_client, device)
 
     assert get_error_code(api_client) == "device_revoked"
 
@@ -100,13 +100,13 @@ def test_revoked_device_is_refused(console_client, api_client, device):
 def test_revocation_leaves_the_other_devices(console_client, user, device):
     other_client = create_api_client(user)
 
-    revoke(console_client, device)
+    post_revocation(console_client, device)
 
     assert get_error_code(other_client) is None
 
 
 def test_revocation_outlasts_a_password_reset(console_client, api_client, user, device):
-    revoke(console_client, device)
+    post_revocation(console_client, device)
 
     set_password(user=user, password="another passphrase")
 
@@ -116,7 +116,7 @@ def test_revocation_outlasts_a_password_reset(console_client, api_client, user, 
 def test_password_reset_keeps_the_device_revocable(console_client, api_client, user, device):
     set_password(user=user, password="another passphrase")
 
-    revoke(console_client, device)
+    post_revocation(console_client, device)
 
     assert get_error_code(api_client) == "device_revoked"
 
@@ -132,7 +132,7 @@ def test_device_signed_out_by_a_password_reset_is_not_stale(organization, user):
 def test_revocation_takes_precedence_over_a_disabled_account(
     console_client, api_client, user, device
 ):
-    revoke(console_client, device)
+    post_revocation(console_client, device)
     user.is_active = False
     user.save()
 
@@ -140,7 +140,7 @@ def test_revocation_takes_precedence_over_a_disabled_account(
 
 
 def test_revocation_is_logged(console_client, device):
-    revoke(console_client, device)
+    post_revocation(console_client, device)
 
     assert list_audit_entries() == [("device_revoked", "Tablet")]
 
@@ -148,4 +148,4 @@ def test_revocation_is_logged(console_client, device):
 def test_line_manager_cannot_revoke(organization, device):
     manager = UserFactory(organization=organization, roles=[Role.LINE_MANAGER])
 
-    assert revoke(create_console_client(manager), device).status_code == 403
+    assert post_revocation(create_console_client(manager), device).status_code == 403

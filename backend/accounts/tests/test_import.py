@@ -17,7 +17,7 @@ HEADER = "Name,Username,E-mail,Crew role,Fleet,Status"
 ANA = "Ana Ruiz,a.ruiz,ana@example.com,First Officer,M200,"
 
 
-def preview(client, *rows):
+def preview_rows(client, *rows):
     file = SimpleUploadedFile("crew.csv", "\r\n".join([HEADER, *rows]).encode("utf-8-sig"))
     return client.post(IMPORT_URL, {"file": file})
 
@@ -26,14 +26,14 @@ def confirm_without_worker(client, response):
     return client.post(IMPORT_URL, {"import_id": response.context["crew_import"].pk}, follow=True)
 
 
-def confirm(client, response):
+def confirm_import(client, response):
     confirmation = confirm_without_worker(client, response)
     invite_pending_accounts()
     return confirmation
 
 
 def import_rows(client, *rows):
-    return confirm(client, preview(client, *rows))
+    return confirm_import(client, preview_rows(client, *rows))
 
 
 def build_row(user, *, email=None, fleet="", status=""):
@@ -41,7 +41,7 @@ def build_row(user, *, email=None, fleet="", status=""):
 
 
 def test_preview_creates_nothing(console_client):
-    preview(console_client, ANA)
+    preview_rows(console_client, ANA)
 
     assert (User.objects.count(), CrewGroup.objects.count(), list_recipients()) == (1, 0, [])
 
@@ -72,7 +72,7 @@ def test_import_enqueues_the_invitations(
     console_client, django_capture_on_commit_callbacks, mailoutbox
 ):
     with django_capture_on_commit_callbacks(execute=True):
-        confirm_without_worker(console_client, preview(console_client, ANA))
+        confirm_without_worker(console_client, preview_rows(console_client, ANA))
 
     assert [message.to for message in mailoutbox] == [["ana@example.com"]]
 
@@ -80,7 +80,7 @@ def test_import_enqueues_the_invitations(
 def test_import_request_leaves_new_assignments_to_the_worker(console_client, organization):
     create_published_bulletin(organization)
 
-    confirm_without_worker(console_client, preview(console_client, ANA))
+    confirm_without_worker(console_client, preview_rows(console_client, ANA))
 
     assert not list_current_assignments().filter(user__username="a.ruiz").exists()
 
@@ -104,7 +104,7 @@ def test_worker_assigns_each_organization_in_batches(organization, monkeypatch):
 
 
 def test_account_disabled_before_its_invitation_is_not_invited(console_client):
-    confirm_without_worker(console_client, preview(console_client, ANA))
+    confirm_without_worker(console_client, preview_rows(console_client, ANA))
     User.objects.filter(username="a.ruiz").update(is_active=False)
 
     invite_pending_accounts()
@@ -122,30 +122,30 @@ def test_same_file_again_has_nothing_to_import(console_client, user):
     rows = [ANA, build_row(user, email="new@example.com", status="no")]
     import_rows(console_client, *rows)
 
-    assert "nothing to import" in preview(console_client, *rows).text
+    assert "nothing to import" in preview_rows(console_client, *rows).text
 
 
 def test_confirming_twice_invites_once(console_client):
-    response = preview(console_client, ANA)
+    response = preview_rows(console_client, ANA)
 
-    confirm(console_client, response)
-    confirm(console_client, response)
+    confirm_import(console_client, response)
+    confirm_import(console_client, response)
 
     assert list_recipients() == ["ana@example.com"]
 
 
 def test_one_bad_row_blocks_the_whole_file(console_client):
-    response = preview(console_client, ANA, "Ben,ben,ben@example.com,Pilot,,")
+    response = preview_rows(console_client, ANA, "Ben,ben,ben@example.com,Pilot,,")
 
     assert "Line 3" in response.text
     assert "crew_import" not in response.context
 
 
 def test_conflict_after_the_preview_imports_nothing(console_client, organization):
-    response = preview(console_client, "Ben,ben,ben@example.com,Cabin,,", ANA)
+    response = preview_rows(console_client, "Ben,ben,ben@example.com,Cabin,,", ANA)
     UserFactory(organization=organization, email="ana@example.com")
 
-    assert "Nothing was imported. Line 3" in confirm(console_client, response).text
+    assert "Nothing was imported. Line 3" in confirm_import(console_client, response).text
     assert not User.objects.filter(username="ben").exists()
 
 
@@ -195,12 +195,12 @@ def test_another_spelling_finds_the_existing_group(console_client, organization,
 
 
 def test_import_cannot_disable_the_actor(console_client, administrator):
-    response = preview(console_client, build_row(administrator, status="Disabled"))
+    response = preview_rows(console_client, build_row(administrator, status="Disabled"))
 
     assert "You cannot disable your own account" in response.text
 
 
-def test_import_leaves_a_namesake_in_another_organization(console_client):
+def test_import_leaves_the_same_username_in_another_organization(console_client):
     foreign_user = UserFactory(username="a.ruiz", name="Foreign pilot")
 
     import_rows(console_client, ANA)
@@ -210,7 +210,7 @@ def test_import_leaves_a_namesake_in_another_organization(console_client):
 
 
 def test_another_administrator_cannot_confirm_the_preview(console_client, second_administrator):
-    confirm(create_console_client(second_administrator), preview(console_client, ANA))
+    confirm_import(create_console_client(second_administrator), preview_rows(console_client, ANA))
 
     assert not User.objects.filter(username="a.ruiz").exists()
 

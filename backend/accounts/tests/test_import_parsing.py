@@ -17,12 +17,12 @@ CREW_LISTS = st.lists(st.tuples(NAMES, st.sampled_from(list(CrewRole))), min_siz
 CASES = st.sampled_from([str, str.upper, str.lower, str.title])
 
 
-def parse(text):
+def parse_text(text):
     return parse_records(read_table(text.encode()).rows)
 
 
 def list_problems(*lines):
-    return [(problem.line, problem.message) for problem in parse("\n".join(lines))[1]]
+    return [(problem.line, problem.message) for problem in parse_text("\n".join(lines))[1]]
 
 
 @st.composite
@@ -57,7 +57,7 @@ def draw_spreadsheets(draw):
 def test_any_spreadsheet_form_reads_like_the_clean_list(spreadsheet):
     text, expected = spreadsheet
 
-    records, problems = parse(text)
+    records, problems = parse_text(text)
 
     assert problems == []
     assert [(row.line, row.name, row.username, row.crew_role) for row in records] == expected
@@ -85,7 +85,7 @@ def test_each_row_of_arbitrary_text_becomes_a_record_or_a_problem(body):
     ],
 )
 def test_name_parts_are_joined(headings, cells):
-    [record], _ = parse(f"{headings},Login,Email,Rank\n{cells},ana,ana@example.com,F/O")
+    [record], _ = parse_text(f"{headings},Login,Email,Rank\n{cells},ana,ana@example.com,F/O")
 
     assert record.name == "Ana Ruiz"
 

@@ -89,11 +89,15 @@ def is_same_figure(old: Figure, new: Figure) -> bool:
     if is_scaled and abs(height_scale / width_scale - 1) > MAX_ASPECT_DIFFERENCE:
         return False
     size = np.minimum(old_size, new_size)
-    old_pixels, new_pixels = (_resize(_blur(figure.pixels), size) for figure in (old, new))
+    old_pixels, new_pixels = (
+        _resize_pixels(_blur_pixels(figure.pixels), size) for figure in (old, new)
+    )
     differs = _find_unmatched_pixels(old_pixels, new_pixels)
     differs |= _find_unmatched_pixels(new_pixels, old_pixels)
     for figure in (old, new):
-        differs &= _resize(figure.text_mask[..., None].astype(np.uint8) * 255, size)[..., 0] == 0
+        differs &= (
+            _resize_pixels(figure.text_mask[..., None].astype(np.uint8) * 255, size)[..., 0] == 0
+        )
     if is_scaled or old.is_scan or new.is_scan:
         return bool(differs.mean() <= MAX_RESAMPLED_DIFFERENCE)
     return bool(differs.sum() < MIN_DIFFERING_PIXEL_COUNT)
@@ -108,7 +112,7 @@ def _decode_reduced(png: bytes) -> Pixels:
     return np.atleast_3d(np.asarray(reduced))
 
 
-def _blur(pixels: Pixels) -> Pixels:
+def _blur_pixels(pixels: Pixels) -> Pixels:
     """Make a thin line equally dark whether it lies on one row of pixels or between two."""
     padded = np.pad(pixels, ((1, 1), (1, 1), (0, 0)), constant_values=255)
     blurred = _create_image(padded).filter(ImageFilter.BoxBlur(1))
@@ -119,7 +123,7 @@ def _create_image(pixels: Pixels) -> Image.Image:
     return Image.fromarray(pixels[..., 0] if pixels.shape[2] == 1 else pixels)
 
 
-def _resize(pixels: Pixels, size: NDArray[np.int_]) -> NDArray[np.int16]:
+def _resize_pixels(pixels: Pixels, size: NDArray[np.int_]) -> NDArray[np.int16]:
     resized = _create_image(pixels).resize((int(size[1]), int(size[0])), Image.Resampling.BILINEAR)
     return np.atleast_3d(np.asarray(resized)).astype(np.int16)
 

@@ -23,9 +23,9 @@ def _join_by_sliding(first: Hunk, second: Hunk, old: BodyText, new: BodyText) ->
     if gap > MAX_SLIDE_DISTANCE:
         return None
     if gap in _list_slide_offsets(first, old, new, range(gap + 1)):
-        return _join(_slide(first, gap), second)
+        return _join_hunks(_slide_hunk(first, gap), second)
     if -gap in _list_slide_offsets(second, old, new, range(-gap, 1)):
-        return _join(first, _slide(second, -gap))
+        return _join_hunks(first, _slide_hunk(second, -gap))
     return None
 
 
@@ -40,7 +40,7 @@ def align_to_lines(hunks: list[Hunk], old: BodyText, new: BodyText) -> list[Hunk
             min(end - hunk.old.stop, MAX_SLIDE_DISTANCE) + 1,
         )
         candidates = [
-            _slide(hunk, offset) for offset in _list_slide_offsets(hunk, old, new, limits)
+            _slide_hunk(hunk, offset) for offset in _list_slide_offsets(hunk, old, new, limits)
         ]
         aligned.append(max(candidates, key=lambda entry: _score_bounds(entry, old, new)))
     return aligned
@@ -55,7 +55,7 @@ def absorb_coincidences(hunks: list[Hunk]) -> list[Hunk]:
             smaller_length = min(max(map(len, entry)) for entry in (joined[-1], hunk))
             if gap > MAX_COINCIDENT_LENGTH or smaller_length <= gap:
                 break
-            hunk = _join(joined.pop(), hunk)
+            hunk = _join_hunks(joined.pop(), hunk)
         joined.append(hunk)
     return joined
 
@@ -81,9 +81,9 @@ def _score_bounds(hunk: Hunk, old: BodyText, new: BodyText) -> int:
     )
 
 
-def _slide(hunk: Hunk, offset: int) -> Hunk:
+def _slide_hunk(hunk: Hunk, offset: int) -> Hunk:
     return Hunk(*(range(tokens.start + offset, tokens.stop + offset) for tokens in hunk))
 
 
-def _join(first: Hunk, second: Hunk) -> Hunk:
+def _join_hunks(first: Hunk, second: Hunk) -> Hunk:
     return Hunk(range(first.old.start, second.old.stop), range(first.new.start, second.new.stop))

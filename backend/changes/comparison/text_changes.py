@@ -26,12 +26,12 @@ def build_text_change(hunks: list[Hunk], old: BodyText, new: BodyText, limits: r
     position = start
     for hunk in hunks:
         segments.append(
-            {"kind": "same", "text": _quote(new, range(position, hunk.new.start)) + " "}
+            {"kind": "same", "text": _quote_tokens(new, range(position, hunk.new.start)) + " "}
         )
-        segments += _build_edit_segments(_quote(old, hunk.old), _quote(new, hunk.new))
+        segments += _build_edit_segments(_quote_tokens(old, hunk.old), _quote_tokens(new, hunk.new))
         segments.append({"kind": "same", "text": " "})
         position = hunk.new.stop
-    segments.append({"kind": "same", "text": _quote(new, range(position, end))})
+    segments.append({"kind": "same", "text": _quote_tokens(new, range(position, end))})
     if not _is_passage_bound(new, start):
         segments.insert(0, {"kind": "same", "text": "…"})
     segments = _join_segments(segments)
@@ -70,7 +70,7 @@ def _find_context_end(text: BodyText, index: int, limits: range) -> int:
     return next((i for i in range(index, last) if _is_passage_bound(text, i)), last)
 
 
-def _quote(text: BodyText, tokens: range) -> str:
+def _quote_tokens(text: BodyText, tokens: range) -> str:
     words = text.texts[tokens.start : tokens.stop]
     if len(words) > MAX_SEGMENT_LENGTH:
         words = [*words[: MAX_SEGMENT_LENGTH - CONTEXT_LENGTH], "[…]", *words[-CONTEXT_LENGTH:]]

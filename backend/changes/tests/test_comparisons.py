@@ -48,15 +48,15 @@ def upload_limit(organization, run_service):
 
 
 @pytest.fixture
-def publish(administrator, run_service):
+def publish_draft(administrator, run_service):
     return lambda revision: run_service(
         publish_revision, revision=revision, published_by=administrator
     )
 
 
 @pytest.fixture
-def first(upload_limit, publish):
-    return publish(upload_limit(20))
+def first_revision(upload_limit, publish_draft):
+    return publish_draft(upload_limit(20))
 
 
 def get_file(client, revision):
@@ -72,15 +72,15 @@ def get_console_page(client, revision):
     return client.get(reverse("admin:documents_revision_change", args=[revision.id])).text
 
 
-def test_collection_describes_the_file(first, upload_limit, publish, api_client):
-    second = publish(upload_limit(15))
+def test_collection_describes_the_file(first_revision, upload_limit, publish_draft, api_client):
+    second_revision = publish_draft(upload_limit(15))
 
-    content = get_file(api_client, second).content
+    content = get_file(api_client, second_revision).content
 
     assert api_client.get("/api/v1/change-lists").json()["items"] == [
         {
-            "revisionId": str(second.id),
-            "baseRevisionId": str(first.id),
+            "revisionId": str(second_revision.id),
+            "baseRevisionId": str(first_revision.id),
             "changedPageCount": 1,
             "sha256": sha256(content).hexdigest(),
             "byteCount": len(content),
@@ -88,59 +88,66 @@ def test_collection_describes_the_file(first, upload_limit, publish, api_client)
     ]
 
 
-def test_draft_list_is_in_the_console_only(first, upload_limit, console_client, api_client):
+def test_draft_list_is_in_the_console_only(
+    first_revision, upload_limit, console_client, api_client
+):
     draft = upload_limit("<i>15")
 
     assert "<del>20</del> <ins>&lt;i&gt;15</ins>" in get_console_page(console_client, draft)
     assert get_file(api_client, draft).status_code == 404
 
 
-def test_other_organization_receives_no_list(first, upload_limit, publish):
-    second = publish(upload_limit(15))
+def test_other_organization_receives_no_list(first_revision, upload_limit, publish_draft):
+    second_revision = publish_draft(upload_limit(15))
     client = create_api_client(UserFactory())
 
-    assert get_file(client, second).status_code == 404
+    assert get_file(client, second_revision).status_code == 404
     assert client.get("/api/v1/change-lists").json()["items"] == []
 
 
 def test_revision_published_after_the_upload_becomes_the_base(
-    first, upload_limit, publish, api_client
+    first_revision, upload_limit, publish_draft, api_client
 ):
     draft = upload_limit(10)
-    publish(upload_limit(15))
+    publish_draft(upload_limit(15))
 
-    assert list_marked_texts(api_client, publish(draft)) == ["15", "10"]
+    assert list_marked_texts(api_client, publish_draft(draft)) == ["15", "10"]
 
 
 def test_earlier_effective_date_changes_the_base_of_a_draft(
-    first, upload_limit, publish, run_service
+    first_revision, upload_limit, publish_draft, run_service
 ):
-    publish(upload_limit(15, month=3))
+    publish_draft(upload_limit(15, month=3))
     draft = upload_limit(10, month=4)
 
     draft.effective_date = date(2099, 2, 1)
     run_service(update_draft, revision=draft)
 
-    assert Comparison.objects.get(revision=draft).base_revision == first
+    assert Comparison.objects.get(revision=draft).base_revision == first_revision
 
 
 def test_withdrawal_compares_the_next_revision_with_the_one_before(
-    first, upload_limit, publish, run_service, administrator, api_client
+    first_revision, upload_limit, publish_draft, run_service, administrator, api_client
 ):
-    second, third = publish(upload_limit(15)), publish(upload_limit(10))
+    second_revision, third_revision = (
+        publish_draft(upload_limit(15)),
+        publish_draft(upload_limit(10)),
+    )
 
-    run_service(withdraw_revision, revision=second, withdrawn_by=administrator, reason="Wrong.")
+    run_service(
+        withdraw_revision, revision=second_revision, withdrawn_by=administrator, reason="Wrong."
+    )
 
-    assert list_marked_texts(api_client, third) == ["20", "10"]
+    assert list_marked_texts(api_client, third_revision) == ["20", "10"]
 
 
 def test_beat_finishes_a_comparison_whose_worker_died(
-    first, upload_limit, publish, monkeypatch, api_client
+    first_revision, upload_limit, publish_draft, monkeypatch, api_client
 ):
     def raise_system_exit(*arguments):
         raise SystemExit
 
-    second = publish(upload_limit(15))
+    second_revision = publish_draft(upload_limit(15))
     Comparison.objects.all().delete()
     services.reconcile_comparisons()
     with monkeypatch.context() as patch:
@@ -151,4 +158,4 @@ def test_beat_finishes_a_comparison_whose_worker_died(
     with time_machine.travel(timezone.now() + timedelta(minutes=6)):
         tasks.resume_comparisons()
 
-    assert list_marked_texts(api_client, second) == ["20", "15"]
+    assert list_marked_texts(api_client, second_revision) == ["20", "15"]

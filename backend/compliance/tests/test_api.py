@@ -12,7 +12,7 @@ from audit.services import OPERATOR
 from bulletins.services import withdraw_bulletin
 from bulletins.tests.factories import create_published_bulletin
 from compliance.models import Acknowledgement, AssignmentEvent
-from core.tests.clients import create_api_client
+from core.tests.clients import create_api_client, get_error
 from documents.tests.factories import RevisionFactory
 
 ACKS_URL = "/api/v1/acks"
@@ -37,10 +37,6 @@ def post_ack(client, target, **overrides):
         "ackedAt": DEVICE_TIME,
     }
     return client.post(ACKS_URL, body | overrides)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_post_ack_stores_device_time_receipt_time_and_hash(api_client, revision, time_machine):

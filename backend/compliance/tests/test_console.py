@@ -6,7 +6,7 @@ from accounts.tests.factories import CrewGroupFactory, UserFactory
 from audit.models import AuditEntry
 from bulletins.tests.factories import create_published_bulletin
 from compliance.statuses import StatusCounts
-from compliance.tests.timeline import acknowledge
+from compliance.tests.timeline import acknowledge_bulletin
 from core.tests.clients import create_staff_client
 from core.tests.exports import download_csv
 
@@ -23,7 +23,7 @@ def late_user(organization):
 def manager_client(organization, user, late_user, bulletin, move_to_day):
     """On day 12. `user` acknowledged late on day 3, and the device synced on day 5."""
     move_to_day(5)
-    acknowledge(user, bulletin, device_day=3, device_hour=23)
+    acknowledge_bulletin(user, bulletin, device_day=3, device_hour=23)
     move_to_day(12)
     return create_staff_client(organization, "view_assignmentevent")
 
@@ -86,11 +86,11 @@ def test_export_refuses_an_invalid_filter(manager_client, parameters):
 
 
 def test_item_or_person_of_another_organization_is_not_found(manager_client):
-    stranger = UserFactory()
-    bulletin = create_published_bulletin(stranger.organization)
+    foreign_user = UserFactory()
+    bulletin = create_published_bulletin(foreign_user.organization)
 
     assert manager_client.get(LIST_URL, {"target_id": bulletin.id}).status_code == 404
-    assert manager_client.get(EXPORT_URL, {"user_id": stranger.id}).status_code == 404
+    assert manager_client.get(EXPORT_URL, {"user_id": foreign_user.id}).status_code == 404
 
 
 def test_export_gives_device_time_receipt_time_and_hash(manager_client, user, bulletin):

@@ -11,7 +11,7 @@ from bulletins.services import withdraw_bulletin
 from bulletins.tests.factories import create_published_bulletin
 from compliance.models import AssignmentEvent
 from compliance.selectors import annotate_compliance
-from compliance.tests.timeline import acknowledge, get_instant
+from compliance.tests.timeline import acknowledge_bulletin, get_instant
 from documents.services.documents import save_document
 from documents.services.revisions import publish_revision
 from documents.tests.factories import DocumentFactory, RevisionFactory
@@ -137,7 +137,7 @@ def test_saving_an_unchanged_account_appends_nothing(user, bulletin):
 def test_acknowledgement_counts_from_its_device_time(user, bulletin, move_to_day):
     move_to_day(6)
 
-    acknowledge(user, bulletin, device_day=4)
+    acknowledge_bulletin(user, bulletin, device_day=4)
 
     assert [len(list_outstanding(day)) for day in [3, 5]] == [1, 0]
 
@@ -145,7 +145,7 @@ def test_acknowledgement_counts_from_its_device_time(user, bulletin, move_to_day
 def test_acknowledgement_counts_from_receipt_if_the_clock_is_ahead(user, bulletin, move_to_day):
     move_to_day(4)
 
-    acknowledge(user, bulletin, device_day=20)
+    acknowledge_bulletin(user, bulletin, device_day=20)
 
     assert [len(list_outstanding(day)) for day in [3, 5]] == [1, 0]
 
@@ -153,13 +153,13 @@ def test_acknowledgement_counts_from_receipt_if_the_clock_is_ahead(user, bulleti
 def test_acknowledgement_dated_before_publication_counts_from_receipt(user, bulletin, move_to_day):
     move_to_day(10)
 
-    acknowledge(user, bulletin, device_day=1)
+    acknowledge_bulletin(user, bulletin, device_day=1)
 
     assert [len(list_outstanding(day)) for day in [3, 11]] == [1, 0]
 
 
 def test_acknowledged_row_outlives_a_withdrawal(user, bulletin):
-    acknowledge(user, bulletin, device_day=2)
+    acknowledge_bulletin(user, bulletin, device_day=2)
 
     withdraw_bulletin(bulletin=bulletin, withdrawn_by=bulletin.published_by)
 
@@ -170,7 +170,7 @@ def test_console_lists_who_has_not_acknowledged(organization, user, console_clie
     other_user = UserFactory(organization=organization)
     bulletin = create_published_bulletin(organization, crew_roles=["captain"])
     create_published_bulletin(organization)
-    acknowledge(user, bulletin, device_day=1)
+    acknowledge_bulletin(user, bulletin, device_day=1)
 
     response = console_client.get(CONSOLE_URL, {"target_id": bulletin.id, "status": "outstanding"})
 

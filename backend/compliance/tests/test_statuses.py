@@ -16,7 +16,7 @@ from training.tests.factories import CourseFactory, publish_edition
 
 
 @pytest.fixture
-def publish(user, move_to_day):
+def publish_with_effective_day(user, move_to_day):
     document = DocumentFactory(organization=user.organization)
     return lambda effective_day: publish_revision(
         revision=RevisionFactory(
@@ -46,8 +46,10 @@ def test_critical_bulletin_is_due_the_next_day(user, move_to_day):
 
 
 @pytest.mark.parametrize(("effective_day", "due_day"), [(20, 20), (1, 8)])
-def test_revision_is_due_on_its_effective_date_or_after_seven_days(publish, effective_day, due_day):
-    assert get_row(publish(effective_day)).due_date == date(2027, 3, due_day)
+def test_revision_is_due_on_its_effective_date_or_after_seven_days(
+    publish_with_effective_day, effective_day, due_day
+):
+    assert get_row(publish_with_effective_day(effective_day)).due_date == date(2027, 3, due_day)
 
 
 def test_extending_a_course_does_not_change_its_past(user, move_to_day):
@@ -63,8 +65,10 @@ def test_extending_a_course_does_not_change_its_past(user, move_to_day):
     assert list_statuses(course, [5, 6, 11]) == ["Outstanding", "Overdue", "Outstanding"]
 
 
-def test_revision_is_superseded_only_while_a_later_one_is_in_force(user, publish, move_to_day):
-    revision, replacement = publish(1), publish(12)
+def test_revision_is_superseded_only_while_a_later_one_is_in_force(
+    user, publish_with_effective_day, move_to_day
+):
+    revision, replacement = publish_with_effective_day(1), publish_with_effective_day(12)
     move_to_day(15)
 
     withdraw_revision(revision=replacement, withdrawn_by=user, reason="Wrong file.")

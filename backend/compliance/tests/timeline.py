@@ -10,7 +10,7 @@ def get_instant(day, hour=0):
     return datetime(2027, 3, day, hour, tzinfo=UTC)
 
 
-def acknowledge(user, bulletin, device_day, device_hour=0):
+def acknowledge_bulletin(user, bulletin, device_day, device_hour=0):
     acknowledge_target(
         user=user,
         id=uuid4(),

@@ -19,7 +19,7 @@ from unfold.admin import ModelAdmin, StackedInline, TabularInline
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from accounts.models import CrewGroup, User
-from core.admin.filters import DATE_HIERARCHY_LOOKUPS, list_filter_parameters, scope_list_filter
+from core.admin.filters import list_filter_parameters, scope_list_filter
 from core.admin.urls import get_change_url
 from core.models import AudienceModel, CrewRole, OrganizationModel
 from core.rich_text import RichTextField, RichTextWidget
@@ -167,8 +167,6 @@ class ScopedModelAdmin(ScopedAdminMixin, ModelAdmin):
         lookups = set(self.allowed_lookups)
         for list_filter in self.get_list_filter(request):
             lookups.update(list_filter_parameters(list_filter))
-        if self.date_hierarchy:
-            lookups.update(f"{self.date_hierarchy}__{part}" for part in DATE_HIERARCHY_LOOKUPS)
         return lookup in lookups
 
     def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple[Any, Any, Any, Any]:

@@ -4,7 +4,7 @@ from copy import copy
 from typing import Any
 
 from django.contrib.admin.options import IncorrectLookupParameters
-from django.core.exceptions import BadRequest, PermissionDenied, ValidationError
+from django.core.exceptions import BadRequest, ValidationError
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponseBase
 from django.urls import URLPattern, path
@@ -37,8 +37,7 @@ class ExportAdmin(ScopedModelAdmin):
 
     def get_listed_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         """Return the rows of every page of the list that has the request's query string."""
-        if not self.has_view_permission(request):
-            raise PermissionDenied
+        self.require_view_permission(request)
         list_request = copy(request)
         list_request.GET = request.GET.copy()  # type: ignore[assignment]
         for name in (DELIMITER_PARAMETER, "p"):

@@ -8,7 +8,6 @@ from django.db.models import BooleanField, DateField, Model
 
 # The lookups that Django's filters put in a URL. Text lookups such as `startswith` are absent.
 FILTER_LOOKUPS = ("exact", "id__exact", "isnull", "gte", "lt")
-DATE_HIERARCHY_LOOKUPS = ("year", "month", "day")
 
 
 def scope_list_filter(model: type[Model], list_filter: Any) -> Any:

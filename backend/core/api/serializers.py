@@ -10,6 +10,11 @@ def convert_to_camel_case(name: str) -> str:
     return re.sub(r"_([a-z0-9])", lambda match: match[1].upper(), name)
 
 
+def create_text_field(**options: Any) -> serializers.CharField:
+    """Return a field for a user's text, which is stored exactly as typed."""
+    return serializers.CharField(allow_blank=True, trim_whitespace=False, **options)
+
+
 class CamelCaseSerializer(serializers.Serializer[Any]):
     """Renames the fields themselves, so data, errors and the OpenAPI schema always agree.
 

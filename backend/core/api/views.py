@@ -31,6 +31,13 @@ API_SCHEMA_HASH = sha256((settings.BASE_DIR / "openapi.yaml").read_bytes()).hexd
 ETAG_DIGIT_COUNT = 20
 
 
+def validate_data(serializer_class: type[Serializer[Any]], data: Any) -> dict[str, Any]:
+    """Return `data` in snake_case, or answer 400."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return serializer.validated_data
+
+
 class DeviceView(APIView):
     """A view that a signed-in device calls."""
 
@@ -43,10 +50,10 @@ class DeviceView(APIView):
         return cast(DeviceToken, self.request.auth)
 
     def validate_body(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
-        """Return the request's body in snake_case, or answer 400."""
-        serializer = serializer_class(data=self.request.data)
-        serializer.is_valid(raise_exception=True)
-        return serializer.validated_data
+        return validate_data(serializer_class, self.request.data)
+
+    def validate_query(self, serializer_class: type[Serializer[Any]]) -> dict[str, Any]:
+        return validate_data(serializer_class, self.request.query_params)
 
 
 class CollectionSchema(ErrorAwareSchema):

@@ -49,3 +49,7 @@ def build_formset_data(prefix, rows):
 @async_to_sync
 async def read_streaming_content(response):
     return b"".join([chunk async for chunk in response.streaming_content])
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]

@@ -28,14 +28,14 @@ def email_backend(settings):
     settings.EMAIL_BACKEND = f"{__name__}.RefusingBackend"
 
 
-def queue(*recipients, subject="Subject"):
+def queue_message(*recipients, subject="Subject"):
     template_name = "accounts/email/address_changed.txt"
     queue_email(recipients=recipients, subject=subject, template_name=template_name, context={})
 
 
 def test_email_is_sent_once_after_the_commit(mailoutbox, django_capture_on_commit_callbacks):
     with django_capture_on_commit_callbacks(execute=True):
-        queue("a@example.com")
+        queue_message("a@example.com")
         assert mailoutbox == []
     send_pending_emails()
 
@@ -47,7 +47,7 @@ def test_email_survives_a_broker_outage(mailoutbox, django_capture_on_commit_cal
         mock.patch.object(send_pending_emails, "delay", side_effect=OperationalError),
         django_capture_on_commit_callbacks(execute=True),
     ):
-        queue("a@example.com")
+        queue_message("a@example.com")
 
     send_pending_emails()
 
@@ -55,7 +55,7 @@ def test_email_survives_a_broker_outage(mailoutbox, django_capture_on_commit_cal
 
 
 def test_mail_server_outage_counts_no_attempt():
-    queue("a@example.com")
+    queue_message("a@example.com")
 
     with (
         mock.patch.object(RefusingBackend, "open", side_effect=ConnectionRefusedError),
@@ -67,7 +67,7 @@ def test_mail_server_outage_counts_no_attempt():
 
 
 def test_refused_recipient_does_not_block_the_others(mailoutbox):
-    queue(REFUSED_ADDRESS, "a@example.com")
+    queue_message(REFUSED_ADDRESS, "a@example.com")
 
     send_pending_emails()
 
@@ -86,7 +86,7 @@ def test_email_is_discarded_after_the_last_attempt():
 
 
 def test_more_emails_than_one_batch_are_all_sent(mailoutbox):
-    queue(*(f"crew{index}@example.com" for index in range(EMAIL_BATCH_SIZE + 1)))
+    queue_message(*(f"crew{index}@example.com" for index in range(EMAIL_BATCH_SIZE + 1)))
 
     send_pending_emails()
 
@@ -94,7 +94,7 @@ def test_more_emails_than_one_batch_are_all_sent(mailoutbox):
 
 
 def test_line_break_in_a_subject_adds_no_header(mailoutbox):
-    queue("a@example.com", subject="Icing\r\nBcc: b@example.com")
+    queue_message("a@example.com", subject="Icing\r\nBcc: b@example.com")
 
     send_pending_emails()
 

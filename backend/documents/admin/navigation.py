@@ -40,12 +40,12 @@ class NavigationReviewAdmin(ScopedModelAdmin):
         ]
 
     def review_contents(self, request: HttpRequest, object_id: UUID) -> HttpResponse:
-        return self._review(request, object_id, CONTENTS_TAB)
+        return self._handle_review(request, object_id, CONTENTS_TAB)
 
     def review_labels(self, request: HttpRequest, object_id: UUID) -> HttpResponse:
-        return self._review(request, object_id, LABELS_TAB)
+        return self._handle_review(request, object_id, LABELS_TAB)
 
-    def _review(self, request: HttpRequest, object_id: UUID, tab: Tab) -> HttpResponse:
+    def _handle_review(self, request: HttpRequest, object_id: UUID, tab: Tab) -> HttpResponse:
         if not self.has_change_permission(request):
             raise PermissionDenied
         revision = self.get_object_or_404(request, str(object_id))
@@ -58,14 +58,16 @@ class NavigationReviewAdmin(ScopedModelAdmin):
             structure=PdfStructure(**revision.structure),
             batch_number=request.GET.get("batch"),
         )
-        if formset.is_bound and self._save(request, revision, formset, tab):
+        if formset.is_bound and self._save_formset(request, revision, formset, tab):
             return redirect(_get_next_url(request, revision))
         context = self.admin_site.each_context(request) | _build_context(revision, formset, tab)
         # A rejected form keeps the hash that it was opened with, so that it stays stale.
         context["content_hash"] = request.POST.get("content_hash", revision.content_hash)
         return render(request, f"admin/documents/revision/review_{tab.name}.html", context)
 
-    def _save(self, request: HttpRequest, revision: Revision, formset: Any, tab: Tab) -> bool:
+    def _save_formset(
+        self, request: HttpRequest, revision: Revision, formset: Any, tab: Tab
+    ) -> bool:
         """Return False, with a message, if the form has to be shown again."""
         content_hash = request.POST.get("content_hash", "")
         if content_hash != revision.content_hash:

@@ -17,7 +17,7 @@ from documents.tests.factories import RevisionFactory
 
 
 @pytest.fixture
-def previous(document):
+def previous_revision(document):
     return RevisionFactory(document=document, version="21", effective_date=date(2025, 1, 1))
 
 
@@ -28,7 +28,7 @@ def revision(document, user, administrator):
 
 
 @pytest.fixture
-def withdraw(administrator):
+def withdraw_as_administrator(administrator):
     return lambda revision, reason="Wrong file.": withdraw_revision(
         revision=revision, withdrawn_by=administrator, reason=reason
     )
@@ -38,36 +38,40 @@ def get_withdraw_url(revision):
     return f"/console/documents/revision/{revision.id}/withdraw/"
 
 
-def test_devices_receive_the_previous_revision(api_client, previous, revision, withdraw):
-    withdraw(revision)
+def test_devices_receive_the_previous_revision(
+    api_client, previous_revision, revision, withdraw_as_administrator
+):
+    withdraw_as_administrator(revision)
 
     [document] = api_client.get("/api/v1/documents").json()["items"]
-    assert document["currentRevisionId"] == str(previous.id)
+    assert document["currentRevisionId"] == str(previous_revision.id)
     assert [entry["version"] for entry in document["revisions"]] == ["21"]
 
 
-def test_withdrawn_revision_cannot_be_downloaded(api_client, revision, withdraw):
-    withdraw(revision)
+def test_withdrawn_revision_cannot_be_downloaded(api_client, revision, withdraw_as_administrator):
+    withdraw_as_administrator(revision)
 
     assert api_client.get(f"/api/v1/revisions/{revision.id}/file").status_code == 404
 
 
-def test_withdrawal_ends_the_assignments(revision, withdraw):
-    withdraw(revision)
+def test_withdrawal_ends_the_assignments(revision, withdraw_as_administrator):
+    withdraw_as_administrator(revision)
 
     assert not list_current_assignments().filter(target_id=revision.id).exists()
 
 
-def test_crew_who_joined_meanwhile_are_assigned_the_previous_revision(previous, revision, withdraw):
-    newcomer = UserFactory(organization=revision.document.organization)
+def test_crew_who_joined_meanwhile_are_assigned_the_previous_revision(
+    previous_revision, revision, withdraw_as_administrator
+):
+    new_user = UserFactory(organization=revision.document.organization)
 
-    withdraw(revision)
+    withdraw_as_administrator(revision)
 
-    assert list_current_assignments().get(user=newcomer).target_id == previous.id
+    assert list_current_assignments().get(user=new_user).target_id == previous_revision.id
 
 
-def test_queued_acknowledgement_is_still_accepted(api_client, revision, withdraw):
-    withdraw(revision)
+def test_queued_acknowledgement_is_still_accepted(api_client, revision, withdraw_as_administrator):
+    withdraw_as_administrator(revision)
 
     body = {"id": uuid4(), "targetType": "revision", "targetId": revision.id}
     response = api_client.post("/api/v1/acks", body | {"ackedAt": timezone.now()})
@@ -75,28 +79,30 @@ def test_queued_acknowledgement_is_still_accepted(api_client, revision, withdraw
     assert response.status_code == 201
 
 
-def test_second_withdrawal_changes_nothing(revision, withdraw):
-    withdraw(revision)
+def test_second_withdrawal_changes_nothing(revision, withdraw_as_administrator):
+    withdraw_as_administrator(revision)
 
-    withdraw(revision, "Another reason.")
+    withdraw_as_administrator(revision, "Another reason.")
 
     assert AuditEntry.objects.get(action="withdrawn").detail == "Wrong file."
 
 
-def test_draft_cannot_be_withdrawn(document, withdraw):
+def test_draft_cannot_be_withdrawn(document, withdraw_as_administrator):
     with pytest.raises(ApplicationError, match="Only a published"):
-        withdraw(RevisionFactory(document=document, is_draft=True))
+        withdraw_as_administrator(RevisionFactory(document=document, is_draft=True))
 
 
-def test_withdrawn_revision_cannot_be_published_again(revision, withdraw, administrator):
-    withdraw(revision)
+def test_withdrawn_revision_cannot_be_published_again(
+    revision, withdraw_as_administrator, administrator
+):
+    withdraw_as_administrator(revision)
 
     with pytest.raises(ApplicationError, match="was withdrawn"):
         publish_revision(revision=revision, published_by=administrator)
 
 
-def test_database_refuses_to_undo_a_withdrawal(revision, withdraw):
-    withdraw(revision)
+def test_database_refuses_to_undo_a_withdrawal(revision, withdraw_as_administrator):
+    withdraw_as_administrator(revision)
 
     with pytest.raises(DatabaseError, match="Cannot update"):
         Revision.objects.update(status="published")
@@ -107,7 +113,7 @@ def test_database_refuses_an_edit_together_with_a_withdrawal(revision):
         Revision.objects.update(status="withdrawn", summary="Changed.")
 
 
-def test_dialog_names_the_revision_in_force_afterwards(console_client, previous, revision):
+def test_dialog_names_the_revision_in_force_afterwards(console_client, previous_revision, revision):
     assert "Rev 21, effective 1 Jan 2025" in console_client.get(get_withdraw_url(revision)).text
 
 

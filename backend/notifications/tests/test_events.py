@@ -77,8 +77,8 @@ async def test_published_revision_is_announced(device, user, organization):
 async def test_changes_of_other_users_and_organizations_are_not_announced(device, user):
     def make_changes():
         create_published_bulletin(OrganizationFactory())
-        colleague = UserFactory(organization=user.organization)
-        notify_user(user_id=colleague.id, collections=["bulletin-progress"])
+        other_user = UserFactory(organization=user.organization)
+        notify_user(user_id=other_user.id, collections=["bulletin-progress"])
         notify_user(user_id=user.id, collections=["acks"])
 
     socket = await connect_as(device)

@@ -1,8 +1,8 @@
 """Tells devices and staff that a report changed. No message holds report text or a name."""
 
 from django.conf import settings
+from django.urls import reverse
 
-from core.admin.urls import get_change_url
 from core.mail import queue_email
 from notifications.services import notify_user
 from reports.models import Report
@@ -22,6 +22,6 @@ def email_safety_officers(report: Report, *, headline: str) -> None:
         context={
             "headline": headline,
             "is_emergency": report.emergency,
-            "url": settings.PUBLIC_URL + get_change_url(report),
+            "url": settings.PUBLIC_URL + reverse("admin:reports_report_change", args=[report.id]),
         },
     )

@@ -49,7 +49,3 @@ def post_message(client, report_id, **fields):
 def post_action(client, report, action, **fields):
     body = {"action": action, "seen_message_count": 0}
     return client.post(get_change_url(report), body | fields)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -8,9 +8,10 @@ import pytest
 from django.core.files.storage import default_storage
 from django.db import connection, transaction
 
+from core.tests.clients import get_error
 from reports.models import Message, Report, ReportStatus
 from reports.tests.factories import add_photo
-from reports.tests.requests import get_error, post_action, post_message, post_photo, put_report
+from reports.tests.requests import post_action, post_message, post_photo, put_report
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

@@ -8,9 +8,10 @@ from django.utils import timezone
 from accounts.models import User
 from accounts.services.passwords import set_password
 from accounts.tests.factories import PASSWORD, UserFactory
+from core.tests.clients import get_error
 from reports.models import Report, ReportStatus
 from reports.tests.factories import NARRATIVE, DraftFactory, add_photo, build_upload
-from reports.tests.requests import delete_report, get_error, list_reports, put_report
+from reports.tests.requests import delete_report, list_reports, put_report
 
 
 def sign_in(user, password=PASSWORD):

@@ -8,13 +8,12 @@ from django.utils import timezone
 
 from accounts.tests.factories import UserFactory
 from core.models import OutgoingEmail
-from core.tests.clients import create_api_client
+from core.tests.clients import create_api_client, get_error
 from reports.models import Report
 from reports.tests.factories import NARRATIVE, ReportFactory, add_photo
 from reports.tests.requests import (
     SUBMITTED_AT,
     delete_report,
-    get_error,
     list_reports,
     post_message,
     post_photo,
@@ -156,13 +155,13 @@ def test_create_that_arrives_after_its_delete_is_refused(api_client):
     [put_report, post_photo, post_message, lambda client, id_: delete_report(client, id_, 1)],
     ids=["save", "photo", "message", "delete"],
 )
-def test_write_to_the_report_of_a_colleague_returns_404(organization, draft, send_request):
+def test_write_to_the_report_of_another_user_returns_404(organization, draft, send_request):
     client = create_api_client(UserFactory(organization=organization))
 
     assert get_error(send_request(client, draft.id)) == (404, "not_found")
 
 
-def test_collection_omits_the_reports_of_a_colleague(organization, report):
+def test_collection_omits_the_reports_of_another_user(organization, report):
     assert list_reports(create_api_client(UserFactory(organization=organization))) == []
 
 

@@ -10,12 +10,12 @@ from accounts.roles import Role
 from accounts.tests.factories import OrganizationFactory
 from core.admin.urls import get_change_url
 from core.models import OutgoingEmail
+from core.tests.clients import get_error
 from notifications.services import get_user_group
 from reports.models import Message, Report, ReportStatus
 from reports.tests.factories import ReportFactory, create_staff_user, set_status
 from reports.tests.requests import (
     SUBMITTED_AT,
-    get_error,
     list_reports,
     post_action,
     post_message,

@@ -10,10 +10,10 @@ from PIL import ExifTags, Image, ImageCms
 
 from accounts.tests.factories import UserFactory
 from core.images import MAX_UPLOAD_BYTE_COUNT, encode_photo
-from core.tests.clients import create_api_client, read_streaming_content
+from core.tests.clients import create_api_client, get_error, read_streaming_content
 from reports.models import Attachment, ReportStatus
 from reports.tests.factories import add_photo, build_upload, set_status
-from reports.tests.requests import get_error, list_reports, post_photo
+from reports.tests.requests import list_reports, post_photo
 
 IMAGE_FORMATS = ["JPEG", "PNG", "HEIF", "WEBP"]
 OWNER_NAME = "Maya Okafor"
@@ -177,7 +177,7 @@ def test_submitted_report_keeps_its_photo(api_client, draft):
     assert get_error(api_client.delete(get_photo_url(draft, key))) == (409, "report_submitted")
 
 
-def test_colleague_cannot_download_a_photo(organization, draft):
+def test_another_user_cannot_download_a_photo(organization, draft):
     client = create_api_client(UserFactory(organization=organization))
 
     assert client.get(get_photo_url(draft, add_photo(draft))).status_code == 404

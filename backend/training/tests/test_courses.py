@@ -100,12 +100,12 @@ def test_record_keeps_the_assignment_and_its_end(user, course):
     assert list_assignment_states(user) == [True, False]
 
 
-def test_newcomer_is_assigned_a_published_course(course):
-    newcomer = UserFactory(organization=course.organization)
+def test_new_user_is_assigned_a_published_course(course):
+    new_user = UserFactory(organization=course.organization)
 
-    record_user_assignments(users=[newcomer])
+    record_user_assignments(users=[new_user])
 
-    assert list_assignment_states(newcomer) == [True]
+    assert list_assignment_states(new_user) == [True]
 
 
 def test_copy_has_the_same_content_under_new_ids(course):

@@ -216,10 +216,10 @@ def test_invalid_attempt_is_refused_and_nothing_is_saved(api_client, edition, ch
 
 
 def test_attempt_id_of_another_user_is_refused(api_client, edition, organization):
-    colleague = UserFactory(organization=organization)
-    record_user_assignments(users=[colleague])
+    other_user = UserFactory(organization=organization)
+    record_user_assignments(users=[other_user])
     attempts = [build_attempt(edition, 5)]
-    post_progress(create_api_client(colleague), edition, attempts=attempts)
+    post_progress(create_api_client(other_user), edition, attempts=attempts)
 
     assert post_progress(api_client, edition, attempts=attempts).json()["code"] == "duplicate_id"
 

@@ -10,7 +10,7 @@ from core.tests.isolation import probes
 from core.tests.isolation.organizations import create_foreign_organization
 
 
-def create_outsider_client(model_admin, organization, request):
+def create_unauthorized_client(model_admin, organization, request):
     """Return a client that holds every role with which `model_admin` cannot be viewed."""
     roles = []
     for role in ROLE_PERMISSIONS:
@@ -41,7 +41,7 @@ def test_no_url_of_a_model_opens_for_the_other_roles(organization, rf):
     open_probes = []
 
     for model, model_admin in admin.site._registry.items():
-        client = create_outsider_client(model_admin, sample_organization, rf.get("/"))
+        client = create_unauthorized_client(model_admin, sample_organization, rf.get("/"))
         open_probes += [
             probe for probe in list_model_probes(model, values) if not is_refused(probe, client)
         ]
