@@ -213,7 +213,9 @@ describe("tabs", () => {
       nativeEvent: { layout: { y: 2730, height: 70 } },
     });
 
-    await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 2200 }));
+    await waitFor(() =>
+      expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 2200, animated: true }),
+    );
   });
 
   test("a label of 25 characters is refused", async () => {

@@ -1,8 +1,11 @@
 // Testing Library's settings, and the Jest mocks that the native UI libraries publish.
 import { configure } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
+// Reanimated subscribes to a scroll view by its native tag, which the preset's mock lacks.
+ScrollView.prototype.getScrollableNode = () => 1;
 // A wait can include the first load of a route, which Babel compiles when its cache is cold.
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -2,6 +2,7 @@
 // bring a page under them.
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { useAnnotations } from "@/components/reader/AnnotationContext";
 import { useReader } from "@/components/reader/ReaderContext";
@@ -55,6 +56,7 @@ function BinderTab({ tab, isCurrent, onPress, onLayout }) {
 function useRevealedTab(currentTabId) {
   const scrollRef = useRef(null);
   const offsetRef = useRef(0);
+  const animated = !useReducedMotion();
   const [gutterHeight, setGutterHeight] = useState(0);
   const [frameById, setFrameById] = useState({});
   const { y, height } = frameById[currentTabId] ?? {};
@@ -62,8 +64,8 @@ function useRevealedTab(currentTabId) {
   useEffect(() => {
     if (y === undefined || gutterHeight === 0) return;
     const offset = Math.min(y, Math.max(offsetRef.current, y + height - gutterHeight));
-    if (offset !== offsetRef.current) scrollRef.current.scrollTo({ y: offset });
-  }, [gutterHeight, height, y]);
+    if (offset !== offsetRef.current) scrollRef.current.scrollTo({ y: offset, animated });
+  }, [animated, gutterHeight, height, y]);
 
   return {
     scrollProps: {
