@@ -23,8 +23,9 @@ from compliance.targets import (
     build_bulletin_targets,
     build_course_targets,
     build_revision_targets,
+    build_targets,
     find_target,
-    list_user_targets,
+    list_required_target_ids,
 )
 from core.audience import list_audience_users
 from core.errors import ApplicationError
@@ -45,12 +46,13 @@ def record_user_assignments(*, users: Sequence[User]) -> None:
     group_ids = ArrayAgg("crew_groups", order_by="crew_groups__id")
     for user in accounts.filter(is_active=True).annotate(group_ids=group_ids):
         users_by_profile[user.crew_role, *user.group_ids].append(user)
-    expected: dict[Target, set[UUID]] = defaultdict(set)
+    user_ids_by_target_id: dict[UUID, set[UUID]] = defaultdict(set)
     for similar_users in users_by_profile.values():
         user_ids = {user.id for user in similar_users}
-        for target in list_user_targets(user=similar_users[0]):
-            if target.requires_ack:
-                expected[target] |= user_ids
+        for target_id in list_required_target_ids(user=similar_users[0]):
+            user_ids_by_target_id[target_id] |= user_ids
+    targets = build_targets(user_ids_by_target_id.keys())
+    expected = {target: user_ids_by_target_id[target.id] for target in targets}
     append_difference(
         current=list_current_assignments().filter(user__in=accounts), expected=expected
     )

@@ -1,6 +1,8 @@
 """Describes each kind of content in the terms that the compliance record needs."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -86,12 +88,21 @@ def build_course_targets(courses: QuerySet[Course]) -> list[Target]:
     ]
 
 
-def list_user_targets(*, user: User) -> list[Target]:
-    """Return the content that the audiences of `user` receive now."""
+def list_required_target_ids(*, user: User) -> list[UUID]:
+    """Return the ids of the content that `user` receives now, and must acknowledge or complete."""
+    sources: list[QuerySet[Any]] = [
+        list_assigned_revisions(user=user).filter(requires_ack=True),
+        list_assigned_bulletins(user=user).filter(requires_ack=True),
+        list_assigned_courses(user=user),
+    ]
+    return [target_id for source in sources for target_id in source.values_list("id", flat=True)]
+
+
+def build_targets(target_ids: Collection[UUID]) -> list[Target]:
     return [
-        *build_revision_targets(list_assigned_revisions(user=user)),
-        *build_bulletin_targets(list_assigned_bulletins(user=user)),
-        *build_course_targets(list_assigned_courses(user=user)),
+        *build_revision_targets(Revision.objects.filter(id__in=target_ids).defer("structure")),
+        *build_bulletin_targets(Bulletin.objects.filter(id__in=target_ids)),
+        *build_course_targets(Course.objects.filter(id__in=target_ids)),
     ]
 
 

@@ -12,7 +12,7 @@ from compliance.services import record_user_assignments
 from core.mail import queue_emails
 
 # A publication waits for one batch at most, because both lock the organization.
-INVITATION_BATCH_SIZE = 200
+INVITATION_BATCH_SIZE = 500
 
 
 @transaction.atomic
