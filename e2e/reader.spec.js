@@ -1,5 +1,6 @@
 // Reading and searching with no connection, against the real server.
 
+import { PHONE_VIEWPORT, TABLET_VIEWPORT } from "./support/Device";
 import { expect, test } from "./support/fixtures";
 import { createPdf, publishDocument } from "./support/publishing";
 import {
@@ -74,6 +75,20 @@ test("an app that was launched offline syncs when the network returns", async ({
   await device.goOnline();
 
   await expect(await waitForDownload(page, title)).toBeVisible();
+});
+
+test("the page stays when a tablet's window narrows to a phone's width", async ({ device }) => {
+  const { page } = device;
+  await signInToApp(page);
+  await openDocument(page, QRH_TITLE);
+  await jumpToPage(page, "3-2");
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await expect(page.getByRole("tab", { name: "Contents" })).toBeVisible();
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+
+  await expect(page.getByTestId("rail")).toBeHidden();
+  await expectCurrentPage(page, 7);
 });
 
 test("a pinch enlarges the page, which then pans sideways", async ({ device }) => {

@@ -77,6 +77,16 @@ test("the reader's banner opens the revision that awaits acknowledgement", async
   await waitFor(() => expect(getPathname()).toBe(`/revisions/${revision.id}`));
 });
 
+test("the reader's banner returns to the revision from which the reader was opened", async () => {
+  await renderRevision();
+  await pressControl("Open revision");
+  await pressControl("Review");
+  await screen.findByRole("heading", { name: "Revision 2" });
+  await pressControl("Back");
+
+  await waitFor(() => expect(getPathname()).toBe("/"));
+});
+
 test("a notice moves the reader down by its height", async () => {
   const { device, document } = await createDeviceWithRevision();
   await renderApp(device, { path: `/reader/${document.id}` });

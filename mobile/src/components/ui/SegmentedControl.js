@@ -35,7 +35,7 @@ export function SegmentedControl({ label, options, value, onChange, role = "tab"
                 variant="label"
                 color={isSelected ? "text" : "textSecondary"}
                 align="center"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </Text>

@@ -91,7 +91,7 @@ export default {
     title: "Notes",
     add: "Add note",
     emptyTitle: "No notes in this manual",
-    emptyHint: "Press and hold a word to highlight it or add a note to it.",
+    emptyHint: "Press and hold a word to highlight it or add a note.",
     highlight: "Highlight: %{text}",
     marker: { one: "Open note", other: "Open %{count} notes" },
     flaggedMarker: {
