@@ -69,3 +69,7 @@ export const {
 export const openCameraSettings = createLoggedThunk("reports/openCameraSettings", (_, { extra }) =>
   extra.adapters.photoPicker.openSettings(),
 );
+
+/** Returns the address of the server's page for writing drafts. */
+export const getDesktopDraftsAddress = () => (_dispatch, _getState, extra) =>
+  `${extra.adapters.serverUrl.replace(/^https:\/\//, "")}/drafts`;

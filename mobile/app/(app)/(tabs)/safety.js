@@ -24,11 +24,9 @@ function describeSection(section, { data: items = [] }) {
 }
 
 function createSectionOption([section, { data: items = [] }]) {
-  const label = t(`newsletters.tabs.${section}`);
-  const count = countUnread(items);
   return {
     value: section,
-    label: count > 0 ? t("newsletters.tabWithUnread", { label, count }) : label,
+    label: joinDetails(t(`newsletters.tabs.${section}`), countUnread(items)),
   };
 }
 
@@ -43,7 +41,13 @@ export default function SafetyScreen() {
   };
   const [selectedIdBySection, setSelectedIdBySection] = useState({});
   const selectedId = selectedIdBySection[section];
-  const isBulletins = section === "bulletins";
+  const hasItems = Object.values(queryBySection).some(({ data }) => data?.length > 0);
+  const pane =
+    section === "bulletins" ? (
+      <BulletinPane bulletinId={selectedId} />
+    ) : (
+      <NewsletterPane newsletterId={selectedId} />
+    );
 
   const openItem = useCallback(
     (id) => {
@@ -79,13 +83,7 @@ export default function SafetyScreen() {
             onSelect={openItem}
           />
         }
-        detail={
-          isBulletins ? (
-            <BulletinPane bulletinId={selectedId} />
-          ) : (
-            <NewsletterPane newsletterId={selectedId} />
-          )
-        }
+        detail={(hasItems || selectedId) && pane}
       />
     </Screen>
   );

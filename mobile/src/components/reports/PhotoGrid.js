@@ -11,7 +11,7 @@ const THUMBNAIL_SIZE = 100;
 
 // expo-image's disk cache would keep a copy after the report or the account is deleted.
 function Photo({ uri, ...props }) {
-  return <Image source={{ uri }} cachePolicy="memory" {...props} />;
+  return <Image source={{ uri }} accessibilityLabel="" cachePolicy="memory" {...props} />;
 }
 
 function Thumbnail({ photo, number, onOpen, onRemove }) {

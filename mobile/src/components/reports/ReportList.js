@@ -1,5 +1,6 @@
 // The user's reports in three groups: drafts, submitted and closed.
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
+import { useDispatch } from "react-redux";
 
 import { GROUP_BY_STATUS } from "@/components/reports/describeReport";
 import { ReportRow } from "@/components/reports/ReportRow";
@@ -8,13 +9,15 @@ import { QueryView, SegmentedControl, VirtualCardList } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { useRefresh } from "@/hooks/useRefresh";
 import { t } from "@/i18n";
-import { useListReportsQuery } from "@/store/reports.store";
+import { getDesktopDraftsAddress, useListReportsQuery } from "@/store/reports.store";
 import { joinDetails } from "@/utils/format";
 
 export const GROUPS = ["drafts", "submitted", "closed"];
 
 export function ReportList({ group, selectedId, onSelect, onChangeGroup }) {
   const now = useNow();
+  const dispatch = useDispatch();
+  const [address] = useState(() => dispatch(getDesktopDraftsAddress()));
   const reportsQuery = useListReportsQuery();
   const listGroup = (name) =>
     (reportsQuery.data ?? []).filter(({ status }) => GROUP_BY_STATUS[status] === name);
@@ -40,7 +43,7 @@ export function ReportList({ group, selectedId, onSelect, onChangeGroup }) {
       icon="create"
       accent="teal"
       title={t(`reports.empty.${group}`)}
-      hint={t(`reports.empty.${group}Hint`)}
+      hint={t(`reports.empty.${group}Hint`, { address })}
       actionLabel={null}
     />
   );

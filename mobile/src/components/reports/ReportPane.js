@@ -10,7 +10,6 @@ export function ReportPane({ reportId, onSelect }) {
   const report = reports.find(({ id }) => id === reportId);
   if (report)
     return <ReportDetail key={report.id} report={report} onResolve={onSelect} isTitleShown />;
-  if (reports.length === 0) return null;
   return (
     <EmptyState
       icon="chatbubbles"

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { ImageViewer } from "@/components/training/ImageViewer";
 import { LessonImage } from "@/components/training/LessonImage";
 import { StoredMedia } from "@/components/training/StoredMedia";
-import { IconSquare, Text, Touchable } from "@/components/ui";
+import { Icon, IconSquare, Text, Touchable } from "@/components/ui";
 import { t } from "@/i18n";
 import { useGetMediaUrisQuery } from "@/store/training.store";
 import { radii, spacing, useTheme } from "@/theme";
@@ -29,7 +29,11 @@ function Thumbnails({ pictures, selectedIndex, onSelect }) {
             },
           ]}
         >
-          {uri && <LessonImage uri={uri} contentFit="cover" style={styles.fill} />}
+          {uri ? (
+            <LessonImage uri={uri} contentFit="cover" style={styles.fill} />
+          ) : (
+            <Icon name="image-outline" style={styles.placeholder} />
+          )}
         </Touchable>
       ))}
     </View>
@@ -79,11 +83,13 @@ export function GallerySlide({ course, images }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  placeholder: { alignSelf: "center" },
   enlargeIcon: { position: "absolute", right: spacing.sm, bottom: spacing.sm, opacity: 0.85 },
   thumbnails: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
   thumbnail: {
     width: 76,
     height: 54,
+    justifyContent: "center",
     overflow: "hidden",
     borderWidth: 2,
     borderRadius: radii.input,

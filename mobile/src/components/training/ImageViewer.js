@@ -60,6 +60,10 @@ export function ImageViewer({ pictures, index, onChange, onClose }) {
   const windowInsets = useWindowInsets();
   const zoomRef = useRef(null);
   const count = pictures.length;
+  const title = t(`training.media.${count > 1 ? "position" : "viewer"}`, {
+    number: index + 1,
+    count,
+  });
 
   function multiplyScale(factor) {
     zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
@@ -81,16 +85,10 @@ export function ImageViewer({ pictures, index, onChange, onClose }) {
     );
 
   return (
-    <Overlay isVisible onClose={onClose}>
+    <Overlay isVisible label={title} onClose={onClose}>
       <SafeAreaInsetsContext value={windowInsets}>
         <Screen style={styles.screen}>
-          <Header
-            title={t(`training.media.${count > 1 ? "position" : "viewer"}`, {
-              number: index + 1,
-              count,
-            })}
-            onClose={onClose}
-          >
+          <Header title={title} onClose={onClose}>
             <IconButton
               icon="remove-circle-outline"
               label={t("training.media.zoomOut")}

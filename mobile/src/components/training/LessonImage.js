@@ -8,6 +8,7 @@ export function LessonImage({ uri, style, ...props }) {
   return (
     <Image
       source={{ uri }}
+      accessibilityLabel=""
       contentFit="contain"
       cachePolicy="none"
       loading="eager"

@@ -6,8 +6,14 @@ import { CompletionReceipt } from "@/components/training/CompletionReceipt";
 import { getQuizHref } from "@/components/training/describeCourse";
 import { ScoreCard } from "@/components/training/ScoreCard";
 import { useCourse } from "@/components/training/useCourse";
-import { Footer, ListDetail, ScreenContent, SectionHeader, WithoutInsets } from "@/components/ui";
-import { FooterActions } from "@/components/ui/FooterActions";
+import {
+  Footer,
+  FooterActions,
+  ListDetail,
+  ScreenContent,
+  SectionHeader,
+  WithoutInsets,
+} from "@/components/ui";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { t } from "@/i18n";

@@ -2,8 +2,7 @@
 import { useRef } from "react";
 import { StyleSheet } from "react-native";
 
-import { Footer, ProgressBar, ScreenContent, WithoutInsets } from "@/components/ui";
-import { FooterActions } from "@/components/ui/FooterActions";
+import { Footer, FooterActions, ProgressBar, ScreenContent, WithoutInsets } from "@/components/ui";
 import { t } from "@/i18n";
 import { spacing } from "@/theme";
 

@@ -10,6 +10,7 @@ export { Dialog } from "@/components/ui/Dialog";
 export { EmptyState, ErrorState } from "@/components/ui/EmptyState";
 export { Field } from "@/components/ui/Field";
 export { Footer } from "@/components/ui/Footer";
+export { FooterActions } from "@/components/ui/FooterActions";
 export { FormTextField } from "@/components/ui/FormTextField";
 export { Header } from "@/components/ui/Header";
 export { Icon } from "@/components/ui/Icon";

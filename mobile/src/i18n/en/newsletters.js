@@ -2,7 +2,6 @@ export default {
   title: "Newsletter",
   tabsLabel: "Safety publications",
   tabs: { bulletins: "Bulletins", newsletters: "Newsletters" },
-  tabWithUnread: "%{label} (%{count})",
   count: { one: "1 newsletter", other: "%{count} newsletters" },
   empty: "No newsletters",
   emptyHint: "Your company's safety newsletters appear here, and stay readable offline.",

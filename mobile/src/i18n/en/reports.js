@@ -12,7 +12,8 @@ export default {
   groups: { drafts: "Drafts", submitted: "Submitted", closed: "Closed" },
   empty: {
     drafts: "No drafts",
-    draftsHint: "Start a report here or on your computer. Drafts save as you type, even offline.",
+    draftsHint:
+      "Drafts save as you type, even offline. Start a report here, or on a computer at %{address}",
     submitted: "No open reports",
     submittedHint: "A report that you submit stays here until the Safety Department closes it.",
     closed: "No closed reports",
