@@ -41,7 +41,7 @@ export const states = {
       UPDATE documents_document SET crew_roles = '{captain}'`);
     await page.route(/\/api\/v1\/(bulletins|courses)$/, async (route) => {
       const response = await route.fetch();
-      await route.fulfill({ response, json: { ...(await response.json()), items: [] } });
+      await route.fulfill({ response, json: { items: [] } });
     });
     await signInToApp(page);
     await waitForText(page, "You are up to date");

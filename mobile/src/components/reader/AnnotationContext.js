@@ -35,7 +35,8 @@ export function AnnotationProvider({ initialAnnotationId, initialMoveId, childre
 
   const clearSelection = useCallback(() => setSelection(null), []);
   useBackHandler(selection !== null, clearSelection);
-  useInitialAnnotation(annotationsQuery.data?.find(({ id }) => id === initialAnnotationId));
+  const initialId = initialAnnotationId ?? initialMoveId;
+  useInitialAnnotation(annotationsQuery.data?.find(({ id }) => id === initialId));
 
   const value = {
     scope,

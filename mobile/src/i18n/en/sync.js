@@ -51,7 +51,7 @@ export default {
   },
   discard: "Discard",
   discardQuestion: "Discard this item?",
-  discardHint: "“%{title}” will not be sent to your company.",
+  discardHint: "“%{title}” will not be sent, and it is undone on this device.",
   discardConfirm: "Discard item",
   items: {
     acknowledgement: "Acknowledgement",
