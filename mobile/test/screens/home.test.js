@@ -100,6 +100,17 @@ test("a tablet also lists the manuals", async () => {
   expect(await screen.findByRole("button", { name: "Operations Manual" })).toBeOnTheScreen();
 });
 
+test("a tablet lists the first ten of many manuals", async () => {
+  const publishManuals = (server) => {
+    for (let index = 0; index < 11; index += 1) server.publishDocument({ pages: ["Limits"] });
+  };
+  await renderHome(publishManuals, { windowSize: TABLET_WINDOW });
+
+  await screen.findByText("1 more item");
+
+  expect(screen.getAllByText("On device")).toHaveLength(10);
+});
+
 test("a long attention list shows its remaining items on request", async () => {
   await renderHome((server) => {
     for (let index = 0; index < 12; index += 1) server.publishBulletin({ title: "Icy stands" });
