@@ -3,7 +3,9 @@
 import secrets
 import unicodedata
 from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass, field
+from typing import Any
 from uuid import UUID
 
 from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
@@ -58,7 +60,7 @@ class GroupIndex:
     def __init__(self, actor: User) -> None:
         self.organization = actor.organization
         all_groups = CrewGroup.objects.annotate(member_ids=ArrayAgg("members"))
-        groups = scope_to_organization(all_groups, actor.organization_id)
+        groups: Iterable[Any] = scope_to_organization(all_groups, actor.organization_id)
         self.groups_by_name = {normalize_group_name(group.name): group for group in groups}
         self.new_groups: list[CrewGroup] = []
         self.groups_by_user_id: dict[UUID, list[CrewGroup]] = defaultdict(list)
