@@ -2,11 +2,9 @@
 
 import gzip
 from dataclasses import dataclass
-from hashlib import sha256
 from threading import Lock
 from typing import Any, ClassVar, cast
 
-from django.conf import settings
 from django.core.cache import cache
 from django.http import HttpRequest, HttpResponse, HttpResponseNotModified, JsonResponse
 from django.utils.crypto import salted_hmac
@@ -25,9 +23,8 @@ from rest_framework.views import APIView
 from accounts.models import DeviceToken, User
 from core.api.schema import ErrorAwareSchema
 from core.row_hashes import RowHashes, hash_rows, sum_hashes
+from core.source_hash import calculate_source_hash
 
-# Part of every ETag, so that an upgrade that changes the API's shapes sends each collection again.
-API_SCHEMA_HASH = sha256((settings.BASE_DIR / "openapi.yaml").read_bytes()).hexdigest()
 ETAG_DIGIT_COUNT = 20
 
 
@@ -98,7 +95,8 @@ class CollectionView(DeviceView):
 
     def calculate_etag(self) -> str:
         hash_sums = sum_hashes(self.hash_items(self.user))
-        inputs = [API_SCHEMA_HASH, self.user.organization_id, *hash_sums]
+        # Another release can serialize the same rows differently, or migrate immutable ones.
+        inputs = [calculate_source_hash(), self.user.organization_id, *hash_sums]
         # It is keyed because a hashed row can have columns that its user may not read.
         digest = salted_hmac(type(self).__qualname__, repr(inputs), algorithm="sha256").hexdigest()
         return f'W/"{digest[:ETAG_DIGIT_COUNT]}"'

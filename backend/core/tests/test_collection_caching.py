@@ -1,6 +1,7 @@
 import gzip
 import json
 from datetime import date, timedelta
+from pathlib import Path
 from unittest.mock import patch
 from uuid import uuid4
 
@@ -14,6 +15,7 @@ from bulletins.tests.factories import create_published_bulletin
 from changes.models import Comparison
 from compliance.models import Acknowledgement, TargetType
 from compliance.services import record_course_completion
+from core.source_hash import calculate_source_hash
 from core.tests.clients import create_api_client
 from core.tests.scale_account import populate_account, populate_content
 from documents.models import Document
@@ -154,11 +156,24 @@ def test_documents_are_sent_again_when_a_revision_takes_effect(api_client, user,
     assert document["currentRevisionId"] == str(revision.id)
 
 
-def test_collection_is_sent_again_after_the_api_schema_changes(api_client):
+def test_collection_is_sent_again_by_another_release(api_client):
     etag = get_collection(api_client, "tabs")["ETag"]
 
-    with patch("core.api.views.API_SCHEMA_HASH", "next"):
+    with patch("core.api.views.calculate_source_hash", return_value="next"):
         assert get_collection(api_client, "tabs", etag).status_code == 200
+
+
+@pytest.mark.parametrize("name", ["bulletins/serializers.py", "bulletins/migrations/__init__.py"])
+def test_source_hash_changes_with_a_source_file(settings, name):
+    read_bytes = Path.read_bytes
+
+    def read_edited_bytes(path):
+        return read_bytes(path) + (b"#" if path == settings.BASE_DIR / name else b"")
+
+    with patch.object(Path, "read_bytes", read_edited_bytes):
+        edited_hash = calculate_source_hash.__wrapped__()
+
+    assert edited_hash != calculate_source_hash()
 
 
 def test_collection_that_changes_during_the_request_has_no_etag(api_client):
