@@ -50,9 +50,15 @@ describe("the native manifests", () => {
     androidStrings = android.strings.resources.string;
   });
 
-  test("iOS asks for neither the microphone nor Face ID", () => {
-    expect(infoPlist).not.toHaveProperty("NSMicrophoneUsageDescription");
-    expect(infoPlist).not.toHaveProperty("NSFaceIDUsageDescription");
+  // The development client adds the local network, and removes it from a release build.
+  test("iOS asks only for the camera, the photo library and the local network", () => {
+    const keys = Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"));
+
+    expect(keys.sort()).toEqual([
+      "NSCameraUsageDescription",
+      "NSLocalNetworkUsageDescription",
+      "NSPhotoLibraryUsageDescription",
+    ]);
   });
 
   test("iOS allows only the background modes of the sync task", () => {
@@ -63,6 +69,15 @@ describe("the native manifests", () => {
     expect(infoPlist.UISupportedInterfaceOrientations).toContain(
       "UIInterfaceOrientationLandscapeLeft",
     );
+  });
+
+  // expo-image-picker needs WRITE_EXTERNAL_STORAGE to take a photo before Android 10.
+  test("Android's own manifest requests only the network, vibration and photo storage", () => {
+    const names = androidManifest["uses-permission"]
+      .filter(({ $ }) => $["tools:node"] !== "remove")
+      .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
+
+    expect(names.sort()).toEqual(["INTERNET", "VIBRATE", "WRITE_EXTERNAL_STORAGE"]);
   });
 
   test.each(["RECORD_AUDIO", "READ_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"])(
