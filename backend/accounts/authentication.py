@@ -12,6 +12,7 @@ from django.utils import timezone
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
 
+from accounts.device_lookup import find_device
 from accounts.errors import (
     AccountDisabledError,
     DeviceRevokedError,
@@ -88,10 +89,7 @@ class DeviceTokenAuthentication(TokenAuthentication):
 
     def authenticate_credentials(self, key: str) -> tuple[User, DeviceToken]:
         """Answer 403 for a revoked device or a disabled account, where DRF would answer 401."""
-        is_well_formed = key.isascii() and key.isalnum()
-        devices = DeviceToken.objects.select_related("user__organization")
-        # `first` would add an ORDER BY, which takes a tenth of this request to compile.
-        device = next(iter(devices.filter(key=key)), None) if is_well_formed else None
+        device = find_device(key) if key.isascii() and key.isalnum() else None
         if device is None:
             raise AuthenticationFailed("Sign in again.")
         if device.revoked_at:

@@ -27,9 +27,10 @@ class AnnotationsView(CollectionView):
     def list_items(self, user: User) -> QuerySet[Annotation]:
         return selectors.list_annotations(user=user)
 
-    def hash_items(self, user: User) -> list[RowHashes]:
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
         # Every write sets `updated_at`, and hashing the anchors would take five times as long.
-        return [hash_fields(self.list_items(user), "id", "updated_at")]
+        return [hash_fields(selectors.list_annotations(user=user), "id", "updated_at")]
 
     @extend_schema(request=AnnotationUpdateSerializer, responses=AnnotationSerializer)
     def post(self, request: Request) -> Response:

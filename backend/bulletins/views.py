@@ -27,7 +27,8 @@ class BulletinsView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Bulletin]:
         return selectors.list_assigned_bulletins(user=user).prefetch_related("blocks", "checklist")
 
-    def hash_items(self, user: User) -> list[RowHashes]:
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
         # A published bulletin and its parts are immutable.
         return [hash_fields(selectors.list_assigned_bulletins(user=user), "id")]
 

@@ -24,7 +24,8 @@ class ChangeListCollectionView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Comparison]:
         return list_assigned_comparisons(user=user).defer("content")
 
-    def hash_items(self, user: User) -> list[RowHashes]:
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
         return [
             hash_fields(list_assigned_comparisons(user=user), "revision", "base_revision", "sha256")
         ]

@@ -20,8 +20,9 @@ class AcknowledgementsView(CollectionView):
     def list_items(self, user: User) -> QuerySet[Acknowledgement]:
         return list_acknowledgements(user=user)
 
-    def hash_items(self, user: User) -> list[RowHashes]:
-        return [hash_fields(self.list_items(user), "id")]  # The table is append-only.
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
+        return [hash_fields(list_acknowledgements(user=user), "id")]  # They are append-only.
 
     @extend_schema(
         request=AcknowledgementSerializer,

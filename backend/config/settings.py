@@ -256,8 +256,16 @@ CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
         "CONFIG": {
-            # socket_timeout must exceed the 5 s for which the layer blocks on a read.
-            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2, "socket_timeout": 10}],
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": 2,
+                    # This must exceed the 5 s for which the layer blocks on a read.
+                    "socket_timeout": 10,
+                    # With the default of 100, more sockets than that cannot open or close at once.
+                    "max_connections": 10_000,
+                }
+            ],
             # One process-wide queue carries the messages of all its sockets.
             "capacity": 10_000,
         },

@@ -38,7 +38,8 @@ class DocumentListView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Document]:
         return prefetch_published_revisions(list_assigned_documents(user=user))
 
-    def hash_items(self, user: User) -> list[RowHashes]:
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
         # A published revision is immutable, so its id stands for all of its fields.
         has_taken_effect = Q(effective_date__lte=timezone.now().date())
         document_fields = ["document__title", "document__code", "document__type"]

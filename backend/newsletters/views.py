@@ -24,7 +24,8 @@ class NewslettersView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Newsletter]:
         return selectors.list_assigned_newsletters(user=user)
 
-    def hash_items(self, user: User) -> list[RowHashes]:
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
         return selectors.hash_assigned_newsletters(user=user)
 
 

@@ -41,7 +41,8 @@ class ReportsView(CollectionView):
         reports = list_own_reports(user=user)
         return reports.prefetch_related("attachments", "messages", "identity_reveals")
 
-    def hash_items(self, user: User) -> list[RowHashes]:
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
         # A message and a reveal never change, and a photo only loses its file.
         part_fields = ["messages", "identity_reveals", "attachments", "attachments__file_name"]
         return [hash_rows(list_own_reports(user=user), *part_fields)]

@@ -32,7 +32,8 @@ class CoursesView(SharedCollectionView):
     def list_items(self, user: User) -> QuerySet[Edition]:
         return selectors.list_assigned_editions(user=user).prefetch_related("media_files")
 
-    def hash_items(self, user: User) -> list[RowHashes]:
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
         # An edition is immutable.
         return [hash_fields(selectors.list_assigned_courses(user=user), "current_edition")]
 
@@ -61,7 +62,8 @@ class CourseProgressView(CollectionView):
     def list_items(self, user: User) -> list[CourseProgress]:
         return list(selectors.get_progress_by_course(user=user).values())
 
-    def hash_items(self, user: User) -> list[RowHashes]:
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
         # These tables are append-only.
         return [
             hash_fields(LessonCompletion.objects.filter(user=user), "id"),

@@ -89,12 +89,13 @@ class CollectionView(DeviceView):
         """Return the items that `user` may see, in a stable order."""
         raise NotImplementedError
 
-    def hash_items(self, user: User) -> list[RowHashes]:
-        """Return queries that cover everything in the body. The default covers one table."""
-        return [hash_rows(self.list_items(user))]
+    @classmethod
+    def hash_items(cls, user: User) -> list[RowHashes]:
+        """Return queries that cover everything in the body, within the limits of `sum_hashes`."""
+        return [hash_rows(cls().list_items(user))]
 
     def calculate_etag(self) -> str:
-        hash_sums = sum_hashes(self.hash_items(self.user))
+        hash_sums = sum_hashes(self.hash_items, self.user)
         # Another release can serialize the same rows differently, or migrate immutable ones.
         inputs = [calculate_source_hash(), self.user.organization_id, *hash_sums]
         # It is keyed because a hashed row can have columns that its user may not read.

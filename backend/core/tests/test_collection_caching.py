@@ -192,6 +192,17 @@ def test_shared_snapshot_is_not_sent_outside_its_audience(api_client, organizati
     assert get_collection(cabin_client, "bulletins").json() == {"items": []}
 
 
+def test_shared_snapshot_is_not_sent_outside_its_group(api_client, user, organization):
+    group = CrewGroupFactory(organization=organization)
+    user.crew_groups.add(group)
+    create_published_bulletin(organization, crew_groups=[group])
+    assert len(get_collection(api_client, "bulletins").json()["items"]) == 1
+
+    same_role_client = create_api_client(UserFactory(organization=organization))
+
+    assert get_collection(same_role_client, "bulletins").json() == {"items": []}
+
+
 def test_shared_snapshot_is_built_once_for_its_audience(
     api_client, organization, django_assert_num_queries
 ):
