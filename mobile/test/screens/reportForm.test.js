@@ -27,6 +27,16 @@ describe("the form", () => {
     expect(screen.getByRole("radio", { name: "Captain" })).toBeChecked();
   });
 
+  test("a report that is changed to confidential is submitted as confidential", async () => {
+    await openNewReport(device);
+    await typeText("What happened", NARRATIVE);
+
+    await pressControl("Confidential", "radio");
+    await pressControl("Submit");
+
+    expect(await screen.findByText("Nobody has seen your name")).toBeOnTheScreen();
+  });
+
   test("25 duty hours show an error and block Submit", async () => {
     await openNewReport(device);
     await typeText("What happened", NARRATIVE);

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import * as describeReport from "@/components/reports/describeReport";
 import { listReports, saveReplyDraft } from "@/services/reports/reports.service";
 import { openForm, SUBMITTED_FIELDS } from "@test/integration/support/reports";
-import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
+import { getPathname, renderApp, setWindowSize, TABLET_WINDOW } from "@test/renderApp";
 import { createSignedInDevice } from "@test/testDevice";
 
 import { openNewReport, openServerReport, typeText } from "./reportSupport";
@@ -27,6 +27,29 @@ describe("the list", () => {
     await renderApp(device, { path: "/reports" });
 
     expect(await screen.findByText("No drafts")).toBeOnTheScreen();
+  });
+
+  test("names the desktop page when there are no drafts", async () => {
+    await renderApp(device, { path: "/reports" });
+
+    expect(await screen.findByText(`${server.url}/drafts`, { exact: false })).toBeOnTheScreen();
+  });
+
+  test("opens on the submitted reports when there are no drafts", async () => {
+    server.saveDesktopDraft(SUBMITTED_FIELDS);
+
+    await renderApp(device, { path: "/reports" });
+
+    expect(await screen.findByRole("tab", { name: "Submitted · 1" })).toBeSelected();
+  });
+
+  test("a rotation keeps the type sheet open", async () => {
+    await renderApp(device, { path: "/reports" });
+    await pressControl("New report");
+
+    await act(async () => setWindowSize(TABLET_WINDOW));
+
+    expect(screen.getByText("What do you want to report?")).toBeOnTheScreen();
   });
 
   test("a tablet shows the selected report beside the list", async () => {
@@ -115,6 +138,7 @@ describe("an update", () => {
   });
 
   test("beside another one, makes Home's tile open their group", async () => {
+    server.saveDesktopDraft({ narrative: "Unfinished" });
     server.replyToReport(server.saveDesktopDraft(SUBMITTED_FIELDS).id, "Which stand was it?");
     await device.sync();
 

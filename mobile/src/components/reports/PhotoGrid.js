@@ -4,14 +4,24 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BottomSheet, Icon, Text, Touchable } from "@/components/ui";
+import { useDimmedStyle } from "@/hooks/useDimmedStyle";
 import { t } from "@/i18n";
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from "@/theme";
 
 const THUMBNAIL_SIZE = 100;
 
 // expo-image's disk cache would keep a copy after the report or the account is deleted.
-function Photo({ uri, ...props }) {
-  return <Image source={{ uri }} accessibilityLabel="" cachePolicy="memory" {...props} />;
+function Photo({ uri, style, ...props }) {
+  const dimmedStyle = useDimmedStyle();
+  return (
+    <Image
+      source={{ uri }}
+      style={[style, dimmedStyle]}
+      accessibilityLabel=""
+      cachePolicy="memory"
+      {...props}
+    />
+  );
 }
 
 function Thumbnail({ photo, number, onOpen, onRemove }) {

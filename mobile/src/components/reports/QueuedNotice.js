@@ -29,6 +29,7 @@ export function EmergencyNotice() {
         <Button
           variant="danger"
           icon="call"
+          maxFontSizeMultiplier={1.4}
           label={t("reports.detail.call", { number: dutyPhone })}
           onPress={() => callNumber(dutyPhone)}
         />

@@ -22,14 +22,15 @@ function measureProgress(downloads, fractionById) {
 }
 
 export function DownloadAllRow() {
-  const { data: downloads = [] } = useListAssignedDownloadsQuery();
+  const { data: downloads = [], isSuccess } = useListAssignedDownloadsQuery();
   const fractionById = useSelector(selectAllDownloadProgress);
   const { isOnline } = useSelector(selectSyncStatus);
   const [downloadAll] = useDownloadAllMutation();
   const { totalByteCount, storedByteCount } = measureProgress(downloads, fractionById);
   const rowProps = { title: t("settings.downloadAll"), icon: "cloud-download", accent: "blue" };
 
-  if (downloads.length === 0) return <Row {...rowProps} subtitle={t("settings.nothingAssigned")} />;
+  if (downloads.length === 0)
+    return <Row {...rowProps} subtitle={isSuccess && t("settings.nothingAssigned")} />;
   if (downloads.every(({ isStored }) => isStored)) {
     return <Row {...rowProps} icon="checkmark" accent="green" subtitle={t("settings.allStored")} />;
   }

@@ -1,7 +1,7 @@
 // A stored picture.
 import { Image } from "expo-image";
 
-import { useDimmedStyle } from "@/components/training/useDimmedStyle";
+import { useDimmedStyle } from "@/hooks/useDimmedStyle";
 
 export function LessonImage({ uri, style, ...props }) {
   const dimmedStyle = useDimmedStyle();

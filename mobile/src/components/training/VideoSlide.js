@@ -7,9 +7,9 @@ import { useSelector } from "react-redux";
 
 import { MediaFrame, MediaNotice } from "@/components/training/MediaFrame";
 import { StoredMedia } from "@/components/training/StoredMedia";
-import { useDimmedStyle } from "@/components/training/useDimmedStyle";
 import { Badge, BadgeGroup, Button, Text } from "@/components/ui";
 import { useDeviceViews } from "@/hooks/useDeviceViews";
+import { useDimmedStyle } from "@/hooks/useDimmedStyle";
 import { t } from "@/i18n";
 import { selectSyncStatus } from "@/store/sync.store";
 

@@ -5,7 +5,7 @@ import { Announcement, needsAnnouncement } from "@/components/ui/Announcement";
 import { typography, useTheme } from "@/theme";
 
 // As in the systems' own type scales, headings grow less than text, so that their words stay whole.
-const MAX_FONT_SCALE_BY_VARIANT = { display: 1.5, figure: 1.5, title: 1.7 };
+const MAX_FONT_SCALE_BY_VARIANT = { display: 1.5, figure: 1.7, title: 1.7 };
 
 export function Text({ variant = "body", color, accent, align, style, ...props }) {
   const { colors, accents } = useTheme();
