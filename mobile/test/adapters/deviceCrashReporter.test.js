@@ -58,6 +58,8 @@ beforeEach(() => {
   jest.spyOn(console, "error").mockImplementation(() => {});
   // A development build asks Metro to symbolicate each event.
   jest.replaceProperty(globalThis, "__DEV__", false);
+  // Sentry.init after Sentry.close starts two more intervals, which no call stops.
+  jest.spyOn(globalThis, "setInterval").mockImplementation();
 });
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,5 +1,7 @@
 // The server under the contract suite: the real, seeded one at CONTRACT_SERVER_URL, or else the
 // fake one with equivalent content.
+import { globalAgent } from "node:http";
+
 import { postLogin } from "@/api/account.api";
 import { createApiClient } from "@/api/client";
 import { createSection } from "@test/factories/changes";
@@ -7,6 +9,9 @@ import { createLesson, createSlide } from "@test/factories/courses";
 import { createFakeServer } from "@test/fakeServer";
 
 import logins from "../../../backend/dev/logins.json";
+
+// Each test file has its own copy of axios, which adds its listeners to the pooled sockets.
+afterAll(() => globalAgent.destroy());
 
 function connectToRealServer(url) {
   const { organizationCode, password, accounts } = logins;
