@@ -1,13 +1,12 @@
-// Switches between views, or with `role="radio"` picks a form value: `options` is [{ value, label }].
+// Switches between views: `options` is [{ value, label }].
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from "@/theme";
 
-export function SegmentedControl({ label, options, value, onChange, role = "tab" }) {
+export function SegmentedControl({ label, options, value, onChange }) {
   const { colors, isHighContrast } = useTheme();
-  const isTabList = role === "tab";
   const selected = {
     backgroundColor: isHighContrast ? colors.background : colors.surface,
     boxShadow: `0 1px 3px ${colors.shadow}`,
@@ -15,20 +14,19 @@ export function SegmentedControl({ label, options, value, onChange, role = "tab"
   };
   return (
     <View
-      role={isTabList ? "tablist" : "radiogroup"}
+      role="tablist"
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
-        const state = isTabList ? { "aria-selected": isSelected } : { "aria-checked": isSelected };
         return (
           <Touchable
             key={String(option.value)}
-            role={role}
+            role="tab"
+            aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}
-            {...state}
           >
             <View style={[styles.thumb, isSelected && selected]}>
               <Text

@@ -136,7 +136,6 @@ export default {
   },
   split: {
     open: "Split view",
-    close: "Close second document",
     title: "Open beside this document",
     thisDocument: "This document, at another page",
   },
