@@ -101,6 +101,7 @@ export function PageList({ ref, layout, viewport, initialLocation, renderPage, o
           <Animated.ScrollView
             ref={scrollRef}
             testID="page-list"
+            tabIndex={0}
             onScroll={handleScroll}
             scrollEnabled={!gestures.isPinching}
             scrollsToTop={false}

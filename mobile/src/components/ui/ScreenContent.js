@@ -27,6 +27,8 @@ export function ScreenContent({
   );
   return (
     <ScrollComponent
+      // A hardware keyboard can then scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[

@@ -8,7 +8,7 @@ export function SwitchRow({ value, onChange, ...props }) {
   const { colors, accents, isHighContrast } = useTheme();
   const thumbColor = isHighContrast ? colors.text : colors.surface;
   const indicator = (
-    <View aria-hidden style={styles.indicator}>
+    <View aria-hidden inert style={styles.indicator}>
       <Switch
         value={value}
         trackColor={{ false: colors.borderStrong, true: accents.blue.edge }}
