@@ -29,11 +29,11 @@ def hash_fields(queryset: QuerySet[Any], *fields: Any) -> RowHashes:
     return queryset.order_by().values_list(RowHash(*fields))
 
 
-def hash_rows(queryset: QuerySet[Any], *related_fields: str) -> RowHashes:
-    """Like `hash_fields`, for every column of the model's table and for `related_fields`."""
+def hash_rows(queryset: QuerySet[Any]) -> RowHashes:
+    """Like `hash_fields`, for every column of the model's table."""
     table = connection.ops.quote_name(queryset.model._meta.db_table)
     all_columns = RawSQL(f"{table}.*", [])  # noqa: S611 - the name is the model's.
-    return hash_fields(queryset, all_columns, *related_fields)
+    return hash_fields(queryset, all_columns)
 
 
 def compile_hash_sums(queries: Sequence[RowHashes]) -> tuple[str, list[Any]]:

@@ -12,9 +12,9 @@ from accounts.models import User
 from core.api.serializers import convert_to_camel_case
 from core.api.views import CollectionView, DeviceView
 from core.files import stream_stored_file
-from core.row_hashes import RowHashes, hash_rows
+from core.row_hashes import RowHashes, hash_fields, hash_rows
 from reports.errors import ReportConflictError
-from reports.models import CONTENT_FIELDS, Report, UpdateSource
+from reports.models import CONTENT_FIELDS, Attachment, IdentityReveal, Message, Report, UpdateSource
 from reports.selectors import get_photo_or_404, list_own_reports
 from reports.serializers import (
     AttachmentUploadSerializer,
@@ -44,8 +44,12 @@ class ReportsView(CollectionView):
     @classmethod
     def hash_items(cls, user: User) -> list[RowHashes]:
         # A message and a reveal never change, and a photo only loses its file.
-        part_fields = ["messages", "identity_reveals", "attachments", "attachments__file_name"]
-        return [hash_rows(list_own_reports(user=user), *part_fields)]
+        return [
+            hash_rows(list_own_reports(user=user)),
+            hash_fields(Message.objects.filter(report__reporter=user), "id"),
+            hash_fields(IdentityReveal.objects.filter(report__reporter=user), "id"),
+            hash_fields(Attachment.objects.filter(report__reporter=user), "id", "file_name"),
+        ]
 
 
 class ReportWriteView(DeviceView):

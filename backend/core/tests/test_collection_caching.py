@@ -22,6 +22,7 @@ from documents.models import Document
 from documents.tests.factories import RevisionFactory
 from newsletters.models import Article, Metric, Newsletter, NewsletterRead, Series
 from reports.models import Attachment, IdentityReveal, Message, Report
+from reports.views import ReportsView
 from training.models import Course, Edition, LessonCompletion, QuizAttempt
 from training.tests.factories import CourseFactory, publish_edition
 
@@ -141,6 +142,17 @@ def test_changed_collection_is_sent_again(api_client, user, name, apply_change):
     response = get_collection(api_client, name, earlier["ETag"])
     assert response.status_code == 200
     assert response.json() != earlier.json()
+
+
+@pytest.mark.usefixtures("populated_account")
+def test_report_etag_hashes_each_row_once(user):
+    for _ in range(2):
+        reply_to_report(user)
+        reveal_reporter(user)
+
+    row_count = sum(len(hashes) for hashes in ReportsView.hash_items(user))
+
+    assert row_count == 7  # The report, its photo, three messages and two reveals.
 
 
 def test_documents_are_sent_again_when_a_revision_takes_effect(api_client, user, time_machine):
