@@ -3,11 +3,13 @@ import { useState } from "react";
 
 import { Quote } from "@/components/annotations/Quote";
 import { BottomSheet, Button, Columns, Text, TextField } from "@/components/ui";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { t } from "@/i18n";
 import { validateNoteBody } from "@/utils/annotationRules";
 
 /** `onSave(body, baseBody)` returns a promise, and `onClose` follows when that resolves. */
 export function NoteEditor({ quote, initialBody = "", onSave, onClose }) {
+  const isShortWindow = useIsShortWindow();
   const [baseBody] = useState(initialBody);
   const [body, setBody] = useState(initialBody);
   const [error, setError] = useState();
@@ -46,7 +48,7 @@ export function NoteEditor({ quote, initialBody = "", onSave, onClose }) {
       title={t(baseBody ? "annotations.editNote" : "annotations.addNote")}
       onClose={handleClose}
     >
-      {quote ? <Quote numberOfLines={2}>{quote}</Quote> : null}
+      {quote && !isShortWindow ? <Quote numberOfLines={2}>{quote}</Quote> : null}
       <TextField
         autoFocus
         multiline

@@ -1,6 +1,6 @@
 // The screen on which a draft is written. A tablet shows the event and its context side by side.
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
@@ -16,14 +16,13 @@ import { useDraftEditor } from "@/components/reports/useDraftEditor";
 import { Badge, Footer, FooterActions, Header, Screen, ScreenContent } from "@/components/ui";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { t } from "@/i18n";
 import { selectSyncStatus } from "@/store/sync.store";
 import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/format";
 
 const TWO_COLUMN_WIDTH = 1040;
-// In a shorter window, at normal text size, the header, footer and keyboard leave no room for a field.
-const STICKY_FOOTER_MIN_HEIGHT = 500;
 
 function describeFirstError(errors) {
   const [field, code] = Object.entries(errors)[0] ?? [];
@@ -39,8 +38,7 @@ export function ReportForm({ draft }) {
   const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const { height, fontScale } = useWindowDimensions();
-  const isFooterSticky = height >= STICKY_FOOTER_MIN_HEIGHT * fontScale;
+  const isFooterSticky = !useIsShortWindow();
   const editor = useDraftEditor(draft);
   const { content, report, autosave } = editor;
   // A submitted report takes no photo, so one that is still being converted would be lost.
