@@ -87,6 +87,19 @@ test("the reader's banner returns to the revision from which the reader was open
   await waitFor(() => expect(getPathname()).toBe("/"));
 });
 
+test("Back returns to the reader after its banner opened another revision", async () => {
+  const { device, document, revision } = await createDeviceWithRevision({ requiresAck: false });
+  device.server.publishRevision(document, { effectiveDate: "2099-01-15", requiresAck: true });
+  await device.sync();
+  await renderApp(device, { path: `/revisions/${revision.id}` });
+  await pressControl("Open revision");
+  await pressControl("Review");
+  await screen.findByRole("heading", { name: "Revision 3" });
+  await pressControl("Back");
+
+  await waitFor(() => expect(getPathname()).toBe(`/reader/${document.id}`));
+});
+
 test("a notice moves the reader down by its height", async () => {
   const { device, document } = await createDeviceWithRevision();
   await renderApp(device, { path: `/reader/${document.id}` });

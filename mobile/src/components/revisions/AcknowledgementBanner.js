@@ -17,7 +17,9 @@ export function AcknowledgementBanner({ documentId, revisionId }) {
   function openRevision() {
     const href = `/revisions/${revision.id}`;
     const { routes } = navigation.getState();
-    const isInStack = routes.some(({ name }) => name === "revisions/[revisionId]");
+    const isInStack = routes.some(
+      ({ name, params }) => name === "revisions/[revisionId]" && params.revisionId === revision.id,
+    );
     if (isInStack) router.dismissTo(href);
     else router.push(href);
   }
