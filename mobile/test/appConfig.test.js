@@ -34,6 +34,7 @@ describe("the native manifests", () => {
   let infoPlist;
   let androidManifest;
   let androidStrings;
+  let androidNightColors;
 
   beforeAll(() => {
     const output = execFileSync(
@@ -48,6 +49,7 @@ describe("the native manifests", () => {
     infoPlist = ios.infoPlist;
     androidManifest = android.manifest.manifest;
     androidStrings = android.strings.resources.string;
+    androidNightColors = android.colorsNight.resources.color;
   });
 
   // The development client adds the local network, and removes it from a release build.
@@ -98,6 +100,13 @@ describe("the native manifests", () => {
     expect(androidStrings).toContainEqual({
       $: expect.objectContaining({ name: "ExpoLocalization_supportsRTL" }),
       _: "false",
+    });
+  });
+
+  test("Android's dark splash screen has the high-contrast background", () => {
+    expect(androidNightColors).toContainEqual({
+      $: { name: "splashscreen_background" },
+      _: "#05080F",
     });
   });
 
