@@ -62,9 +62,9 @@ export class FakePushService {
     this.notifications = [];
   }
 
-  /** Simulates the server's message about a new revision or bulletin. */
-  emitMessage() {
-    this.#messages.emit();
+  /** Simulates the server's message that `collections` changed, or any if it is omitted. */
+  emitMessage(collections) {
+    this.#messages.emit(collections);
   }
 
   /** Simulates a tap on a notification for `target`, such as `{ type: "bulletin", id }`. */

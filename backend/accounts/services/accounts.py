@@ -11,7 +11,15 @@ from compliance.services import record_user_assignments
 from core.mail import queue_emails
 from notifications.services import notify_user
 
-ASSIGNED_COLLECTIONS = ["assignments", "documents", "bulletins", "newsletters", "courses"]
+ASSIGNED_COLLECTIONS = [
+    "assignments",
+    "change-lists",
+    "documents",
+    "bulletins",
+    "newsletters",
+    "courses",
+    "progress",
+]
 
 
 @transaction.atomic

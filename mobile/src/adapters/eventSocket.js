@@ -1,4 +1,4 @@
-// The server's event socket. Its messages carry no content: each one only means "sync now", so a
+// The server's event socket. Its messages carry no content: each one only names what to pull, so a
 // missed message delays an update and loses nothing.
 
 const EVENTS_PATH = "/api/v1/events";
@@ -15,8 +15,8 @@ function calculateReconnectDelay(failureCount) {
 }
 
 /**
- * Keeps a socket open for `token`, and calls `listener` whenever the server may hold changes.
- * Returns the function that closes it.
+ * Keeps a socket open for `token`, and calls `listener` with the names of the changed collections,
+ * or with undefined when any may have changed. Returns the function that closes it.
  */
 export function openEventSocket({ serverUrl, network, appState, token, listener }) {
   let socket = null;
@@ -44,10 +44,10 @@ export function openEventSocket({ serverUrl, network, appState, token, listener 
     socket = new WebSocket(serverUrl.replace(/^http/, "ws") + EVENTS_PATH);
     // In a message and not in the URL, which proxies log.
     socket.onopen = () => socket.send(JSON.stringify({ token }));
-    socket.onmessage = () => {
+    socket.onmessage = ({ data }) => {
       clearTimeout(timer);
       failureCount = 0;
-      listener();
+      listener(JSON.parse(data).collections);
     };
     socket.onclose = ({ code }) => {
       if (REFUSAL_CLOSE_CODES.includes(code)) {

@@ -21,7 +21,8 @@ class FakeWebSocket {
   }
 }
 
-const receiveMessage = (type) => sockets.at(-1).onmessage({ data: JSON.stringify({ type }) });
+const receiveMessage = (type, fields) =>
+  sockets.at(-1).onmessage({ data: JSON.stringify({ type, ...fields }) });
 const dropConnection = (code = 1006) => sockets.at(-1).onclose({ code });
 
 function measureReconnectDelay() {
@@ -53,10 +54,16 @@ test("the token travels in the first message and not in the URL", () => {
   expect(sockets[0].send).toHaveBeenCalledWith('{"token":"secret"}');
 });
 
-test.each(["ready", "changed"])("a %s message calls the listener", (type) => {
-  receiveMessage(type);
+test("a ready message calls the listener for every collection", () => {
+  receiveMessage("ready");
 
-  expect(listener).toHaveBeenCalledTimes(1);
+  expect(listener.mock.calls).toEqual([[undefined]]);
+});
+
+test("a changed message calls the listener with its collections", () => {
+  receiveMessage("changed", { collections: ["bulletins"] });
+
+  expect(listener.mock.calls).toEqual([[["bulletins"]]]);
 });
 
 test("the reconnect delay doubles up to one minute", () => {

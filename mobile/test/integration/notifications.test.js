@@ -94,7 +94,7 @@ describe("a new item", () => {
     const device = await createSignedInDevice();
     const { id } = device.server.publishBulletin();
 
-    device.adapters.push.emitMessage();
+    device.adapters.push.emitMessage(["bulletins"]);
     await device.waitForSync();
 
     expect(listTargets(device)).toEqual([{ type: "bulletin", id }]);

@@ -41,6 +41,17 @@ describe("after a sign-out and a sign-in with no restart", () => {
     expect(server.listRequests("GET /bulletins")).toHaveLength(requestCount + 1);
   });
 
+  test("a change message pulls only the collections that it names", async () => {
+    const requestCount = server.listRequests().length;
+
+    device.adapters.push.emitMessage(["bulletins"]);
+    await device.waitForSync();
+
+    expect(server.listRequests().slice(requestCount)).toMatchObject([
+      { summary: "GET /bulletins" },
+    ]);
+  });
+
   test("a local write is sent with no other request", async () => {
     const requestCount = server.listRequests().length;
 

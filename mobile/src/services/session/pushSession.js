@@ -21,7 +21,8 @@ export function startPushSession({ context, appState, onPermission }) {
 
   async function openSocket() {
     const token = await context.api.getToken();
-    if (!isStopped) closeSocket ??= push.onReceive(token, () => context.requestSync());
+    if (isStopped) return;
+    closeSocket ??= push.onReceive(token, (collections) => context.requestSync({ collections }));
   }
 
   function runSteps(...steps) {
