@@ -7,7 +7,7 @@ import {
   listIndexedPageNumbers,
 } from "@/db/pageText.repository";
 import { listEdgeLines } from "@/services/anchoring/marginLines";
-import { mapInSlices } from "@/services/anchoring/timeSlicer";
+import { mapInSlices } from "@/utils/mapInSlices";
 import { listIndexSpellings, normalizeHeadings } from "@/utils/search/indexText";
 
 // Screens share the database queue, so a transaction must stay short.

@@ -3,7 +3,7 @@
 import { listPageHashes } from "@/db/anchoredItem.repository";
 import { listPageLines } from "@/db/pageText.repository";
 import { findMarginLines } from "@/services/anchoring/marginLines";
-import { mapInSlices } from "@/services/anchoring/timeSlicer";
+import { mapInSlices } from "@/utils/mapInSlices";
 import { WordIndex } from "@/services/anchoring/WordIndex";
 import { ServiceError } from "@/services/serviceError";
 

@@ -6,7 +6,7 @@ import { getRevision } from "@/db/document.repository";
 import { getReadingPosition, saveReadingPosition } from "@/db/readingPosition.repository";
 import { createAnchor, locateAnchor } from "@/services/anchoring/anchor";
 import { loadRevisionText } from "@/services/anchoring/revisionText";
-import { mapInSlices } from "@/services/anchoring/timeSlicer";
+import { mapInSlices } from "@/utils/mapInSlices";
 
 const ITEMS_PER_BATCH = 100;
 
