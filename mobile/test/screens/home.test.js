@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { saveLastPage } from "@/services/reading.service";
 import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
+import { addTeardown } from "@test/setup/teardown";
 import { createSignedInDevice } from "@test/testDevice";
 
 import { pressControl } from "./support";
@@ -31,6 +32,17 @@ test("the tiles count pending acknowledgements and unread bulletins", async () =
 
   expect(await screen.findByLabelText("To acknowledge: 2")).toBeOnTheScreen();
   expect(screen.getByLabelText("Unread bulletins: 2")).toBeOnTheScreen();
+});
+
+test("a tile whose count cannot be read stops loading", async () => {
+  const device = await createSignedInDevice();
+  const consoleError = jest.spyOn(console, "error").mockImplementation();
+  addTeardown(() => consoleError.mockRestore());
+  await device.getContext().database.execute("ALTER TABLE bulletins RENAME TO unreadable");
+
+  await renderApp(device);
+
+  expect(await screen.findByLabelText("Unread bulletins: ?")).toBeOnTheScreen();
 });
 
 test("the attention list is ordered by urgency", async () => {

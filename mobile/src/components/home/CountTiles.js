@@ -7,11 +7,12 @@ import { AttentionList } from "@/components/home/AttentionList";
 import { BottomSheet, Columns, Tile } from "@/components/ui";
 import { t } from "@/i18n";
 
-export function CountTiles({ summary: { tiles, attentionItems, isComplete } }) {
+export function CountTiles({ summary: { tiles, attentionItems, isComplete, failedQueries } }) {
   const router = useRouter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pendingItems = attentionItems.filter((item) => item.needsAcknowledgement);
-  const getKnownCount = (count) => (count > 0 || isComplete ? count : null);
+  const unknownCount = failedQueries.length > 0 ? t("home.unknownCount") : null;
+  const getKnownCount = (count) => (count > 0 || isComplete ? count : unknownCount);
 
   function openItem(href) {
     setIsSheetOpen(false);

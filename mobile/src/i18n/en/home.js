@@ -7,6 +7,7 @@ export default {
   },
   greetingWithName: "%{greeting}, %{name}",
   attention: "Needs your attention",
+  unknownCount: "?",
   showMore: "Show more",
   hiddenCount: { one: "1 more item", other: "%{count} more items" },
   upToDate: "You are up to date",
