@@ -4,7 +4,13 @@ import { openDesktopPage } from "../support/desktop";
 import { createDesktopDraft, saveDesktopDraft, signInToDrafts } from "../support/reports";
 import { getCredentials, signInToApp } from "../support/signIn";
 import { captureDetail, goBack, openTab, scrollToText } from "./support/lists";
-import { captureQueryStates, openRoute, tapButton, waitForText } from "./support/preview";
+import {
+  captureQueryStates,
+  createQueryStatesStep,
+  openRoute,
+  tapButton,
+  waitForText,
+} from "./support/preview";
 import { LONG_TEXT, LONG_TITLE, repeatItems, rewriteSnapshot } from "./support/snapshots";
 
 const NARRATIVE = "The holding point sign at N4 was unlit. We stopped short and asked ground.";
@@ -41,6 +47,8 @@ function lengthenReport(report) {
 }
 
 export const states = {
+  queries: createQueryStatesStep(tour, ["form-blank", "detail-submitted"]),
+
   async full(context) {
     const { page, device, capture } = context;
     await openReports(page, "firstOfficer");

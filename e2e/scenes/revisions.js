@@ -2,6 +2,8 @@
 
 import {
   captureQueryStates,
+  createQueryStatesStep,
+  openRoute,
   PHONE_SIZES,
   setSize,
   signInAndDownload,
@@ -27,6 +29,8 @@ export async function tour({ page, capture }) {
 }
 
 export const states = {
+  queries: createQueryStatesStep(tour, ["changes"]),
+
   async offline({ page, device, capture }) {
     await signInAndDownload(page);
     await device.goOffline();
@@ -47,5 +51,8 @@ export const states = {
     await capture("revision-acknowledged");
     await tapButton(page, /^Rev 21/);
     await capture("revision-in-force");
+    await openRoute(page, "/revisions/unassigned");
+    await waitForText(page, "This revision is not available");
+    await capture("revision-missing");
   },
 };

@@ -2,7 +2,13 @@
 
 import { signInToApp } from "../support/signIn";
 import { captureDetail, goBack, openTab, scrollToText } from "./support/lists";
-import { captureQueryStates, openRoute, tapButton, waitForText } from "./support/preview";
+import {
+  captureQueryStates,
+  createQueryStatesStep,
+  openRoute,
+  tapButton,
+  waitForText,
+} from "./support/preview";
 import { LONG_TEXT, LONG_TITLE, repeatItems, rewriteSnapshot } from "./support/snapshots";
 
 const LITHIUM_BULLETIN = { row: /^Lithium battery fire in cabin/, text: "Checklist" };
@@ -38,6 +44,8 @@ function lengthenNewsletter(newsletter) {
 }
 
 export const states = {
+  queries: createQueryStatesStep(tour, ["bulletin", "newsletter"]),
+
   async offline(context) {
     const { page, device, capture } = context;
     await signInToApp(page);
@@ -81,6 +89,9 @@ export const states = {
     await openRoute(page, "/bulletins/withdrawn");
     await waitForText(page, "This bulletin is not available");
     await capture("bulletin-missing");
+    await openRoute(page, "/newsletters/withdrawn");
+    await waitForText(page, "This newsletter is not available");
+    await capture("newsletter-missing");
   },
 
   async long(context) {

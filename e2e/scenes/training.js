@@ -4,6 +4,7 @@ import { signInToApp } from "../support/signIn";
 import { captureDetail, openTab } from "./support/lists";
 import {
   captureQueryStates,
+  createQueryStatesStep,
   openRoute,
   signInAndDownload,
   tapButton,
@@ -84,6 +85,8 @@ function lengthenCourse(course) {
 }
 
 export const states = {
+  queries: createQueryStatesStep(tour, ["course", "slide-gallery", "quiz", "result"]),
+
   async full({ page, capture }) {
     const answerByPrompt = {};
     await rewriteCourses(page, (course) => {
@@ -148,6 +151,9 @@ export const states = {
     await openRoute(page, "/courses/withdrawn");
     await waitForText(page, "This course is not available");
     await capture("course-missing");
+    await openRoute(page, "/attempts/unknown");
+    await waitForText(page, "These answers are not on this device");
+    await capture("result-missing");
   },
 
   async long(context) {

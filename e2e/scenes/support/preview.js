@@ -53,10 +53,21 @@ export async function signInAndDownload(page, credentials) {
 }
 
 /** Captures the open screen as `<name>-loading` and `<name>-error`, then reloads its queries. */
-export async function captureQueryStates({ page, capture }, name) {
+export async function captureQueryStates({ page, capture }, name, options) {
   await callControl(page, "suspendQueries");
-  await capture(`${name}-loading`);
+  await capture(`${name}-loading`, options);
   await callControl(page, "failQueries");
-  await capture(`${name}-error`);
+  await capture(`${name}-error`, options);
   await callControl(page, "restoreQueries");
+}
+
+/** Returns a step that repeats `tour` for the loading and error states of `sceneNames`. */
+export function createQueryStatesStep(tour, sceneNames) {
+  return async (context) => {
+    async function capture(name, options) {
+      if (sceneNames.includes(name)) await captureQueryStates(context, name, options);
+    }
+    await signInAndDownload(context.page);
+    await tour({ ...context, capture });
+  };
 }
