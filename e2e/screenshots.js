@@ -76,6 +76,9 @@ for (const { name: featureName, tour, states } of FEATURES) {
     test(`${featureName}: ${stepName}`, async ({ browser, createDevice }) => {
       const device = await createDevice(DEVICE_OPTIONS);
       const { page } = device;
+      // A route has no effect if the service worker took the page over before the first route.
+      await page.route("**/api/**", (route) => route.fallback());
+      await device.relaunch();
       const capture = (name, options) => saveScene(featureName, name, { page, ...options });
       await runStep({ page, device, capture, browser, createDevice });
     });

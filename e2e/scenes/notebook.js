@@ -17,7 +17,8 @@ const LONG_NOTE =
 
 async function addPageNote(page, text) {
   await tapButton(page, "Notes");
-  await tapButton(page, "Add note");
+  // The panel's own button precedes that of each highlight.
+  await page.getByRole("button", { name: "Add note" }).first().tap();
   await saveNote(page, text);
   await tapButton(page, "Close");
 }

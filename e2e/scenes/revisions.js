@@ -52,6 +52,9 @@ export const states = {
     await tapButton(page, /^Rev 21/);
     await capture("revision-in-force");
     await openRoute(page, "/revisions/unassigned");
+    await waitForText(page, "Not on this device yet");
+    await capture("revision-not-synced");
+    await device.goOnline();
     await waitForText(page, "This revision is not available");
     await capture("revision-missing");
   },
