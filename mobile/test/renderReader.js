@@ -36,7 +36,7 @@ export function findCurrentPage(page, scope = screen) {
 }
 
 export async function pressButton(name, scope = screen) {
-  fireEvent.press(await scope.findByRole("button", { name }));
+  fireEvent.press(await scope.findByRole("button", { name, disabled: false }));
 }
 
 export async function jumpToPage(input, scope = screen) {

@@ -207,15 +207,14 @@ describe("tabs", () => {
     }
     await renderReader(library, { params: { page: 40 } });
     const gutter = await screen.findByTestId("tab-gutter");
+    const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo");
 
     fireEvent(gutter, "layout", { nativeEvent: { layout: { height: 600 } } });
     fireEvent(within(gutter).getByLabelText(/Tab 40/), "layout", {
       nativeEvent: { layout: { y: 2730, height: 70 } },
     });
 
-    await waitFor(() =>
-      expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 2200, animated: true }),
-    );
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 2200, animated: true }));
   });
 
   test("a label of 25 characters is refused", async () => {

@@ -6,6 +6,11 @@ import { setUpTests } from "react-native-reanimated";
 setUpTests();
 // Reanimated subscribes to a scroll view by its native tag, which the preset's mock lacks.
 ScrollView.prototype.getScrollableNode = () => 1;
+// A native scroll view reports the offset that it was sent to. Without that event, the reader
+// returns to the last reported offset after a few frames.
+ScrollView.prototype.scrollTo = function scrollTo({ x = 0, y = 0 }) {
+  this.props.onScroll?.({ nativeEvent: { contentOffset: { x, y } } });
+};
 // A wait can include the first load of a route, which Babel compiles when its cache is cold.
 configure({ asyncUtilTimeout: 30_000 });
 
