@@ -9,3 +9,7 @@ export async function pressControl(name, role = "button") {
 export function waitForTextRemoval(text) {
   return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
+
+export async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
