@@ -1,5 +1,5 @@
 // Renders HTML that the server has sanitized. It loads nothing remote and ignores inline styles.
-import RenderHtml from "@native-html/render";
+import RenderHtml, { defaultListStyleSpecs } from "@native-html/render";
 import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -11,11 +11,29 @@ const FONT_FAMILIES = Object.values(fonts);
 
 const RENDERER_PROPS = { a: { onPress: (_event, href) => openLink(href) } };
 
-function createTagStyles({ linkColor, borderColor }) {
+// The library draws a bullet as a view, which the system text size does not scale.
+function createScaledBulletSpec({ Component: Bullet, ...spec }) {
+  function ScaledBullet({ fontSize, lineHeight, ...props }) {
+    const { fontScale } = useWindowDimensions();
+    return (
+      <Bullet {...props} fontSize={fontSize * fontScale} lineHeight={lineHeight * fontScale} />
+    );
+  }
+  return { ...spec, Component: ScaledBullet };
+}
+
+const BULLET_SPECS = {
+  disc: createScaledBulletSpec(defaultListStyleSpecs.disc),
+  circle: createScaledBulletSpec(defaultListStyleSpecs.circle),
+  square: createScaledBulletSpec(defaultListStyleSpecs.square),
+};
+
+function createTagStyles({ linkColor, borderColor, fontScale }) {
   const bold = { fontFamily: fonts.bold, fontWeight: "normal" };
   const block = { marginTop: 0, marginBottom: spacing.sm };
   const heading = { ...bold, marginTop: spacing.sm, marginBottom: spacing.xs };
-  const list = { ...block, paddingLeft: spacing.xl };
+  // The padding is the width of the marker's box, which clips a number that is wider.
+  const list = { ...block, paddingLeft: spacing.xl * fontScale };
   return {
     p: block,
     div: block,
@@ -44,7 +62,7 @@ function createTagStyles({ linkColor, borderColor }) {
 /** `color` is a colour role. */
 export function RichText({ html, color = "text" }) {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const source = useMemo(() => ({ html }), [html]);
   // The renderer rebuilds its engine whenever a style object changes identity.
   const styleProps = useMemo(
@@ -54,9 +72,10 @@ export function RichText({ html, color = "text" }) {
       tagsStyles: createTagStyles({
         linkColor: color === "onSolid" ? colors.onSolid : colors.primary,
         borderColor: colors.borderStrong,
+        fontScale,
       }),
     }),
-    [colors, color],
+    [colors, color, fontScale],
   );
   return (
     <RenderHtml
@@ -65,6 +84,7 @@ export function RichText({ html, color = "text" }) {
       systemFonts={FONT_FAMILIES}
       ignoredDomTags={IGNORED_TAGS}
       enableCSSInlineProcessing={false}
+      customListStyleSpecs={BULLET_SPECS}
       renderersProps={RENDERER_PROPS}
       {...styleProps}
     />
