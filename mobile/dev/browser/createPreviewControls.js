@@ -31,7 +31,9 @@ export function createPreviewControls({ databases }, store) {
       fontScale = scale;
       window.visualViewport.dispatchEvent(new Event("resize"));
     },
-    suspendQueries() {
+    async suspendQueries() {
+      // `resetApiState` aborts a running mutation, which its screen reports as a failed save.
+      await Promise.all(store.dispatch(serviceApi.util.getRunningMutationsThunk()));
       const { promise, resolve } = Promise.withResolvers();
       restartQueries(() => promise);
       resumeReads = resolve;
