@@ -4,6 +4,7 @@ import * as Haptics from "expo-haptics";
 import { useKeepAwake } from "expo-keep-awake";
 import { NavigationBar } from "expo-navigation-bar";
 import { Appearance, BackHandler } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { startDemo } from "@/store/account.store";
@@ -31,6 +32,7 @@ const LANDSCAPE_WINDOW = { width: 844, height: 390 };
 
 beforeEach(() => {
   useReducedMotion.mockReturnValue(false);
+  useKeyboardState.mockImplementation((selectValue) => selectValue({ isVisible: false }));
 });
 
 async function renderDemo(options) {
@@ -70,16 +72,25 @@ describe("the report form", () => {
     await waitFor(() => expect(Haptics.notificationAsync).toHaveBeenCalledWith("success"));
   });
 
-  test.each([
-    ["in landscape", LANDSCAPE_WINDOW],
-    ["at 200% text", { width: 390, height: 844, fontScale: 2 }],
-  ])("%s, leaves the space above the keyboard to the field", async (_name, windowSize) => {
+  test("in landscape, moves its actions from the footer to the header", async () => {
     await openNewReport(await createSignedInDevice());
-    expect(screen.getByTestId("form-footer")).toHaveProp("enabled", true);
 
-    act(() => setWindowSize(windowSize));
+    act(() => setWindowSize(LANDSCAPE_WINDOW));
 
-    await waitFor(() => expect(screen.getByTestId("form-footer")).toHaveProp("enabled", false));
+    await waitFor(() => expect(screen.queryByTestId("form-footer")).toBeNull());
+    expect(screen.getByRole("button", { name: "Submit" })).toBeOnTheScreen();
+  });
+
+  test("at 200% text, keeps only the footer's buttons above the keyboard", async () => {
+    useKeyboardState.mockImplementation((selectValue) => selectValue({ isVisible: true }));
+    await openNewReport(await createSignedInDevice());
+    expect(screen.getByTestId("form-footer")).toHaveTextContent(/Write at least 20 characters/);
+
+    act(() => setWindowSize({ width: 390, height: 844, fontScale: 2 }));
+
+    await waitFor(() =>
+      expect(screen.getByTestId("form-footer")).toHaveTextContent("Save draftSubmit"),
+    );
   });
 });
 

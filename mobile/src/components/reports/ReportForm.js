@@ -1,7 +1,11 @@
 // The screen on which a draft is written. A tablet shows the event and its context side by side.
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
 
@@ -23,6 +27,8 @@ import { spacing } from "@/theme";
 import { joinDetails } from "@/utils/format";
 
 const TWO_COLUMN_WIDTH = 1040;
+const HEADER_ACTIONS_MIN_WINDOW_WIDTH = 640;
+const HEADER_ACTIONS_WIDTH = 280;
 
 function describeFirstError(errors) {
   const [field, code] = Object.entries(errors)[0] ?? [];
@@ -38,7 +44,11 @@ export function ReportForm({ draft }) {
   const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const isFooterSticky = !useIsShortWindow();
+  const { width } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // In landscape, a header and a footer would fill the space above the keyboard.
+  const hasFooter = !isShortWindow || width < HEADER_ACTIONS_MIN_WINDOW_WIDTH;
   const editor = useDraftEditor(draft);
   const { content, report, autosave } = editor;
   // A submitted report takes no photo, so one that is still being converted would be lost.
@@ -63,17 +73,23 @@ export function ReportForm({ draft }) {
         subtitle={joinDetails(
           report ? describeState(report) : t("reports.form.notSaved"),
           isNarrow && offlineLabel,
+          !hasFooter && blockedReason,
         )}
         onBack={useGoBack()}
       >
         {offlineLabel && !isNarrow && <Badge label={offlineLabel} icon="cloud-offline-outline" />}
         <DeleteDraftButton onDelete={editor.remove} />
+        {!hasFooter && (
+          <View style={styles.headerActions}>
+            <FooterActions actions={actions} />
+          </View>
+        )}
       </Header>
       <FormBanner editor={editor} />
       <ScreenContent
         maxWidth={TWO_COLUMN_WIDTH}
         ScrollComponent={KeyboardAwareScrollView}
-        bottomOffset={(isFooterSticky ? footerHeight : 0) + spacing.lg}
+        bottomOffset={(hasFooter ? footerHeight : 0) + spacing.lg}
       >
         <View style={styles.columns}>
           <View style={styles.column}>
@@ -91,22 +107,24 @@ export function ReportForm({ draft }) {
           </View>
         </View>
       </ScreenContent>
-      <KeyboardStickyView
-        testID="form-footer"
-        enabled={isFooterSticky}
-        offset={{ opened: insets.bottom }}
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-      >
-        <Footer hint={blockedReason}>
-          <FooterActions actions={actions} />
-        </Footer>
-      </KeyboardStickyView>
+      {hasFooter && (
+        <KeyboardStickyView
+          testID="form-footer"
+          offset={{ opened: insets.bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          <Footer hint={isShortWindow && isKeyboardVisible ? undefined : blockedReason}>
+            <FooterActions actions={actions} />
+          </Footer>
+        </KeyboardStickyView>
+      )}
       <LeaveGuard autosave={autosave} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  headerActions: { width: HEADER_ACTIONS_WIDTH },
   // Both columns stay mounted when they wrap, so a rotation keeps the focus and the keyboard.
   columns: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xl, rowGap: spacing.lg },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: spacing.lg },
