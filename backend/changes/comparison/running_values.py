@@ -76,11 +76,16 @@ def _has_changed_bare_number(old: list[Phrase], new: list[Phrase]) -> bool:
 
 
 def _list_bare_numbers(phrase: Phrase) -> tuple[str, ...]:
-    """Omit a leading number unless lower case follows it: "2 Limits" is a chapter's title."""
-    words = phrase.page.words[phrase.line.start : phrase.line.end]
-    start = 0 if "".join(words[1:2]).islower() else 1
+    start = 1 if _is_numbered_title(phrase) else 0
     text = IDENTIFIER.sub(" ", phrase.text)
     return tuple(BARE_NUMBER.findall(text, start)) if any(map(str.isalpha, text)) else ()
+
+
+def _is_numbered_title(phrase: Phrase) -> bool:
+    """True for "2 Limits" and "8.2 LIMITS", but not for "2 packs on" or "2 PACKS ON"."""
+    first_word, *other_words = phrase.page.words[phrase.line.start : phrase.line.end]
+    is_count_in_capitals = first_word.isdigit() and "".join(other_words).isupper()
+    return not is_count_in_capitals and not "".join(other_words[:1]).islower()
 
 
 def _get_signature(text: str) -> Signature:

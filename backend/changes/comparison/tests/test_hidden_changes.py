@@ -28,6 +28,7 @@ def create_manual(headers):
         ("Autobrake 2", "Autobrake 3", ["-2", "+3"]),
         ("Set trim 4.5 first", "Set trim 5.5 first", ["-4.5", "+5.5"]),
         ("2 packs on", "1 packs on", ["-2", "+1"]),
+        ("2 PACKS ON", "1 PACKS ON", ["-2", "+1"]),
         ("Do not reset", "Do reset", ["-not"]),
     ],
 )
@@ -56,7 +57,15 @@ def test_bare_number_on_one_page_at_the_height_of_the_headers_is_compared():
 
 @pytest.mark.parametrize(
     "header",
-    ["Chapter {} Limits", "{} Limits", "8.{} Limits", "Manual OM-{}", "Doc No. {}", "© 202{} Air"],
+    [
+        "Chapter {} Limits",
+        "{} Limits",
+        "8.{} Limits",
+        "8.{} LIMITS",
+        "Manual OM-{}",
+        "Doc No. {}",
+        "© 202{} Air",
+    ],
 )
 def test_renumbered_header_is_not_a_change(header):
     old, new = (create_manual([header.format(number)] * len(TOPICS)) for number in (2, 3))
