@@ -7,7 +7,7 @@ import { WebView } from "react-native-webview";
 const ALL_ORIGINS = ["*"];
 const isAllowedRequest = ({ url }) => /^(https:|about:(blank|srcdoc)$)/i.test(url);
 
-export function DeviceWebPlayer({ url, label, onError }) {
+export function DeviceWebPlayer({ url, label, onLoad, onError }) {
   return (
     <WebView
       source={{ uri: url }}
@@ -17,6 +17,7 @@ export function DeviceWebPlayer({ url, label, onError }) {
       incognito
       allowsInlineMediaPlayback
       allowsFullscreenVideo
+      onLoad={onLoad}
       onError={onError}
       onHttpError={onError}
       onContentProcessDidTerminate={onError}

@@ -15,9 +15,10 @@ jest.mock("react-native-webview/lib/NativeRNCWebViewModule", () => ({
 const PLAYER_URL = "https://video.example.com/player/1";
 
 function renderPlayer() {
+  const onLoad = jest.fn();
   const onError = jest.fn();
-  render(<DeviceWebPlayer url={PLAYER_URL} label="Video" onError={onError} />);
-  return { onError, nativeView: screen.getByLabelText("Video") };
+  render(<DeviceWebPlayer url={PLAYER_URL} label="Video" onLoad={onLoad} onError={onError} />);
+  return { onLoad, onError, nativeView: screen.getByLabelText("Video") };
 }
 
 const createEvent = (nativeEvent) => ({
@@ -47,6 +48,14 @@ test.each([
 
   expect(nativeModule.shouldStartLoadWithLockIdentifier).toHaveBeenLastCalledWith(isAllowed, 7);
   expect(Linking.canOpenURL).not.toHaveBeenCalled();
+});
+
+test("the native loadingFinish event calls onLoad", () => {
+  const { nativeView, onLoad } = renderPlayer();
+
+  fireEvent(nativeView, "loadingFinish", createEvent({ url: PLAYER_URL }));
+
+  expect(onLoad).toHaveBeenCalledTimes(1);
 });
 
 test.each(["loadingError", "httpError"])("the native %s event calls onError", (eventName) => {

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { getCourseProgress } from "@/db/courseProgress.repository";
 import { createSlide } from "@test/factories/courses";
 import { FakeVideoPlayer } from "@test/standIns/FakeVideoPlayer";
 
@@ -63,21 +64,62 @@ test("says offline that a link needs a connection", async () => {
   expect(await screen.findByText("This video needs a connection")).toBeOnTheScreen();
 });
 
-test("an unseen link disables Finish lesson offline", async () => {
-  const { device } = await renderLesson([createSlide("text"), createLinkedVideo()]);
-  await device.setOnline(false);
+async function emitPlayerEvents(...eventNames) {
+  await screen.findByText("Streamed: needs a connection");
+  const { props } = screen.UNSAFE_getByType("WebPlayer");
+  for (const eventName of eventNames) await act(async () => props[eventName]());
+}
+
+describe("Finish lesson with a linked video", () => {
+  const BLOCKED_REASON = /To finish, watch the video on slide/;
+  const findFinishButton = () => screen.findByRole("button", { name: "Finish lesson" });
+
+  test("stays enabled offline once the video has loaded", async () => {
+    const { device } = await renderLesson([createLinkedVideo()]);
+    await emitPlayerEvents("onLoad");
+
+    await device.setOnline(false);
+
+    await screen.findByText("This video needs a connection");
+    expect(await findFinishButton()).toBeEnabled();
+  });
+
+  test("stays disabled after a reconnect when the video was skipped offline", async () => {
+    const { device } = await renderLesson([createLinkedVideo(), createSlide("text")]);
+    await device.setOnline(false);
+    await pressControl("Next");
+    await screen.findByText(BLOCKED_REASON);
+
+    await device.setOnline(true);
+
+    expect(await findFinishButton()).toBeDisabled();
+  });
+
+  test.each([
+    ["onLoad", "onError"],
+    ["onError", "onLoad"],
+  ])("is disabled when the player calls %s, then %s", async (...eventNames) => {
+    await renderLesson([createLinkedVideo()]);
+
+    await emitPlayerEvents(...eventNames);
+
+    await screen.findByText("This video could not be loaded");
+    expect(await findFinishButton()).toBeDisabled();
+  });
+});
+
+test.each([
+  ["the video if it did not load", [], 0],
+  ["the next slide if the video loaded", ["onLoad"], 1],
+])("a lesson left after a linked video resumes at %s", async (_, eventNames, expectedIndex) => {
+  const slides = [createLinkedVideo(), createSlide("text")];
+  const { device, course } = await renderLesson(slides);
+  await emitPlayerEvents(...eventNames);
 
   await pressControl("Next");
 
-  expect(await screen.findByRole("button", { name: "Finish lesson" })).toBeDisabled();
-});
-
-test("a link that was shown online leaves Finish lesson enabled offline", async () => {
-  const { device } = await renderLesson([createLinkedVideo()]);
-  await screen.findByText("Streamed: needs a connection");
-
-  await device.setOnline(false);
-
-  await screen.findByText("This video needs a connection");
-  expect(screen.getByRole("button", { name: "Finish lesson" })).toBeEnabled();
+  await waitFor(async () => {
+    const { positions } = await getCourseProgress(device.getContext().database, course.id);
+    expect(positions).toMatchObject([{ slideId: slides[expectedIndex].id }]);
+  });
 });

@@ -1,13 +1,11 @@
 // Steps through one lesson's slides from the last one viewed, and records the lesson at its end.
 import { useState } from "react";
-import { useSelector } from "react-redux";
 
 import { reportFailure } from "@/components/notices/reportFailure";
 import { Slide } from "@/components/training/Slide";
 import { Stepper } from "@/components/training/Stepper";
 import { Header } from "@/components/ui";
 import { t } from "@/i18n";
-import { selectSyncStatus } from "@/store/sync.store";
 import {
   useCompleteLessonMutation,
   useGetMediaUrisQuery,
@@ -16,13 +14,18 @@ import {
 import { joinDetails } from "@/utils/format";
 import { isLinkedVideo, listSlideMedia } from "@/utils/training/courses";
 
-/** Whether the device is offline and a linked video of `slides` has not been shown online. */
-function useIsLinkedVideoUnavailable(slides, currentSlide) {
-  const { isOnline } = useSelector(selectSyncStatus);
-  const [shownIds, setShownIds] = useState([]);
-  const isUnseen = (slide) => isLinkedVideo(slide) && !shownIds.includes(slide.id);
-  if (isOnline && isUnseen(currentSlide)) setShownIds([...shownIds, currentSlide.id]);
-  return !isOnline && slides.some(isUnseen);
+/**
+ * Tracks which linked videos have loaded in their player. The saved position never passes one that
+ * has not, so those before `resumeIndex` were shown on an earlier visit.
+ */
+function useLinkedVideos({ slides, resumeIndex }) {
+  const [isShownById, setIsShownById] = useState(() =>
+    Object.fromEntries(slides.slice(0, resumeIndex).map(({ id }) => [id, true])),
+  );
+  return {
+    firstUnseenVideo: slides.find((slide) => isLinkedVideo(slide) && !isShownById[slide.id]),
+    setVideoShown: (id, isShown) => setIsShownById((current) => ({ ...current, [id]: isShown })),
+  };
 }
 
 export function SlidePlayer({ course, lesson, onFinished, onClose }) {
@@ -36,13 +39,15 @@ export function SlidePlayer({ course, lesson, onFinished, onClose }) {
   const { slides } = lesson;
   const slide = slides.find(({ id }) => id === slideId) ?? slides[0];
   const index = slides.indexOf(slide);
-  const isVideoUnavailable = useIsLinkedVideoUnavailable(slides, slide);
+  const { firstUnseenVideo, setVideoShown } = useLinkedVideos(lesson);
   const lessonKey = { courseId: course.id, lessonId: lesson.id };
   const position = t("training.lesson.position", { number: index + 1, count: slides.length });
 
   function showSlide(nextIndex) {
     setSlideId(slides[nextIndex].id);
-    reportFailure(saveSlidePosition({ ...lessonKey, slideId: slides[nextIndex].id }));
+    const isVideoSkipped = slides.slice(0, nextIndex).includes(firstUnseenVideo);
+    const resumeSlide = isVideoSkipped ? firstUnseenVideo : slides[nextIndex];
+    reportFailure(saveSlidePosition({ ...lessonKey, slideId: resumeSlide.id }));
   }
 
   async function finishLesson() {
@@ -55,7 +60,9 @@ export function SlidePlayer({ course, lesson, onFinished, onClose }) {
       return t("training.lesson.answerFirst");
     }
     if (slide !== slides.at(-1)) return undefined;
-    if (isVideoUnavailable) return t("training.lesson.videoFirst");
+    if (firstUnseenVideo) {
+      return t("training.lesson.videoFirst", { number: slides.indexOf(firstUnseenVideo) + 1 });
+    }
     const isMediaMissing =
       uriBySha256 && slides.flatMap(listSlideMedia).some(({ sha256 }) => !uriBySha256[sha256]);
     return isMediaMissing ? t("training.lesson.mediaFirst") : undefined;
@@ -91,6 +98,7 @@ export function SlidePlayer({ course, lesson, onFinished, onClose }) {
           slide={slide}
           answer={answerBySlideId[slide.id]}
           onAnswer={(answer) => setAnswerBySlideId({ ...answerBySlideId, [slide.id]: answer })}
+          onVideoShownChange={(isShown) => setVideoShown(slide.id, isShown)}
         />
       </Stepper>
     </>

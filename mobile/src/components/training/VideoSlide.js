@@ -45,11 +45,23 @@ function StoredVideo({ uri, label, onError }) {
   );
 }
 
-function LinkedVideo({ url, label }) {
+function LinkedVideo({ url, label, onShownChange }) {
   const { WebPlayer } = useDeviceViews();
   const dimmedStyle = useDimmedStyle();
   const { isOnline } = useSelector(selectSyncStatus);
+  const [hasLoaded, setHasLoaded] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  const reportShown = useEffectEvent(onShownChange);
+  // A web view reports a load for its error page too, before or after the error.
+  useEffect(() => {
+    if (hasLoaded || hasFailed) reportShown(!hasFailed);
+  }, [hasLoaded, hasFailed]);
+
+  function retryLoad() {
+    setHasLoaded(false);
+    setHasFailed(false);
+  }
+
   if (!isOnline) {
     return (
       <MediaNotice icon="cloud-offline-outline" title={t("training.media.offline")}>
@@ -62,7 +74,7 @@ function LinkedVideo({ url, label }) {
   if (hasFailed) {
     return (
       <MediaNotice icon="alert-circle-outline" title={t("training.media.unreachable")}>
-        <Button variant="link" label={t("common.retry")} onPress={() => setHasFailed(false)} />
+        <Button variant="link" label={t("common.retry")} onPress={retryLoad} />
       </MediaNotice>
     );
   }
@@ -70,7 +82,12 @@ function LinkedVideo({ url, label }) {
     <>
       <MediaFrame>
         <View style={[styles.video, dimmedStyle]}>
-          <WebPlayer url={url} label={label} onError={() => setHasFailed(true)} />
+          <WebPlayer
+            url={url}
+            label={label}
+            onLoad={() => setHasLoaded(true)}
+            onError={() => setHasFailed(true)}
+          />
         </View>
       </MediaFrame>
       <BadgeGroup>
@@ -80,7 +97,7 @@ function LinkedVideo({ url, label }) {
   );
 }
 
-export function VideoSlide({ course, content: { media, url, caption } }) {
+export function VideoSlide({ course, content: { media, url, caption }, onVideoShownChange }) {
   const label = caption || t("training.media.video");
   // A screen that another one covers stays mounted, and its sound would go on.
   if (!useIsFocused()) return <MediaFrame size={media ?? undefined} />;
@@ -91,7 +108,7 @@ export function VideoSlide({ course, content: { media, url, caption } }) {
           {(source) => <StoredVideo label={label} {...source} />}
         </StoredMedia>
       ) : (
-        <LinkedVideo url={url} label={label} />
+        <LinkedVideo url={url} label={label} onShownChange={onVideoShownChange} />
       )}
       {caption ? <Text color="textSecondary">{caption}</Text> : null}
     </>
