@@ -8,7 +8,7 @@ import {
   saveDraft,
   submitDraft,
 } from "@/services/reports/drafts.service";
-import { pickPhotos, removePhoto } from "@/services/reports/photos.service";
+import { pickPhotos, removePhoto, requestPhotoDownload } from "@/services/reports/photos.service";
 import {
   discardReply,
   getReplyDraft,
@@ -37,6 +37,7 @@ export const {
   useDeleteDraftMutation,
   usePickPhotosMutation,
   useRemovePhotoMutation,
+  useRequestPhotoDownloadMutation,
   useKeepLocalVersionMutation,
   useAcceptServerVersionMutation,
   useMarkUpdatesSeenMutation,
@@ -57,6 +58,7 @@ export const {
     deleteDraft: build.mutation({ queryFn: createQueryFn(deleteDraft) }),
     pickPhotos: build.mutation({ queryFn: pickPhotosWithAdapter }),
     removePhoto: build.mutation({ queryFn: createQueryFn(removePhoto) }),
+    requestPhotoDownload: build.mutation({ queryFn: createQueryFn(requestPhotoDownload) }),
     keepLocalVersion: build.mutation({ queryFn: createQueryFn(keepLocalVersion) }),
     acceptServerVersion: build.mutation({ queryFn: createQueryFn(acceptServerVersion) }),
     markUpdatesSeen: build.mutation({ queryFn: createQueryFn(markUpdatesSeen) }),

@@ -1,6 +1,7 @@
 import { removePhoto } from "@/services/reports/photos.service";
 import { PHOTO_DIRECTORY } from "@/services/reports/reportRecords";
 import { getReport, sendReply } from "@/services/reports/reports.service";
+import { updateSettings } from "@/store/settings.store";
 import { createJpegBytes } from "@test/standIns/FakePhotoPicker";
 import { createSignedInDevice } from "@test/testDevice";
 
@@ -110,6 +111,17 @@ test("a desktop photo is downloaded", async () => {
   await device.sync();
 
   expect((await device.call(getReport, id)).photos).toMatchObject([{ uri: expect.any(String) }]);
+});
+
+test("a desktop photo is not downloaded on mobile data with Wi-Fi only set", async () => {
+  await device.store.dispatch(updateSettings({ isWifiOnly: true }));
+  device.adapters.network.setCellular(true);
+  const { id } = server.saveDesktopDraft({ narrative: "Desktop" });
+  server.addDesktopPhoto(id, createJpegBytes());
+
+  await device.sync();
+
+  expect((await device.call(getReport, id)).photos).toMatchObject([{ uri: null }]);
 });
 
 test("a report that the server lost is sent again with its photo and reply", async () => {

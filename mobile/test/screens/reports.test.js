@@ -3,8 +3,10 @@ import { router } from "expo-router";
 
 import * as describeReport from "@/components/reports/describeReport";
 import { listReports, saveReplyDraft } from "@/services/reports/reports.service";
+import { updateSettings } from "@/store/settings.store";
 import { openForm, SUBMITTED_FIELDS } from "@test/integration/support/reports";
 import { getPathname, renderApp, setWindowSize, TABLET_WINDOW } from "@test/renderApp";
+import { createJpegBytes } from "@test/standIns/FakePhotoPicker";
 import { createSignedInDevice } from "@test/testDevice";
 
 import { openNewReport, openServerReport, typeText } from "./reportSupport";
@@ -191,6 +193,20 @@ test("an emergency that waits for a conflict choice says that nobody has it", as
 
   await screen.findByRole("button", { name: "Keep mine" });
   expect(screen.getByText("Nobody has received this report yet")).toBeOnTheScreen();
+});
+
+test("a tap downloads a photo that waits for Wi-Fi", async () => {
+  await device.store.dispatch(updateSettings({ isWifiOnly: true }));
+  device.adapters.network.setCellular(true);
+  const { id } = server.saveDesktopDraft(SUBMITTED_FIELDS);
+  server.addDesktopPhoto(id, createJpegBytes());
+  await device.sync();
+  await renderApp(device, { path: `/reports/${id}` });
+  await screen.findByText(/^Waiting for Wi-Fi/);
+
+  await pressControl("Photo 1");
+
+  await waitFor(() => expect(server.listRequests(/^GET .*attachments/)).toHaveLength(1));
 });
 
 test("the sign-out warning counts a reply that is typed and not sent", async () => {

@@ -2,10 +2,14 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
 
+import { reportFailure } from "@/components/notices/reportFailure";
 import { BottomSheet, Icon, Text, Touchable } from "@/components/ui";
 import { useDimmedStyle } from "@/hooks/useDimmedStyle";
 import { t } from "@/i18n";
+import { useRequestPhotoDownloadMutation } from "@/store/reports.store";
+import { selectIsWifiRequired } from "@/store/sync.store";
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from "@/theme";
 
 const THUMBNAIL_SIZE = 100;
@@ -26,13 +30,15 @@ function Photo({ uri, style, ...props }) {
 
 function Thumbnail({ photo, number, onOpen, onRemove }) {
   const { colors, accents } = useTheme();
+  const [requestDownload, { isUninitialized }] = useRequestPhotoDownloadMutation();
+  const isDeferred = useSelector(selectIsWifiRequired) && !photo.uri && isUninitialized;
   const frame = { backgroundColor: colors.surfaceMuted, borderColor: colors.border };
   return (
     <View style={styles.item}>
       <Touchable
         aria-label={t("reports.photos.open", { number })}
-        disabled={!photo.uri}
-        onPress={onOpen}
+        disabled={!photo.uri && !isDeferred}
+        onPress={isDeferred ? () => reportFailure(requestDownload(photo.key)) : onOpen}
         style={[styles.thumbnail, frame]}
       >
         {photo.uri ? (
@@ -41,7 +47,11 @@ function Thumbnail({ photo, number, onOpen, onRemove }) {
           <Icon name="cloud-download-outline" size={24} />
         )}
       </Touchable>
-      {!photo.uri && <Text variant="secondary">{t("reports.photos.notDownloaded")}</Text>}
+      {!photo.uri && (
+        <Text variant="secondary">
+          {t(isDeferred ? "reports.photos.waitingForWifi" : "reports.photos.notDownloaded")}
+        </Text>
+      )}
       {photo.hasUploadFailed && (
         <Text variant="label" accent="amber">
           {t("reports.photos.notUploaded")}

@@ -130,6 +130,7 @@ export default {
     open: "Photo %{number}",
     remove: "Remove photo %{number}",
     notDownloaded: "Not on this device yet",
+    waitingForWifi: "Waiting for Wi-Fi. Tap to download",
     notUploaded: "Not uploaded",
     openSettings: "Open settings",
     errors: {

@@ -1,11 +1,11 @@
 // Decides what may download on mobile data. The "Wi-Fi only" setting defers automatic downloads; a
-// revision or course that the user asked for downloads on any connection.
+// revision, course or photo that the user asked for downloads on any connection.
 
 /** @param {{isWifiRequired: () => Promise<boolean>}} options */
 export function createDownloadPolicy({ isWifiRequired }) {
   const requestedIds = new Set();
   return {
-    /** Records that the user asked for these revision or course ids. Lasts until the app ends. */
+    /** Records that the user asked for these revision ids, course ids or photo keys. Lasts until the app ends. */
     permit: (ids) => ids.forEach((id) => requestedIds.add(id)),
     isPermitted: async (id) => requestedIds.has(id) || !(await isWifiRequired()),
   };

@@ -83,6 +83,7 @@ async function listPhotos(database) {
   const reports = await listStoredReports(database);
   return reports.flatMap(({ id, photos }) =>
     photos.map(({ key, sha256 }) => ({
+      key,
       url: getAttachmentUrl(id, key),
       path: getPhotoPath(key),
       sha256,
@@ -101,6 +102,7 @@ async function downloadMissingPhotos(context, signal) {
   let isComplete = true;
   for (const photo of await listPhotos(context.database)) {
     if (!photo.sha256 || (await context.files.durable.getSize(photo.path)) !== null) continue;
+    if (!(await context.downloadPolicy.isPermitted(photo.key))) continue;
     try {
       await downloadFile(context, photo, { signal });
       context.notifyChanged(REPORT_SCOPE.tags);
@@ -112,6 +114,12 @@ async function downloadMissingPhotos(context, signal) {
     }
   }
   return isComplete;
+}
+
+/** Starts the download on any connection, and returns without waiting for it. */
+export function requestPhotoDownload(context, key) {
+  context.downloadPolicy.permit([key]);
+  context.requestDownloads();
 }
 
 /** @type {import("@/services/download/downloadWorker").DownloadJob} */
