@@ -1577,6 +1577,8 @@ components:
           allOf:
           - $ref: '#/components/schemas/Passage'
           nullable: true
+        pageValues:
+          $ref: '#/components/schemas/PageValues'
       required:
       - imageSha256
       - passage
@@ -1598,6 +1600,8 @@ components:
           allOf:
           - $ref: '#/components/schemas/PassageRequest'
           nullable: true
+        pageValues:
+          $ref: '#/components/schemas/PageValuesRequest'
       required:
       - imageSha256
       - passage
@@ -2675,6 +2679,38 @@ components:
       - dutyPhone
       - id
       - name
+    PageValues:
+      type: object
+      description: The numbers and units of a noted page on each side of its passage,
+        nearest first.
+      properties:
+        before:
+          type: array
+          items:
+            type: string
+        after:
+          type: array
+          items:
+            type: string
+      required:
+      - after
+      - before
+    PageValuesRequest:
+      type: object
+      description: The numbers and units of a noted page on each side of its passage,
+        nearest first.
+      properties:
+        before:
+          type: array
+          items:
+            type: string
+        after:
+          type: array
+          items:
+            type: string
+      required:
+      - after
+      - before
     Passage:
       type: object
       description: The anchored text with its context, as the device's matcher describes

@@ -56,12 +56,20 @@ class PassageSerializer(CamelCaseSerializer):
         return score
 
 
+class PageValuesSerializer(CamelCaseSerializer):
+    """The numbers and units of a noted page on each side of its passage, nearest first."""
+
+    before = FailFastListField(child=create_text_field())
+    after = FailFastListField(child=create_text_field())
+
+
 class AnchorSerializer(CamelCaseSerializer):
     """`ranges` is empty for a whole page, and `passage` is null for a page without text."""
 
     ranges = FailFastListField(child=WordRangeSerializer())
     image_sha256 = serializers.RegexField(r"^[0-9a-f]{64}$")
     passage = PassageSerializer(allow_null=True)
+    page_values = PageValuesSerializer(required=False)
 
 
 class AnnotationSerializer(CamelCaseModelSerializer):

@@ -63,6 +63,13 @@ def test_get_returns_the_anchor_unchanged(api_client, collection):
     assert [item["anchor"] for item in list_items(api_client, collection)] == [ANCHOR]
 
 
+def test_get_returns_the_page_values_of_a_page_note(api_client):
+    anchor = ANCHOR | {"ranges": [], "pageValues": {"before": [], "after": ["20", "kt"]}}
+    post_item(api_client, "annotations", build_item("annotations", anchor=anchor))
+
+    assert [item["anchor"] for item in list_items(api_client, "annotations")] == [anchor]
+
+
 @each_collection
 def test_replay_does_not_undo_a_later_write(api_client, collection):
     item = build_item(collection)

@@ -125,6 +125,16 @@ export async function savePositions(database, revisionId, positions) {
   );
 }
 
+/** Counts the items that need review in at least one of `revisionIds`. */
+export async function countFlaggedItems(database, revisionIds) {
+  const row = await database.getFirst(
+    `SELECT COUNT(DISTINCT item_id) AS item_count FROM item_positions
+     WHERE review IS NOT NULL AND revision_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(revisionIds)],
+  );
+  return row.itemCount;
+}
+
 export async function listPositions(database, itemId) {
   const rows = await database.getAll("SELECT * FROM item_positions WHERE item_id = ?", [itemId]);
   return rows.map((row) => ({

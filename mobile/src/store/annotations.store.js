@@ -1,5 +1,6 @@
 // Highlights, notes and binder tabs for the reader and the Notebook.
 import {
+  countEntriesToReview,
   createAnnotation,
   listAnnotations,
   listNotebook,
@@ -16,6 +17,7 @@ import { createQueryFn, serviceApi } from "@/store/serviceApi";
 
 export const {
   useConfirmItemMutation,
+  useCountEntriesToReviewQuery,
   useCreateAnnotationMutation,
   useCreateTabMutation,
   useListAnnotationsQuery,
@@ -33,6 +35,7 @@ export const {
       build.query({ queryFn: createQueryFn(service), providesTags: ["Annotations", "Library"] });
     const buildMutation = (service) => build.mutation({ queryFn: createQueryFn(service) });
     return {
+      countEntriesToReview: buildQuery(countEntriesToReview),
       listAnnotations: buildQuery(listAnnotations),
       listNotebook: buildQuery(listNotebook),
       listTabs: buildQuery(listTabs),

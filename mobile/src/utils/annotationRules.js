@@ -12,6 +12,7 @@ export const TAB_COLORS = ["blue", "violet", "teal", "green", "sky", "indigo", "
 export const REVIEW_REASON = {
   TEXT_CHANGED: "textChanged",
   NUMBER_CHANGED: "numberChanged",
+  PAGE_VALUE_CHANGED: "pageValueChanged",
   NOT_FOUND: "notFound",
   AMBIGUOUS: "ambiguous",
   PAGE_CHANGED: "pageChanged",

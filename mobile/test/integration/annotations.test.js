@@ -1,4 +1,5 @@
 import {
+  countEntriesToReview,
   listAnnotations,
   listNotebook,
   updateNote,
@@ -134,6 +135,36 @@ describe("re-anchoring", () => {
     expect(await manual.listAnnotations()).toMatchObject([
       { anchorText: "Spare cells", body: "Brief it", page: 2, needsReview: false },
     ]);
+  });
+
+  test("a page note is flagged on every device when a limit on its page changes", async () => {
+    const manual = await createAnnotatedManual(PAGES);
+    await manual.annotate(2, null, "20 kt on snow");
+
+    await manual.revise([COVER, NEW_LIMITS]);
+
+    expect(await manual.listAnnotations(await manual.addDevice())).toMatchObject([
+      { page: 2, review: { reason: "pageValueChanged" } },
+    ]);
+  });
+
+  test("a tab is not flagged when a limit on its page changes", async () => {
+    const manual = await createAnnotatedManual(PAGES);
+    await manual.addTab(2);
+
+    await manual.revise([COVER, NEW_LIMITS]);
+
+    expect(await manual.listTabs()).toMatchObject([{ page: 2, needsReview: false }]);
+  });
+
+  test("countEntriesToReview counts only the entry that a future revision changes", async () => {
+    const { device, annotate, revise } = await createAnnotatedManual(PAGES);
+    await annotate(1, "Larkspur Air");
+    await annotate(2, "compacted snow");
+
+    await revise([COVER, NEW_LIMITS], FUTURE);
+
+    expect(await device.call(countEntriesToReview)).toBe(1);
   });
 
   test("listNotebook flags an entry that a future revision changes", async () => {

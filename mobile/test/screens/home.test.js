@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { saveLastPage } from "@/services/reading.service";
+import { createAnnotatedManual } from "@test/factories/annotations";
 import { getPathname, renderApp, TABLET_WINDOW } from "@test/renderApp";
 import { addTeardown } from "@test/setup/teardown";
 import { createSignedInDevice } from "@test/testDevice";
@@ -62,6 +63,17 @@ test("an attention item opens its detail", async () => {
   await pressControl("Operations Manual Rev 1");
 
   await waitForPathname(`/revisions/${server.listDocuments(server.user)[0].currentRevisionId}`);
+});
+
+test("a note that needs review has a row that opens the Notebook", async () => {
+  const manual = await createAnnotatedManual(["Crosswind limits\nThe maximum on snow is 20 kt."]);
+  await manual.annotate(1, "maximum on snow", "Brief it");
+  await manual.revise(["Crosswind limits\nThe maximum on snow is 15 kt."]);
+  await renderApp(manual.device);
+
+  await pressControl("1 Notebook entry to review");
+
+  await waitForPathname("/notebook");
 });
 
 test("the acknowledgement tile opens its only item", async () => {

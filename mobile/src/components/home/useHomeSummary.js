@@ -4,6 +4,7 @@
 import { useSelector } from "react-redux";
 
 import { useBulletinSummary } from "@/components/bulletins/useBulletinSummary";
+import { useNotebookSummary } from "@/components/notebook/useNotebookSummary";
 import { useReportSummary } from "@/components/reports/useReportSummary";
 import { useRevisionSummary } from "@/components/revisions/useRevisionSummary";
 import { useTrainingSummary } from "@/components/training/useTrainingSummary";
@@ -16,6 +17,7 @@ export function useHomeSummary() {
     useBulletinSummary(),
     useRevisionSummary(),
     useReportSummary(),
+    useNotebookSummary(),
   ];
   const queries = summaries.map((summary) => summary.query);
   return {

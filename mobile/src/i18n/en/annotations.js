@@ -25,6 +25,11 @@ export default {
   deleteFailed: "This could not be deleted. Try again.",
 
   needsReview: "Needs review",
+  attentionTitle: {
+    one: "1 Notebook entry to review",
+    other: "%{count} Notebook entries to review",
+  },
+  attentionHint: "The text that you marked was revised",
   keep: "Keep",
   move: "Move",
   oldText: "Before",
@@ -32,6 +37,7 @@ export default {
   reason: {
     textChanged: "This text was changed in Rev %{version}.",
     numberChanged: "A number beside this text changed in Rev %{version}.",
+    pageValueChanged: "A number on this page changed in Rev %{version}.",
     notFound: "This text is no longer in Rev %{version}.",
     ambiguous: "Rev %{version} has this text, but it may belong to another passage.",
     pageChanged: "This page has no text to follow, and it changed or moved in Rev %{version}.",

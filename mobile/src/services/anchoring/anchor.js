@@ -1,5 +1,6 @@
 // An anchor describes a selection or a page well enough to find it in any other revision, on a
 // device that may never have held the one in which it was made.
+import { hasPageValueChanged, listPageValues } from "@/services/anchoring/numberCheck";
 import { getSurroundingText } from "@/services/anchoring/sentences";
 import {
   createTextAnchor,
@@ -55,9 +56,18 @@ export async function createAnchor(revisionText, { page, ranges }) {
   return { ranges, imageSha256, passage };
 }
 
+/** Adds the page's values to the anchor of a whole `page`, so that a change of one needs review. */
+export function addPageValues({ bodyIndex }, page, anchor) {
+  if (anchor.ranges.length > 0 || !anchor.passage) return anchor;
+  return { ...anchor, pageValues: listPageValues(bodyIndex, findPageAnchorSpan(bodyIndex, page)) };
+}
+
+function createReview(reason) {
+  return { reason, oldText: null, newText: null };
+}
+
 function createLostPosition({ pageHashes }, page, reason) {
-  const review = { reason, oldText: null, newText: null };
-  return { page: Math.min(page, pageHashes.length), ranges: [], review };
+  return { page: Math.min(page, pageHashes.length), ranges: [], review: createReview(reason) };
 }
 
 /** A page without text can only be recognized by its image. */
@@ -86,6 +96,11 @@ function describeChange(reason, oldPassage, newPassage) {
   };
 }
 
+function checkPageValues(index, span, { pageValues }) {
+  const hasChanged = pageValues && hasPageValueChanged(index, span, pageValues);
+  return hasChanged ? createReview(REVIEW_REASON.PAGE_VALUE_CHANGED) : null;
+}
+
 /**
  * Returns the position, in `revisionText`, of an anchor that was made on `page` of `revisionId`.
  * @param {RevisionText} revisionText
@@ -107,6 +122,8 @@ export async function locateAnchor(revisionText, { revisionId, page, anchor }) {
   return {
     page: ranges[0].page,
     ranges: anchor.ranges.length > 0 ? ranges : [],
-    review: reviewReason && describeChange(reviewReason, anchor.passage, passage),
+    review: reviewReason
+      ? describeChange(reviewReason, anchor.passage, passage)
+      : checkPageValues(index, span, anchor),
   };
 }

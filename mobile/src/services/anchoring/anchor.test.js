@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { createAnchor, locateAnchor } from "@/services/anchoring/anchor";
+import { addPageValues, createAnchor, locateAnchor } from "@/services/anchoring/anchor";
 import { listEdgeLines } from "@/services/anchoring/marginLines";
 import { createRevisionText } from "@/services/anchoring/revisionText";
 import { listPageWords } from "@/utils/text/pageWords";
@@ -258,5 +258,52 @@ describe("a page anchor", () => {
       page: 2,
       reason: "pageChanged",
     });
+  });
+});
+
+describe("a page note", () => {
+  const LIMITS = ["Crosswind limits", "Dry runway 35 kt", "Compacted snow 20 kt"];
+  const createPage = (lines, headingLines = [0]) => ({ text: lines.join("\n"), headingLines });
+
+  async function getReviewReason(oldPages, newPages) {
+    const oldRevision = await loadRevision("old", oldPages);
+    const pageAnchor = await createAnchor(oldRevision, { page: 1, ranges: [] });
+    const anchor = addPageValues(oldRevision, 1, pageAnchor);
+    const item = { revisionId: "old", page: 1, anchor };
+    return (await locateAnchor(await loadRevision("new", newPages), item)).review?.reason ?? null;
+  }
+
+  test("needs review when a limit far below its heading changes", async () => {
+    const createLimits = (speed) => [
+      createPage([...LIMITS, ...Array(6).fill(INTRODUCTION), `Ice ${speed} kt`]),
+    ];
+
+    expect(await getReviewReason(createLimits(15), createLimits(10))).toBe("pageValueChanged");
+  });
+
+  test("needs review when a limit above its heading changes", async () => {
+    const createLimits = (speed) => [createPage([`Tailwind ${speed} kt`, ...LIMITS], [1])];
+
+    expect(await getReviewReason(createLimits(15), createLimits(10))).toBe("pageValueChanged");
+  });
+
+  test("needs no review when a limit reflows to the next page", async () => {
+    const newPages = [createPage(LIMITS.slice(0, 2)), LIMITS[2]];
+
+    expect(await getReviewReason([createPage(LIMITS)], newPages)).toBeNull();
+  });
+
+  test("needs no review when a limit of the next page changes", async () => {
+    const createPages = (speed) => [createPage(LIMITS), createChecklist("APU SMOKE", speed)];
+
+    expect(await getReviewReason(createPages(250), createPages(230))).toBeNull();
+  });
+
+  test("needs no review when the headings of its page are renumbered", async () => {
+    const createPages = (chapter) => [
+      createPage([`${chapter}.1 ${ENGINE}`, `${chapter}.2 ${LIMITS.join("\n")}`], [0, 5]),
+    ];
+
+    expect(await getReviewReason(createPages(3), createPages(4))).toBeNull();
   });
 });

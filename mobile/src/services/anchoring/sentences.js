@@ -31,16 +31,18 @@ function isSentenceEnd(word) {
 /**
  * Returns each word of a passage with its offset and the indexes of its line and sentence.
  * `isLabel` marks the number of a heading or list item, and `isInText` the anchored words.
+ * `headings` are the texts of other lines that are known to be headings.
  */
-export function labelWords({ before, text, after, isHeading }) {
+export function labelWords({ before, text, after, isHeading, headings = [] }) {
   const textLineIndex = before.split("\n").length - 1;
   const words = [];
   let offset = 0;
   let sentenceIndex = 0;
   (before + text + after).split("\n").forEach((line, lineIndex, lines) => {
     if (lineIndex > 0 && !isWrapped(lines[lineIndex - 1], line)) sentenceIndex += 1;
+    const isHeadingLine = (isHeading && lineIndex === textLineIndex) || headings.includes(line);
     const isNumbered =
-      (isHeading && lineIndex === textLineIndex && HEADING_NUMBER.test(line)) ||
+      (isHeadingLine && HEADING_NUMBER.test(line)) ||
       (LIST_NUMBER.test(line) && !ENDS_IN_LOWER_CASE.test(lines[lineIndex - 1] ?? ""));
     const lineOffset = offset;
     for (const word of line.split(" ")) {

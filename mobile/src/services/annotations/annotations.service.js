@@ -1,9 +1,10 @@
 // Highlights and notes, in one document and across the library.
-import { listDocumentIds } from "@/db/anchoredItem.repository";
+import { countFlaggedItems, listDocumentIds } from "@/db/anchoredItem.repository";
 import {
   createTarget,
   listItems,
   listItemsByLocation,
+  positionItems,
   requireItem,
   saveAnchoredItem,
 } from "@/services/annotations/items.service";
@@ -100,4 +101,16 @@ export async function listNotebook(context) {
       return { documentId: id, title, code, entries };
     })
     .filter((group) => group.entries.length > 0);
+}
+
+/** Counts the entries that listNotebook marks as needing review, without reading the others. */
+export async function countEntriesToReview(context) {
+  const locations = (await listLibrary(context)).flatMap((document) =>
+    [document.readableRevision, document.upcomingRevision]
+      .filter(Boolean)
+      .map((revision) => ({ documentId: document.id, revisionId: revision.id })),
+  );
+  await positionItems(context, locations);
+  const revisionIds = locations.map(({ revisionId }) => revisionId);
+  return countFlaggedItems(context.database, revisionIds);
 }

@@ -7,7 +7,7 @@ import {
   savePositions,
 } from "@/db/anchoredItem.repository";
 import { getRevision } from "@/db/document.repository";
-import { createAnchor } from "@/services/anchoring/anchor";
+import { addPageValues, createAnchor } from "@/services/anchoring/anchor";
 import { loadRevisionText } from "@/services/anchoring/revisionText";
 import { queueDeletion, queueItem } from "@/services/annotations/itemSync.service";
 import { reanchorItems } from "@/services/annotations/reanchoring.service";
@@ -21,11 +21,16 @@ export async function requireItem(database, id) {
   return item;
 }
 
-/** Returns the items of each `{ documentId, revisionId }` of `locations`, as listItems does. */
-export async function listItemsByLocation(context, locations) {
+/** Derives the missing positions in each `{ documentId, revisionId }` of `locations`. */
+export async function positionItems(context, locations) {
   for (const location of await filterUnpositionedLocations(context.database, locations)) {
     await reanchorItems(context, location);
   }
+}
+
+/** Returns the items of each `{ documentId, revisionId }` of `locations`, as listItems does. */
+export async function listItemsByLocation(context, locations) {
+  await positionItems(context, locations);
   return listPositionedItems(context.database, locations);
 }
 
@@ -49,9 +54,13 @@ function getAnchorText(item, { ranges, passage }) {
  */
 export async function saveAnchoredItem(context, target, readItem) {
   const { revisionId, page, ranges } = target;
-  const anchor = await createAnchor(await loadRevisionText(context.database, revisionId), target);
+  const revisionText = await loadRevisionText(context.database, revisionId);
+  const textAnchor = await createAnchor(revisionText, target);
   return context.database.transaction(async (transaction) => {
     const storedItem = await readItem(transaction);
+    // A tab only marks a position, but a note may repeat any limit of its page.
+    const anchor =
+      storedItem.kind === "tab" ? textAnchor : addPageValues(revisionText, page, textAnchor);
     const anchorText = getAnchorText(storedItem, anchor);
     const item = { ...storedItem, revisionId, page, anchor, anchorText };
     const { id, updatedAt } = await queueItem(context, transaction, item, item.body);
