@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { ScrollView } from "react-native";
 
@@ -6,7 +6,7 @@ import { createAnnotation } from "@/services/annotations/annotations.service";
 import { removeItem } from "@/services/annotations/items.service";
 import { createTab } from "@/services/annotations/tabs.service";
 import { getWordBox } from "@test/factories/pageText";
-import { TABLET_WINDOW } from "@test/renderApp";
+import { setWindowSize, TABLET_WINDOW } from "@test/renderApp";
 import {
   VIEWPORT,
   createDeviceWithDocument,
@@ -232,6 +232,18 @@ describe("tabs", () => {
     fireEvent.changeText(await screen.findByLabelText("Label"), "Leak");
     await pressButton("Save");
     await waitFor(() => expect(listGutterLabels()).toEqual(["Leak tab, page 2"]));
+  });
+
+  test("the editor keeps a typed label when a rotation leaves room for one sidebar", async () => {
+    await renderTabManager();
+    await pressButton("Notes");
+    await screen.findByText("No notes in this manual");
+    await pressButton("Edit Fuel");
+    fireEvent.changeText(await screen.findByLabelText("Label"), "Unsaved");
+
+    await act(async () => setWindowSize({ width: 820, height: 1180 }));
+
+    expect(screen.getByDisplayValue("Unsaved")).toBeOnTheScreen();
   });
 
   test("Move up reorders the gutter", async () => {

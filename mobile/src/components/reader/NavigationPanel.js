@@ -34,6 +34,7 @@ export function NavigationPanel({ panels, currentPage, changes }) {
   return (
     <SidePanel side="left" isDocked={panels.isDocked} header={header} onClose={panels.closeDrawers}>
       <Content
+        panels={panels}
         currentPage={currentPage}
         changes={changes}
         onNavigate={navigateTo}

@@ -1,5 +1,4 @@
 // Lists the manual's tabs: add one at the current page, drag to reorder, tap to jump, or edit.
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
@@ -15,12 +14,11 @@ import { t } from "@/i18n";
 import { useReorderTabsMutation } from "@/store/annotations.store";
 import { spacing } from "@/theme";
 
-export function TabManager({ currentPage, onNavigate, onLeave }) {
+export function TabManager({ panels, currentPage, onNavigate, onLeave }) {
   const { pages } = useReader();
   const { tabs, tabsQuery } = useAnnotations();
   const [reorderTabs] = useReorderTabsMutation();
-  // A tab, or { page } for a new one.
-  const [editedTab, setEditedTab] = useState(null);
+  const { editedTab, setEditedTab } = panels;
   const scrollRef = useAnimatedRef();
 
   function saveOrder(orderedTabs) {

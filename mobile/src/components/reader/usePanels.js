@@ -17,9 +17,14 @@ export function usePanels({ isTablet, isSplit, isFullscreen }) {
   const sidebars = chosenSidebars ?? (isWide ? { left: "contents" } : {});
   const [drawers, setDrawers] = useState({});
   const [panels, setPanels] = isDocked ? [sidebars, setSidebars] : [drawers, setDrawers];
+  // A tab, or { page } for a new one.
+  const [editedTab, setEditedTab] = useState(null);
 
-  const left = isFullscreen || (!isWide && panels.right) ? null : panels.left;
-  const right = isFullscreen ? null : panels.right;
+  // A narrow window fits one panel. After a rotation, it is the one that can have an open editor.
+  const narrowSide = panels.right && !editedTab ? "right" : "left";
+  const isShown = (side) => !isFullscreen && (isWide || side === narrowSide);
+  const left = isShown("left") ? panels.left : null;
+  const right = isShown("right") ? panels.right : null;
 
   function showPanel(side, name) {
     setPanels({ ...(isWide && panels), [side]: name });
@@ -31,6 +36,8 @@ export function usePanels({ isTablet, isSplit, isFullscreen }) {
     hasOpenDrawer: !isDocked && Boolean(left || right),
     left,
     right,
+    editedTab,
+    setEditedTab,
     showPanel,
     togglePanel: (side, name) => showPanel(side, { left, right }[side] === name ? null : name),
     closeDrawers: () => setDrawers({}),
