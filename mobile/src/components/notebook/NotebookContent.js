@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { NotebookFilterChips, NotebookFilterList } from "@/components/notebook/NotebookFilter";
 import { NotebookList } from "@/components/notebook/NotebookList";
-import { EmptyState, ListDetail, ScreenContent, SearchField } from "@/components/ui";
+import { EmptyState, ListDetail, SearchField } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { t } from "@/i18n";
 import { spacing, useTheme } from "@/theme";
@@ -56,12 +56,7 @@ export function NotebookContent({ groups, onEdit, onDelete }) {
       onDelete={onDelete}
     />
   );
-  const filters = (
-    <ScreenContent>
-      {searchField}
-      <NotebookFilterList {...filterProps} />
-    </ScreenContent>
-  );
+  const filters = <NotebookFilterList {...filterProps} header={searchField} />;
   return <ListDetail phonePane="detail" list={filters} detail={entries} />;
 }
 

@@ -1,7 +1,7 @@
 // Chooses one manual or all: a row of chips on a phone, and a list with counts on a tablet.
 import { FlatList, StyleSheet } from "react-native";
 
-import { Badge, CardList, Chip, Row } from "@/components/ui";
+import { Badge, Chip, Row, VirtualCardList } from "@/components/ui";
 import { t } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -39,31 +39,36 @@ export function NotebookFilterChips({ groups, documentId, onChange }) {
   );
 }
 
-export function NotebookFilterList({ groups, documentId, onChange }) {
+export function NotebookFilterList({ groups, documentId, header, onChange }) {
   const allManuals = {
     documentId: null,
     title: t("annotations.allManuals"),
     entries: groups.flatMap((group) => group.entries),
   };
+
+  function renderRow(group) {
+    const reviewCount = group.entries.filter((entry) => entry.needsReview).length;
+    const reviewLabel = t("annotations.reviewCount", { count: reviewCount });
+    return (
+      <Row
+        icon={group === allManuals ? "library" : "book"}
+        accent={group.title ? "blue" : "slate"}
+        title={getGroupTitle(group)}
+        subtitle={t("annotations.entryCount", { count: group.entries.length })}
+        trailing={reviewCount > 0 ? <Badge accent="amber" label={reviewLabel} /> : null}
+        isSelected={group.documentId === documentId}
+        onPress={() => onChange(group.documentId)}
+      />
+    );
+  }
+
   return (
-    <CardList aria-label={t("annotations.filter")}>
-      {[allManuals, ...groups].map((group) => {
-        const reviewCount = group.entries.filter((entry) => entry.needsReview).length;
-        const reviewLabel = t("annotations.reviewCount", { count: reviewCount });
-        return (
-          <Row
-            key={group.documentId ?? "all"}
-            icon={group === allManuals ? "library" : "book"}
-            accent={group.title ? "blue" : "slate"}
-            title={getGroupTitle(group)}
-            subtitle={t("annotations.entryCount", { count: group.entries.length })}
-            trailing={reviewCount > 0 ? <Badge accent="amber" label={reviewLabel} /> : null}
-            isSelected={group.documentId === documentId}
-            onPress={() => onChange(group.documentId)}
-          />
-        );
-      })}
-    </CardList>
+    <VirtualCardList
+      items={[allManuals, ...groups]}
+      keyExtractor={(group) => String(group.documentId)}
+      renderRow={renderRow}
+      header={header}
+    />
   );
 }
 
