@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { Modal, StyleSheet } from "react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
 
+import { showErrorNotice } from "@/components/notices/showNotice";
 import { getLibraryDocument, getPagePath } from "@/services/library.service";
 import { openDocument, saveLastPage } from "@/services/reading.service";
 import { getWordBox } from "@test/factories/pageText";
@@ -41,6 +43,10 @@ async function renderQrh(options) {
 
 function getPageWidth(page) {
   return StyleSheet.flatten(screen.getByTestId(`page-frame-${page}`).props.style).width;
+}
+
+function getScrollOffsetX() {
+  return -getAnimatedStyle(screen.getByTestId("page-sheet")).transform[0].translateX;
 }
 
 async function findImageUri(page) {
@@ -112,6 +118,17 @@ describe("navigation", () => {
     expect(screen.queryByText("Fuel")).toBeNull();
   });
 
+  test("an error notice shows over the contents drawer", async () => {
+    await renderQrh();
+    await pressButton("Contents");
+    await screen.findByRole("button", { name: "Expand Engines" });
+
+    act(() => showErrorNotice("Not saved"));
+
+    const drawer = within(screen.UNSAFE_getByType(Modal));
+    expect(await drawer.findByText("Not saved")).toBeOnTheScreen();
+  });
+
   test("a tablet's contents sidebar marks the current section", async () => {
     await renderQrh({ params: { page: 4 }, windowSize: TABLET_WINDOW });
     expect(await screen.findByRole("button", { name: "Engine Fire, page 3-12" })).toBeSelected();
@@ -145,6 +162,18 @@ describe("zoom", () => {
     await pressButton("Zoom");
     await pressButton("Zoom in");
     await waitFor(() => expect(getPageWidth(1)).toBe(VIEWPORT.width * 1.5));
+  });
+
+  test("Scroll left moves a zoomed page to its left edge", async () => {
+    await renderQrh();
+    await pressButton("Zoom");
+    await pressButton("Zoom in");
+    await waitFor(() => expect(getPageWidth(1)).toBe(VIEWPORT.width * 1.5));
+    await waitFor(() => expect(getScrollOffsetX()).toBe(VIEWPORT.width / 4));
+
+    await pressButton("Scroll left");
+
+    await waitFor(() => expect(getScrollOffsetX()).toBeCloseTo(0));
   });
 });
 

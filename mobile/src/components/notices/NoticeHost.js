@@ -1,30 +1,28 @@
 // Renders notices at the top of the window. On a tablet a notice floats between the header's title
 // and its actions. In the reader the screen moves down to make room, so that a notice covers neither
-// the page nor the title and revision above it.
+// the page nor the title and revision above it. An error also shows over an open sheet or drawer.
 import { useSegments } from "expo-router";
-import { createContext, useContext, useEffect, useState } from "react";
+import { createContext, useContext, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import FlashMessage, { hideMessage } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Icon, IconButton, Text } from "@/components/ui";
+import { Icon, IconButton, OverlayNoticeContext, Text } from "@/components/ui";
 import { useIsTablet } from "@/hooks/useIsTablet";
 import { t } from "@/i18n";
 import { radii, spacing, useTheme } from "@/theme";
 
-const SetNoticeHeightContext = createContext(null);
+const HostContext = createContext(null);
 
 function useIsReaderOpen() {
   return useSegments().includes("reader");
 }
 
-function Notice({ message: { message, accent, iconName } }) {
-  const setNoticeHeight = useContext(SetNoticeHeightContext);
+function Notice({ notice: { message, accent, iconName }, onLayout }) {
   const { tint, edge } = useTheme().accents[accent];
   const insets = useSafeAreaInsets();
   const isReaderOpen = useIsReaderOpen();
   const isFloating = useIsTablet() && !isReaderOpen;
-  useEffect(() => () => setNoticeHeight(0), [setNoticeHeight]);
 
   const frame = {
     paddingTop: insets.top,
@@ -35,7 +33,7 @@ function Notice({ message: { message, accent, iconName } }) {
     <View style={[frame, isFloating ? styles.floatingFrame : { backgroundColor: tint }]}>
       <View
         testID="notice"
-        onLayout={(event) => setNoticeHeight(event.nativeEvent.layout.height)}
+        onLayout={onLayout}
         style={[
           styles.notice,
           isFloating ? styles.floating : styles.bar,
@@ -52,16 +50,35 @@ function Notice({ message: { message, accent, iconName } }) {
   );
 }
 
-export function NoticeHost({ children }) {
-  const [noticeHeight, setNoticeHeight] = useState(0);
-  const isReaderOpen = useIsReaderOpen();
+/** Reports the notice that FlashMessage shows, and its height, to NoticeHost. */
+function FlashNotice({ message: notice }) {
+  const { setNotice, setNoticeHeight } = useContext(HostContext);
+  useEffect(() => {
+    setNotice(notice);
+    return () => setNotice(null);
+  }, [notice, setNotice]);
   return (
-    <SetNoticeHeightContext value={setNoticeHeight}>
-      <View testID="screens" style={[styles.fill, { marginTop: isReaderOpen ? noticeHeight : 0 }]}>
-        {children}
+    <Notice
+      notice={notice}
+      onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
+    />
+  );
+}
+
+export function NoticeHost({ children }) {
+  const [notice, setNotice] = useState(null);
+  const [noticeHeight, setNoticeHeight] = useState(0);
+  const host = useMemo(() => ({ setNotice, setNoticeHeight }), []);
+  const marginTop = useIsReaderOpen() && notice ? noticeHeight : 0;
+  return (
+    <HostContext value={host}>
+      <View testID="screens" style={[styles.fill, { marginTop }]}>
+        <OverlayNoticeContext value={notice?.accent === "red" ? <Notice notice={notice} /> : null}>
+          {children}
+        </OverlayNoticeContext>
       </View>
-      <FlashMessage position="top" animated={false} MessageComponent={Notice} />
-    </SetNoticeHeightContext>
+      <FlashMessage position="top" animated={false} MessageComponent={FlashNotice} />
+    </HostContext>
   );
 }
 

@@ -1,4 +1,4 @@
-// Buttons for zoom, and in high contrast for the page dimmer.
+// Buttons for zoom and sideways panning, and in high contrast for the page dimmer.
 import { StyleSheet, View } from "react-native";
 
 import { ReaderBar } from "@/components/reader/ReaderBar";
@@ -22,13 +22,13 @@ function Stepper({ percent, steps, decrease, increase, onChange, children }) {
   );
 }
 
-export function DisplayBar({ zoom, minimumZoom, onZoom }) {
+export function DisplayBar({ zoom, minimumZoom, onZoom, onPan }) {
   const { isHighContrast } = useTheme();
   const [brightnessPercent, setBrightnessPercent] = usePageBrightness();
   const zoomPercent = Math.round(zoom * 100);
   const minimumPercent = Math.round(minimumZoom * 100);
   return (
-    <ReaderBar>
+    <ReaderBar style={styles.bar}>
       <Stepper
         percent={zoomPercent}
         steps={ZOOM_PERCENTS.map((step) => Math.max(step, minimumPercent))}
@@ -46,6 +46,20 @@ export function DisplayBar({ zoom, minimumZoom, onZoom }) {
           </Text>
         </Touchable>
       </Stepper>
+      <View style={styles.stepper}>
+        <IconButton
+          icon="arrow-back"
+          label={t("reader.display.panLeft")}
+          disabled={zoomPercent <= 100}
+          onPress={() => onPan(-1)}
+        />
+        <IconButton
+          icon="arrow-forward"
+          label={t("reader.display.panRight")}
+          disabled={zoomPercent <= 100}
+          onPress={() => onPan(1)}
+        />
+      </View>
       {isHighContrast && (
         <Stepper
           percent={brightnessPercent}
@@ -70,6 +84,7 @@ export function DisplayBar({ zoom, minimumZoom, onZoom }) {
 }
 
 const styles = StyleSheet.create({
+  bar: { flexWrap: "wrap" },
   stepper: { flexDirection: "row", alignItems: "center" },
   value: {
     minWidth: 56,

@@ -105,6 +105,7 @@ export function DocumentView({ opened, request, frame, onOpenRevision }) {
           changes={changes}
           isFullscreen={frame.isFullscreen}
           onZoom={(zoom) => pageListRef.current.setZoom(zoom)}
+          onPan={(direction) => pageListRef.current.panPages(direction)}
         />
         <AnnotationSheet />
       </AnnotationProvider>

@@ -14,6 +14,7 @@ import {
   getViewOfLocation,
   getVisiblePages,
   normalizeView,
+  panView,
   resizeView,
   scaleView,
 } from "@/utils/reader/pageLayout";
@@ -72,6 +73,8 @@ export function PageList({ ref, layout, viewport, initialLocation, renderPage, o
         scheduleOnUI(commitView, getViewOfLocation(layout, viewport, getView(), location)),
       saveView: () => normalizeView(viewport, getView()),
       restoreView: (view) => scheduleOnUI(commitView, denormalizeView(extent, viewport, view)),
+      panPages: (direction) =>
+        scheduleOnUI(animateView, panView(extent, viewport, getView(), direction)),
       setZoom: (targetZoom) => {
         const view = getView();
         const scale = (targetZoom * viewport.width) / view.pageWidth;
@@ -113,6 +116,7 @@ export function PageList({ ref, layout, viewport, initialLocation, renderPage, o
               ]}
             >
               <Animated.View
+                testID="page-sheet"
                 style={[styles.sheet, { height: extent.height * SHEET_WIDTH }, sheetStyle]}
               >
                 {pages.map((page) => (

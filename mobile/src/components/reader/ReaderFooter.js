@@ -20,6 +20,7 @@ export function ReaderFooter({
   changes,
   isFullscreen,
   onZoom,
+  onPan,
 }) {
   const insets = useSafeAreaInsets();
   const { annotations, tabs, moveId, selection, undoBar } = useAnnotations();
@@ -32,7 +33,9 @@ export function ReaderFooter({
       {history.originPage && <LinkReturnBar history={history} />}
       {search && <MatchBar search={search} />}
       {changes.current && <ChangeStepBar changes={changes} />}
-      {display.isBarOpen && !isFullscreen && <DisplayBar {...position} onZoom={onZoom} />}
+      {display.isBarOpen && !isFullscreen && (
+        <DisplayBar {...position} onZoom={onZoom} onPan={onPan} />
+      )}
       {movedItem && <MoveBar item={movedItem} currentPage={position.page} />}
       {hasSelectionBar && <SelectionBar />}
       {hasToolbar && <ReaderToolbar page={position.page} panels={panels} display={display} />}

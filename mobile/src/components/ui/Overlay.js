@@ -18,11 +18,15 @@ export const WINDOW_FOCUS_DELAY_MS = 200;
 /** The height at the top of the window that no overlay covers. */
 export const OverlayOffsetContext = createContext(0);
 
+/** An element to draw over every overlay, whose native modal covers the rest of the app. */
+export const OverlayNoticeContext = createContext(null);
+
 const SetUpperLayerContext = createContext(null);
 
 function Layer({ isCovered = false, onClose, style, children }) {
   const { colors } = useTheme();
   const top = useContext(OverlayOffsetContext);
+  const notice = useContext(OverlayNoticeContext);
   return (
     <View
       aria-hidden={isCovered}
@@ -39,6 +43,7 @@ function Layer({ isCovered = false, onClose, style, children }) {
       >
         {children}
       </KeyboardAvoidingView>
+      {notice && !isCovered && <View style={[styles.notice, { top }]}>{notice}</View>}
     </View>
   );
 }
@@ -93,5 +98,6 @@ export function Overlay({ isVisible, ...layer }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
+  notice: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
   content: { flex: 1, alignItems: "center", pointerEvents: "box-none" },
 });

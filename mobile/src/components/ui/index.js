@@ -17,7 +17,7 @@ export { Icon } from "@/components/ui/Icon";
 export { IconButton } from "@/components/ui/IconButton";
 export { IconSquare } from "@/components/ui/IconSquare";
 export { ListDetail } from "@/components/ui/ListDetail";
-export { OverlayOffsetContext } from "@/components/ui/Overlay";
+export { OverlayNoticeContext, OverlayOffsetContext } from "@/components/ui/Overlay";
 export { ProgressBar } from "@/components/ui/ProgressBar";
 export { QueryView } from "@/components/ui/QueryView";
 export { Row } from "@/components/ui/Row";

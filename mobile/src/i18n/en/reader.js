@@ -72,6 +72,8 @@ export default {
     zoom: "Zoom",
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
+    panLeft: "Scroll left",
+    panRight: "Scroll right",
     fitWidth: "Fit page width. Zoom is %{percent}%",
     percent: "%{percent}%",
     dimmer: "Dim pages",

@@ -70,6 +70,11 @@ export function scaleView(extent, viewport, view, { scale, from, to }) {
   });
 }
 
+/** Moves `view` half a viewport to the left (`direction` -1) or to the right (1). */
+export function panView(extent, viewport, view, direction) {
+  return clampView(extent, viewport, { ...view, x: view.x + (direction * viewport.width) / 2 });
+}
+
 /** Keeps the zoom factor and the top left content point when the viewport changes size. */
 export function resizeView(extent, previousViewport, viewport, view) {
   "worklet";

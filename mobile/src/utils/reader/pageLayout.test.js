@@ -7,6 +7,7 @@ import {
   getViewOfLocation,
   getVisiblePages,
   normalizeView,
+  panView,
   resizeView,
   scaleView,
 } from "@/utils/reader/pageLayout";
@@ -94,6 +95,15 @@ test("scaleView stops at a whole page, centred, in a wide viewport", () => {
   const view = scaleView(layout.extent, viewport, start, { scale: 0.1, from, to: from });
   expect(view.pageWidth * layout.extent.firstPageHeight).toBeCloseTo(700);
   expect(view.x).toBeCloseTo((view.pageWidth - 1000) / 2);
+});
+
+test.each([
+  [1, 295],
+  [-1, 0],
+])("panView in direction %d moves half a viewport, within the page", (direction, expectedX) => {
+  const view = { pageWidth: PHONE.width * 3, x: 100, y: 500 };
+
+  expect(panView(layout.extent, PHONE, view, direction)).toEqual({ ...view, x: expectedX });
 });
 
 test("resizeView keeps the location at the top of the viewport", () => {
