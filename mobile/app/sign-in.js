@@ -1,3 +1,4 @@
+// Sign-in, for a new device and for an account whose token has ended.
 import { useSelector } from "react-redux";
 
 import { SignInForm } from "@/components/account/SignInForm";

@@ -1,3 +1,4 @@
+// The readiness check, which shows offline that each revision is on the device.
 import { useEffect } from "react";
 
 import { EmptyLibrary } from "@/components/library/EmptyLibrary";

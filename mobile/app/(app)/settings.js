@@ -1,3 +1,4 @@
+// The account, display, notification, download and storage settings.
 import Constants from "expo-constants";
 import { useSelector } from "react-redux";
 

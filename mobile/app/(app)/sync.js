@@ -1,3 +1,4 @@
+// The unsent items, each with its state and reason.
 import { useRouter } from "expo-router";
 
 import { OutboxRow } from "@/components/sync/OutboxRow";

@@ -1,3 +1,4 @@
+// Home: whether the manuals are ready, and what needs the user's attention.
 import { useRouter } from "expo-router";
 
 import { AttentionSection } from "@/components/home/AttentionSection";

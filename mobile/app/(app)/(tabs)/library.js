@@ -1,3 +1,4 @@
+// The assigned documents with their download states.
 import { useRouter } from "expo-router";
 
 import { EmptyLibrary } from "@/components/library/EmptyLibrary";

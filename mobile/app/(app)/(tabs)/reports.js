@@ -1,3 +1,4 @@
+// The user's reports, grouped into drafts, submitted and closed.
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useCallback, useState } from "react";
 

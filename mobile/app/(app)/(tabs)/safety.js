@@ -1,3 +1,4 @@
+// The bulletins and the newsletters, one list at a time.
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useCallback, useState } from "react";
 

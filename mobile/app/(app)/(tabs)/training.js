@@ -1,3 +1,4 @@
+// The assigned courses by due date.
 import { EmptyCollection } from "@/components/sync/EmptyCollection";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SyncBanner } from "@/components/sync/SyncBanner";

@@ -1,3 +1,4 @@
+// The result of one quiz attempt, with the review of its answers.
 import { useLocalSearchParams } from "expo-router";
 
 import { QuizResult } from "@/components/training/QuizResult";

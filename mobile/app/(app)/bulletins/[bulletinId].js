@@ -1,3 +1,4 @@
+// One bulletin, with its checklist and acknowledgement.
 import { useLocalSearchParams } from "expo-router";
 
 import { BulletinDetail, describePublication } from "@/components/bulletins/BulletinDetail";

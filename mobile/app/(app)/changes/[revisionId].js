@@ -1,3 +1,4 @@
+// What a revision changed since the one before it.
 import { RevisionChanges } from "@/components/changes/RevisionChanges";
 import { RevisionScreen } from "@/components/revisions/RevisionScreen";
 

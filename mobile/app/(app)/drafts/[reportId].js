@@ -1,3 +1,4 @@
+// The form of a new or saved draft. A report that is no longer a draft opens read-only.
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useId } from "react";
 

@@ -1,3 +1,4 @@
+// One newsletter, with its articles, metrics and charts.
 import { useLocalSearchParams } from "expo-router";
 
 import { describeIssue, NewsletterDetail } from "@/components/newsletters/NewsletterDetail";

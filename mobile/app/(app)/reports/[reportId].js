@@ -1,3 +1,4 @@
+// One report, with its status and feedback thread.
 import { useLocalSearchParams, useRouter } from "expo-router";
 
 import { describeState, getReportHref, getTitle } from "@/components/reports/describeReport";

@@ -1,3 +1,4 @@
+// One revision, with its summary, changes and acknowledgement.
 import { RevisionDetail } from "@/components/revisions/RevisionDetail";
 import { RevisionScreen } from "@/components/revisions/RevisionScreen";
 

@@ -1,3 +1,4 @@
+// One course: its lessons, quiz and attempts.
 import { useLocalSearchParams } from "expo-router";
 
 import { CourseDetail } from "@/components/training/CourseDetail";

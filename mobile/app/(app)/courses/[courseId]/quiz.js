@@ -1,3 +1,4 @@
+// Starts or resumes a course's quiz.
 import { useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
 

@@ -1,3 +1,4 @@
+// One lesson in the slide player.
 import { useLocalSearchParams } from "expo-router";
 
 import { MissingItem } from "@/components/sync/MissingItem";
