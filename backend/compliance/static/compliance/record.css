@@ -150,7 +150,7 @@
   text-decoration: underline;
 }
 
-:is(.record-table, .record-figures) .is-overdue.is-overdue {
+:is(.record-table, .record-figures) .is-overdue {
   color: var(--danger);
   font-weight: 700;
 }
