@@ -61,7 +61,7 @@ async function runSequence(steps) {
   const credentials = await staffConsole.createScenario();
   const names = await runSimulation({ serverUrl, credentials, staffConsole }, steps, operations);
   await staffConsole.waitForTasks();
-  names.forEach((name) => (appliedCountByName[name] = (appliedCountByName[name] ?? 0) + 1));
+  for (const name of names) appliedCountByName[name] = (appliedCountByName[name] ?? 0) + 1;
 }
 
 // The app logs every injected fault. The simulation fails on any other logged error.

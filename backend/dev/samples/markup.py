@@ -86,12 +86,12 @@ class MarkupConverter:
         return [self.create_paragraph(block)]
 
     def convert_checklist(self, block: str) -> list[Flowable]:
-        lines = []
+        lines: list[Flowable] = []
         for line in block.splitlines():
             item, response = line.split(LEADER_SEPARATOR)
             indent = 14 if item.startswith(" ") else 0
             lines.append(LeaderLine(item.strip(), response, self.styles["body"], indent=indent))
-        return list(lines)
+        return lines
 
     def convert_table(self, block: str) -> Table:
         rows = [

@@ -94,7 +94,8 @@ test("the sent event has the stack, and no report text or user", async () => {
 });
 
 test("the native SDK sends no event of its own", async () => {
-  await createDeviceCrashReporter({ dsn }).start()();
+  const stop = createDeviceCrashReporter({ dsn }).start();
+  await stop();
 
   expect(nativeModule.initNativeSdk.mock.calls[0][0]).toMatchObject({
     enableNativeCrashHandling: false,
@@ -104,7 +105,8 @@ test("the native SDK sends no event of its own", async () => {
 });
 
 test("nothing is sent after the stop", async () => {
-  await createDeviceCrashReporter({ dsn }).start()();
+  const stop = createDeviceCrashReporter({ dsn }).start();
+  await stop();
 
   logError("saveDraft", createError());
   Sentry.captureException(createError());

@@ -38,12 +38,19 @@ test("open uses a private connection that does not finalize FTS5 statements", as
   );
 });
 
-test("run binds positional parameters and returns the change count and row id", async () => {
+test("run binds positional parameters", async () => {
   const connection = await deviceDatabases.open("account");
 
-  const result = await connection.run("INSERT INTO documents VALUES (?, ?)", ["QRH", null]);
+  await connection.run("INSERT INTO documents VALUES (?, ?)", ["QRH", null]);
 
   expect(mockRunStatement).toHaveBeenLastCalledWith({ 0: "QRH", 1: null });
+});
+
+test("run returns the change count and row id", async () => {
+  const connection = await deviceDatabases.open("account");
+
+  const result = await connection.run("INSERT INTO documents DEFAULT VALUES");
+
   expect(result).toEqual({ changes: 1, lastInsertRowId: 7 });
 });
 
@@ -71,15 +78,20 @@ test("remove accepts a missing database", async () => {
   expect(new Directory(Paths.document, "databases", "missing").exists).toBe(false);
 });
 
-test("the native module reads both open options and accepts a file URI", () => {
+describe("the native module", () => {
   const source = readNativeSource("expo-sqlite", {
     ios: "ios/SQLiteModule.swift",
     android: "android/src/main/java/expo/modules/sqlite/SQLiteModule.kt",
   });
 
-  expect(source).toContain("openOptions.finalizeUnusedStatementsBeforeClosing");
-  expect(source).toContain("options.useNewConnection");
-  expect(source).toMatch(/URL\(string: path\)|databasePath\.toUri\(\)\.path/);
+  test("reads both open options", () => {
+    expect(source).toContain("openOptions.finalizeUnusedStatementsBeforeClosing");
+    expect(source).toContain("options.useNewConnection");
+  });
+
+  test("accepts a file URI", () => {
+    expect(source).toMatch(/URL\(string: path\)|databasePath\.toUri\(\)\.path/);
+  });
 });
 
 test("the native build enables FTS5 by default", () => {

@@ -83,11 +83,18 @@ describe("convertToJpeg", () => {
     expect(context.resize).toHaveBeenCalledWith(expectedSize);
   });
 
-  test("returns a JPEG and leaves no copy in the cache", async () => {
-    const { asset, files, image } = arrangeImage({ width: 640, height: 480 });
+  test("returns the bytes of a JPEG", async () => {
+    const { asset, image } = arrangeImage({ width: 640, height: 480 });
 
     expect([...(await devicePhotoPicker.convertToJpeg(asset))]).toEqual([0xff, 0xd8]);
     expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
+  });
+
+  test("leaves no copy in the cache", async () => {
+    const { asset, files } = arrangeImage({ width: 640, height: 480 });
+
+    await devicePhotoPicker.convertToJpeg(asset);
+
     expect(files.map((file) => file.exists)).toEqual([false, false]);
   });
 });

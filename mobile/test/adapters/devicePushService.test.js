@@ -123,13 +123,15 @@ test("onOpen delivers the target of a tap", () => {
 });
 
 test("onOpen delivers the tap that launched the app to the first listener only", () => {
-  const listener = jest.fn();
+  const listeners = [jest.fn(), jest.fn()];
   emitterModule.receiveResponse({ notification });
 
-  push.onOpen(listener)();
-  push.onOpen(listener)();
+  for (const listener of listeners) {
+    const unsubscribe = push.onOpen(listener);
+    unsubscribe();
+  }
 
-  expect(listener.mock.calls).toEqual([[target]]);
+  expect(listeners.map((listener) => listener.mock.calls)).toEqual([[[target]], []]);
 });
 
 test("the native module keeps the last tap until it is cleared", () => {

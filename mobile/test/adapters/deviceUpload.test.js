@@ -21,16 +21,24 @@ const start = jest.spyOn(FileSystemUploadTask.prototype, "start");
 
 beforeEach(() => store.writeBytes(request.path, Uint8Array.of(1)));
 
-test("upload posts the file as multipart, and resolves on a refusal", async () => {
-  start.mockResolvedValue({ status: 400, headers: {}, body: "refused" });
+test("upload posts the file as multipart", async () => {
+  start.mockResolvedValue({ status: 201, headers: {}, body: "" });
   const { url, path, ...options } = request;
 
-  expect(await store.upload(request)).toEqual({ status: 400, headers: {}, body: "refused" });
+  await store.upload(request);
+
   expect(start).toHaveBeenLastCalledWith(
     url,
     expect.objectContaining({ uri: store.getUri(path) }),
     { ...options, httpMethod: "POST", uploadType: 1, fieldName: "file", sessionType: "foreground" },
   );
+});
+
+test("upload resolves with the response of a refusal", async () => {
+  const response = { status: 400, headers: {}, body: "refused" };
+  start.mockResolvedValue(response);
+
+  expect(await store.upload(request)).toEqual(response);
 });
 
 test("a dropped connection rejects with unreachable", async () => {

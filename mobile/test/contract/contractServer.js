@@ -7,6 +7,8 @@ import { createApiClient } from "@/api/client";
 import { createSection } from "@test/factories/changes";
 import { createLesson, createSlide } from "@test/factories/courses";
 import { createFakeServer } from "@test/fakeServer";
+import { createNodeFiles } from "@test/standIns/nodeFiles";
+import { createTemporaryDirectory } from "@test/standIns/temporaryDirectories";
 
 import logins from "../../../backend/dev/logins.json";
 
@@ -44,6 +46,11 @@ async function startSeededFakeServer() {
     url: server.url,
     getCredentials: (account) => server.getCredentials(userByAccount[account]),
   };
+}
+
+/** Returns an empty file store for a test's uploads and downloads. */
+export function openFileStore() {
+  return createNodeFiles(createTemporaryDirectory()).open("contract").durable;
 }
 
 /** Accounts are named as in backend/dev/logins.json: "captain", "cabin" or "disabled". */

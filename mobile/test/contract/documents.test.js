@@ -1,9 +1,8 @@
 import { getDocuments, getManifest, getPageImageUrl, getTextRangeUrl } from "@/api/documents.api";
 import { listLibrary } from "@/services/library.service";
-import { createTestAdapters } from "@test/standIns/createTestAdapters";
 import { createTestDevice } from "@test/testDevice";
 
-import { openContractServer } from "./contractServer";
+import { openContractServer, openFileStore } from "./contractServer";
 
 const STRING = expect.any(String);
 const NUMBER = expect.any(Number);
@@ -17,8 +16,6 @@ beforeEach(async () => {
   snapshot = await getDocuments(api);
   qrh = snapshot.items.find(({ type }) => type === "qrh");
 });
-
-const openFileStore = () => createTestAdapters().files.open("contract").durable;
 
 test("GET /documents lists each document with its revisions", () => {
   expect(qrh).toMatchObject({ id: STRING, title: STRING, code: STRING });

@@ -4,6 +4,8 @@ import { getNewsletterReads, getNewsletters, putNewsletterRead } from "@/api/new
 
 import { openContractServer } from "./contractServer";
 
+const STRING = expect.any(String);
+const NUMBER = expect.any(Number);
 const READ_AT = "2027-01-05T10:00:00Z";
 
 let api;
@@ -15,14 +17,11 @@ beforeEach(async () => {
 });
 
 test("a newsletter has the fields that its screen reads", () => {
-  const text = expect.any(String);
-  const number = expect.any(Number);
-
-  expect(newsletter).toMatchObject({ subtitle: text, featuredBulletinIds: expect.any(Array) });
-  expect(newsletter.articles[0]).toEqual({ id: text, heading: text, body: text });
-  expect(newsletter.metrics[0]).toEqual({ id: text, label: text, value: number, unit: text });
-  expect(newsletter.series[0]).toMatchObject({ id: text, name: text, chartTitle: text });
-  expect(newsletter.series[0].points[0]).toEqual({ date: text, value: number });
+  expect(newsletter).toMatchObject({ subtitle: STRING, featuredBulletinIds: expect.any(Array) });
+  expect(newsletter.articles[0]).toEqual({ id: STRING, heading: STRING, body: STRING });
+  expect(newsletter.metrics[0]).toEqual({ id: STRING, label: STRING, value: NUMBER, unit: STRING });
+  expect(newsletter.series[0]).toMatchObject({ id: STRING, name: STRING, chartTitle: STRING });
+  expect(newsletter.series[0].points[0]).toEqual({ date: STRING, value: NUMBER });
 });
 
 test("the earliest readAt is kept", async () => {

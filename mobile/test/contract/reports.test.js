@@ -10,15 +10,10 @@ import {
   putReport,
 } from "@/api/reports.api";
 import { EMPTY_CONTENT } from "@/utils/reports/content";
-import { createNodeFiles } from "@test/standIns/nodeFiles";
-import { createTemporaryDirectory } from "@test/standIns/temporaryDirectories";
+import { ONE_PIXEL_JPEG } from "@test/factories/photos";
 
-import { openContractServer } from "./contractServer";
+import { openContractServer, openFileStore } from "./contractServer";
 
-const ONE_PIXEL_PNG = Buffer.from(
-  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==",
-  "base64",
-);
 const SUBMISSION = {
   narrative: "The holding point sign was unlit.",
   eventAt: "2099-01-01T10:00:00.000Z",
@@ -31,7 +26,7 @@ beforeEach(async () => {
   server = await openContractServer();
   api = await server.signIn();
   id = randomUUID();
-  fileStore = createNodeFiles(createTemporaryDirectory()).open("contract").durable;
+  fileStore = openFileStore();
 });
 
 function save(fields, client = api) {
@@ -39,7 +34,7 @@ function save(fields, client = api) {
   return putReport(client, id, { ...EMPTY_CONTENT, ...defaults, ...fields });
 }
 
-async function upload(key, bytes = ONE_PIXEL_PNG) {
+async function upload(key, bytes = ONE_PIXEL_JPEG) {
   await fileStore.writeBytes("photo", bytes);
   return postAttachment(api, id, { key, fileStore, path: "photo" });
 }

@@ -3,9 +3,8 @@ import { randomUUID } from "node:crypto";
 import { getCourses, getMediaPartUrl, getProgress, postProgress } from "@/api/training.api";
 import { listSlideMedia } from "@/utils/training/courses";
 import { calculateSha256 } from "@test/factories/revisionContent";
-import { createTestAdapters } from "@test/standIns/createTestAdapters";
 
-import { openContractServer } from "./contractServer";
+import { openContractServer, openFileStore } from "./contractServer";
 
 const FINISHED_AT = "2027-01-05T10:00:00Z";
 
@@ -16,7 +15,7 @@ let store;
 beforeEach(async () => {
   api = await (await openContractServer()).signIn();
   [course] = (await getCourses(api)).items;
-  store = createTestAdapters().files.open("contract").durable;
+  store = openFileStore();
 });
 
 function createAttempt(answerCount = course.quiz.drawCount) {

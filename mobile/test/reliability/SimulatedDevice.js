@@ -86,20 +86,20 @@ export class SimulatedDevice {
   }
 
   async #launch() {
-    const process = { remainingCallCount: Infinity };
-    process.manager = getSessionManager(this.#createProcessAdapters(process));
-    this.#process = process;
+    const appProcess = { remainingCallCount: Infinity };
+    appProcess.manager = getSessionManager(this.#createProcessAdapters(appProcess));
+    this.#process = appProcess;
     this.screens = {};
-    await tolerateFaults(process.manager.restore());
+    await tolerateFaults(appProcess.manager.restore());
   }
 
-  #createProcessAdapters(process) {
+  #createProcessAdapters(appProcess) {
     const { databases, files, network, secureStorage } = this.adapters;
     const guardCall =
       (call, { isWrite = false } = {}) =>
       async (...args) => {
-        process.remainingCallCount -= 1;
-        if (process.remainingCallCount < 0) throw new InjectedError("the process was killed");
+        appProcess.remainingCallCount -= 1;
+        if (appProcess.remainingCallCount < 0) throw new InjectedError("the process was killed");
         if (isWrite && this.#isDiskFull) throw new InjectedError("database or disk is full");
         return call(...args);
       };
@@ -126,7 +126,7 @@ export class SimulatedDevice {
       },
       network: {
         ...network,
-        isOnline: async () => process.remainingCallCount >= 0 && network.isOnline(),
+        isOnline: async () => appProcess.remainingCallCount >= 0 && network.isOnline(),
       },
     };
   }

@@ -51,7 +51,11 @@ export async function startFaultProxy(serverUrl) {
     if (!body) return;
     const request = { method, url, headers, body };
     const forward = () => forwardRequest(serverUrl, request);
-    const defer = () => void (method !== "GET" && deferredRequests.push(request));
+    function defer() {
+      // A late read changes nothing on the server.
+      if (method !== "GET") deferredRequests.push(request);
+      return null;
+    }
     const response = await (fault
       ? INTERCEPTOR_BY_FAULT[fault.name]({ forward, defer, variant: fault.variant })
       : forward());

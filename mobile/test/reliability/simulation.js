@@ -68,21 +68,21 @@ async function openAccount(serverUrl, credentials) {
   };
 }
 
-function createStep(world, device, choice) {
+function createStep(simulation, device, choice) {
   const { account, context } = device;
   return {
-    ...world,
+    ...simulation,
     ...account,
     device,
     context,
     choice,
     pick: (items) => items[choice % items.length],
     /** Returns a text that no other write has, so that the model can trace it. */
-    createText: () => `text-${String((world.counters.text += 1)).padStart(4, "0")}`,
+    createText: () => `text-${String((simulation.counters.text += 1)).padStart(4, "0")}`,
     /** Calls `recover` after a generated number of further steps. */
     scheduleRecovery(recover) {
-      const stepIndex = world.counters.step + 2 + (choice % MAX_FAULT_DURATION);
-      world.recoveries.add({ stepIndex, recover });
+      const stepIndex = simulation.counters.step + 2 + (choice % MAX_FAULT_DURATION);
+      simulation.recoveries.add({ stepIndex, recover });
     },
   };
 }
@@ -107,12 +107,12 @@ async function switchAccount({ accounts }, device) {
 }
 
 /** Returns whether the operation took effect. A refusal or a fault is shown, and saves nothing. */
-async function runStep(world, operation, { deviceIndex, choice, waitsForSync }) {
-  const device = world.devices[deviceIndex];
+async function runStep(simulation, operation, { deviceIndex, choice, waitsForSync }) {
+  const device = simulation.devices[deviceIndex];
   if (device.isKilled) await device.relaunch();
   try {
-    if (!(await switchAccount(world, device))) return false;
-    return (await operation.run(createStep(world, device, choice))) !== false;
+    if (!(await switchAccount(simulation, device))) return false;
+    return (await operation.run(createStep(simulation, device, choice))) !== false;
   } catch (error) {
     if (isInjectedError(error) || error instanceof ServiceError) return false;
     // The console cannot read while the server is down.
@@ -124,16 +124,16 @@ async function runStep(world, operation, { deviceIndex, choice, waitsForSync }) 
 }
 
 /** Syncs, and answers conflicts and failures, until a whole round finds both outboxes empty. */
-async function settleDevices(world) {
+async function settleDevices(simulation) {
   let pendingItems = [];
   for (let round = 0; round < MAX_SETTLING_ROUND_COUNT; round += 1) {
     pendingItems = [];
-    for (const device of world.devices) {
+    for (const device of simulation.devices) {
       await device.waitUntilIdle();
       pendingItems.push(...(await listOutboxItems(device.context)));
       await device.context.requestSync({ clearDelays: true });
       pendingItems.push(...(await listOutboxItems(device.context)));
-      for (const { settle } of FEATURES) await settle?.(createStep(world, device, round));
+      for (const { settle } of FEATURES) await settle?.(createStep(simulation, device, round));
       await device.waitUntilIdle();
     }
     if (pendingItems.length === 0) return;
@@ -141,21 +141,21 @@ async function settleDevices(world) {
   assert.fail(`the outboxes never emptied: ${JSON.stringify(pendingItems)}`);
 }
 
-async function verifyAccounts(world) {
-  await runRecoveries(world, Infinity);
-  for (const device of world.devices) {
+async function verifyAccounts(simulation) {
+  await runRecoveries(simulation, Infinity);
+  for (const device of simulation.devices) {
     device.scheduleKill(Infinity);
     if (device.isKilled) await device.relaunch();
     await device.waitUntilIdle();
     await device.proxy.deliverDeferredRequests();
   }
-  for (const account of world.accounts) {
-    for (const device of world.devices) {
+  for (const account of simulation.accounts) {
+    for (const device of simulation.devices) {
       device.account = account;
-      assert(await switchAccount(world, device), `${device.name} cannot sign in`);
+      assert(await switchAccount(simulation, device), `${device.name} cannot sign in`);
     }
-    await settleDevices(world);
-    const contexts = world.devices.map(({ context }) => context);
+    await settleDevices(simulation);
+    const contexts = simulation.devices.map(({ context }) => context);
     for (const { verify } of FEATURES) await verify({ ...account, contexts });
   }
 }
@@ -169,7 +169,7 @@ export async function runSimulation({ serverUrl, credentials, staffConsole }, st
   const accounts = await Promise.all(credentials.map((item) => openAccount(serverUrl, item)));
   const devices = [];
   const counters = { step: 0, text: 0 };
-  const world = { accounts, devices, staffConsole, counters, recoveries: new Set() };
+  const simulation = { accounts, devices, staffConsole, counters, recoveries: new Set() };
   const unexpectedErrors = [];
   const unsubscribe = subscribeToErrors(({ error }) => {
     if (!isInjectedError(error)) unexpectedErrors.push(error);
@@ -182,15 +182,15 @@ export async function runSimulation({ serverUrl, credentials, staffConsole }, st
       await devices.at(-1).openAccount(accounts[0]);
     }
     for (const step of steps) {
-      await runRecoveries(world, (counters.step += 1));
-      if (await runStep(world, operations[step.name], step)) appliedNames.push(step.name);
+      await runRecoveries(simulation, (counters.step += 1));
+      if (await runStep(simulation, operations[step.name], step)) appliedNames.push(step.name);
     }
-    await verifyAccounts(world);
+    await verifyAccounts(simulation);
     assert.deepEqual(unexpectedErrors, []);
     return appliedNames;
   } finally {
     unsubscribe();
-    await runRecoveries(world, Infinity);
+    await runRecoveries(simulation, Infinity);
     for (const device of devices) await device.close();
   }
 }

@@ -50,12 +50,12 @@ function wrapSend(kind, createSend) {
 }
 
 // Each bug runs with the operations that can reach it, so that a short sequence finds it.
-const PLANTED_BUGS = [
+const INJECTED_BUGS = [
   {
     bug: "takes a captive portal's page for the server's acceptance",
     operationNames: ["createNote", "editNote", "captivePortal"],
     expectedMessage: /^texts of note/,
-    plantBug: () =>
+    injectBug: () =>
       wrapSend(
         annotationKind,
         (send) => (context, item) =>
@@ -66,7 +66,7 @@ const PLANTED_BUGS = [
     bug: "gives a reply a new id at each attempt",
     operationNames: ["submitDraft", "replyOnDevice", "lostResponse"],
     expectedMessage: /^messages of report/,
-    plantBug: () =>
+    injectBug: () =>
       wrapSend(replyKind, (send) => (context, item) => {
         const id = item.attemptCount === 0 ? item.payload.id : randomUUID();
         return send(context, { ...item, payload: { ...item.payload, id } });
@@ -76,22 +76,22 @@ const PLANTED_BUGS = [
     bug: "drops a conflicting draft without asking",
     operationNames: ["saveDraft", "saveOnDesktop"],
     expectedMessage: /^narrative of report/,
-    plantBug: () =>
+    injectBug: () =>
       jest.spyOn(reportKind, "applyConflict").mockResolvedValue(CONFLICT_OUTCOME.RESOLVED),
   },
   {
     bug: "ignores another device's training progress",
     operationNames: ["takeQuiz", "finishLesson"],
     expectedMessage: /^lessons and attempts on device/,
-    plantBug: () => jest.spyOn(progressCollection, "applySnapshot").mockResolvedValue(),
+    injectBug: () => jest.spyOn(progressCollection, "applySnapshot").mockResolvedValue(),
   },
 ];
 
-test.each(PLANTED_BUGS)(
+test.each(INJECTED_BUGS)(
   "the simulation fails if the app $bug",
-  async ({ operationNames, expectedMessage, plantBug }) => {
+  async ({ operationNames, expectedMessage, injectBug }) => {
     const operations = Object.fromEntries(operationNames.map((name) => [name, OPERATIONS[name]]));
-    plantBug();
+    injectBug();
 
     const check = checkSequences(operations, { length: 25, numRuns: 20 });
 

@@ -2,7 +2,7 @@
 
 import math
 
-from dev.samples.illustrations import canvas as colors
+from dev.samples.illustrations import colors
 from dev.samples.illustrations.canvas import VIDEO_SIZE, Canvas
 
 

@@ -6,6 +6,8 @@ from pathlib import Path
 
 from PIL import Image, ImageDraw, ImageFont
 
+from dev.samples.illustrations.colors import AMBER, BACKGROUND, INK, ORANGE, SLATE, WHITE
+
 Point = tuple[float, float]
 Box = tuple[float, float, float, float]
 
@@ -13,11 +15,6 @@ SUPERSAMPLING_FACTOR = 2
 DIAGRAM_SIZE = (1200, 900)
 VIDEO_SIZE = (960, 540)
 FONT_DIRECTORY = Path(__file__).resolve().parents[4] / "node_modules/@expo-google-fonts/inter"
-
-WHITE, BACKGROUND, BORDER = "#FFFFFF", "#F1F5F9", "#CBD5E1"
-INK, SLATE, STEEL = "#0F172A", "#475569", "#94A3B8"
-BLUE, SKY, ICE = "#2563EB", "#38BDF8", "#DBEAFE"
-GREEN, AMBER, ORANGE, RED, VIOLET = "#16A34A", "#FBBF24", "#EA580C", "#DC2626", "#7C3AED"
 
 
 @cache

@@ -2,7 +2,7 @@
 
 import math
 
-from dev.samples.illustrations import canvas as colors
+from dev.samples.illustrations import colors
 from dev.samples.illustrations.canvas import VIDEO_SIZE, Canvas, Point
 
 # The right half of an airliner seen from above, nose up, in half wingspans.
@@ -24,7 +24,7 @@ def draw_mirrored(
         canvas.draw_polygon(points, color)
 
 
-def treat_surface(surface: list[Point], fraction: float) -> list[Point]:
+def clip_surface(surface: list[Point], fraction: float) -> list[Point]:
     """Return the part of `surface` from its root to `fraction` of its span."""
     root_x, tip_x = surface[0][0], max(x for x, _ in surface)
     limit = root_x + (tip_x - root_x) * fraction
@@ -44,7 +44,7 @@ def draw_aircraft(
     draw_mirrored(canvas, ENGINE, center, scale, colors.SLATE)
     for color, fraction in coats:
         for surface in (WING, STABILIZER):
-            draw_mirrored(canvas, treat_surface(surface, fraction), center, scale, color)
+            draw_mirrored(canvas, clip_surface(surface, fraction), center, scale, color)
     draw_mirrored(canvas, [*FUSELAGE, (0, 1)], center, scale, colors.BORDER)
     draw_mirrored(canvas, WINDSCREEN, center, scale, colors.INK)
     draw_mirrored(canvas, [(0, 0.6), (0.016, 0.8), (0, 1.03)], center, scale, colors.SLATE)
@@ -78,7 +78,7 @@ def draw_wing_panel(canvas: Canvas, top: float, label: str, *, has_frost: bool) 
     canvas.draw_polygon(upper + lower, colors.SLATE)
     if has_frost:
         for step in range(22):
-            canvas.draw_circle(get_wing_point(step / 50, top), 6 + step * 7 % 4, "#93C5FD")
+            canvas.draw_circle(get_wing_point(step / 50, top), 6 + step * 7 % 4, colors.FROST)
         for x, y, radius in ((730, 192, 22), (835, 205, 33), (960, 216, 44), (1075, 220, 36)):
             angles = [step / 6 for step in range(70)]
             spiral = [
@@ -173,7 +173,7 @@ def draw_deicing_frame(seconds: float) -> Canvas:
         ("De-ice with Type I", colors.ORANGE, 0.5),
         ("Anti-ice with Type IV", colors.GREEN, 4),
     ]
-    coats = [("#93C5FD", 1.0)]
+    coats = [(colors.FROST, 1.0)]
     for index, (label, color, start) in enumerate(steps):
         y, has_started = 165 + index * 85, seconds > start
         if has_started:

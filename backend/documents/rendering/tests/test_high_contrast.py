@@ -77,10 +77,14 @@ def test_yellow_highlight_is_distinct_from_paper(colors):
     assert calculate_contrast(colors["yellow"], colors["white"]) > 2
 
 
-def test_greys_stay_neutral_and_reverse_their_order():
+def convert_grey_ramp():
     greys = np.arange(0, 256, 5, dtype=np.uint8).repeat(3).reshape(-1, 3)
+    return convert_to_high_contrast(greys).astype(int)
 
-    converted = convert_to_high_contrast(greys).astype(int)
 
-    assert np.ptp(converted, axis=1).max() == 0
-    assert (np.diff(converted[:, 0]) < 0).all()
+def test_greys_stay_neutral():
+    assert np.ptp(convert_grey_ramp(), axis=1).max() == 0
+
+
+def test_greys_reverse_their_order():
+    assert (np.diff(convert_grey_ramp()[:, 0]) < 0).all()

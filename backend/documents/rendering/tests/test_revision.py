@@ -25,7 +25,7 @@ def pdf():
     ("page_count", "expected_ranges"),
     [(1, [(1, 1)]), (25, [(1, 25)]), (51, [(1, 25), (26, 50), (51, 51)])],
 )
-def test_split_page_ranges(page_count, expected_ranges):
+def test_split_page_ranges_gives_at_most_25_pages_to_a_range(page_count, expected_ranges):
     assert split_page_ranges(page_count) == expected_ranges
 
 

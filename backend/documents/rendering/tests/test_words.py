@@ -47,10 +47,10 @@ def test_line_end_hyphen_stays_on_its_word():
         pytest.param(
             ["\u0645", "\u0644\u0627", "\u0633"],
             "\u0633\u0644\u0627\u0645",
-            id="arabic ligature mapped to its letters",
+            id="arabic_ligature_mapped_to_its_letters",
         ),
         pytest.param(
-            "\ufee1\ufefc\ufeb3", "\u0633\u0644\u0627\u0645", id="arabic ligature presentation form"
+            "\ufee1\ufefc\ufeb3", "\u0633\u0644\u0627\u0645", id="arabic_ligature_presentation_form"
         ),
     ],
 )

@@ -81,9 +81,13 @@ async function verifyBulletins({ model, api, contexts }) {
       assert(ticks.includes(checkedItemIds.includes(item.id)), `tick of item ${item.id} is lost`);
     }
   }
-  const describe = (item) => [item.id, Boolean(item.readAt), [...item.checkedItemIds].sort()];
-  const readDevice = async (context) => (await listBulletins(context)).map(describe);
-  await assertDevicesAgree(contexts, readDevice, bulletins.map(describe), "bulletins");
+  const describeBulletin = (item) => [
+    item.id,
+    Boolean(item.readAt),
+    [...item.checkedItemIds].sort(),
+  ];
+  const readDevice = async (context) => (await listBulletins(context)).map(describeBulletin);
+  await assertDevicesAgree(contexts, readDevice, bulletins.map(describeBulletin), "bulletins");
 }
 
 async function verifyNewsletters({ model, api, contexts }) {

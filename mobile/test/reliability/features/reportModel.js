@@ -72,10 +72,12 @@ async function readDevice(context) {
 
 export async function verifyReports({ model, api, contexts }) {
   const reports = await fetchReports(api);
-  const expectedIds = [...model.reportById].filter(([, { texts }]) => texts.size > 0);
+  const expectedIds = [...model.reportById.keys()].filter(
+    (id) => model.reportById.get(id).texts.size > 0,
+  );
   assertSameMembers(
     reports.map(({ id }) => id),
-    expectedIds.map(([id]) => id),
+    expectedIds,
     "reports on the server",
   );
   reports.forEach((report) => verifyReport(report, model.reportById.get(report.id)));

@@ -94,7 +94,11 @@ async function resolveConflict({ context, device, model, choice }, report) {
   const isStillDraft = report.conflict.code === "version_conflict";
   const keepsLocalVersion = choice % 2 === 0;
   const createdIds = [];
-  const createId = () => createdIds[createdIds.push(randomUUID()) - 1];
+  function createId() {
+    const id = randomUUID();
+    createdIds.push(id);
+    return id;
+  }
   const resolve = keepsLocalVersion ? keepLocalVersion : acceptServerVersion;
   await resolve({ ...context, createId }, report.id);
 
