@@ -3,6 +3,8 @@
 // A flagged annotation can lie beside the change that flagged it, in the same sentence.
 const FLAGGED_WORD_MARGIN = 12;
 const MIN_QUOTE_LENGTH = 16;
+const MIN_NEW_PASSAGE_LENGTH = 160;
+const PUNCTUATION_PATTERN = /^[\s.,:;!?]*$/;
 
 /** Returns the revision that `revisionId` is compared with, or null for the first one. */
 export function findBaseRevision({ revisions }, revisionId) {
@@ -24,6 +26,18 @@ export function listChanges(changeList) {
 export function listChangesInPageOrder(changeList) {
   return listChanges(changeList).sort(
     ({ spans: [a] }, { spans: [b] }) => a.page - b.page || a.top - b.top,
+  );
+}
+
+/** Whether a text change adds a long passage, and neither removes nor keeps a word. */
+export function isNewPassage({ segments }) {
+  const [segment, ...otherSegments] = segments.filter(
+    ({ text }) => !PUNCTUATION_PATTERN.test(text),
+  );
+  return (
+    otherSegments.length === 0 &&
+    segment?.kind === "added" &&
+    segment.text.length >= MIN_NEW_PASSAGE_LENGTH
   );
 }
 

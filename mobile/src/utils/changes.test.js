@@ -1,6 +1,6 @@
 import { createChange } from "@test/factories/changes";
 
-import { findAnnotationOnChange, listSkippedRevisions } from "@/utils/changes";
+import { findAnnotationOnChange, isNewPassage, listSkippedRevisions } from "@/utils/changes";
 
 function createAnnotation(firstWord, lastWord, fields) {
   const ranges = [{ page: 1, firstWord, lastWord }];
@@ -21,6 +21,17 @@ test.each([
   const positions = { annotations: [annotation], baseAnnotations: [] };
 
   expect(findAnnotationOnChange(createChange(), positions) === annotation).toBe(isExpected);
+});
+
+const LONG_ADDITION = { kind: "added", text: "Spare batteries travel in the cabin. ".repeat(5) };
+
+test.each([
+  ["a long addition and its full stop", [LONG_ADDITION, { kind: "same", text: "." }], true],
+  ["a long addition that replaces a word", [LONG_ADDITION, { kind: "removed", text: "20" }], false],
+  ["a long removal", [{ ...LONG_ADDITION, kind: "removed" }], false],
+  ["a short addition", [{ kind: "added", text: "in all conditions" }], false],
+])("isNewPassage for %s", (_name, segments, isExpected) => {
+  expect(isNewPassage({ segments })).toBe(isExpected);
 });
 
 test("findAnnotationOnChange finds deleted text by its position in the base revision", () => {

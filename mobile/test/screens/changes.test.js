@@ -65,6 +65,16 @@ test("a change under the user's note is marked", async () => {
   expect(await screen.findAllByText("Your note is on this passage")).toHaveLength(1);
 });
 
+test("a long new passage is labelled and shortened", async () => {
+  const text = "Spare batteries travel in the cabin. ".repeat(10).trim();
+  const sections = [createSection("Batteries", { segments: [{ kind: "added", text }] })];
+  await renderRoute("changes", { changeList: { sections } });
+
+  await screen.findByText("New text");
+
+  await waitFor(() => expect(screen.getByText(text)).toHaveProp("numberOfLines", 4));
+});
+
 test("a largely rewritten revision lists its sections collapsed", async () => {
   await renderRoute("changes", { changeList: { sections: SECTIONS, isRewritten: true } });
   await screen.findByText("Largely rewritten");

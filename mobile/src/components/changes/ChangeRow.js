@@ -4,10 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { Badge, BadgeGroup, Icon, Row, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { fonts, spacing, useTheme } from "@/theme";
+import { isNewPassage } from "@/utils/changes";
 import { joinDetails } from "@/utils/format";
 
 // A whole paragraph in bold blue is hard to read.
 const MAX_BOLD_LENGTH = 80;
+// A new passage loses its tables and lists here, so the rest is better read on its page.
+const NEW_PASSAGE_LINE_COUNT = 4;
 
 /** A screen reader announces neither strikethrough nor colour. */
 function describeChange({ kind, segments }) {
@@ -47,19 +50,37 @@ function Passage({ segments, numberOfLines }) {
   );
 }
 
-/** `hasTitle` is false under a section's own header. */
-export function ChangeRow({ change, annotation, hasTitle, numberOfLines, onOpen, ...props }) {
-  const pageTitle = t("changes.page", { label: change.label });
-  const annotationLabel = annotation && t(`changes.annotation.${annotation.kind}`);
-  const content =
-    change.kind === "text" ? (
-      <Passage segments={change.segments} numberOfLines={numberOfLines} />
-    ) : (
+function ChangeContent({ change, numberOfLines, canOpen }) {
+  if (change.kind !== "text") {
+    return (
       <View style={styles.figure}>
         <Icon name="image-outline" size={18} accent="blue" />
         <Text style={[styles.passage, styles.fill]}>{describeChange(change)}</Text>
       </View>
     );
+  }
+  if (!isNewPassage(change))
+    return <Passage segments={change.segments} numberOfLines={numberOfLines} />;
+  return (
+    <>
+      <Text accent="blue" style={[styles.passage, styles.bold]}>
+        {t("changes.newPassage")}
+      </Text>
+      <Text numberOfLines={canOpen ? NEW_PASSAGE_LINE_COUNT : numberOfLines} style={styles.passage}>
+        {change.segments.map(({ text }) => text).join("")}
+      </Text>
+    </>
+  );
+}
+
+/** `hasTitle` is false under a section's own header. */
+export function ChangeRow({ change, annotation, hasTitle, numberOfLines, onOpen, ...props }) {
+  const pageTitle = t("changes.page", { label: change.label });
+  const isTitledByPage = hasTitle && !change.title;
+  const annotationLabel = annotation && t(`changes.annotation.${annotation.kind}`);
+  const content = (
+    <ChangeContent change={change} numberOfLines={numberOfLines} canOpen={Boolean(onOpen)} />
+  );
   return (
     <Row
       accessible
@@ -72,13 +93,13 @@ export function ChangeRow({ change, annotation, hasTitle, numberOfLines, onOpen,
         <View style={styles.fill}>
           {hasTitle ? (
             <Text variant="rowTitle" numberOfLines={2}>
-              {change.title ?? pageTitle}
+              {isTitledByPage ? pageTitle : change.title}
             </Text>
           ) : (
             content
           )}
         </View>
-        <Badge label={change.label} />
+        {!isTitledByPage && <Badge label={change.label} />}
       </View>
       {hasTitle && content}
       {annotation && (

@@ -17,6 +17,7 @@ export default {
   otherPages: "Other pages",
   figure: "A figure is new or changed",
   removedFigure: "A figure was removed",
+  newPassage: "New text",
   removedText: "(removed: %{text})",
   addedText: "(added: %{text})",
   annotation: {
