@@ -53,6 +53,7 @@ export default function SearchScreen() {
           label={t("common.cancel")}
           maxFontSizeMultiplier={1.3}
           onPress={goBack}
+          style={styles.cancel}
         />
       </Header>
       <ListDetail phonePane="detail" list={scopeList} detail={results} />
@@ -61,5 +62,6 @@ export default function SearchScreen() {
 }
 
 const styles = StyleSheet.create({
+  cancel: { marginRight: spacing.xs },
   field: { flex: 1, marginRight: spacing.sm },
 });

@@ -72,9 +72,9 @@ export function DocumentDetail({ document, isTitleShown = false, onNavigate }) {
 const styles = StyleSheet.create({
   summary: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     gap: spacing.lg,
     marginBottom: spacing.xs,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, alignSelf: "center", gap: 2 },
 });

@@ -2,7 +2,7 @@
 import { DownloadStatus } from "@/components/library/DownloadStatus";
 import { Badge, BadgeGroup } from "@/components/ui";
 import { t } from "@/i18n";
-import { formatShortDate } from "@/utils/format";
+import { formatShortDate, preventLineBreaks } from "@/utils/format";
 
 export function DocumentStatus({ document }) {
   const { currentRevision, readableRevision, upcomingRevision } = document;
@@ -21,7 +21,7 @@ export function DocumentStatus({ document }) {
           accent="blue"
           label={t("library.upcoming", {
             version: upcomingRevision.version,
-            date: formatShortDate(upcomingRevision.effectiveDate),
+            date: preventLineBreaks(formatShortDate(upcomingRevision.effectiveDate)),
           })}
         />
       )}

@@ -22,6 +22,7 @@ export function NotesPanel({ panels, currentPage }) {
       title={t("reader.notes.title")}
       actionLabel={t("reader.notes.add")}
       onAction={() => setIsWritingNote(true)}
+      style={styles.header}
     />
   );
 
@@ -64,5 +65,6 @@ export function NotesPanel({ panels, currentPage }) {
 }
 
 const styles = StyleSheet.create({
+  header: { marginTop: 0 },
   list: { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingTop: 0 },
 });

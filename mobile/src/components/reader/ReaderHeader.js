@@ -38,7 +38,7 @@ export function ReaderHeader({ frame, isCompact, children }) {
 
   const surface = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <View style={[styles.strip, surface, { paddingTop: insets.top }]}>
+    <View style={[styles.strip, surface, { paddingTop: spacing.xs + insets.top }]}>
       <View style={styles.titles}>
         <Text role="heading" variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {title}
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
+    paddingBottom: spacing.xs,
     borderBottomWidth: 1,
   },
   titles: { flex: 1 },

@@ -9,12 +9,27 @@ import { showErrorNotice } from "@/components/notices/showNotice";
 import { useAnnotations } from "@/components/reader/AnnotationContext";
 import { ReaderBar } from "@/components/reader/ReaderBar";
 import { Button, IconButton } from "@/components/ui";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { t } from "@/i18n";
 import { useCreateAnnotationMutation } from "@/store/annotations.store";
 import { useGetPageTextQuery } from "@/store/search.store";
 import { spacing } from "@/theme";
 import { listPageWords } from "@/utils/text/pageWords";
 import { getRangeText } from "@/utils/text/selection";
+
+// With too little room between actions, an icon would seem to belong to the label before it.
+function Action({ icon, ...props }) {
+  const isNarrow = useIsNarrow();
+  return (
+    <Button
+      variant="link"
+      icon={isNarrow ? undefined : icon}
+      maxFontSizeMultiplier={1.3}
+      style={styles.action}
+      {...props}
+    />
+  );
+}
 
 export function SelectionBar() {
   const { scope, selection, clearSelection } = useAnnotations();
@@ -35,31 +50,18 @@ export function SelectionBar() {
 
   return (
     <ReaderBar style={styles.bar}>
-      <Button
-        variant="link"
+      <Action
         icon="brush-outline"
-        maxFontSizeMultiplier={1.3}
-        style={styles.action}
         label={t("reader.selection.highlight")}
         disabled={isLoading}
         onPress={highlightSelection}
       />
-      <Button
-        variant="link"
+      <Action
         icon="create-outline"
-        maxFontSizeMultiplier={1.3}
-        style={styles.action}
         label={t("reader.notes.add")}
         onPress={() => setIsWritingNote(true)}
       />
-      <Button
-        variant="link"
-        icon="copy-outline"
-        maxFontSizeMultiplier={1.3}
-        style={styles.action}
-        label={t("reader.selection.copy")}
-        onPress={copySelection}
-      />
+      <Action icon="copy-outline" label={t("reader.selection.copy")} onPress={copySelection} />
       <IconButton icon="close" label={t("reader.selection.clear")} onPress={clearSelection} />
       {isWritingNote && (
         <NoteEditor

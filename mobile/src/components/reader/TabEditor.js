@@ -97,7 +97,12 @@ export function TabEditor({ tab, onReorder, onClose }) {
       {index >= 0 && tabs.length > 1 && (
         <OrderField tabs={tabs} index={index} onReorder={onReorder} />
       )}
-      <Button label={t("common.save")} isLoading={formState.isSubmitting} onPress={saveTab} />
+      <Button
+        label={t("common.save")}
+        isLoading={formState.isSubmitting}
+        onPress={saveTab}
+        style={styles.save}
+      />
       {tab.id && (
         <Button
           variant="link"
@@ -112,5 +117,6 @@ export function TabEditor({ tab, onReorder, onClose }) {
 
 const styles = StyleSheet.create({
   order: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  save: { marginTop: spacing.sm },
   fill: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 // Whether a revision is in force, still to come or superseded, with its change summary.
 import { StatusCard, Text } from "@/components/ui";
 import { t } from "@/i18n";
-import { formatDate } from "@/utils/format";
+import { formatDate, preventLineBreaks } from "@/utils/format";
 
 function getStateProps({ currentRevision }, revision) {
-  const date = formatDate(revision.effectiveDate);
+  const date = preventLineBreaks(formatDate(revision.effectiveDate));
   const { version } = currentRevision;
   if (revision.isFuture) {
     return {

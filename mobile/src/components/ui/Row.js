@@ -30,6 +30,7 @@ export function Row({
       style={[styles.row, isSelected && { backgroundColor: accents.blue.tint }, style]}
       {...props}
     >
+      {isSelected && <View style={[styles.marker, { backgroundColor: accents.blue.edge }]} />}
       {icon ? <IconSquare icon={icon} accent={accent} /> : leading}
       <View style={styles.texts}>
         {title ? <Text variant="rowTitle">{title}</Text> : null}
@@ -50,5 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
+  // In high contrast the tint alone barely differs from the surface.
+  marker: { position: "absolute", top: 0, bottom: 0, left: 0, width: 3 },
   texts: { flex: 1, gap: 1 },
 });

@@ -5,9 +5,9 @@ import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/theme";
 
-export function SectionHeader({ title, detail, actionLabel, onAction }) {
+export function SectionHeader({ title, detail, actionLabel, onAction, style }) {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, style]}>
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
