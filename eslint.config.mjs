@@ -71,6 +71,20 @@ const UNSUPPORTED_PROPERTIES = [
   })),
 ].map((restriction) => ({ ...restriction, message: "React Native on Hermes may lack it." }));
 
+const ELEMENT_QUERY = "CallExpression[callee.property.name=/^(query|get)(All)?By/]";
+const selectAssertion = (matcher) =>
+  `MemberExpression[property.name="${matcher}"] > CallExpression.object > ${ELEMENT_QUERY}`;
+
+// A failing matcher of Jest prints the element's whole fiber tree. That takes seconds, and a
+// `waitFor` that repeats it leaves the app no time to reach the expected state.
+const SLOW_ASSERTIONS = [
+  { selector: selectAssertion("toBeNull"), message: "Use .not.toBeOnTheScreen()." },
+  {
+    selector: `CallExpression[callee.name="waitFor"] ${selectAssertion("toHaveLength")}`,
+    message: "Inside waitFor, assert on the array's length with toBe.",
+  },
+];
+
 export default defineConfig([
   globalIgnores([
     "**/.expo/",
@@ -131,6 +145,7 @@ export default defineConfig([
   {
     files: TEST_FILES,
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: { "no-restricted-syntax": ["error", ...SLOW_ASSERTIONS] },
   },
   {
     files: ["bench/**", "e2e/**", "scripts/**", "**/*.config.{js,mjs}"],

@@ -143,5 +143,5 @@ test("a long attention list shows its remaining items on request", async () => {
 
   await pressControl("Show more");
 
-  await waitFor(() => expect(screen.getAllByText("Icy stands")).toHaveLength(12));
+  await waitFor(() => expect(screen.getAllByText("Icy stands").length).toBe(12));
 });

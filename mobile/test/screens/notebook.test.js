@@ -51,7 +51,7 @@ describe("Notebook", () => {
     pressButton("Keep");
 
     expect(await screen.findByText("Maximum 230 kt")).toBeOnTheScreen();
-    expect(screen.queryByText("Needs review")).toBeNull();
+    expect(screen.queryByText("Needs review")).not.toBeOnTheScreen();
   });
 
   test("Move opens the reader to choose a position", async () => {

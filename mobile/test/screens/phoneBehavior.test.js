@@ -57,7 +57,9 @@ describe("the reader", () => {
     const [, handleBackPress] = addListener.mock.lastCall;
     act(() => void handleBackPress());
 
-    await waitFor(() => expect(screen.queryByLabelText(/^Exit full ?screen/i)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByLabelText(/^Exit full ?screen/i)).not.toBeOnTheScreen(),
+    );
     expect(getPathname()).toMatch(/^\/reader\//);
   });
 });
@@ -77,7 +79,7 @@ describe("the report form", () => {
 
     act(() => setWindowSize(LANDSCAPE_WINDOW));
 
-    await waitFor(() => expect(screen.queryByTestId("form-footer")).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId("form-footer")).not.toBeOnTheScreen());
     expect(screen.getByRole("button", { name: "Submit" })).toBeOnTheScreen();
   });
 

@@ -115,7 +115,7 @@ describe("navigation", () => {
     await pressButton("Expand Engines");
     await pressButton("Engine Fire, page 3-12");
     await findCurrentPage(3);
-    expect(screen.queryByText("Fuel")).toBeNull();
+    expect(screen.queryByText("Fuel")).not.toBeOnTheScreen();
   });
 
   test("an error notice shows over the contents drawer", async () => {
@@ -227,7 +227,7 @@ describe("pages", () => {
     await screen.findByRole("link", { name: "Evacuation" });
     fireEvent(await screen.findByTestId("page-image-1"), "error", { nativeEvent: {} });
     await screen.findByRole("button", { name: "Retry" });
-    expect(screen.queryByRole("link")).toBeNull();
+    expect(screen.queryByRole("link")).not.toBeOnTheScreen();
   });
 
   test("high contrast removes the white image before the dark one is ready", async () => {
@@ -262,7 +262,7 @@ describe("layout", () => {
     await renderQrh();
     await pressButton("Fullscreen");
     await screen.findByRole("button", { name: "Exit fullscreen" });
-    expect(screen.queryByRole("button", { name: "Contents" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Contents" })).not.toBeOnTheScreen();
     expect(screen.getByRole("heading", { name: "M200 QRH" })).toBeOnTheScreen();
     expect(screen.getByText("Rev 14 · effective 15 Jan 2026")).toBeOnTheScreen();
   });

@@ -79,7 +79,7 @@ describe("selection", () => {
       { translationX: 0, translationY: 0 },
       translation,
     );
-    await waitFor(() => expect(screen.getAllByTestId("selection")).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByTestId("selection").length).toBe(2));
 
     await pressButton("Copy");
 
@@ -89,7 +89,7 @@ describe("selection", () => {
   test("a long press away from any word selects nothing", async () => {
     await renderQrh();
     performGesture("page-long-press-1", { x: 350, y: 550 });
-    expect(screen.queryByTestId("selection")).toBeNull();
+    expect(screen.queryByTestId("selection")).not.toBeOnTheScreen();
   });
 
   test("a tap on a new highlight opens it", async () => {
@@ -142,7 +142,7 @@ describe("notes", () => {
 
     await device.call(removeItem, id);
 
-    await waitFor(() => expect(screen.queryByLabelText("Open note")).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText("Open note")).not.toBeOnTheScreen());
     expect(screen.getByDisplayValue("Unsaved")).toBeOnTheScreen();
   });
 
@@ -174,7 +174,7 @@ describe("review", () => {
   test("a highlight on a changed limit is outlined and not tinted", async () => {
     await renderChangedLimit();
     await screen.findByTestId("flagged-highlight");
-    expect(screen.queryByTestId("highlight")).toBeNull();
+    expect(screen.queryByTestId("highlight")).not.toBeOnTheScreen();
   });
 
   test("Move here anchors a flagged highlight to the selection", async () => {

@@ -119,7 +119,7 @@ describe("search screen", () => {
 
     fireEvent.press(screen.getByRole("button", { name: /M200 QRH/ }));
 
-    await waitFor(() => expect(screen.queryByText("22 pages")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("22 pages")).not.toBeOnTheScreen());
     expect(await findResults()).toHaveLength(1);
   });
 });
