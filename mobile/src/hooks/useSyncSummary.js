@@ -9,6 +9,11 @@ export function hasSendError(outboxItem) {
   return outboxItem.state === "error" || outboxItem.state === "failed";
 }
 
+/** Such an item can leave the outbox by the user's choice, without being delivered. */
+function isAwaitingUser(outboxItem) {
+  return outboxItem.state === "failed" || outboxItem.state === "conflict";
+}
+
 // In order of precedence. "synced" needs an empty outbox and a successful last pull.
 function getSyncState({ errorCount, unsentCount, needsSignIn, isOutboxUnreadable, status }) {
   if (errorCount > 0) return "error";
@@ -25,5 +30,6 @@ export function useSyncSummary() {
   const unsentCount = outboxItems.length;
   const errorCount = outboxItems.filter(hasSendError).length;
   const state = getSyncState({ errorCount, unsentCount, needsSignIn, isOutboxUnreadable, status });
-  return { ...status, state, unsentCount, errorCount, needsSignIn, isLoading };
+  const needsDecision = outboxItems.some(isAwaitingUser);
+  return { ...status, state, unsentCount, errorCount, needsDecision, needsSignIn, isLoading };
 }

@@ -195,6 +195,19 @@ test("an emergency that waits for a conflict choice says that nobody has it", as
   expect(screen.getByText("Nobody has received this report yet")).toBeOnTheScreen();
 });
 
+test("a submission that waits for a conflict choice says that it is not submitted", async () => {
+  const { id } = server.saveDesktopDraft({ narrative: "First" });
+  await device.sync();
+  const form = await openForm(device, id);
+  server.saveDesktopDraft({ id, narrative: "Second" });
+  await form.submit({ eventAt: SUBMITTED_FIELDS.eventAt });
+  await device.sync();
+
+  await renderApp(device, { path: `/reports/${id}` });
+
+  expect(await screen.findByText(/^It is not submitted yet/)).toBeOnTheScreen();
+});
+
 test("a tap downloads a photo that waits for Wi-Fi", async () => {
   await device.store.dispatch(updateSettings({ isWifiOnly: true }));
   device.adapters.network.setCellular(true);

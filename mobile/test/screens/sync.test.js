@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { acknowledgeTarget } from "@/services/acknowledgements.service";
+import { acceptServerVersion } from "@/services/reports/conflicts.service";
 import { createAnnotatedManual } from "@test/factories/annotations";
+import { openSyncedForm } from "@test/integration/support/reports";
 import { renderApp } from "@test/renderApp";
 import { createSignedInDevice } from "@test/testDevice";
 
@@ -76,6 +78,22 @@ test("a reconnect announces that the queued items were sent", async () => {
   await device.setOnline(true);
 
   expect(await screen.findByText("Everything you did offline has been sent")).toBeOnTheScreen();
+});
+
+test("an offline edit that gives way to the console version is not announced as sent", async () => {
+  const form = await openSyncedForm(device);
+  await device.setOnline(false);
+  await form.save({ narrative: "Mine" });
+  device.server.saveDesktopDraft({ id: form.id, narrative: "Desktop" });
+  await renderApp(device, { path: "/sync" });
+  await screen.findByText("Sends when you are online.");
+  await device.setOnline(true);
+  await screen.findByText("Needs your choice");
+
+  await device.call(acceptServerVersion, form.id);
+
+  await screen.findByText("Nothing is waiting to send");
+  expect(screen.queryByText("Everything you did offline has been sent")).not.toBeOnTheScreen();
 });
 
 test("Sync now sends an item that waits for its next attempt", async () => {

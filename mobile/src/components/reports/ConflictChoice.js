@@ -74,7 +74,7 @@ export function ConflictChoice({ report, onResolve }) {
           accent="amber"
           icon="git-compare"
           title={getText("title")}
-          subtitle={getText("hint")}
+          subtitle={getText(isUndelivered ? "queuedHint" : "hint")}
         />
         <Columns minWidth={260}>
           <VersionCard

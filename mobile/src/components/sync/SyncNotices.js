@@ -17,7 +17,7 @@ function useRefusedReplyCount() {
 }
 
 export function SyncNotices() {
-  const { isOnline, unsentCount, errorCount, isLoading } = useSyncSummary();
+  const { isOnline, unsentCount, errorCount, needsDecision, isLoading } = useSyncSummary();
   const { refusedReplyCount, isCounting } = useRefusedReplyCount();
   const previousRefusedReplyCount = useRef(undefined);
   // The errors that the app starts with are not new.
@@ -42,13 +42,15 @@ export function SyncNotices() {
   }, [refusedReplyCount]);
 
   useEffect(() => {
-    if (!isOnline) {
+    if (needsDecision) {
+      hasWaitedOffline.current = false;
+    } else if (!isOnline) {
       hasWaitedOffline.current = unsentCount > 0;
     } else if (unsentCount === 0 && !isCounting && hasWaitedOffline.current) {
       hasWaitedOffline.current = false;
       showNotice(t("sync.allSent"), { icon: "cloud-done" });
     }
-  }, [isOnline, unsentCount, isCounting]);
+  }, [isOnline, unsentCount, needsDecision, isCounting]);
 
   return null;
 }

@@ -171,6 +171,8 @@ export default {
     version_conflict: {
       title: "This draft was changed in two places",
       hint: "Choose the version to keep. The other one is replaced.",
+      queuedHint:
+        "It is not submitted yet. Keep yours to submit it now. The other version stays a draft.",
       keep: "Keep mine",
       accept: "Use console version",
     },
@@ -183,6 +185,7 @@ export default {
     report_deleted: {
       title: "This draft was deleted somewhere else",
       hint: "Your changes on this device are still here. You can keep them as a new draft.",
+      queuedHint: "Your report is not submitted. Keep it as a new draft, then submit that.",
       keep: "Keep mine as a new draft",
       accept: "Delete mine too",
     },
