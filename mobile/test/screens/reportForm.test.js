@@ -2,7 +2,7 @@ import { changeAppState } from "@test/changeAppState";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Keyboard, Linking } from "react-native";
 
-import { NARRATIVE } from "@test/integration/support/reports";
+import { NARRATIVE, SUBMITTED_FIELDS } from "@test/integration/support/reports";
 import { createJpegBytes } from "@test/standIns/FakePhotoPicker";
 import { createSignedInDevice } from "@test/testDevice";
 
@@ -113,6 +113,16 @@ describe("the form", () => {
     await pressControl("Delete");
 
     await waitFor(() => expect(server.listReports()).toEqual([]));
+  });
+
+  test("gives way to the report when the desktop submits its draft", async () => {
+    const id = await openServerReport(device, { narrative: "First" }, "drafts");
+    await screen.findByLabelText("What happened");
+
+    server.saveDesktopDraft({ id, ...SUBMITTED_FIELDS });
+    await device.sync();
+
+    expect(await screen.findByLabelText("Write a reply")).toBeOnTheScreen();
   });
 
   test("adds and removes a photo", async () => {

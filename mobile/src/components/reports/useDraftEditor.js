@@ -23,6 +23,8 @@ import {
 import { listChangedFields } from "@/utils/reports/content";
 import { validateReport } from "@/utils/reports/validation";
 
+const RECEIVED_STATUSES = ["submitted", "under_review", "closed"];
+
 export function useDraftEditor(draft) {
   const { reportId } = draft;
   const router = useRouter();
@@ -42,7 +44,11 @@ export function useDraftEditor(draft) {
   // so that a tap meant for the keyboard cannot choose a version.
   const isAtRest =
     manuallySavedContent && listChangedFields(manuallySavedContent, content).length === 0;
-  const opensDetail = (isSubmitted && !isFetching) || Boolean(report?.conflict && isAtRest);
+  // Unsaved text keeps the form open, and its save raises the conflict choice.
+  const isSubmittedElsewhere =
+    RECEIVED_STATUSES.includes(report?.status) && !autosave.hasUnsavedChanges;
+  const opensDetail =
+    ((isSubmitted || isSubmittedElsewhere) && !isFetching) || Boolean(report?.conflict && isAtRest);
   useEffect(() => {
     if (!opensDetail) return;
     // "Draft saved" would contradict the conflict choice.
