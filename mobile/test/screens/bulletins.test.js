@@ -106,6 +106,14 @@ describe("the bulletin detail", () => {
     expect(Haptics.notificationAsync).toHaveBeenLastCalledWith("success");
   });
 
+  test("an online acknowledgement that is not delivered yet does not ask for a connection", async () => {
+    const { device } = await renderBulletin();
+    device.server.fail("POST /acks");
+    await pressControl("Acknowledge");
+
+    expect(await screen.findByText("Queued for your company's record.")).toBeOnTheScreen();
+  });
+
   test("an acknowledgement locks the checklist", async () => {
     await renderBulletin({ checklist: [{ text: "I have briefed my crew", required: false }] });
     await pressControl("Acknowledge");

@@ -25,6 +25,7 @@ export function describeProgress({ lessons, completedLessonCount, passed }) {
   return joinDetails(
     t("training.lessonProgress", { done: completedLessonCount, count: lessons.length }),
     passed && t("training.quizPassed"),
+    !passed && completedLessonCount === lessons.length && t("training.quizRemaining"),
   );
 }
 

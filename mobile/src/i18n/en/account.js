@@ -29,7 +29,7 @@ export default {
     },
     offline: {
       title: "Connect once to set up this device",
-      hint: "After that, your manuals work with no connection.",
+      hint: "Your company's server could not be reached. After one sign-in, your manuals work offline.",
     },
     offlineAgain: {
       title: "Connect to sign in",

@@ -10,6 +10,7 @@ export default {
   receipts: {
     synced: "It is in your company's record.",
     queued: "Queued. Sends when you are online.",
+    queuedOnline: "Queued for your company's record.",
     failed: "Not in your company's record yet. See why.",
   },
 };

@@ -38,7 +38,7 @@ export default {
     textChanged: "This text was changed in Rev %{version}.",
     numberChanged: "A number beside this text changed in Rev %{version}.",
     pageValueChanged: "A number on this page changed in Rev %{version}.",
-    notFound: "This text is no longer in Rev %{version}.",
+    notFound: "This passage was removed or rewritten in Rev %{version}.",
     ambiguous: "Rev %{version} has this text, but it may belong to another passage.",
     pageChanged: "This page has no text to follow, and it changed or moved in Rev %{version}.",
   },

@@ -19,6 +19,7 @@ export default {
   progress: "Progress in %{title}",
   lessonProgress: { one: "%{done} of 1 lesson", other: "%{done} of %{count} lessons" },
   quizPassed: "quiz passed",
+  quizRemaining: "quiz to pass",
   completedAt: "Course completed %{time}",
   syncBadges: { queued: "Queued", failed: "Not accepted" },
   outboxItems: {
