@@ -70,7 +70,14 @@ class ScopedAdminMixin(admin.options.BaseModelAdmin[Any]):
 
 
 class ScopedTabularInline(ScopedAdminMixin, TabularInline):
-    pass
+    def formfield_for_dbfield(
+        self, db_field: Field[Any, Any], request: HttpRequest, **kwargs: Any
+    ) -> forms.Field | None:
+        """Name each input for screen readers, because a table cell has no label element."""
+        field = super().formfield_for_dbfield(db_field, request, **kwargs)
+        if field is not None:
+            field.widget.attrs["aria-label"] = field.label
+        return field
 
 
 class ScopedStackedInline(ScopedAdminMixin, StackedInline):

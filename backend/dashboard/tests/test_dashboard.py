@@ -42,6 +42,10 @@ def test_compliance_figures_match_their_lists(user, console_client, time_machine
     ] == [(2, 2), (1, 1), (1, 1), (1, 1)]
 
 
+def test_home_links_to_the_revision_upload_form(console_client):
+    assert 'href="/console/documents/revision/add/"' in console_client.get("/console/").text
+
+
 def test_age_bands_match_their_lists(user, console_client):
     for day_count in [0, 7, 8, 30, 31, 90, 91]:
         ReportFactory(reporter=user, received_at=NOW - timedelta(days=day_count))

@@ -39,6 +39,18 @@ def test_composed_newsletter_reaches_a_device_when_it_is_published(console_clien
     assert item["series"][0]["points"] == [{"date": "2027-01-01", "value": -3}]
 
 
+def test_inputs_of_the_metric_table_have_accessible_names(console_client):
+    response = console_client.get(f"{ROOT_URL}/add/")
+
+    assert 'aria-label="Unit"' in response.text
+
+
+def test_preview_can_be_scrolled_by_keyboard(console_client):
+    response = post_newsletter(console_client)
+
+    assert '<div class="stack" tabindex="0">' in response.text
+
+
 def test_preview_centres_a_single_point(console_client):
     response = post_newsletter(console_client, series=[{"name": "Trend", "points": "2027-01 0"}])
 

@@ -61,7 +61,8 @@ class ClosureForm(ReviewForm):
     outcome = MultilineField(
         row_count=4,
         max_length=MAX_MESSAGE_LENGTH,
-        help_text="The reporter reads this. Closing ends the thread and cannot be undone.",
+        help_text="The reporter reads this. Closing ends the thread, locks the assessment "
+        "and cannot be undone.",
     )
     seen_message_count = forms.IntegerField(min_value=0)
 

@@ -15,7 +15,7 @@
     <div class="preview-layout">
         <article class="phone-preview" aria-label="Preview">
             <header>{% block phone_title %}As crew see it{% endblock %}</header>
-            <div class="stack">{% block phone_view %}{% endblock %}</div>
+            <div class="stack" tabindex="0">{% block phone_view %}{% endblock %}</div>
         </article>
 
         <div class="stack">

@@ -16,7 +16,7 @@
                     {% component "unfold/components/button.html" with href=url variant="default" %}New account{% endcomponent %}
                 {% endif %}
                 {% if perms.documents.add_revision %}
-                    {% url "admin:documents_document_changelist" as url %}
+                    {% url "admin:documents_revision_add" as url %}
                     {% component "unfold/components/button.html" with href=url variant="default" %}Revise a manual{% endcomponent %}
                 {% endif %}
                 {% if perms.bulletins.add_bulletin %}
