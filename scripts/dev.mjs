@@ -26,6 +26,7 @@ Crewbinder is starting. Ctrl-C stops everything.
 
   App preview   http://localhost:${METRO_PORT}
   Console       http://localhost:${SERVER_PORT}/console/
+  Crew drafts   http://localhost:${SERVER_PORT}/drafts/
   On a phone    Open http://${phoneHost}:${METRO_PORT} in the development build.
                 It reaches the server at http://${phoneHost}:${SERVER_PORT}
   Test logins   backend/dev/logins.json
