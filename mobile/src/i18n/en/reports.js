@@ -172,7 +172,7 @@ export default {
       title: "This draft was changed in two places",
       hint: "Choose the version to keep. The other one is replaced.",
       queuedHint:
-        "It is not submitted yet. Keep yours to submit it now. The other version stays a draft.",
+        "It is not submitted yet. Keep yours to submit it, or use the other one to go on editing.",
       keep: "Keep mine",
       accept: "Use console version",
     },
