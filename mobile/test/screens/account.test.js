@@ -114,6 +114,16 @@ describe("sign-in", () => {
   });
 });
 
+test("a phone's greeting omits a name that would not fit on its line", async () => {
+  const device = await createSignedInDevice((server) => {
+    server.user.name = "Maximiliana Moreno";
+  });
+
+  await renderApp(device);
+
+  expect(await screen.findByRole("heading", { name: /^Good \w+$/ })).toBeOnTheScreen();
+});
+
 describe("a signed-in account", () => {
   let device;
   beforeEach(async () => {
