@@ -18,18 +18,23 @@ export function Dialog({ isVisible, onClose, title, message, actions, children }
       style={styles.overlay}
     >
       <Card role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {/* A hardware keyboard can scroll the text. The actions stay in view below it. */}
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           {message ? <Text color="textSecondary">{message}</Text> : null}
           {children}
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} maxFontSizeMultiplier={1.5} {...action} />
+          ))}
+        </View>
       </Card>
     </Overlay>
   );
@@ -37,7 +42,14 @@ export function Dialog({ isVisible, onClose, title, message, actions, children }
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: "center", paddingHorizontal: spacing.xl },
-  dialog: { width: "100%", maxWidth: 420, maxHeight: "85%", padding: 0, borderRadius: radii.sheet },
-  content: { padding: spacing.xl, gap: spacing.sm },
-  actions: { marginTop: spacing.md, gap: spacing.sm },
+  dialog: {
+    width: "100%",
+    maxWidth: 420,
+    maxHeight: "85%",
+    padding: 0,
+    gap: 0,
+    borderRadius: radii.sheet,
+  },
+  content: { padding: spacing.xl, paddingBottom: spacing.sm, gap: spacing.sm },
+  actions: { padding: spacing.xl, paddingTop: spacing.md, gap: spacing.sm },
 });

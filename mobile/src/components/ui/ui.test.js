@@ -1,9 +1,10 @@
-import { act, fireEvent, render, renderAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, renderAsync, screen, within } from "@testing-library/react-native";
 import { NavigationContext } from "expo-router/react-navigation";
-import { AccessibilityInfo, Dimensions, Platform } from "react-native";
+import { AccessibilityInfo, Dimensions, Platform, ScrollView } from "react-native";
 
 import {
   Button,
+  Dialog,
   ListDetail,
   ProgressBar,
   QueryView,
@@ -21,6 +22,16 @@ test("a Button with disabledReason shows the reason and ignores a press", () => 
 
   expect(screen.getByText("Enter the duty hours")).toBeOnTheScreen();
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test("a Dialog scrolls its message and not its actions", async () => {
+  await renderAsync(
+    <Dialog isVisible title="Sign out?" message="Long" actions={[{ label: "Stay" }]} />,
+  );
+
+  const scrollView = within(screen.UNSAFE_getByType(ScrollView));
+  expect(scrollView.getByText("Long")).toBeOnTheScreen();
+  expect(scrollView.queryByRole("button")).not.toBeOnTheScreen();
 });
 
 test("a TextField asks for the dark keyboard in high contrast", () => {
