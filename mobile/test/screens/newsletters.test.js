@@ -52,7 +52,7 @@ describe("the Safety tab", () => {
 
   test("opening a newsletter clears its unread state", async () => {
     await renderApp(await createReader(), { path: "/safety" });
-    await pressControl("Newsletters · 1", "tab");
+    await pressControl("Newsletters · 1 new", "tab");
     await screen.findByText("Unread");
 
     await pressControl("Safety Matters");

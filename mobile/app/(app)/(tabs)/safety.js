@@ -25,10 +25,9 @@ function describeSection(section, { data: items = [] }) {
 }
 
 function createSectionOption([section, { data: items = [] }]) {
-  return {
-    value: section,
-    label: joinDetails(t(`newsletters.tabs.${section}`), countUnread(items)),
-  };
+  const count = countUnread(items);
+  const newLabel = count > 0 && t("newsletters.tabNewCount", { count });
+  return { value: section, label: joinDetails(t(`newsletters.tabs.${section}`), newLabel) };
 }
 
 export default function SafetyScreen() {

@@ -1,5 +1,6 @@
 export default {
   title: "Newsletter",
+  tabNewCount: "%{count} new",
   tabsLabel: "Safety publications",
   tabs: { bulletins: "Bulletins", newsletters: "Newsletters" },
   count: { one: "1 newsletter", other: "%{count} newsletters" },
