@@ -1,5 +1,6 @@
 // A course's lessons, quiz and attempts, with the next step as its main action.
 import { useRouter } from "expo-router";
+import { View } from "react-native";
 
 import { AttemptList } from "@/components/training/AttemptList";
 import { CompletionReceipt } from "@/components/training/CompletionReceipt";
@@ -39,10 +40,12 @@ export function CourseDetail({ course }) {
     <>
       <WithoutInsets bottom={!course.completedAt}>
         <ScreenContent>
-          <CourseBadges course={course} />
-          <Text role="heading" variant="figure">
-            {course.title}
-          </Text>
+          <View>
+            <Text role="heading" variant="figure">
+              {course.title}
+            </Text>
+            <CourseBadges course={course} />
+          </View>
           {course.description ? <Text color="textSecondary">{course.description}</Text> : null}
           {course.completedAt && <CompletionReceipt course={course} />}
           <DownloadCourseButton course={course} />

@@ -24,7 +24,8 @@ export function CourseBadges({ course }) {
 }
 
 export function CourseProgressBar({ course }) {
-  if (course.completedAt) return null;
+  // An empty bar would look like a divider.
+  if (course.completedAt || course.completedFraction === 0) return null;
   return (
     <ProgressBar
       accent="violet"

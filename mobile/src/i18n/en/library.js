@@ -18,7 +18,7 @@ export default {
   removed: "Not on device",
   waiting: "Waiting to download",
   waitingForWifi: "Waiting for Wi-Fi",
-  waitingForConnection: "Downloads when you are online",
+  waitingForConnection: "Downloads when online",
   downloading: "Downloading %{received} of %{total}",
   downloadProgress: "Download of %{title}",
   downloadErrors: {
