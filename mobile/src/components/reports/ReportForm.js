@@ -56,6 +56,11 @@ export function ReportForm({ draft }) {
     ? t("reports.form.addingPhotos")
     : describeFirstError(editor.errors);
   const offlineLabel = !isOnline && t("reports.form.offline");
+  const isHeaderFull = isNarrow || !hasFooter;
+  const saveState = joinDetails(
+    report ? describeState(report) : t("reports.form.notSaved"),
+    isHeaderFull && offlineLabel,
+  );
   const actions = [
     { variant: "secondary", label: t("reports.form.saveDraft"), onPress: editor.save },
     {
@@ -70,14 +75,12 @@ export function ReportForm({ draft }) {
     <Screen>
       <Header
         title={getTitle(content)}
-        subtitle={joinDetails(
-          report ? describeState(report) : t("reports.form.notSaved"),
-          isNarrow && offlineLabel,
-          !hasFooter && blockedReason,
-        )}
+        subtitle={hasFooter ? saveState : (blockedReason ?? saveState)}
         onBack={useGoBack()}
       >
-        {offlineLabel && !isNarrow && <Badge label={offlineLabel} icon="cloud-offline-outline" />}
+        {offlineLabel && !isHeaderFull && (
+          <Badge label={offlineLabel} icon="cloud-offline-outline" />
+        )}
         <DeleteDraftButton onDelete={editor.remove} />
         {!hasFooter && (
           <View style={styles.headerActions}>
