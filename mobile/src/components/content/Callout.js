@@ -15,7 +15,7 @@ export function Callout({ level, html }) {
   return (
     <TintedCard accent={accent} style={[styles.callout, isSolid && solidSurface]}>
       <View style={styles.heading}>
-        <Icon name={icon} size={16} {...foreground} />
+        <Icon name={icon} size={16} maxFontSizeMultiplier={1.7} {...foreground} />
         <Text variant="label" style={styles.level} {...foreground}>
           {t(`bulletins.levels.${level}`)}
         </Text>

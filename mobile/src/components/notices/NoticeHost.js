@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   },
   bar: { minHeight: 68, paddingRight: spacing.md, borderBottomWidth: 2 },
   // Off centre, to clear the rail and the title on a tablet in portrait.
-  floatingFrame: { alignSelf: "center", marginTop: 7, marginLeft: 140 },
+  floatingFrame: { alignSelf: "center", marginTop: 7, marginLeft: 170 },
   floating: { maxWidth: 340, borderWidth: 1, borderRadius: radii.card },
   message: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,17 +1,19 @@
 // Asks for the type of a new report, and opens its form.
 import { useRouter } from "expo-router";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { showErrorNotice } from "@/components/notices/showNotice";
 import { getTitle, ICON_BY_TYPE } from "@/components/reports/describeReport";
-import { BottomSheet, Button, CardList, IconSquare, Row, Touchable } from "@/components/ui";
+import { BottomSheet, Button, CardList, Icon, Row, Touchable } from "@/components/ui";
 import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { t } from "@/i18n";
 import { useCreateReportIdMutation } from "@/store/reports.store";
-import { MIN_TOUCH_SIZE } from "@/theme";
+import { MIN_TOUCH_SIZE, radii, useTheme } from "@/theme";
 import { REPORT_TYPES } from "@/utils/reports/content";
 
 export function NewReportButton() {
+  const { colors } = useTheme();
   const router = useRouter();
   const [createReportId] = useCreateReportIdMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -28,8 +30,12 @@ export function NewReportButton() {
   return (
     <>
       {isNarrow ? (
-        <Touchable aria-label={t("reports.newReport")} onPress={openSheet}>
-          <IconSquare icon="add" size={MIN_TOUCH_SIZE} />
+        <Touchable
+          aria-label={t("reports.newReport")}
+          onPress={openSheet}
+          style={[styles.iconButton, { backgroundColor: colors.primary }]}
+        >
+          <Icon name="add" size={24} color="onPrimary" />
         </Touchable>
       ) : (
         <Button isCompact icon="add" label={t("reports.newReport")} onPress={openSheet} />
@@ -55,3 +61,13 @@ export function NewReportButton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  iconButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.button,
+  },
+});

@@ -52,6 +52,7 @@ export function OutboxRow({ item, syncSummary }) {
           />
           {item.state === "failed" && (
             <ConfirmButton
+              icon="trash-outline"
               label={t("sync.discard")}
               question={t("sync.discardQuestion")}
               hint={t("sync.discardHint", { title })}

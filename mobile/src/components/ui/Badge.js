@@ -12,9 +12,10 @@ export function Badge({ label, icon, accent = "slate", isSolid = false, style, .
     ? { backgroundColor: solid, borderColor: solid }
     : { backgroundColor: tint, borderColor: border };
   const foreground = isSolid ? { color: "onSolid" } : { accent };
+  const maxIconScale = textProps.maxFontSizeMultiplier ?? 1.7;
   return (
     <View style={[styles.badge, surface, style]}>
-      {icon && <Icon name={icon} size={13} {...foreground} />}
+      {icon && <Icon name={icon} size={13} maxFontSizeMultiplier={maxIconScale} {...foreground} />}
       <Text variant="badge" style={styles.label} {...foreground} {...textProps}>
         {label}
       </Text>

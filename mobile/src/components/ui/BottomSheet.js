@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
 });

@@ -57,7 +57,9 @@ export function Button({
         {isLoading && (
           <ActivityIndicator color={accent ? theme.accents[accent].text : theme.colors[color]} />
         )}
-        {icon && !isLoading && <Icon name={icon} size={18} color={color} accent={accent} />}
+        {icon && !isLoading && (
+          <Icon name={icon} size={18} maxFontSizeMultiplier={1.4} color={color} accent={accent} />
+        )}
         <Text
           variant={isLink ? "action" : "section"}
           color={color}

@@ -3,8 +3,26 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 
 import { useTheme } from "@/theme";
 
-export function Icon({ name, size = 20, color = "textSecondary", accent, style }) {
+/** With `maxFontSizeMultiplier`, the glyph grows with the system text size, up to that factor. */
+export function Icon({
+  name,
+  size = 20,
+  color = "textSecondary",
+  accent,
+  maxFontSizeMultiplier,
+  style,
+}) {
   const { colors, accents } = useTheme();
   const glyphColor = accent ? accents[accent].text : colors[color];
-  return <Ionicons aria-hidden name={name} size={size} color={glyphColor} style={style} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={glyphColor}
+      allowFontScaling={Boolean(maxFontSizeMultiplier)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={style}
+    />
+  );
 }
