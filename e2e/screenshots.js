@@ -8,6 +8,7 @@ import { ROOT_DIRECTORY } from "../scripts/environment.mjs";
 import { FEATURES } from "./scenes/support/features";
 import {
   callControl,
+  DEFAULT_SIZES,
   DEVICE_OPTIONS,
   setSize,
   signInAndDownload,
@@ -20,6 +21,8 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "var", "screenshots");
 const THEMES = ["day", "dark"];
 // A layout that depends on measured sizes takes several frames.
 const SETTLE_DURATION_MS = 250;
+// A phone's multiline field grows with its text, and a browser's has two rows.
+const PHONE_STYLESHEET = "textarea { field-sizing: content; }";
 
 function isSelected(variableName, value) {
   return new RegExp(process.env[variableName] ?? "").test(value);
@@ -50,12 +53,15 @@ async function saveSize(page, sizeName, pathPrefix) {
     await callControl(page, "setHighContrast", theme === "dark");
     if (fontScale) await setFontScale(page, fontScale);
     await waitForPaint(page);
-    await page.screenshot({ path: `${pathPrefix}.${sizeName}.${theme}.png` });
+    await page.screenshot({
+      path: `${pathPrefix}.${sizeName}.${theme}.png`,
+      style: PHONE_STYLESHEET,
+    });
   }
   if (fontScale) await setFontScale(page, 1);
 }
 
-async function saveScene(featureName, sceneName, { page, sizes = Object.keys(SIZES) }) {
+async function saveScene(featureName, sceneName, { page, sizes = DEFAULT_SIZES }) {
   if (!isSelected("SCENES", sceneName)) return;
   const viewport = page.viewportSize();
   for (const sizeName of sizes.filter((name) => isSelected("SIZES", name))) {

@@ -1,4 +1,4 @@
-// Sign-in, and the ways in which a session ends.
+// Start-up, sign-in, and the ways in which a session ends.
 
 import { queryDatabase } from "../support/database.mjs";
 import { getCredentials, signInToApp } from "../support/signIn";
@@ -22,7 +22,20 @@ export async function tour({ createDevice, capture }) {
   await context.close();
 }
 
+/** Runs in the page. Answers each call of mobile/dev/browser/browserDatabases.js with an error. */
+function failDatabaseCalls() {
+  globalThis.Worker.prototype.postMessage = (_call, [replyPort]) =>
+    replyPort.postMessage({ error: "simulated disk failure" });
+}
+
 export const states = {
+  async startup({ page, device, capture }) {
+    await page.addInitScript(failDatabaseCalls);
+    await device.relaunch();
+    await waitForText(page, "Your account could not be opened");
+    await capture("startup-error");
+  },
+
   async refusals({ page, device, capture }) {
     await submitPassword(page, "wrong password");
     await waitForText(page, "Those details don't match");

@@ -7,19 +7,35 @@ import { captureDetail, goBack, openTab, scrollToText } from "./support/lists";
 import {
   captureQueryStates,
   createQueryStatesStep,
+  DEFAULT_SIZES,
   openRoute,
   tapButton,
   waitForText,
 } from "./support/preview";
+import { refuseRequests } from "./support/refuseRequests";
 import { LONG_TEXT, LONG_TITLE, repeatItems, rewriteSnapshot } from "./support/snapshots";
 
 const NARRATIVE = "The holding point sign at N4 was unlit. We stopped short and asked ground.";
 const CONFIDENTIAL_REPORT = { row: /^Confidential report/, text: "Feedback" };
+const REPLY = "The roster had changed the day before.";
+const IDENTITY_REVEAL = {
+  id: "5b0f6c1e-7d52-4a39-9c41-2f8e6a7d3b10",
+  revealedBy: "Tunde Adeyemi",
+  revealedAt: "2027-01-08T09:14:00Z",
+  reason: "To offer fatigue support before the reporter's next duty.",
+};
 
 async function openReports(page, accountKey) {
   await signInToApp(page, getCredentials(accountKey));
   await waitForText(page, "Synced");
   await openTab(page, "Reports");
+}
+
+async function pickPhoto(page) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await tapButton(page, "Pick photos");
+  await (await fileChooser).setFiles("backend/dev/samples/media/critical-surfaces.png");
+  await waitForText(page, "Photos · 1 of 5");
 }
 
 export async function tour({ page, capture }) {
@@ -31,7 +47,7 @@ export async function tour({ page, capture }) {
   await capture("type-sheet");
   await tapButton(page, /^Confidential report/);
   await waitForText(page, "What happened");
-  await capture("form-blank");
+  await capture("form-blank", { sizes: [...DEFAULT_SIZES, "phone-landscape"] });
   await page.getByLabel("What happened").fill(NARRATIVE);
   await tapButton(page, "Submit");
   await waitForText(page, /^Reference /);
@@ -61,7 +77,7 @@ export const states = {
     await capture("list");
     await captureDetail(context, "detail", CONFIDENTIAL_REPORT);
     await device.goOffline();
-    await page.getByLabel("Write a reply").fill("The roster had changed the day before.");
+    await page.getByLabel("Write a reply").fill(REPLY);
     await tapButton(page, "Send reply");
     await waitForText(page, "Queued. Sends when you are online");
     await capture("thread-offline");
@@ -78,10 +94,7 @@ export const states = {
     await page.getByRole("switch", { name: "Emergency" }).tap();
     await page.getByLabel("Duty hours").fill("25");
     await page.getByRole("radio", { name: "Icing" }).tap();
-    const fileChooser = page.waitForEvent("filechooser");
-    await tapButton(page, "Pick photos");
-    await (await fileChooser).setFiles("backend/dev/samples/media/critical-surfaces.png");
-    await waitForText(page, "Photos · 1 of 5");
+    await pickPhoto(page);
     await scrollToText(page, "Duty hours");
     await capture("form-invalid");
     await tapButton(page, "Delete draft");
@@ -93,6 +106,50 @@ export const states = {
     await capture("detail-queued");
     await tapButton(page, "Photo 1");
     await capture("photo");
+  },
+
+  async revealed(context) {
+    const { page, capture } = context;
+    await rewriteSnapshot(page, "reports", (reports) =>
+      reports.map((report) =>
+        report.type === "confidential" ? { ...report, identityReveals: [IDENTITY_REVEAL] } : report,
+      ),
+    );
+    await openReports(page, "firstOfficer");
+    await openTab(page, /^Submitted/);
+    await captureDetail(context, "detail-revealed", CONFIDENTIAL_REPORT);
+    await tapButton(page, /^Your name was viewed/);
+    await waitForText(page, IDENTITY_REVEAL.revealedBy);
+    await capture("confidential-sheet-revealed");
+  },
+
+  async refusedReply({ page, capture }) {
+    await refuseRequests(page, "reports/*/messages", "This report takes no replies.");
+    await openReports(page, "firstOfficer");
+    await openTab(page, /^Submitted/);
+    await tapButton(page, CONFIDENTIAL_REPORT.row);
+    await page.getByLabel("Write a reply").fill(REPLY);
+    await tapButton(page, "Send reply");
+    await waitForText(page, "Copy text");
+    await tapButton(page, "Dismiss");
+    await scrollToText(page, "Feedback");
+    await capture("thread-refused");
+  },
+
+  async refusedPhoto({ page, capture }) {
+    await refuseRequests(page, "reports/*/attachments", "This photo could not be read.");
+    await openReports(page, "cabin");
+    await tapButton(page, "New report");
+    await tapButton(page, /^Hazard report/);
+    await page.getByLabel("What happened").fill(NARRATIVE);
+    await pickPhoto(page);
+    await waitForText(page, "Not uploaded");
+    await tapButton(page, "Dismiss");
+    await scrollToText(page, "Photos · 1 of 5");
+    await capture("form-photo-refused");
+    await tapButton(page, "Submit");
+    await waitForText(page, "Photo 1 did not upload");
+    await capture("detail-photo-refused");
   },
 
   async conflict({ page, browser, capture }) {

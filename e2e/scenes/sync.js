@@ -8,8 +8,7 @@ import {
   waitForText,
 } from "./support/preview";
 import { addTab, openEngineFire, saveNote, selectEngineFireWord } from "./support/reading";
-
-const REFUSAL = { code: "not_assigned", message: "This document is no longer assigned to you." };
+import { refuseRequests } from "./support/refuseRequests";
 
 export async function tour({ page, capture }) {
   await openRoute(page, "/sync");
@@ -35,9 +34,7 @@ export const states = {
 
     const headers = { "access-control-allow-origin": "*" };
     await page.route("**/api/v1/tabs", (route) => route.fulfill({ status: 503, headers }));
-    await page.route("**/api/v1/annotations", (route) =>
-      route.fulfill({ status: 403, headers, json: REFUSAL }),
-    );
+    await refuseRequests(page, "annotations", "This document is no longer assigned to you.");
     await device.goOnline();
     await waitForText(page, "Not accepted");
     await tapButton(page, "Dismiss");

@@ -66,6 +66,17 @@ function linkVideo(slide) {
   return { ...slide, content: { ...slide.content, media: null, url: "about:blank" } };
 }
 
+/** The video's file passes its hash check, and cannot be decoded as a picture. */
+function replacePicturesWithVideo(course) {
+  const slides = course.lessons.flatMap((lesson) => lesson.slides);
+  const media = slides.find((slide) => slide.kind === "video")?.content.media;
+  return mapSlides(course, (slide) => {
+    if (slide.kind !== "gallery" || !media) return slide;
+    const images = slide.content.images.map((image) => ({ ...image, media }));
+    return { ...slide, content: { ...slide.content, images } };
+  });
+}
+
 function lengthenCourse(course) {
   const questionPool = course.quiz.questionPool.map((question) => ({
     ...question,
@@ -97,6 +108,7 @@ export const states = {
     });
     await signInAndDownload(page);
     await openTab(page, "Training");
+    await page.getByRole("button", { name: /^Lithium battery fires.*On device/ }).waitFor();
     await capture("courses");
     await tapButton(page, /^Lithium battery fires.*On device/);
     await tapButton(page, "Start lesson 1");
@@ -109,6 +121,7 @@ export const states = {
     await capture("slide-check-answered");
     await tapButton(page, "Finish lesson");
     await waitForText(page, "Lesson 2 of 2");
+    await tapButton(page, "Dismiss");
     await tapButton(page, "Next");
     await capture("slide-video");
     await tapButton(page, "Next");
@@ -141,6 +154,28 @@ export const states = {
     await capture("slide-last-offline");
   },
 
+  async damaged({ page, capture }) {
+    await rewriteCourses(page, replacePicturesWithVideo);
+    await signInAndDownload(page);
+    await openTab(page, "Training");
+    await tapButton(page, /^Lithium battery fires.*On device/);
+    await tapButton(page, /The fire drill/);
+    await waitForText(page, "This could not be shown");
+    await capture("slide-gallery-damaged");
+  },
+
+  async crash({ page, capture }) {
+    await rewriteCourses(page, (course) =>
+      mapSlides(course, (slide) => ({ ...slide, kind: "unknown" })),
+    );
+    await signInToApp(page);
+    await openTab(page, "Training");
+    await tapButton(page, COURSE.row);
+    await tapButton(page, "Start lesson 1");
+    await waitForText(page, "Something went wrong");
+    await capture("crash");
+  },
+
   async empty({ page, capture }) {
     await rewriteSnapshot(page, "courses", () => []);
     await signInToApp(page);
@@ -151,6 +186,9 @@ export const states = {
     await openRoute(page, "/courses/withdrawn");
     await waitForText(page, "This course is not available");
     await capture("course-missing");
+    await openRoute(page, "/courses/withdrawn/lessons/withdrawn");
+    await waitForText(page, "This lesson is not available");
+    await capture("lesson-missing");
     await openRoute(page, "/attempts/unknown");
     await waitForText(page, "These answers are not on this device");
     await capture("result-missing");

@@ -11,11 +11,13 @@ export const SIZES = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
   "large-text": { width: 390, height: 844, fontScale: 2 },
+  "phone-landscape": { width: 844, height: 390 },
   portrait: { width: 820, height: 1180 },
   landscape: { width: 1180, height: 820 },
 };
 export const PHONE_SIZES = ["phone", "small", "large-text"];
 export const TABLET_SIZES = ["landscape", "portrait"];
+export const DEFAULT_SIZES = [...PHONE_SIZES, ...TABLET_SIZES];
 
 export const DEVICE_OPTIONS = { reducedMotion: "reduce" };
 
