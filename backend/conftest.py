@@ -1,11 +1,33 @@
 """Fixtures shared by every app's tests. They all belong to the one `organization`."""
 
+from datetime import UTC, datetime
+
 import pytest
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
 
 from accounts.roles import Role
 from accounts.tests.factories import OrganizationFactory, UserFactory
 from core.models import CrewRole
 from core.tests.clients import create_api_client, create_console_client
+
+START_TIME = datetime(2027, 1, 10, 12, tzinfo=UTC)
+
+# Every run generates the same examples, and no result depends on the machine's speed.
+hypothesis_settings.register_profile(
+    "deterministic",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=[HealthCheck.too_slow],
+)
+hypothesis_settings.load_profile("deterministic")
+
+
+@pytest.fixture(autouse=True)
+def fixed_start_time(time_machine):
+    """The clock runs from START_TIME, so that no test depends on the real date or hour."""
+    time_machine.move_to(START_TIME)
 
 
 @pytest.fixture(autouse=True)

@@ -2,7 +2,7 @@ import csv
 import io
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from accounts.importing.records import parse_records
@@ -10,8 +10,6 @@ from accounts.importing.table import MAX_ROW_COUNT, UnreadableFileError, read_ta
 from core.models import CrewRole
 
 HEADER = "Name,Username,E-mail,Crew role"
-SEEDED = settings(derandomize=True, database=None, deadline=None, max_examples=100)
-
 NAMES = st.from_regex(r"""[A-ZÅØ李][a-zéü'",;|=]{1,8}( [A-Z][a-z]{1,6})?""", fullmatch=True)
 CREW_LISTS = st.lists(st.tuples(NAMES, st.sampled_from(list(CrewRole))), min_size=1, max_size=6)
 CASES = st.sampled_from([str, str.upper, str.lower, str.title])
@@ -52,7 +50,6 @@ def draw_spreadsheets(draw):
     return draw(st.sampled_from(["", "\ufeff"])) + output.getvalue(), expected
 
 
-@SEEDED
 @given(draw_spreadsheets())
 def test_any_spreadsheet_form_reads_like_the_clean_list(spreadsheet):
     text, expected = spreadsheet
@@ -63,7 +60,6 @@ def test_any_spreadsheet_form_reads_like_the_clean_list(spreadsheet):
     assert [(row.line, row.name, row.username, row.crew_role) for row in records] == expected
 
 
-@SEEDED
 @given(st.text(alphabet='a@.,;"\n\r\t\0 ', max_size=60))
 def test_each_row_of_arbitrary_text_becomes_a_record_or_a_problem(body):
     try:

@@ -43,10 +43,7 @@ CHECKS = [
     checks.response_headers_conformance,
     checks.response_schema_conformance,
 ]
-SEEDED = settings(
-    derandomize=True,
-    database=None,
-    deadline=None,
+HYPOTHESIS_SETTINGS = settings(
     max_examples=EXAMPLE_COUNT,
     phases=[Phase.generate],
     suppress_health_check=list(HealthCheck),
@@ -133,7 +130,7 @@ def check_operation(operation, mode, *, stored_values, token):
     # The in-process client does not decompress a response.
     headers = {"Authorization": f"Bearer {token}", "Accept-Encoding": "identity"}
 
-    @SEEDED
+    @HYPOTHESIS_SETTINGS
     @given(case=operation.as_strategy(generation_mode=mode))
     def check_case(case):
         values, index = next(variants)

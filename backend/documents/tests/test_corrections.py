@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from documents.corrections import (
@@ -26,7 +26,6 @@ def test_advance_label(label, expected_label):
     assert advance_label(label, 1) == expected_label
 
 
-@settings(derandomize=True, deadline=None)
 @given(st.lists(st.text("0129ivxIC-. a[]", min_size=1, max_size=7), min_size=1))
 def test_label_ranges_reproduce_any_labels(labels):
     assert expand_label_ranges(group_label_ranges(labels), page_count=len(labels)) == labels

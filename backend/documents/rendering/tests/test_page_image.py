@@ -84,7 +84,7 @@ def test_gradient_of_more_than_256_colors_stays_close_to_the_original():
     assert np.abs(palette[indexes] - original).mean() < 5
 
 
-@settings(derandomize=True, deadline=None, max_examples=25)
+@settings(max_examples=25)
 @given(width=st.integers(1, 60), height=st.integers(1, 60))
 def test_quantize_pixels_fits_noise_of_any_size_into_256_colors(width, height):
     pixels = np.random.default_rng(0).integers(1 << 24, size=(height, width), dtype=np.uint32)
@@ -95,7 +95,7 @@ def test_quantize_pixels_fits_noise_of_any_size_into_256_colors(width, height):
     assert indexes.max() < len(palette) <= 256
 
 
-@settings(derandomize=True, deadline=None, max_examples=50)
+@settings(max_examples=50)
 @given(width=st.integers(1, 20), color_count=st.sampled_from([4, 5, 16, 17, 256]))
 def test_encode_png_round_trips_at_every_bit_depth(width, color_count):
     generator = np.random.default_rng(0)
