@@ -92,7 +92,12 @@ test("getStorageUsage counts a page that two revisions share once", async () => 
 });
 
 describe("runReadinessCheck", () => {
-  const createDevice = () => createSignedInDevice((server) => server.publishDocument());
+  async function createDevice() {
+    const device = await createSignedInDevice((server) => server.publishDocument());
+    // A sync in the same millisecond would count as the check's own.
+    device.clock.advance(60_000);
+    return device;
+  }
 
   test("replaces a page whose hash differs", async () => {
     const device = await createDevice();
