@@ -4,6 +4,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 
 import { FEATURES } from "./scenes/support/features";
 import { DEVICE_OPTIONS, setSize, signInAndDownload, waitForText } from "./scenes/support/preview";
+import { waitUntilIdle } from "./support/activity";
 import { expect, test } from "./support/fixtures";
 
 const BLOCKING_IMPACTS = ["serious", "critical"];
@@ -31,6 +32,7 @@ test("no screen has a serious or critical violation", async ({ browser, createDe
 
   for (const { name, tour } of FEATURES) {
     await test.step(name, async () => {
+      await waitUntilIdle(page);
       await tour({ page, device, capture, browser, createDevice });
       await device.goOnline();
       await setSize(page, "phone");

@@ -25,6 +25,7 @@ test("a tab opens its page and stays outside the pages at any zoom", async ({ de
   await signInToApp(page);
   await openDocument(page, QRH_TITLE);
   await jumpToPage(page, "12");
+  await expectCurrentPage(page, 12);
   await page.getByRole("button", { name: "Tabs" }).tap();
   await addTab(page, "Engine Fire");
   await page.getByRole("button", { name: "Close" }).tap();

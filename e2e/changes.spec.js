@@ -1,5 +1,6 @@
 // A revision with one changed limit and shifted pages shows that change and no other.
 
+import { waitUntilIdle } from "./support/activity";
 import { expect, test } from "./support/fixtures";
 import {
   createPdf,
@@ -66,7 +67,10 @@ test("a changed limit is the only change, offline too", async ({
   await waitForDownload(page, TITLE);
   await device.goOffline();
   await device.relaunch("/");
-  await page.getByRole("button", { name: new RegExp(`^${TITLE} Rev 2.*1 page changed`) }).tap();
+  const row = page.getByRole("button", { name: new RegExp(`^${TITLE} Rev 2.*1 page changed`) });
+  await expect(row).toBeVisible();
+  await waitUntilIdle(page);
+  await row.tap();
 
   const change = page.getByRole("button", { name: / · Page \d+ · / });
   await expect(change).toHaveAccessibleName(

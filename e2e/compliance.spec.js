@@ -10,7 +10,7 @@ import {
   signInAndSync,
   tapNotification,
 } from "./support/push";
-import { signInToApp } from "./support/signIn";
+import { signInAndDownload } from "./support/signIn";
 
 const BULLETIN_TITLE = "Lithium battery fire in cabin";
 const URGENT_BULLETIN = { title: "Volcanic ash over Iceland", text: "Avoid the published area." };
@@ -27,7 +27,7 @@ test("an offline acknowledgement is queued, then recorded with the device time",
   device,
 }) => {
   const { page } = device;
-  await signInToApp(page);
+  await signInAndDownload(page);
   await page.getByRole("button", { name: /Operations Manual Part A Rev 22/ }).click();
   await expect(getButton(page, "Open revision")).toBeEnabled();
   await device.goOffline();
@@ -57,7 +57,7 @@ test("a bulletin can be acknowledged only after both required items are ticked",
   device: { page },
 }) => {
   const requiredItems = page.getByRole("checkbox", { name: /Required/ });
-  await signInToApp(page);
+  await signInAndDownload(page);
   await page.getByRole("button", { name: BULLETIN_TITLE }).click();
   await expect(requiredItems).toHaveCount(2);
 
@@ -117,6 +117,7 @@ test("the background task raises the notification when the socket is silent", as
   consolePage,
   device: { page },
 }) => {
+  await expect(getButton(page, "Sign in")).toBeVisible();
   await page.routeWebSocket(/events$/, () => {});
   await page.reload();
   await signInAndSync(page);

@@ -12,7 +12,7 @@ import { expect, test } from "./support/fixtures";
 import { waitForEmailedPath } from "./support/mail";
 import { createPdf, publishDocument } from "./support/publishing";
 import { signInAndConnect } from "./support/push";
-import { signInToApp, signInToConsole } from "./support/signIn";
+import { signInAndDownload, signInToConsole } from "./support/signIn";
 
 const ACCOUNT = { organizationCode: "PETREL", password: "a first day at petrel" };
 const BULLETIN = { title: "Stand 12 is closed", level: "Caution", text: "Use stand 14." };
@@ -82,7 +82,7 @@ test("a new organization imports crew, publishes, and exports an acknowledgement
   await test.step("a captain accepts the invitation and acknowledges the bulletin", async () => {
     const invitationPath = await waitForEmailedPath("ana@petrel.example");
     await choosePassword(await openDesktopPage(browser), invitationPath);
-    await signInToApp(device.page, { ...ACCOUNT, username: "a.ruiz" });
+    await signInAndDownload(device.page, { ...ACCOUNT, username: "a.ruiz" });
     await device.page.getByRole("button", { name: BULLETIN.title }).click();
     await device.page.getByRole("button", { name: "Acknowledge", exact: true }).click();
     await expect(device.page.getByText("It is in your company's record.")).toBeVisible();

@@ -7,6 +7,7 @@ import { SERVER_URL } from "./support/environment.mjs";
 import { expect, test } from "./support/fixtures";
 
 test("the real server passes the contract suite", () => {
+  test.slow();
   const { status, stderr } = spawnSync(
     "npx",
     ["jest", "test/contract", "--runInBand", "--selectProjects", "node"],

@@ -1,7 +1,7 @@
 import { expect, test } from "./support/fixtures";
 import { publishNewsletter } from "./support/newsletters";
 import { saveForm } from "./support/publications";
-import { signInToApp } from "./support/signIn";
+import { signInAndDownload } from "./support/signIn";
 
 const FEATURED_TITLE = "Icy stands at Oslo";
 
@@ -18,7 +18,7 @@ test("a newsletter from the console is read offline", async ({ consolePage, devi
     series: [{ name: "Change in reports", points }],
     featuredBulletins: [FEATURED_TITLE],
   });
-  await signInToApp(page);
+  await signInAndDownload(page);
   await page.getByRole("tab", { name: "Safety" }).click();
   await page.getByRole("tab", { name: /^Newsletters/ }).click();
   const row = page.getByRole("button", { name: /^Ramp Review/ });
@@ -38,6 +38,7 @@ test("a newsletter from the console is read offline", async ({ consolePage, devi
   await expect(page.getByRole("heading", { name: FEATURED_TITLE })).toBeVisible();
 
   await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByText("Chocks go in first.")).toBeVisible();
   await page.getByRole("button", { name: "Back" }).click();
   await expect(row).not.toContainText("Unread");
 });

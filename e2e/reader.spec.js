@@ -51,6 +51,8 @@ test("after a relaunch, a manual opens on the last page viewed", async ({
   await expectCurrentPage(page, 39);
   await dragFinger(page, { x: 200, y: 700 }, { x: 200, y: 200 });
   await expectCurrentPage(page, 40);
+  // Home, which stays mounted under the reader, shows the page once it is stored.
+  await expect(page.getByText("OM · page 40")).toBeAttached();
 
   await device.relaunch();
   await openDocument(page, title);
@@ -82,6 +84,7 @@ test("the page stays when a tablet's window narrows to a phone's width", async (
   await signInToApp(page);
   await openDocument(page, QRH_TITLE);
   await jumpToPage(page, "3-2");
+  await expectCurrentPage(page, 7);
   await page.setViewportSize(TABLET_VIEWPORT);
   await expect(page.getByRole("tab", { name: "Contents" })).toBeVisible();
 

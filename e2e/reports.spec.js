@@ -37,6 +37,7 @@ async function startReport(page, type) {
   await tapButton(page, "New report");
   await tapButton(page, type);
   await page.getByLabel("What happened").fill(NARRATIVE);
+  await expect(page).toHaveURL(/\/drafts\//);
   return new URL(page.url()).pathname.split("/").at(-1);
 }
 

@@ -1,20 +1,19 @@
 // Settings and the readiness check, on the seeded manuals.
 
+import { waitUntilIdle } from "./support/activity";
 import { expect, test } from "./support/fixtures";
 import { QRH_TITLE } from "./support/reader";
-import { signInToApp } from "./support/signIn";
+import { signInAndDownload, signInToApp } from "./support/signIn";
 
-const DOWNLOAD_TIMEOUT_MS = 90_000;
 const HIGH_CONTRAST_SURFACE = "rgb(15, 22, 36)";
 
 const tapButton = (page, name) => page.getByRole("button", { name, exact: true }).tap();
 const findVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
-async function signInAndDownload(page) {
-  await signInToApp(page);
-  await expect(page.getByText("Manuals ready offline")).toBeVisible({
-    timeout: DOWNLOAD_TIMEOUT_MS,
-  });
+/** The storage list loads last, and moves what is below it. */
+async function openSettings(page) {
+  await tapButton(page, "Settings");
+  await expect(page.getByText(/ MB used$/)).toBeVisible();
 }
 
 async function getUsedMegabytes(page) {
@@ -43,8 +42,8 @@ function recordBackgrounds(context) {
 
 test("high contrast applies from the first frame of the next launch", async ({ device }) => {
   const { page, context } = device;
-  await signInToApp(page);
-  await tapButton(page, "Settings");
+  await signInAndDownload(page);
+  await openSettings(page);
   await page.getByRole("switch", { name: "High contrast" }).tap();
   await expect(page.getByRole("switch", { name: "High contrast" })).toBeChecked();
 
@@ -60,13 +59,14 @@ test("high contrast applies from the first frame of the next launch", async ({ d
 test("removing a manual frees storage, and Download all restores it", async ({ device }) => {
   const { page } = device;
   await signInAndDownload(page);
-  await tapButton(page, "Settings");
+  await openSettings(page);
   await expect(page.getByText("Everything is on this device")).toBeVisible();
   const usedMegabytes = await getUsedMegabytes(page);
 
   await tapButton(page, `Remove ${QRH_TITLE} from device`);
   await tapButton(page, "Remove");
   await expect.poll(() => getUsedMegabytes(page)).toBeLessThan(usedMegabytes);
+  await waitUntilIdle(page);
   await tapButton(page, "Download all");
 
   await expect(page.getByText("Everything is on this device")).toBeVisible();
@@ -75,9 +75,10 @@ test("removing a manual frees storage, and Download all restores it", async ({ d
 
 test("Wi-Fi only outlasts a sign-out", async ({ device }) => {
   const { page } = device;
-  await signInToApp(page);
-  await tapButton(page, "Settings");
+  await signInAndDownload(page);
+  await openSettings(page);
   await page.getByRole("switch", { name: "Wi-Fi only" }).tap();
+  await expect(page.getByRole("switch", { name: "Wi-Fi only" })).toBeChecked();
 
   await tapButton(page, "Sign out");
   await page.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).tap();

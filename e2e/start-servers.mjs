@@ -24,6 +24,8 @@ import {
 } from "./support/environment.mjs";
 
 const PREVIEW_DIRECTORY = path.join(RUN_DIRECTORY, "preview");
+// A Node client gets ECONNRESET if it reuses a connection just as the server closes it as idle.
+const KEEP_ALIVE_SECONDS = 3600;
 
 function buildPreview() {
   return runCommand(
@@ -49,12 +51,16 @@ function servePreview(request, response) {
 requireServerPackages();
 rmSync(RUN_DIRECTORY, { force: true, recursive: true });
 await Promise.all([buildPreview(), prepareDatabase()]);
-http.createServer(servePreview).listen(PREVIEW_PORT, "127.0.0.1").unref();
+http
+  .createServer({ keepAliveTimeout: KEEP_ALIVE_SECONDS * 1000 }, servePreview)
+  .listen(PREVIEW_PORT, "127.0.0.1")
+  .unref();
 await superviseProcesses(
   [
     defineServerProcess(
       "server",
-      `uvicorn config.asgi:application --port ${SERVER_PORT} --log-level warning`,
+      `uvicorn config.asgi:application --port ${SERVER_PORT} --log-level warning ` +
+        `--timeout-keep-alive ${KEEP_ALIVE_SECONDS}`,
     ),
     defineServerProcess("worker", "celery --quiet -A config worker --concurrency 2"),
   ],

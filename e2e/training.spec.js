@@ -1,10 +1,7 @@
 import { expect, test } from "./support/fixtures";
-import { signInToApp } from "./support/signIn";
+import { signInAndDownload } from "./support/signIn";
 import { getElementPoint, pinchAround } from "./support/touch";
 import { findCourseCompletion, listQuizAttempts, publishCourse } from "./support/training";
-
-// The course downloads after every seeded manual and course.
-const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 // Each test first fills in a dozen forms of the console.
 test.slow();
@@ -20,9 +17,7 @@ const clickButton = (page, name) => page.getByRole("button", { name, exact: true
 
 async function openDownloadedCourse(page) {
   await page.getByRole("tab", { name: "Training" }).click();
-  await page
-    .getByRole("button", { name: new RegExp(`^${TITLE}.*On device`) })
-    .click({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await page.getByRole("button", { name: new RegExp(`^${TITLE}.*On device`) }).click();
 }
 
 async function answerQuestions(page, options) {
@@ -43,7 +38,7 @@ test("4 of 5 from a pool of 10 scores 80, passes and completes the course", asyn
     lessons: [{ title: "Avoidance", slides: [{ kind: "text", text: "Turn back." }] }],
     questions: createQuestions(10),
   });
-  await signInToApp(page);
+  await signInAndDownload(page);
   await openDownloadedCourse(page);
   await clickButton(page, "Start lesson 1");
   await clickButton(page, "Finish lesson");
@@ -77,7 +72,7 @@ test("a course from the console is completed offline and recorded after a reconn
     lessons: [{ title: "Avoidance", slides }],
     questions: createQuestions(2),
   });
-  await signInToApp(page);
+  await signInAndDownload(page);
   await openDownloadedCourse(page);
   await device.goOffline();
 
@@ -94,8 +89,9 @@ test("a course from the console is completed offline and recorded after a reconn
     await clickButton(page, "Enlarge: Windscreen");
     await clickButton(page, "Next picture");
     const image = page.getByRole("img", { name: "Turbine blade" });
+    const center = await getElementPoint(image);
     const { width } = await image.boundingBox();
-    await pinchAround(page, await getElementPoint(image), 80, 240);
+    await pinchAround(page, center, 80, 240);
     await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(2 * width);
     await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
     await clickButton(page, "Next");
@@ -103,6 +99,7 @@ test("a course from the console is completed offline and recorded after a reconn
 
   await test.step("the video plays", async () => {
     const video = page.locator("video");
+    await expect.poll(() => video.evaluate((element) => element.readyState)).toBeGreaterThan(0);
     await video.evaluate((element) => element.play());
     await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(1);
     await clickButton(page, "Next");

@@ -29,10 +29,23 @@ export async function saveSeedSnapshot() {
   await queryDatabase(["CREATE SCHEMA seed", ...statements].join(";"));
 }
 
+/** Takes every lock or none. Waiting while holding some could deadlock with a worker's task. */
+function createLockStatement(tables) {
+  return `DO $$ BEGIN LOOP
+    BEGIN
+      LOCK TABLE ${tables.map(({ name }) => name).join(", ")} IN EXCLUSIVE MODE NOWAIT;
+      EXIT;
+    EXCEPTION WHEN lock_not_available THEN
+      PERFORM pg_sleep(0.05);
+    END;
+  END LOOP; END $$`;
+}
+
 /** Restores the rows in one transaction, so the running server keeps its connections. */
 export async function restoreSeedSnapshot() {
   const tables = await listTables();
   const statements = [
+    createLockStatement(tables),
     // The triggers that keep records append-only would refuse the deletions.
     ...tables.map(({ name }) => `ALTER TABLE ${name} DISABLE TRIGGER USER`),
     ...tables.map(({ name }) => `DELETE FROM ${name}`),

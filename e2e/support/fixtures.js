@@ -5,15 +5,23 @@ import { test as baseTest, expect } from "@playwright/test";
 import { restoreSeedSnapshot } from "./database.mjs";
 import { openDesktopPage } from "./desktop";
 import { Device } from "./Device";
+import { deleteEmails } from "./mail";
 import { signInToConsole } from "./signIn";
+
+async function closeContext(context) {
+  // A route handler that the closing interrupts would fail the test.
+  await context.unrouteAll({ behavior: "ignoreErrors" });
+  await context.close();
+}
 
 export const test = baseTest.extend({
   seededDatabase: [
     async ({ browser }, use) => {
       await restoreSeedSnapshot();
+      deleteEmails();
       await use();
       // A page that stayed open could write to the next test's database.
-      await Promise.all(browser.contexts().map((context) => context.close()));
+      await Promise.all(browser.contexts().map(closeContext));
     },
     { auto: true },
   ],

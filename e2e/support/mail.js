@@ -1,6 +1,6 @@
 // Reads the e-mail that the worker wrote to files.
 
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 
 import { expect } from "@playwright/test";
@@ -15,6 +15,10 @@ function listMessages() {
   return fileNames.flatMap((fileName) =>
     readFileSync(path.join(directory, fileName), "utf8").split(MESSAGE_SEPARATOR),
   );
+}
+
+export function deleteEmails() {
+  rmSync(E2E_ENVIRONMENT.EMAIL_FILE_PATH, { force: true, recursive: true });
 }
 
 /** Waits for a message to `recipient`, and returns the path of the link in the latest one. */

@@ -2,6 +2,8 @@
 
 import { expect } from "@playwright/test";
 
+import { waitUntilIdle } from "./activity";
+
 export const QRH_TITLE = "M200 QRH";
 
 const DOWNLOAD_TIMEOUT_MS = 90_000;
@@ -11,6 +13,7 @@ export async function waitForDownload(page, title) {
   await page.getByRole("tab", { name: "Library" }).tap();
   const row = page.getByRole("button", { name: new RegExp(`^${title}.*On device`) });
   await expect(row).toBeVisible({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await waitUntilIdle(page);
   return row;
 }
 
@@ -31,10 +34,13 @@ export async function jumpToPage(page, input) {
   await page.getByRole("button", { name: "Go", exact: true }).tap();
 }
 
-/** Asserts that the indicator names the page, and that its decoded image is on the screen. */
+/** Asserts that the indicator names the page, and that its image and its text are on the screen. */
 export async function expectCurrentPage(page, pageNumber) {
   await expect(getPageIndicator(page)).toHaveAccessibleName(new RegExp(`, ${pageNumber} of `));
-  const image = page.getByTestId(`page-${pageNumber}`).filter({ visible: true }).locator("img");
+  const pageView = page.getByTestId(`page-${pageNumber}`).filter({ visible: true });
+  // The text loads apart from the image, and a long press selects nothing without it.
+  await expect(pageView.getByRole("img", { name: /^Page \S+\. \S/ })).toBeVisible();
+  const image = pageView.locator("img");
   await expect(image).toBeInViewport({ ratio: 0.1 });
   await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
 }

@@ -3,6 +3,7 @@
 import { expect } from "@playwright/test";
 
 import logins from "../../backend/dev/logins.json";
+import { waitUntilIdle } from "./activity";
 
 /** The credentials of a key of `accounts` in backend/dev/logins.json. */
 export function getCredentials(accountKey) {
@@ -24,6 +25,12 @@ async function submitCredentials(page, { organizationCode, username, password })
 
 export function signInToApp(page, credentials = getCredentials("captain")) {
   return submitCredentials(page, credentials);
+}
+
+/** Also waits for the first sync and all of its downloads. */
+export async function signInAndDownload(page, credentials) {
+  await signInToApp(page, credentials);
+  await waitUntilIdle(page);
 }
 
 export async function signInToConsole(page, credentials = getCredentials("administrator")) {

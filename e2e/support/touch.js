@@ -1,8 +1,16 @@
 // Touch gestures through the DevTools protocol. Playwright itself can only tap.
 
 const MOVE_STEP_COUNT = 10;
-const FRAME_DURATION_MS = 16;
+const REST_DURATION_MS = 160;
 const LONG_PRESS_DURATION_MS = 700;
+
+/** Waits on the page's own timers, so that the app's earlier ones run first however busy it is. */
+function waitInPage(page, durationMs) {
+  return page.evaluate(async (delayMs) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    await new Promise(globalThis.requestAnimationFrame);
+  }, durationMs);
+}
 
 /** Moves each finger along its `[from, to]` path, after `holdMs` at the start. */
 async function performGesture(page, paths, holdMs = 0) {
@@ -18,13 +26,13 @@ async function performGesture(page, paths, holdMs = 0) {
     }));
 
   await dispatchTouch("touchStart", getPoints(0));
-  await page.waitForTimeout(holdMs);
+  await waitInPage(page, holdMs);
   for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
     await dispatchTouch("touchMove", getPoints(step / MOVE_STEP_COUNT));
-    await page.waitForTimeout(FRAME_DURATION_MS);
+    await waitInPage(page, 0);
   }
   // A finger that rests before it lifts starts no momentum.
-  await page.waitForTimeout(MOVE_STEP_COUNT * FRAME_DURATION_MS);
+  await waitInPage(page, REST_DURATION_MS);
   await dispatchTouch("touchEnd", []);
 }
 

@@ -19,11 +19,13 @@ function getServerUrl(metroHostname) {
 
 // Each root loads its adapters only when it runs: native modules throw in a browser on import.
 function createPreviewRoot() {
+  const { createActivityProbe } = require("./browser/createActivityProbe");
   const { createBrowserAdapters } = require("./browser/createBrowserAdapters");
   const { createPreviewControls } = require("./browser/createPreviewControls");
   const adapters = createBrowserAdapters({ serverUrl: getServerUrl(window.location.hostname) });
   const store = createAppStore(adapters);
   globalThis.crewbinder.controls = createPreviewControls(adapters, store);
+  globalThis.crewbinder.activity = createActivityProbe(adapters, store);
   return createAppRoot(adapters, store);
 }
 
