@@ -2,9 +2,9 @@
 
 import { expect } from "@playwright/test";
 
-import { signInToApp } from "../../support/signIn";
+import { signInAndDownload } from "../../support/signIn";
 
-const DOWNLOAD_TIMEOUT_MS = 90_000;
+export { signInAndDownload };
 
 /** Scenes are reached at "phone". "large-text" is that phone at 200% system text size. */
 export const SIZES = {
@@ -45,13 +45,6 @@ export function tapButton(page, name) {
 
 export function waitForText(page, text) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
-export async function signInAndDownload(page, credentials) {
-  await signInToApp(page, credentials);
-  await expect(page.getByText("Manuals ready offline")).toBeVisible({
-    timeout: DOWNLOAD_TIMEOUT_MS,
-  });
 }
 
 /** Captures the open screen as `<name>-loading` and `<name>-error`, then reloads its queries. */
