@@ -53,12 +53,6 @@ export async function saveDesktopDraft(page, reportId, fields) {
   await submitForm(page, "Save draft", "Your draft is saved.");
 }
 
-export async function submitDesktopDraft(page, reportId, fields = {}) {
-  await page.goto(`/drafts/${reportId}/`);
-  await fillDraft(page, fields);
-  await submitForm(page, "Submit", /Report \S+ is submitted/);
-}
-
 export function openReport(page, reportId) {
   return page.goto(`/console/reports/report/${reportId}/change/`);
 }
@@ -70,13 +64,6 @@ export async function replyToReport(page, text) {
 
 export function startReview(page) {
   return submitForm(page, "Start review", "The report is under review.");
-}
-
-/** For example `{ category: "Wildlife", riskRating: "3C" }`. */
-export async function assessReport(page, { category, riskRating }) {
-  await page.getByLabel("Category").selectOption(category);
-  await page.getByRole("radio", { name: `${riskRating}:` }).check();
-  await submitForm(page, "Save assessment", "The assessment is saved.");
 }
 
 /** The page must show the whole thread: call `openReport` again after the reporter replies. */

@@ -49,7 +49,7 @@ const SLIDE_FORMS = {
 };
 
 /** Starts and ends on the course's outline. */
-export async function addLesson(page, { title, slides }) {
+async function addLesson(page, { title, slides }) {
   await page.getByRole("link", { name: "Add lesson" }).click();
   await page.getByLabel("Title").fill(title);
   await saveForm(page);

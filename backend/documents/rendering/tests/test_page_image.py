@@ -24,7 +24,7 @@ from .pdf_builders import build_pdf, draw_lines, get_color, render_image
         pytest.param((14400, 0.5), (8192, 1), id="edge_limit"),
     ],
 )
-def test_calculate_image_size(size_points, expected_size):
+def test_image_size_follows_the_page_within_the_pixel_limits(size_points, expected_size):
     assert calculate_image_size(*size_points) == expected_size
 
 
