@@ -14,6 +14,8 @@ export function RecordReceipt({ title, syncState }) {
   return (
     <StatusCard
       aria-live="polite"
+      // A receipt can be in a footer, which must leave room for the content.
+      maxFontSizeMultiplier={1.4}
       title={title}
       subtitle={t(`acknowledgements.receipts.${receiptKey}`)}
       onPress={syncState === "failed" ? () => router.push("/sync") : undefined}

@@ -28,17 +28,30 @@ export function TintedCard({ accent = "blue", edge = "left", onPress, style, ...
   );
 }
 
-export function StatusCard({ title, subtitle, icon, accent = "blue", children, ...props }) {
+export function StatusCard({
+  title,
+  subtitle,
+  icon,
+  accent = "blue",
+  maxFontSizeMultiplier,
+  children,
+  ...props
+}) {
   return (
     <TintedCard accent={accent} {...props}>
       <View style={styles.row}>
         <IconSquare icon={icon} accent={accent} />
         <View style={styles.texts}>
-          <Text variant="rowTitle" accent={accent} style={styles.title}>
+          <Text
+            variant="rowTitle"
+            accent={accent}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={styles.title}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" accent={accent}>
+            <Text variant="secondary" accent={accent} maxFontSizeMultiplier={maxFontSizeMultiplier}>
               {subtitle}
             </Text>
           ) : null}
