@@ -109,7 +109,7 @@ describe("the detail", () => {
 
     await pressControl(/Your name was viewed/);
 
-    expect(await screen.findByText("Ines Duarte")).toBeOnTheScreen();
+    expect(await screen.findByText("Viewed by Ines Duarte")).toBeOnTheScreen();
     expect(screen.getByText("Reason: Welfare check")).toBeOnTheScreen();
   });
 

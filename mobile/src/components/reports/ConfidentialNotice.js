@@ -41,7 +41,7 @@ export function ConfidentialNotice({ reveals }) {
             {reveals.map(({ id, revealedBy, revealedAt, reason }) => (
               <Row
                 key={id}
-                title={revealedBy}
+                title={t("reports.confidential.revealedBy", { name: revealedBy })}
                 subtitle={formatDateTime(revealedAt)}
                 icon="eye"
                 accent="amber"

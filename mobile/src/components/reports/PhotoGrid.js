@@ -53,7 +53,7 @@ function Thumbnail({ photo, number, onOpen, onRemove }) {
         </Text>
       )}
       {photo.hasUploadFailed && (
-        <Text variant="label" accent="amber">
+        <Text variant="label" accent="amber" maxFontSizeMultiplier={1.5}>
           {t("reports.photos.notUploaded")}
         </Text>
       )}

@@ -43,9 +43,8 @@ export function QueuedNotice({ report: { id, content, photos } }) {
   const failedIndex = photos.findIndex((photo) => photo.hasUploadFailed);
   return (
     <>
-      {content.emergency ? (
-        <EmergencyNotice />
-      ) : (
+      {content.emergency && <EmergencyNotice />}
+      {!content.emergency && failedIndex === -1 && (
         <StatusCard
           accent="slate"
           icon="cloud-upload"

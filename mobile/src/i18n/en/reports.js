@@ -153,6 +153,7 @@ export default {
     revealedTitle: "Your name was viewed",
     revealedHint: "See who viewed it, when and why.",
     sheetTitle: "Who can see your name",
+    revealedBy: "Viewed by %{name}",
     reason: "Reason: %{reason}",
     hidden: "Your name and crew role are hidden",
     hiddenText: "Line managers, administrators and the Safety Department do not see them.",
