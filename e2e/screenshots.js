@@ -6,6 +6,7 @@ import path from "node:path";
 
 import { ROOT_DIRECTORY } from "../scripts/environment.mjs";
 import { FEATURES } from "./scenes/support/features";
+import { scrollToText } from "./scenes/support/lists";
 import {
   callControl,
   DEFAULT_SIZES,
@@ -46,13 +47,14 @@ async function setFontScale(page, fontScale) {
   await page.evaluate(scaleText, fontScale);
 }
 
-async function saveSize(page, sizeName, pathPrefix) {
+async function saveSize(page, sizeName, { pathPrefix, scrollTo }) {
   const { fontScale } = SIZES[sizeName];
   await setSize(page, sizeName);
   for (const theme of THEMES.filter((name) => isSelected("THEMES", name))) {
     await callControl(page, "setHighContrast", theme === "dark");
     if (fontScale) await setFontScale(page, fontScale);
     await waitForPaint(page);
+    if (scrollTo) await scrollToText(page, scrollTo);
     await page.screenshot({
       path: `${pathPrefix}.${sizeName}.${theme}.png`,
       style: PHONE_STYLESHEET,
@@ -61,11 +63,12 @@ async function saveSize(page, sizeName, pathPrefix) {
   if (fontScale) await setFontScale(page, 1);
 }
 
-async function saveScene(featureName, sceneName, { page, sizes = DEFAULT_SIZES }) {
+async function saveScene(featureName, sceneName, { page, sizes = DEFAULT_SIZES, scrollTo }) {
   if (!isSelected("SCENES", sceneName)) return;
+  const pathPrefix = path.join(OUTPUT_DIRECTORY, featureName, sceneName);
   const viewport = page.viewportSize();
   for (const sizeName of sizes.filter((name) => isSelected("SIZES", name))) {
-    await saveSize(page, sizeName, path.join(OUTPUT_DIRECTORY, featureName, sceneName));
+    await saveSize(page, sizeName, { pathPrefix, scrollTo });
   }
   await page.setViewportSize(viewport);
   await callControl(page, "setHighContrast", false);

@@ -3,7 +3,7 @@
 import { openDesktopPage } from "../support/desktop";
 import { createDesktopDraft, saveDesktopDraft, signInToDrafts } from "../support/reports";
 import { getCredentials, signInToApp } from "../support/signIn";
-import { captureDetail, goBack, openTab, scrollToText } from "./support/lists";
+import { captureDetail, goBack, openTab } from "./support/lists";
 import {
   captureQueryStates,
   createQueryStatesStep,
@@ -80,7 +80,7 @@ export const states = {
     await page.getByLabel("Write a reply").fill(REPLY);
     await tapButton(page, "Send reply");
     await waitForText(page, "Queued. Sends when you are online");
-    await capture("thread-offline");
+    await capture("thread-offline", { scrollTo: REPLY });
     await goBack(page);
     await captureQueryStates({ page, capture }, "list");
   },
@@ -95,8 +95,7 @@ export const states = {
     await page.getByLabel("Duty hours").fill("25");
     await page.getByRole("radio", { name: "Icing" }).tap();
     await pickPhoto(page);
-    await scrollToText(page, "Duty hours");
-    await capture("form-invalid");
+    await capture("form-invalid", { scrollTo: "Duty hours" });
     await tapButton(page, "Delete draft");
     await capture("delete-dialog");
     await tapButton(page, "Cancel");
@@ -132,8 +131,7 @@ export const states = {
     await tapButton(page, "Send reply");
     await waitForText(page, "Copy text");
     await tapButton(page, "Dismiss");
-    await scrollToText(page, "Feedback");
-    await capture("thread-refused");
+    await capture("thread-refused", { scrollTo: /^Not sent$/ });
   },
 
   async refusedPhoto({ page, capture }) {
@@ -145,8 +143,7 @@ export const states = {
     await pickPhoto(page);
     await waitForText(page, "Not uploaded");
     await tapButton(page, "Dismiss");
-    await scrollToText(page, "Photos · 1 of 5");
-    await capture("form-photo-refused");
+    await capture("form-photo-refused", { scrollTo: "Photos · 1 of 5" });
     await tapButton(page, "Submit");
     await waitForText(page, "Photo 1 did not upload");
     await capture("detail-photo-refused");

@@ -1,7 +1,7 @@
 // The Safety tab: bulletins and newsletters.
 
 import { signInToApp } from "../support/signIn";
-import { captureDetail, goBack, openTab, scrollToText } from "./support/lists";
+import { captureDetail, goBack, openTab } from "./support/lists";
 import {
   captureQueryStates,
   createQueryStatesStep,
@@ -70,10 +70,8 @@ export const states = {
       .getByRole("button", { name: /as a table$/ })
       .last()
       .tap();
-    await scrollToText(page, /^Chart$/);
-    await capture("newsletter-table");
-    await scrollToText(page, NEWSLETTER.text);
-    await capture("newsletter-articles");
+    await capture("newsletter-table", { scrollTo: /^Chart$/ });
+    await capture("newsletter-articles", { scrollTo: NEWSLETTER.text });
   },
 
   async empty({ page, capture }) {

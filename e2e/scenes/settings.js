@@ -2,7 +2,7 @@
 
 import { launchWithPushOptions } from "../support/push";
 import { QRH_TITLE } from "../support/reader";
-import { goBack, openTab, scrollToText } from "./support/lists";
+import { goBack, openTab } from "./support/lists";
 import { captureQueryStates, signInAndDownload, tapButton, waitForText } from "./support/preview";
 
 export async function tour({ page, capture }) {
@@ -34,8 +34,7 @@ export const states = {
     await tapButton(page, "Settings");
     await tapButton(page, `Remove ${QRH_TITLE} from device`);
     await tapButton(page, "Remove");
-    await scrollToText(page, /^Downloads$/);
-    await capture("settings-offline");
+    await capture("settings-offline", { scrollTo: /^Storage$/ });
     await tapButton(page, "Sign out");
     await capture("sign-out-offline");
     await tapButton(page, "Stay signed in");

@@ -1,5 +1,6 @@
 // Loads the scene files, one for each feature. A scene is a state of a screen, which a step
-// reaches and then hands to `capture(name, { sizes?, page? })`. A file exports:
+// reaches and then hands to `capture(name, { sizes?, page?, scrollTo? })`. `scrollTo` is a text
+// that is scrolled into view at each size. A file exports:
 // - `tour`: a step that visits each of the feature's screens and sheets. It starts on a phone, on
 //   the captain's Home, with the manuals downloaded. The accessibility test audits its scenes, and
 //   runs all tours on one device.
