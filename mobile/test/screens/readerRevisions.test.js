@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { getLibraryDocument, removeDocumentFiles } from "@/services/library.service";
 import { renderApp } from "@test/renderApp";
@@ -46,6 +46,23 @@ describe("revisions", () => {
     await device.sync();
 
     expect(await screen.findByText(/^This revision was withdrawn/)).toBeOnTheScreen();
+  });
+
+  test("a missing page of a withdrawn revision promises no download", async () => {
+    const library = await createDeviceWithDocument(QRH);
+    const { device, document } = library;
+    const { id } = device.server.publishRevision(document, { effectiveDate: "2026-02-01" });
+    await device.sync();
+    await renderReader(library);
+    await screen.findByTestId("page-image-1");
+    device.server.withdrawRevision(document, id);
+    await device.sync();
+    await screen.findByText(/^This revision was withdrawn/);
+
+    fireEvent(screen.getByTestId("page-image-1"), "error", { nativeEvent: {} });
+
+    const page = within(screen.getByTestId("page-1"));
+    expect(await page.findByText("This revision was removed from the device.")).toBeOnTheScreen();
   });
 
   test("a future revision is labelled as not yet in force", async () => {

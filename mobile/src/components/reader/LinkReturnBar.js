@@ -15,6 +15,7 @@ export function LinkReturnBar({ history }) {
         variant="link"
         icon="arrow-undo"
         label={t("reader.links.back", { label })}
+        maxFontSizeMultiplier={1.3}
         onPress={history.returnToOrigin}
       />
       <IconButton icon="close" label={t("reader.links.dismiss")} onPress={history.clearHistory} />

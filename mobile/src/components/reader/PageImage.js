@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useReader } from "@/components/reader/ReaderContext";
-import { ErrorState } from "@/components/ui";
+import { EmptyState, ErrorState } from "@/components/ui";
 import { t } from "@/i18n";
 import { useGetDocumentQuery } from "@/store/library.store";
 import { useGetPageImageUriQuery } from "@/store/pageImage.store";
@@ -28,12 +28,17 @@ function DamagedPage({ pageInfo, onRetry }) {
     wasReadyRef.current = isReady;
   }, [isReady, onRetry]);
 
+  const title = t("reader.page.damagedTitle", { label: pageInfo.label });
+  // The files of a withdrawn or unassigned revision are deleted, and never downloaded again.
+  const isRemoved = liveDocument !== undefined && !liveRevision;
   return (
-    <ErrorState
-      title={t("reader.page.damagedTitle", { label: pageInfo.label })}
-      hint={t("reader.page.damagedHint")}
-      onRetry={onRetry}
-    />
+    <View style={styles.message}>
+      {isRemoved ? (
+        <EmptyState icon="book" accent="slate" title={title} hint={t("reader.page.removedHint")} />
+      ) : (
+        <ErrorState title={title} hint={t("reader.page.damagedHint")} onRetry={onRetry} />
+      )}
+    </View>
   );
 }
 
@@ -88,4 +93,6 @@ export function PageImage({ pageInfo, text, isHighContrast, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The middle of a wide page can lie below the viewport.
+  message: { flex: 1, maxHeight: 520 },
 });

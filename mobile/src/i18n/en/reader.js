@@ -9,6 +9,7 @@ export default {
     noText: "This page is an image with no text.",
     damagedTitle: "Page %{label} can't be shown",
     damagedHint: "It will be downloaded again when you are online.",
+    removedHint: "This revision was removed from the device.",
   },
   revision: {
     future: "Not yet in force",

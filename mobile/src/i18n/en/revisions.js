@@ -20,5 +20,5 @@ export default {
   review: "Review",
   withdrawn: "This revision was withdrawn. Do not use it",
   missing: "This revision is not available",
-  missingHint: "Its document is no longer assigned to you.",
+  missingHint: "It was withdrawn, or its document is no longer assigned to you.",
 };
