@@ -1,10 +1,15 @@
 // The Notebook, and the review of a note after a revision.
 
+import { openDesktopPage } from "../support/desktop";
+import { createPdf, publishDocument } from "../support/publishing";
+import { openDocument } from "../support/reader";
+import { signInToConsole } from "../support/signIn";
 import { getElementPoint } from "../support/touch";
 import {
   captureQueryStates,
   openRoute,
   signInAndDownload,
+  TABLET_SIZES,
   tapButton,
   waitForText,
 } from "./support/preview";
@@ -14,6 +19,19 @@ const WEEK_MS = 7 * 24 * 3_600_000;
 const LONG_NOTE =
   "Came up in the last simulator check. Brief it before each winter departure, and ask dispatch " +
   "for the runway condition report if the last one is more than thirty minutes old. ";
+
+const TITLE_BY_CODE = {
+  CCM: "Cabin Crew Manual",
+  DGM: "Dangerous Goods Manual",
+  ERP: "Emergency Response Plan",
+  FCTM: "M200 Flight Crew Training Manual",
+  GOM: "Ground Operations Manual",
+  MEL: "M200 Minimum Equipment List",
+  "OM-B": "Operations Manual Part B: Aircraft Operating Matters, Type Related",
+  "OM-C": "Operations Manual Part C: Routes and Aerodromes",
+  SMS: "Safety Management Manual",
+  WBM: "Weight and Balance Manual",
+};
 
 async function addPageNote(page, text) {
   await tapButton(page, "Notes");
@@ -32,6 +50,25 @@ export async function tour({ page, capture }) {
 }
 
 export const states = {
+  async "long lists"({ page, browser, capture }) {
+    const consolePage = await openDesktopPage(browser);
+    await signInToConsole(consolePage);
+    const pdf = await createPdf(browser, ["<h1>General</h1>"]);
+    for (const [code, title] of Object.entries(TITLE_BY_CODE)) {
+      await publishDocument(consolePage, { code, title, pdf });
+    }
+    await signInAndDownload(page);
+    for (const title of Object.values(TITLE_BY_CODE)) {
+      await openDocument(page, title);
+      await addPageNote(page, LONG_NOTE);
+      await tapButton(page, "Back");
+    }
+    await capture("library-long", { sizes: TABLET_SIZES });
+    await openRoute(page, "/notebook");
+    await waitForText(page, "1 entry");
+    await capture("notebook-long");
+  },
+
   async review({ page, device, capture }) {
     await signInAndDownload(page);
     await openRoute(page, "/notebook");

@@ -2,6 +2,7 @@
 
 import { expectCurrentPage, getPageIndicator, jumpToPage } from "../support/reader";
 import {
+  callControl,
   captureQueryStates,
   openRoute,
   PHONE_SIZES,
@@ -11,7 +12,13 @@ import {
   tapButton,
   waitForText,
 } from "./support/preview";
-import { addTab, openEngineFire, saveNote, selectEngineFireWord } from "./support/reading";
+import {
+  addTab,
+  ENGINE_FIRE_PAGE,
+  openEngineFire,
+  saveNote,
+  selectEngineFireWord,
+} from "./support/reading";
 
 const TAB_PAGES = { Limits: "1-1", Smoke: "2-1", "Engine Fire": "3-2" };
 
@@ -22,6 +29,13 @@ async function addTabs(page) {
     await addTab(page, label);
     await tapButton(page, "Close");
   }
+}
+
+/** Runs in the page. The preview keeps a device's files in Cache Storage. */
+async function deletePageImages() {
+  const cache = await globalThis.caches.open("crewbinder-files");
+  const requests = (await cache.keys()).filter(({ url }) => url.includes("/pages/"));
+  await Promise.all(requests.map((request) => cache.delete(request)));
 }
 
 export async function tour({ page, capture }) {
@@ -75,6 +89,35 @@ export const states = {
     await openRoute(page, "/reader/unassigned");
     await waitForText(page, "This document isn't available");
     await capture("reader-unassigned");
+  },
+
+  async navigation({ page, capture }) {
+    await signInAndDownload(page);
+    await openEngineFire(page);
+    await page.getByTestId(`page-${ENGINE_FIRE_PAGE}`).getByRole("link").first().tap();
+    await waitForText(page, "Back to page 3-2");
+    await capture("link-return");
+    await tapButton(page, "Back to page 3-2");
+    await tapButton(page, "Zoom");
+    await tapButton(page, "Zoom in");
+    await tapButton(page, "Scroll left");
+    await capture("zoomed");
+  },
+
+  async errors({ page, device, capture }) {
+    await signInAndDownload(page);
+    await device.goOffline();
+    await page.evaluate(deletePageImages);
+    await tapButton(page, "QRH");
+    await waitForText(page, "can't be shown");
+    await capture("damaged-page");
+    await tapButton(page, "Tabs");
+    await callControl(page, "showNotice", "This could not be saved. Try again.", {
+      accent: "red",
+      icon: "alert-circle",
+      durationMs: 0,
+    });
+    await capture("error-over-drawer", { sizes: PHONE_SIZES });
   },
 
   async full({ page, device, capture }) {

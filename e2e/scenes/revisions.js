@@ -1,5 +1,10 @@
 // A revision, its changes, and its acknowledgement.
 
+import { queryDatabase } from "../support/database.mjs";
+import { openDesktopPage } from "../support/desktop";
+import { createPdf, publishDocument, publishRevision } from "../support/publishing";
+import { openDocument } from "../support/reader";
+import { signInToConsole } from "../support/signIn";
 import {
   captureQueryStates,
   createQueryStatesStep,
@@ -11,6 +16,15 @@ import {
   tapButton,
   waitForText,
 } from "./support/preview";
+
+const TITLE = "Winter Operations Manual";
+
+function createLimitPdf(browser, limit) {
+  return createPdf(browser, [
+    `<h1>Crosswind</h1><p>The commander reviews the runway condition report before each
+      departure. The limit on compacted snow is ${limit} kt.</p>`,
+  ]);
+}
 
 async function openRevision(page) {
   await tapButton(page, /^Operations Manual Part A Rev\s22/);
@@ -30,6 +44,38 @@ export async function tour({ page, capture }) {
 
 export const states = {
   queries: createQueryStatesStep(tour, ["changes"]),
+
+  async replaced({ page, browser, capture }) {
+    const consolePage = await openDesktopPage(browser);
+    await signInToConsole(consolePage);
+    await publishDocument(consolePage, { title: TITLE, pdf: await createLimitPdf(browser, 25) });
+    await signInAndDownload(page);
+    await openDocument(page, TITLE);
+    for (const [version, limit] of Object.entries({ 2: 20, 3: 15 })) {
+      await publishRevision(consolePage, {
+        title: TITLE,
+        version,
+        pdf: await createLimitPdf(browser, limit),
+        summary: `The crosswind limit on compacted snow is now ${limit} kt.`,
+        requiresAck: version === "3",
+      });
+    }
+    await waitForText(page, "Open Rev 3");
+    await capture("superseded");
+    await tapButton(page, "Review");
+    await waitForText(page, "You skipped Rev 2");
+    await capture("revision-skipped");
+
+    await tapButton(page, "Open revision");
+    await waitForText(page, /^Rev\s3 · effective/);
+    await queryDatabase(
+      "UPDATE documents_revision SET status = 'withdrawn', withdrawn_at = now() WHERE version = '3'",
+    );
+    await page.evaluate(() => globalThis.crewbinder.push.emitMessage());
+    await waitForText(page, "This revision was withdrawn");
+    await waitForText(page, "Open Rev 2");
+    await capture("withdrawn");
+  },
 
   async offline({ page, device, capture }) {
     await signInAndDownload(page);
