@@ -34,7 +34,7 @@ async function renderChart(series) {
 function findPoints(expectedCount) {
   return waitFor(() => {
     const circles = screen.UNSAFE_getAllByType(Circle);
-    expect(circles).toHaveLength(expectedCount);
+    expect(circles.length).toBe(expectedCount);
     return circles.map(({ props }) => ({ x: props.cx, y: props.cy }));
   });
 }
