@@ -7,7 +7,7 @@ from django import forms
 from django.contrib import admin
 from django.core.exceptions import ValidationError
 from django.http import HttpRequest
-from unfold.widgets import UnfoldAdminSelect2MultipleWidget, UnfoldAdminTextareaWidget
+from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget, UnfoldAdminTextareaWidget
 
 from accounts.models import User
 from bulletins.selectors import list_released_bulletins
@@ -112,7 +112,8 @@ class NewsletterAdmin(PublicationAdmin):
             return super().formfield_for_dbfield(db_field, request, **kwargs)
         bulletins = list_released_bulletins(organization_id=get_staff_user(request).organization_id)
         return db_field.formfield(
-            widget=UnfoldAdminSelect2MultipleWidget, queryset=bulletins.filter(withdrawn_at=None)
+            widget=UnfoldAdminCheckboxSelectMultipleWidget,
+            queryset=bulletins.filter(withdrawn_at=None),
         )
 
     def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:

@@ -36,8 +36,7 @@ export async function publishNewsletter(page, newsletter) {
   await page.locator("#id_title").fill(title);
   await page.locator("#id_subtitle").fill(subtitle);
   for (const bulletinTitle of featuredBulletins) {
-    await page.locator(".select2-selection").click();
-    await page.locator(".select2-results").getByText(bulletinTitle).click();
+    await page.getByRole("checkbox", { name: bulletinTitle }).check();
   }
   await chooseRoles(page, roles);
   await fillArticles(page, newsletter.articles);

@@ -247,6 +247,14 @@
   background: var(--color-primary-600);
 }
 
+/* The list grows with every published bulletin, and its newest come first. */
+#id_featured_bulletins {
+  margin: -4px;
+  max-height: 200px;
+  overflow-y: auto;
+  padding: 4px;
+}
+
 /* The tags that core.rich_text allows, since the theme's reset removes their styles. */
 
 .rich-text > * + * {
