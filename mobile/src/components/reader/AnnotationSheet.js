@@ -11,14 +11,9 @@ export function AnnotationSheet() {
   const opened = annotations.filter(({ id }) => openedIds.includes(id));
   const closeSheet = () => setOpenedIds([]);
   // A sync can delete the annotation while its note is being typed.
-  const firstItem = opened[0] ?? editedItem;
-  if (!firstItem) return null;
+  if (opened.length === 0 && !editedItem) return null;
   return (
-    <BottomSheet
-      isVisible
-      title={t("reader.page.name", { label: firstItem.pageLabel })}
-      onClose={closeSheet}
-    >
+    <BottomSheet isVisible title={t("reader.notes.sheetTitle")} onClose={closeSheet}>
       {opened.map((item) => (
         <ReaderAnnotationCard key={item.id} item={item} onEdit={editNote} onLeave={closeSheet} />
       ))}

@@ -93,6 +93,7 @@ export default {
   notes: {
     title: "Notes",
     add: "Add note",
+    sheetTitle: "Notes and highlights",
     emptyTitle: "No notes in this manual",
     emptyHint: "Press and hold a word to highlight it or add a note.",
     highlight: "Highlight: %{text}",
