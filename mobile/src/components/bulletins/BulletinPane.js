@@ -6,7 +6,9 @@ import { t } from "@/i18n";
 import { useListBulletinsQuery } from "@/store/bulletins.store";
 
 export function BulletinPane({ bulletinId }) {
-  const { data: bulletins = [] } = useListBulletinsQuery();
+  const { data: bulletins } = useListBulletinsQuery();
+  if (!bulletins) return null;
+
   const bulletin = bulletins.find(({ id }) => id === bulletinId);
   if (bulletin) return <BulletinDetail key={bulletin.id} bulletin={bulletin} isPublicationShown />;
 
