@@ -15,3 +15,11 @@ test.each([
 
   expect(screen.queryAllByText(/withdrawn/)).toHaveLength(expectedCount);
 });
+
+test("says what the pane will show until a bulletin is selected", async () => {
+  useListBulletinsQuery.mockReturnValue({ data: [{ id: "unselected" }] });
+
+  await renderAsync(<BulletinPane />);
+
+  expect(screen.getByText("Its text and checklist appear here.")).toBeOnTheScreen();
+});

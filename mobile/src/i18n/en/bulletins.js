@@ -11,6 +11,7 @@ export default {
   empty: "No bulletins",
   emptyHint: "Safety bulletins for your role appear here, and stay readable offline.",
   select: "Choose a bulletin",
+  selectHint: "Its text and checklist appear here.",
   missing: "This bulletin is not available",
   missingHint: "It was withdrawn, or is no longer addressed to you.",
   checklist: "Checklist",

@@ -7,6 +7,7 @@ export default {
   empty: "No newsletters",
   emptyHint: "Your company's safety newsletters appear here, and stay readable offline.",
   select: "Choose a newsletter",
+  selectHint: "Its figures and articles appear here.",
   missing: "This newsletter is not available",
   missingHint: "It was withdrawn, or is no longer addressed to you.",
   featured: { one: "Featured alert", other: "Featured alerts" },
