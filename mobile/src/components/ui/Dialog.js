@@ -1,5 +1,5 @@
 // A question in the app's theme; the system alert would be white in high contrast.
-// `actions` is a list of Button props.
+// `actions` is a list of Button props. `children` are warnings, which come before `message`.
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -27,8 +27,8 @@ export function Dialog({ isVisible, onClose, title, message, actions, children }
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
-          {message ? <Text color="textSecondary">{message}</Text> : null}
           {children}
+          {message ? <Text color="textSecondary">{message}</Text> : null}
         </ScrollView>
         <View style={styles.actions}>
           {actions.map((action) => (
