@@ -21,7 +21,8 @@ export function usePanels({ isTablet, isSplit, isFullscreen }) {
   const [editedTab, setEditedTab] = useState(null);
 
   // A narrow window fits one panel. After a rotation, it is the one that can have an open editor.
-  const narrowSide = panels.right && !editedTab ? "right" : "left";
+  const isEditingTab = panels.left === "tabs" && editedTab !== null;
+  const narrowSide = panels.right && !isEditingTab ? "right" : "left";
   const isShown = (side) => !isFullscreen && (isWide || side === narrowSide);
   const left = isShown("left") ? panels.left : null;
   const right = isShown("right") ? panels.right : null;
