@@ -1,5 +1,6 @@
 import { changeAppState } from "@test/changeAppState";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { Keyboard, Linking } from "react-native";
 
 import { NARRATIVE, SUBMITTED_FIELDS } from "@test/integration/support/reports";
@@ -123,6 +124,32 @@ describe("the form", () => {
     await device.sync();
 
     expect(await screen.findByLabelText("Write a reply")).toBeOnTheScreen();
+  });
+
+  test("under another screen, gives way to the report only on return", async () => {
+    const id = await openServerReport(device, { narrative: "First" }, "drafts");
+    await screen.findByLabelText("What happened");
+    act(() => router.push("/sync"));
+    await screen.findByText("Nothing is waiting to send");
+
+    server.saveDesktopDraft({ id, ...SUBMITTED_FIELDS });
+    await device.sync();
+    await screen.findByText("Reference 7K2M-Q9", { includeHiddenElements: true });
+    act(() => router.back());
+
+    expect(await screen.findByLabelText("Write a reply")).toBeOnTheScreen();
+  });
+
+  test("keeps unsaved text for a choice when the desktop submits its draft", async () => {
+    const id = await openServerReport(device, { narrative: "First" }, "drafts");
+    await typeText("What happened", "Typed on the phone");
+
+    server.saveDesktopDraft({ id, ...SUBMITTED_FIELDS });
+    await device.sync();
+    await pressControl("Save draft");
+
+    await screen.findByRole("button", { name: "Keep mine as a new draft" });
+    expect(screen.getByText(/Typed on the phone/)).toBeOnTheScreen();
   });
 
   test("adds and removes a photo", async () => {

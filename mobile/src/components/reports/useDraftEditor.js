@@ -1,7 +1,7 @@
 // The state and actions of an open draft. The form owns the text: nothing stored is written back
 // into it while it is open.
 import * as Haptics from "expo-haptics";
-import { useRouter } from "expo-router";
+import { useIsFocused, useRouter } from "expo-router";
 import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
@@ -28,6 +28,7 @@ const RECEIVED_STATUSES = ["submitted", "under_review", "closed"];
 export function useDraftEditor(draft) {
   const { reportId } = draft;
   const router = useRouter();
+  const isFocused = useIsFocused();
   const goBack = useGoBack();
   const { data: report, isFetching } = useGetReportQuery(reportId);
   const [saveDraft] = useSaveDraftMutation();
@@ -50,11 +51,12 @@ export function useDraftEditor(draft) {
   const opensDetail =
     ((isSubmitted || isSubmittedElsewhere) && !isFetching) || Boolean(report?.conflict && isAtRest);
   useEffect(() => {
-    if (!opensDetail) return;
+    // `replace` acts on the top screen, which a notification may have opened over the form.
+    if (!opensDetail || !isFocused) return;
     // "Draft saved" would contradict the conflict choice.
     hideMessage();
     router.replace(`/reports/${reportId}`);
-  }, [opensDetail, router, reportId]);
+  }, [opensDetail, isFocused, router, reportId]);
 
   async function save() {
     Keyboard.dismiss();
