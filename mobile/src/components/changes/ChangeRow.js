@@ -59,8 +59,9 @@ function ChangeContent({ change, numberOfLines, canOpen }) {
       </View>
     );
   }
-  if (!isNewPassage(change))
+  if (!isNewPassage(change)) {
     return <Passage segments={change.segments} numberOfLines={numberOfLines} />;
+  }
   return (
     <>
       <Text accent="blue" style={[styles.passage, styles.bold]}>

@@ -5,7 +5,7 @@
 export function createDownloadPolicy({ isWifiRequired }) {
   const requestedIds = new Set();
   return {
-    /** Records that the user asked for these revision ids, course ids or photo keys. Lasts until the app ends. */
+    /** Permits these revision ids, course ids or photo keys until the app ends. */
     permit: (ids) => ids.forEach((id) => requestedIds.add(id)),
     isPermitted: async (id) => requestedIds.has(id) || !(await isWifiRequired()),
   };
