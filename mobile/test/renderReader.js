@@ -4,6 +4,7 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { renderApp } from "./renderApp";
+import { pressControl } from "./screens/support";
 import { createSignedInDevice } from "./testDevice";
 
 export const VIEWPORT = { width: 400, height: 640 };
@@ -35,14 +36,10 @@ export function findCurrentPage(page, scope = screen) {
   return scope.findByRole("button", { name: new RegExp(`^Go to page\\..*, ${page} of `) });
 }
 
-export async function pressButton(name, scope = screen) {
-  fireEvent.press(await scope.findByRole("button", { name, disabled: false }));
-}
-
 export async function jumpToPage(input, scope = screen) {
-  await pressButton(/^Go to page\./, scope);
+  await pressControl(/^Go to page\./, "button", scope);
   fireEvent.changeText(await screen.findByLabelText("Page number or label"), input);
-  await pressButton("Go");
+  await pressControl("Go");
 }
 
 /** Activates a gesture with the event `start`, updates it with `update`, and ends it. */

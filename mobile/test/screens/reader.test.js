@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
-import { Modal, StyleSheet } from "react-native";
-import { getAnimatedStyle } from "react-native-reanimated";
+import { Modal } from "react-native";
 
 import { showErrorNotice } from "@/components/notices/showNotice";
-import { getLibraryDocument, getPagePath } from "@/services/library.service";
-import { openDocument, saveLastPage } from "@/services/reading.service";
+import { getLibraryDocument } from "@/services/library.service";
+import { saveLastPage } from "@/services/reading.service";
 import { getWordBox } from "@test/factories/pageText";
 import { TABLET_WINDOW } from "@test/renderApp";
 import {
@@ -13,45 +12,11 @@ import {
   findCurrentPage,
   jumpToPage,
   measureViewport,
-  performGesture,
-  pressButton,
   renderReader,
 } from "@test/renderReader";
 
-const QRH = {
-  version: "14",
-  pages: [
-    { label: "iv", text: "See Evacuation", links: [{ box: getWordBox(0, 1), page: 6, top: 0 }] },
-    { label: "3-11", text: "APU fire drill" },
-    { label: "3-12", text: "If a fire persists\nEngine Fire", headingLines: [1] },
-    { label: "3-13", text: "" },
-    { label: "4-1", text: "Fuel leak" },
-    { label: "9-1", text: "Evacuation" },
-  ],
-  outline: [
-    { title: "Engines", level: 0, page: 2, top: 0 },
-    { title: "Engine Fire", level: 1, page: 3, top: 0 },
-    { title: "Fuel", level: 0, page: 5, top: 0 },
-  ],
-};
-
-async function renderQrh(options) {
-  const library = await createDeviceWithDocument(QRH);
-  await renderReader(library, options);
-  return library;
-}
-
-function getPageWidth(page) {
-  return StyleSheet.flatten(screen.getByTestId(`page-frame-${page}`).props.style).width;
-}
-
-function getScrollOffsetX() {
-  return -getAnimatedStyle(screen.getByTestId("page-sheet")).transform[0].translateX;
-}
-
-async function findImageUri(page) {
-  return (await screen.findByTestId(`page-image-${page}`)).props.source[0].uri;
-}
+import { getPageWidth, renderQrh } from "./readerSupport";
+import { pressControl } from "./support";
 
 describe("position", () => {
   test("opens a manual at its last viewed page and mounts only the pages near it", async () => {
@@ -111,16 +76,16 @@ describe("navigation", () => {
 
   test("the contents drawer opens a nested entry and closes", async () => {
     await renderQrh();
-    await pressButton("Contents");
-    await pressButton("Expand Engines");
-    await pressButton("Engine Fire, page 3-12");
+    await pressControl("Contents");
+    await pressControl("Expand Engines");
+    await pressControl("Engine Fire, page 3-12");
     await findCurrentPage(3);
     expect(screen.queryByText("Fuel")).not.toBeOnTheScreen();
   });
 
   test("an error notice shows over the contents drawer", async () => {
     await renderQrh();
-    await pressButton("Contents");
+    await pressControl("Contents");
     await screen.findByRole("button", { name: "Expand Engines" });
 
     act(() => showErrorNotice("Not saved"));
@@ -138,42 +103,8 @@ describe("navigation", () => {
     await renderQrh();
     fireEvent.press(await screen.findByRole("link", { name: "Evacuation" }));
     await findCurrentPage(6);
-    await pressButton("Back to page iv");
+    await pressControl("Back to page iv");
     expect(await findCurrentPage(1)).toBeOnTheScreen();
-  });
-});
-
-describe("zoom", () => {
-  test("a pinch commits the new page width", async () => {
-    await renderQrh();
-    const focalPoint = { focalX: 200, focalY: 200, numberOfPointers: 2 };
-    performGesture("page-pinch", { ...focalPoint, scale: 1 }, { scale: 3 });
-    await waitFor(() => expect(getPageWidth(1)).toBe(VIEWPORT.width * 3));
-  });
-
-  test("a double tap zooms in", async () => {
-    await renderQrh();
-    performGesture("page-double-tap", { x: 200, y: 200 });
-    await waitFor(() => expect(getPageWidth(1)).toBe(VIEWPORT.width * 2.25));
-  });
-
-  test("the zoom button zooms in by one step", async () => {
-    await renderQrh();
-    await pressButton("Zoom");
-    await pressButton("Zoom in");
-    await waitFor(() => expect(getPageWidth(1)).toBe(VIEWPORT.width * 1.5));
-  });
-
-  test("Scroll left moves a zoomed page to its left edge", async () => {
-    await renderQrh();
-    await pressButton("Zoom");
-    await pressButton("Zoom in");
-    await waitFor(() => expect(getPageWidth(1)).toBe(VIEWPORT.width * 1.5));
-    await waitFor(() => expect(getScrollOffsetX()).toBe(VIEWPORT.width / 4));
-
-    await pressButton("Scroll left");
-
-    await waitFor(() => expect(getScrollOffsetX()).toBeCloseTo(0));
   });
 });
 
@@ -189,82 +120,15 @@ describe("search matches", () => {
   test("next wraps from the last match to the first", async () => {
     await renderQrh({ params: { page: 3, query: "fire" } });
     await screen.findByText("Result 2 of 2 · 2 of 2 on this page");
-    await pressButton("Next match");
+    await pressControl("Next match");
     expect(await findCurrentPage(2)).toBeOnTheScreen();
   });
 
   test("previous enters a page at its last match", async () => {
     await renderQrh({ params: { page: 2, query: "fire" } });
     await screen.findByTestId("active-match");
-    await pressButton("Previous match");
+    await pressControl("Previous match");
     expect(await screen.findByText("Result 2 of 2 · 2 of 2 on this page")).toBeOnTheScreen();
-  });
-});
-
-describe("pages", () => {
-  test("each page has its text as its accessible name, and a scan says that it has none", async () => {
-    await renderQrh({ params: { page: 4 } });
-    expect(await screen.findByRole("img", { name: "Page 4-1. Fuel leak" })).toBeOnTheScreen();
-    expect(screen.getByRole("img", { name: /^Page 3-13\. .* no text/ })).toBeOnTheScreen();
-  });
-
-  test("a missing page is reported, and shown again after its repair", async () => {
-    const library = await createDeviceWithDocument(QRH);
-    const { device, document } = library;
-    const { pages } = await device.call(openDocument, { documentId: document.id });
-    await device.setOnline(false);
-    await device.getContext().files.durable.remove(getPagePath(pages[0].sha256));
-    await renderReader(library);
-    await screen.findByText("Page iv can't be shown");
-
-    await device.setOnline(true);
-
-    expect(await screen.findByTestId("page-image-1")).toBeOnTheScreen();
-  });
-
-  test("a page that fails to decode has no links over its Retry button", async () => {
-    await renderQrh();
-    await screen.findByRole("link", { name: "Evacuation" });
-    fireEvent(await screen.findByTestId("page-image-1"), "error", { nativeEvent: {} });
-    await screen.findByRole("button", { name: "Retry" });
-    expect(screen.queryByRole("link")).not.toBeOnTheScreen();
-  });
-
-  test("high contrast removes the white image before the dark one is ready", async () => {
-    await renderQrh();
-    const whiteUri = await findImageUri(1);
-    fireEvent.press(screen.getByRole("switch", { name: "High contrast" }));
-    await screen.findByTestId("page-dimmer");
-    expect(await findImageUri(1)).not.toBe(whiteUri);
-  });
-
-  test("original colours show the stored image, dimmed", async () => {
-    await renderQrh();
-    const whiteUri = await findImageUri(1);
-    fireEvent.press(screen.getByRole("switch", { name: "High contrast" }));
-    await pressButton("Original colours");
-    await waitFor(async () => expect(await findImageUri(1)).toBe(whiteUri));
-    expect(screen.getByTestId("page-dimmer")).toHaveStyle({ opacity: 0.4 });
-  });
-
-  test("the dimmer darkens high-contrast pages", async () => {
-    await renderQrh();
-    fireEvent.press(screen.getByRole("switch", { name: "High contrast" }));
-    await pressButton("Zoom and brightness");
-    await pressButton("Dim pages");
-    await screen.findByText("85%");
-    expect(screen.getByTestId("page-dimmer")).toHaveStyle({ opacity: 1 - 0.85 });
-  });
-});
-
-describe("layout", () => {
-  test("fullscreen hides the toolbar and keeps the title, revision and effective date", async () => {
-    await renderQrh();
-    await pressButton("Fullscreen");
-    await screen.findByRole("button", { name: "Exit fullscreen" });
-    expect(screen.queryByRole("button", { name: "Contents" })).not.toBeOnTheScreen();
-    expect(screen.getByRole("heading", { name: "M200 QRH" })).toBeOnTheScreen();
-    expect(screen.getByText("Rev 14 · effective 15 Jan 2026")).toBeOnTheScreen();
   });
 });
 
@@ -279,7 +143,7 @@ test("the reader disables the full-screen back swipe", async () => {
 describe("split view", () => {
   async function renderSplitView() {
     await renderQrh({ windowSize: TABLET_WINDOW });
-    await pressButton("Split view");
+    await pressControl("Split view");
     fireEvent.press(await screen.findByText("This document, at another page"));
     const secondPane = within(await screen.findByTestId("second-pane"));
     await measureViewport(VIEWPORT, secondPane);
@@ -297,10 +161,10 @@ describe("split view", () => {
 
   test("a search result opens in the side where the search started", async () => {
     const { firstPane, secondPane } = await renderSplitView();
-    await pressButton("Search this manual", secondPane);
+    await pressControl("Search this manual", "button", secondPane);
     fireEvent.changeText(await screen.findByLabelText("Search M200 QRH"), "leak");
 
-    await pressButton(/Fuel leak/);
+    await pressControl(/Fuel leak/);
 
     await findCurrentPage(5, secondPane);
     expect(await findCurrentPage(1, firstPane)).toBeOnTheScreen();

@@ -14,9 +14,10 @@ import {
   jumpToPage,
   measureViewport,
   performGesture,
-  pressButton,
   renderReader,
 } from "@test/renderReader";
+
+import { pressControl } from "./support";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -52,9 +53,9 @@ async function selectWords(page, from, to = from) {
 }
 
 async function addTab(label) {
-  await pressButton(/^Add tab at page/);
+  await pressControl(/^Add tab at page/);
   fireEvent.changeText(await screen.findByLabelText("Label"), label);
-  await pressButton("Save");
+  await pressControl("Save");
   await screen.findByRole("button", { name: `Edit ${label}` });
 }
 
@@ -81,7 +82,7 @@ describe("selection", () => {
     );
     await waitFor(() => expect(screen.getAllByTestId("selection").length).toBe(2));
 
-    await pressButton("Copy");
+    await pressControl("Copy");
 
     expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringMatching(/^250 kt\sStart$/));
   });
@@ -95,8 +96,8 @@ describe("selection", () => {
   test("a tap on a new highlight opens it", async () => {
     await renderQrh();
     await selectWords(1, getWordPoint(0, 0), getWordPoint(0, 1));
-    await pressButton("Highlight");
-    await pressButton("Highlight: Airspeed maximum");
+    await pressControl("Highlight");
+    await pressControl("Highlight: Airspeed maximum");
     expect(await screen.findByText("Airspeed maximum")).toBeOnTheScreen();
   });
 });
@@ -119,10 +120,10 @@ describe("notes", () => {
   test("a note on a selection gets a marker that opens it", async () => {
     await renderQrh();
     await selectWords(1, getWordPoint(1, 2));
-    await pressButton("Add note");
+    await pressControl("Add note");
     fireEvent.changeText(await screen.findByLabelText("Note"), "Below FL250 only");
-    await pressButton("Save");
-    await pressButton("Open note");
+    await pressControl("Save");
+    await pressControl("Open note");
     expect(await screen.findByText("Below FL250 only")).toBeOnTheScreen();
   });
 
@@ -136,8 +137,8 @@ describe("notes", () => {
     };
     const { id } = await device.call(createAnnotation, note);
     await renderReader({ device, document });
-    await pressButton("Open note");
-    await pressButton("Edit note");
+    await pressControl("Open note");
+    await pressControl("Edit note");
     fireEvent.changeText(await screen.findByLabelText("Note"), "Unsaved");
 
     await device.call(removeItem, id);
@@ -148,10 +149,10 @@ describe("notes", () => {
 
   test("the notes panel adds a note to the current page", async () => {
     await renderQrh({ params: { page: 2 }, windowSize: TABLET_WINDOW });
-    await pressButton("Notes");
-    await pressButton("Add note");
+    await pressControl("Notes");
+    await pressControl("Add note");
     fireEvent.changeText(await screen.findByLabelText("Note"), "Revise this");
-    await pressButton("Save");
+    await pressControl("Save");
     const page = within(screen.getByTestId("page-2"));
     expect(await page.findByRole("button", { name: "Open note" })).toBeOnTheScreen();
   });
@@ -161,12 +162,12 @@ describe("review", () => {
   async function renderChangedLimit() {
     const { device, document } = await renderQrh();
     await selectWords(1, getWordPoint(0, 0), getWordPoint(0, 3));
-    await pressButton("Highlight");
+    await pressControl("Highlight");
     await screen.findByTestId("highlight");
     const pages = createPages(TEXTS.map((text) => text.replace("250", "230")));
     device.server.publishRevision(document, { pages, effectiveDate: "2026-02-01" });
     await device.sync();
-    await pressButton("Open Rev 2");
+    await pressControl("Open Rev 2");
     await screen.findByText(/^Rev 2 ·/);
     await measureViewport();
   }
@@ -179,10 +180,10 @@ describe("review", () => {
 
   test("Move here anchors a flagged highlight to the selection", async () => {
     await renderChangedLimit();
-    await pressButton("Open note that needs review");
-    await pressButton(/^Move/);
+    await pressControl("Open note that needs review");
+    await pressControl(/^Move/);
     await selectWords(1, getWordPoint(1, 0), getWordPoint(1, 2));
-    await pressButton("Move here");
+    await pressControl("Move here");
     expect(
       await screen.findByRole("button", { name: "Highlight: Start the APU" }),
     ).toBeOnTheScreen();
@@ -194,7 +195,7 @@ describe("tabs", () => {
     await renderTabManager();
     await jumpToPage("1");
     await findCurrentPage(1);
-    await pressButton("Fuel tab, page 2", within(screen.getByTestId("tab-gutter")));
+    await pressControl("Fuel tab, page 2", "button", within(screen.getByTestId("tab-gutter")));
     expect(await findCurrentPage(2)).toBeOnTheScreen();
   });
 
@@ -219,26 +220,26 @@ describe("tabs", () => {
 
   test("a label of 25 characters is refused", async () => {
     await renderTabManager();
-    await pressButton("Edit Fuel");
+    await pressControl("Edit Fuel");
     fireEvent.changeText(await screen.findByLabelText("Label"), "x".repeat(25));
-    await pressButton("Save");
+    await pressControl("Save");
     expect(await screen.findByRole("alert")).toHaveTextContent(/24/);
     expect(listGutterLabels()).toEqual(["Fuel tab, page 2"]);
   });
 
   test("the editor renames a tab", async () => {
     await renderTabManager();
-    await pressButton("Edit Fuel");
+    await pressControl("Edit Fuel");
     fireEvent.changeText(await screen.findByLabelText("Label"), "Leak");
-    await pressButton("Save");
+    await pressControl("Save");
     await waitFor(() => expect(listGutterLabels()).toEqual(["Leak tab, page 2"]));
   });
 
   test("the editor keeps a typed label when a rotation leaves room for one sidebar", async () => {
     await renderTabManager();
-    await pressButton("Notes");
+    await pressControl("Notes");
     await screen.findByText("No notes in this manual");
-    await pressButton("Edit Fuel");
+    await pressControl("Edit Fuel");
     fireEvent.changeText(await screen.findByLabelText("Label"), "Unsaved");
 
     await act(async () => setWindowSize({ width: 820, height: 1180 }));
@@ -249,8 +250,8 @@ describe("tabs", () => {
   test("Move up reorders the gutter", async () => {
     await renderTabManager();
     await addTab("Drill");
-    await pressButton("Edit Drill");
-    await pressButton("Move up");
+    await pressControl("Edit Drill");
+    await pressControl("Move up");
     await waitFor(() =>
       expect(listGutterLabels()).toEqual(["Drill tab, page 2", "Fuel tab, page 2"]),
     );
@@ -258,10 +259,10 @@ describe("tabs", () => {
 
   test("Undo restores a deleted tab", async () => {
     await renderTabManager();
-    await pressButton("Edit Fuel");
-    await pressButton("Delete tab");
+    await pressControl("Edit Fuel");
+    await pressControl("Delete tab");
     await screen.findByText("No tabs yet");
-    await pressButton("Undo");
+    await pressControl("Undo");
     await waitFor(() => expect(listGutterLabels()).toEqual(["Fuel tab, page 2"]));
   });
 });

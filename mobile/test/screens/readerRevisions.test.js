@@ -2,12 +2,9 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { getLibraryDocument, removeDocumentFiles } from "@/services/library.service";
 import { renderApp } from "@test/renderApp";
-import {
-  createDeviceWithDocument,
-  findCurrentPage,
-  pressButton,
-  renderReader,
-} from "@test/renderReader";
+import { createDeviceWithDocument, findCurrentPage, renderReader } from "@test/renderReader";
+
+import { pressControl } from "./support";
 
 const QRH = { version: "14", pages: [{ label: "iv", text: "See Evacuation" }] };
 
@@ -31,7 +28,7 @@ describe("revisions", () => {
     const { device, document } = await renderQrh();
     device.server.publishRevision(document, { version: "15", effectiveDate: "2026-02-01" });
     await device.sync();
-    await pressButton("Open Rev 15");
+    await pressControl("Open Rev 15");
     expect(await screen.findByText("Rev 15 · effective 1 Feb 2026")).toBeOnTheScreen();
   });
 
@@ -88,7 +85,7 @@ describe("revisions", () => {
     await device.call(removeDocumentFiles, document.id);
     await device.waitForSync();
     await renderApp(device, { path: `/reader/${document.id}` });
-    await pressButton("Download");
+    await pressControl("Download");
     expect(await findCurrentPage(1)).toBeOnTheScreen();
   });
 

@@ -2,8 +2,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 /** Presses the control once it is rendered and enabled. */
-export async function pressControl(name, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+export async function pressControl(name, role = "button", scope = screen) {
+  fireEvent.press(await scope.findByRole(role, { name, disabled: false }));
 }
 
 export function waitForTextRemoval(text) {
