@@ -16,7 +16,7 @@ import {
   SIZES,
 } from "./scenes/support/preview";
 import { scaleText } from "./scenes/support/scaleText";
-import { test } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "var", "screenshots");
 const THEMES = ["day", "dark"];
@@ -24,6 +24,8 @@ const THEMES = ["day", "dark"];
 const SETTLE_DURATION_MS = 250;
 // A phone's multiline field grows with its text, and a browser's has two rows.
 const PHONE_STYLESHEET = "textarea { field-sizing: content; }";
+// What i18n-js renders for an unknown key or a missing value.
+const MISSING_TEXT_PATTERN = /\[missing "/;
 
 function isSelected(variableName, value) {
   return new RegExp(process.env[variableName] ?? "").test(value);
@@ -55,6 +57,7 @@ async function saveSize(page, sizeName, { pathPrefix, scrollTo }) {
     if (fontScale) await setFontScale(page, fontScale);
     await waitForPaint(page);
     if (scrollTo) await scrollToText(page, scrollTo);
+    await expect(page.getByText(MISSING_TEXT_PATTERN)).toHaveCount(0);
     await page.screenshot({
       path: `${pathPrefix}.${sizeName}.${theme}.png`,
       style: PHONE_STYLESHEET,
