@@ -68,6 +68,15 @@ test("a gallery's viewer steps to the next picture at full resolution", async ()
   });
 });
 
+test("a thumbnail that cannot be decoded shows an icon", async () => {
+  await renderLesson([createSlide("gallery")]);
+  const [thumbnail] = await screen.findAllByTestId("thumbnail-image");
+
+  fireEvent(thumbnail, "error", { nativeEvent: { error: "Decoding failed" } });
+
+  expect(screen.UNSAFE_queryByProps({ name: "image-outline" })).not.toBeNull();
+});
+
 test("missing media shows the download state and disables Finish lesson", async () => {
   await renderLesson([createSlide("image")], {
     arrange: (server) => server.dropRequest(/media/),

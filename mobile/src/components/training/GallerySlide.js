@@ -10,6 +10,21 @@ import { t } from "@/i18n";
 import { useGetMediaUrisQuery } from "@/store/training.store";
 import { radii, spacing, useTheme } from "@/theme";
 
+/** Shows an icon in place of a picture that is missing or cannot be decoded. */
+function ThumbnailImage({ uri }) {
+  const [hasFailed, setHasFailed] = useState(false);
+  if (!uri || hasFailed) return <Icon name="image-outline" style={styles.placeholder} />;
+  return (
+    <LessonImage
+      testID="thumbnail-image"
+      uri={uri}
+      contentFit="cover"
+      onError={() => setHasFailed(true)}
+      style={styles.fill}
+    />
+  );
+}
+
 function Thumbnails({ pictures, selectedIndex, onSelect }) {
   const { colors, accents } = useTheme();
   return (
@@ -29,11 +44,7 @@ function Thumbnails({ pictures, selectedIndex, onSelect }) {
             },
           ]}
         >
-          {uri ? (
-            <LessonImage uri={uri} contentFit="cover" style={styles.fill} />
-          ) : (
-            <Icon name="image-outline" style={styles.placeholder} />
-          )}
+          <ThumbnailImage key={uri} uri={uri} />
         </Touchable>
       ))}
     </View>
