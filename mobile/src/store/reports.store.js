@@ -72,6 +72,6 @@ export const openCameraSettings = createLoggedThunk("reports/openCameraSettings"
   extra.adapters.photoPicker.openSettings(),
 );
 
-/** Returns the address of the server's page for writing drafts. */
+/** Returns the address of the server's page for writing drafts, without its scheme. */
 export const getDesktopDraftsAddress = () => (_dispatch, _getState, extra) =>
-  `${extra.adapters.serverUrl.replace(/^https:\/\//, "")}/drafts`;
+  `${extra.adapters.serverUrl.replace(/^https?:\/\//, "")}/drafts`;

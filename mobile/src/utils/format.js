@@ -63,9 +63,9 @@ export function formatByteCount(byteCount) {
   return t(isGigabytes ? "common.gigabytes" : "common.megabytes", { size });
 }
 
-/** Keeps a short phrase, such as a date, on one line. */
+/** Keeps a short phrase, such as a date or a report reference, on one line. */
 export function preventLineBreaks(text) {
-  return text.replaceAll(" ", "\u00A0");
+  return text.replaceAll(" ", "\u00A0").replaceAll("-", "\u2011");
 }
 
 /** Joins the parts of a subtitle, and omits the empty ones. */

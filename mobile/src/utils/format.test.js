@@ -6,6 +6,7 @@ import {
   formatDateTime,
   formatLocalTime,
   formatTimeAgo,
+  preventLineBreaks,
 } from "@/utils/format";
 
 // Jest gives each test file a copy of `process`. Only the real one changes the time zone.
@@ -54,4 +55,8 @@ test.each([
   [1_150_000_000, "1.2 GB"],
 ])("formatByteCount rounds %d up to %s", (byteCount, expected) => {
   expect(formatByteCount(byteCount)).toBe(expected);
+});
+
+test("preventLineBreaks replaces a hyphen with a non-breaking one", () => {
+  expect(preventLineBreaks("7K2M-Q9")).toBe("7K2M\u2011Q9");
 });

@@ -34,7 +34,8 @@ describe("the list", () => {
   test("names the desktop page when there are no drafts", async () => {
     await renderApp(device, { path: "/reports" });
 
-    expect(await screen.findByText(`${server.url}/drafts`, { exact: false })).toBeOnTheScreen();
+    const { host } = new URL(server.url);
+    expect(await screen.findByText(`at ${host}/drafts`, { exact: false })).toBeOnTheScreen();
   });
 
   test("opens on the submitted reports when there are no drafts", async () => {

@@ -2,7 +2,7 @@
 import { describeAttention, getTitle, ICON_BY_TYPE } from "@/components/reports/describeReport";
 import { Badge, BadgeGroup, Row, Text } from "@/components/ui";
 import { t } from "@/i18n";
-import { formatDate, formatTimeAgo, joinDetails } from "@/utils/format";
+import { formatDate, formatTimeAgo, joinDetails, preventLineBreaks } from "@/utils/format";
 
 const STATUS_STYLES = {
   queued: { accent: "slate", icon: "cloud-upload-outline" },
@@ -17,7 +17,7 @@ export function ReportRow({ report, now, isSelected, onPress }) {
   const isDraft = status === "draft";
   const details = isDraft
     ? t("reports.edited", { time: formatTimeAgo(updatedAt, now) })
-    : joinDetails(formatDate(content.eventAt), timeline.reference);
+    : joinDetails(formatDate(content.eventAt), preventLineBreaks(timeline.reference));
   return (
     <Row
       title={getTitle(content)}

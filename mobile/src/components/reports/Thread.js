@@ -36,7 +36,7 @@ function Reply({ message: { body, sentAt, state } }) {
       </View>
       <View style={styles.status}>
         <Icon name={isSent ? "checkmark" : "cloud-upload-outline"} size={14} />
-        <Text variant="secondary" style={styles.statusText}>
+        <Text variant="secondary" maxFontSizeMultiplier={1.5} style={styles.statusText}>
           {isSent ? t("reports.thread.sent", { time: formatSentTime(sentAt) }) : t(queuedKey)}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 export default {
   tagline: "Manuals, safety and training. Works\u00A0offline.",
   organizationCode: "Organization code",
-  organizationCodePlaceholder: "Given by your company",
+  organizationCodePlaceholder: "Ask your company",
   organizationCodeRequired: "Enter your organization code",
   username: "Username",
   usernameRequired: "Enter your username",

@@ -102,7 +102,7 @@ export default {
     localTime: "%{time} local",
     eventTimeLabel: "When: %{time}",
     pickerHint: "Set the time in UTC",
-    locationPlaceholder: "Airport, stand or position (optional)",
+    locationPlaceholder: "Airport or position",
     narrativePlaceholder: "What you saw, and what you did",
     emergencyHint: "An emergency was declared, or there is still danger",
     saveDraft: "Save draft",
