@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { createLesson, createSlide } from "@test/factories/courses";
 import { renderApp, TABLET_WINDOW } from "@test/renderApp";
@@ -70,11 +70,12 @@ test("a gallery's viewer steps to the next picture at full resolution", async ()
 
 test("a thumbnail that cannot be decoded shows an icon", async () => {
   await renderLesson([createSlide("gallery")]);
-  const [thumbnail] = await screen.findAllByTestId("thumbnail-image");
+  const thumbnail = within(await screen.findByRole("tab", { name: "Picture 1 of 2" }));
+  const image = await thumbnail.findByTestId("thumbnail-image");
 
-  fireEvent(thumbnail, "error", { nativeEvent: { error: "Decoding failed" } });
+  fireEvent(image, "error", { nativeEvent: { error: "Decoding failed" } });
 
-  expect(screen.UNSAFE_queryByProps({ name: "image-outline" })).not.toBeNull();
+  expect(thumbnail.UNSAFE_queryByProps({ name: "image-outline" })).not.toBeNull();
 });
 
 test("missing media shows the download state and disables Finish lesson", async () => {
