@@ -34,7 +34,7 @@ const sharedOptions = {
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],
-  setupFilesAfterEnv: ["<rootDir>/test/setup/cleanup.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup/cleanup.js", "<rootDir>/test/setup/texts.js"],
 };
 
 function createPlatformProject(platform) {
