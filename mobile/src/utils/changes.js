@@ -41,6 +41,13 @@ export function isNewPassage({ segments }) {
   );
 }
 
+/** Splits a new passage into the section title that it starts with, or "", and the rest. */
+export function splitHeading({ title, segments }) {
+  const passage = segments.map(({ text }) => text).join("");
+  const heading = title && passage.startsWith(`${title} `) ? title : "";
+  return { heading, body: passage.slice(heading.length) };
+}
+
 function overlapsSpans({ ranges, needsReview }, spans) {
   const margin = needsReview ? FLAGGED_WORD_MARGIN : 0;
   return ranges.some((range) =>

@@ -1,6 +1,11 @@
 import { createChange } from "@test/factories/changes";
 
-import { findAnnotationOnChange, isNewPassage, listSkippedRevisions } from "@/utils/changes";
+import {
+  findAnnotationOnChange,
+  isNewPassage,
+  listSkippedRevisions,
+  splitHeading,
+} from "@/utils/changes";
 
 function createAnnotation(firstWord, lastWord, fields) {
   const ranges = [{ page: 1, firstWord, lastWord }];
@@ -32,6 +37,15 @@ test.each([
   ["a short addition", [{ kind: "added", text: "in all conditions" }], false],
 ])("isNewPassage for %s", (_name, segments, isExpected) => {
   expect(isNewPassage({ segments })).toBe(isExpected);
+});
+
+test.each([
+  ["starts with its title", "Batteries Keep them dry.", "Batteries", " Keep them dry."],
+  ["does not start with its title", "Keep them dry.", "", "Keep them dry."],
+])("splitHeading for a passage that %s", (_name, text, heading, body) => {
+  const change = { title: "Batteries", segments: [{ kind: "added", text }] };
+
+  expect(splitHeading(change)).toEqual({ heading, body });
 });
 
 test("findAnnotationOnChange finds deleted text by its position in the base revision", () => {

@@ -53,7 +53,7 @@ test("the attention list is ordered by urgency", async () => {
   const titles = screen.getAllByText(/^(Battery fire|Icy stands|Operations Manual Rev 1)$/);
   expect(titles.map((title) => title.props.children)).toEqual([
     "Battery fire",
-    "Operations Manual Rev 1",
+    "Operations Manual Rev\u00A01",
     "Icy stands",
   ]);
 });

@@ -69,7 +69,9 @@ describe("pages", () => {
     await device.setOnline(false);
     await device.getContext().files.durable.remove(getPagePath(pages[0].sha256));
     await renderReader(library);
-    await screen.findByText("Page iv can't be shown");
+    await waitFor(() =>
+      expect(screen.getByTestId("page-1")).toHaveTextContent(/This page can't be shown/),
+    );
 
     await device.setOnline(true);
 

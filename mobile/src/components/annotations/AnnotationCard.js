@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
     paddingVertical: spacing.sm,
   },
   content: { minHeight: 44, gap: spacing.sm, paddingHorizontal: 14, paddingBottom: 14 },

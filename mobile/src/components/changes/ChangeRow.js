@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Badge, BadgeGroup, Icon, Row, Text } from "@/components/ui";
 import { t } from "@/i18n";
 import { fonts, spacing, useTheme } from "@/theme";
-import { isNewPassage } from "@/utils/changes";
+import { isNewPassage, splitHeading } from "@/utils/changes";
 import { joinDetails } from "@/utils/format";
 
 // A whole paragraph in bold blue is hard to read.
@@ -62,13 +62,15 @@ function ChangeContent({ change, numberOfLines, canOpen }) {
   if (!isNewPassage(change)) {
     return <Passage segments={change.segments} numberOfLines={numberOfLines} />;
   }
+  const { heading, body } = splitHeading(change);
   return (
     <>
       <Text accent="blue" style={[styles.passage, styles.bold]}>
         {t("changes.newPassage")}
       </Text>
       <Text numberOfLines={canOpen ? NEW_PASSAGE_LINE_COUNT : numberOfLines} style={styles.passage}>
-        {change.segments.map(({ text }) => text).join("")}
+        {heading ? <Text style={[styles.passage, styles.bold]}>{heading}</Text> : null}
+        {body}
       </Text>
     </>
   );

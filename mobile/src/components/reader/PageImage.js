@@ -28,7 +28,7 @@ function DamagedPage({ pageInfo, onRetry }) {
     wasReadyRef.current = isReady;
   }, [isReady, onRetry]);
 
-  const title = t("reader.page.damagedTitle", { label: pageInfo.label });
+  const title = t("reader.page.damagedTitle");
   // The files of a withdrawn or unassigned revision are deleted, and never downloaded again.
   const isRemoved = liveDocument !== undefined && !liveRevision;
   return (

@@ -2,8 +2,8 @@ export default {
   title: "What changed",
   screenTitle: "Changes in Rev %{version}",
   since: {
-    one: "1 page changed since Rev %{version}",
-    other: "%{count} pages changed since Rev %{version}",
+    one: "1 page changed since Rev\u00A0%{version}",
+    other: "%{count} pages changed since Rev\u00A0%{version}",
   },
   more: { one: "1 more change", other: "%{count} more changes" },
   pagesChanged: {

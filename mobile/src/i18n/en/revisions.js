@@ -1,7 +1,7 @@
 export default {
   title: "Revision %{version}",
   genericTitle: "Revision",
-  itemTitle: "%{title} Rev %{version}",
+  itemTitle: "%{title} Rev\u00A0%{version}",
   published: "Published %{time}",
   history: "History",
   listTitle: "Revisions",
