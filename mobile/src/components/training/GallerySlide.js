@@ -95,7 +95,7 @@ export function GallerySlide({ course, images }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   placeholder: { alignSelf: "center" },
-  enlargeIcon: { position: "absolute", right: spacing.sm, bottom: spacing.sm, opacity: 0.85 },
+  enlargeIcon: { position: "absolute", top: spacing.sm, right: spacing.sm, opacity: 0.85 },
   thumbnails: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
   thumbnail: {
     width: 76,

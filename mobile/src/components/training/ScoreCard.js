@@ -27,7 +27,7 @@ function ScoreRing({ score, accent }) {
           strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
         />
       </Svg>
-      <Text variant="display" accent={accent} maxFontSizeMultiplier={1.2}>
+      <Text variant="display" accent={accent} allowFontScaling={false}>
         {t("training.result.score", { score })}
       </Text>
     </View>
